@@ -1,0 +1,3 @@
+import type { CatalogWine } from "./types";
+
+export const CATALOG_WINES: readonly CatalogWine[] = [];
