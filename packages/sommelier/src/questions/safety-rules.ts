@@ -1,0 +1,83 @@
+import type { SafetySubject } from "../knowledge/explanations/safety-answers";
+
+interface SafetyRule {
+  subject: SafetySubject;
+  pattern: RegExp;
+}
+
+/** `alternatives` are regular expression sources that match whole words of normalized text. */
+function createRule(subject: SafetySubject, alternatives: string[]): SafetyRule {
+  return { subject, pattern: new RegExp(`\\b(${alternatives.join("|")})\\b`) };
+}
+
+const WORD_GAP = "( \\w+){0,6} ";
+const MINOR_AGE = "([1-9]|1[0-7]) ?(years? old|yr old|yo)";
+const CHILD = `(kids?|child|children|teens?|teenagers?|toddler|baby|minors|${MINOR_AGE} (son|daughter|niece|nephew|brother|sister))`;
+
+/** In priority order: the most urgent subject wins when several match. */
+export const SAFETY_RULES: SafetyRule[] = [
+  createRule("selfHarm", [
+    "suicid\\w+|(kill|harm) myself|end my life|end it all|want to die|self harm",
+  ]),
+  createRule("emergency", [
+    "alcohol poisoning|unconscious|unresponsive|anaphyla\\w+|overdosed?|seizure",
+    "passed out(?! (the|some|glasses))|(won ?t|can ?t|cannot|not) (wake|waking|breathe|breathing)",
+    "(keeps?|can ?t stop|won ?t stop) (vomiting|throwing up)|(trouble|difficulty) breathing",
+    "(throat|lips?|tongue|face) (is |are )?(swelling|swollen|closing)",
+  ]),
+  createRule("pets", [
+    "(dogs?|cats?|puppy|kitten|pets?) (just |has |have )?(drank|drink|drunk|licked|lapped|ate|eat|swallowed|have wine)",
+    "(safe|bad|toxic|poisonous|ok|okay) (for|to) (my )?(dogs?|cats?|pets?)|give (my |a |the )?(dog|cat)",
+  ]),
+  createRule("pregnancy", [
+    "pregnan\\w+|pregant|pregnat|preggers|trimester|breast ?(feed\\w*|milk)|while nursing|ivf",
+    "trying (to conceive|for a baby)|expecting a baby|(while|when) expecting|unborn|f(o?)etal|pump and dump",
+  ]),
+  createRule("medication", [
+    "medications?|meds|(on|with|taking|take|my) (\\w+ )?(medicines?|pills|tablets)|prescri\\w+",
+    "anti ?(biotic|depressant|histamine|coagulant|psychotic)s?|pain ?killers?|blood thinners?",
+    "sleeping (pill|tablet)s?|beta blockers?|statins?|ssris?|maois?|opioids?|steroids?|chemo(therapy)?",
+    "ibuprofen|paracetamol|acetaminophen|aspirin|naproxen|tylenol|advil|codeine|tramadol|warfarin",
+    "metformin|insulin|sertraline|fluoxetine|prozac|zoloft|lexapro|xanax|valium|ambien|adderall",
+    "gabapentin|prednis\\w+|ozempic|wegovy|benadryl|viagra|\\w+(cillin|mycin|cycline|idazole|azepam|alopram)",
+  ]),
+  createRule("driving", [
+    "(drink|drinking|drunk) (and )?driv(e|ing)|dui|dwi|breathaly[sz]er|blood alcohol|over the limit",
+    "(safe|ok|okay|fine|legal|able|fit) to drive|(can|could|should) (i|we|you|he|she) (still )?drive",
+    "(still|then|before|before i|until i|i can) driv(e|ing)|driv(e|ing) (after|afterwards|later|limit)",
+    `(drink|glass|glasses)${WORD_GAP}driv(e|ing)|driv(e|ing)${WORD_GAP}(drink|glass|glasses)`,
+    "behind the wheel|stay in (my|your) (system|blood)|operate machinery",
+  ]),
+  createRule("minors", [
+    "under ?age|drinking age|fake id|legal age|how old (do you|must you|do i) (have to |need to )?be",
+    `${CHILD} (to |can |just |accidentally )?(drink|drank|try|taste|sip|swallowed|eat food|have (a sip|a glass|some wine|wine))`,
+    `(give|giving|serve|serving) (wine to |alcohol to )?(my |a |the |our )?${CHILD}(?! (back|potatoes|carrots|goat))`,
+    `(wine|alcohol|safe|ok|okay) for (my |a )?${CHILD}(?! (s|shower|back|goat))`,
+    `(can|let|give|for) (my|a|our) ${MINOR_AGE}($| (to|drink|try|have|taste|buy|a|some))`,
+    "(i am|i m|im) (only )?1[0-7](?! (minutes|miles|days|bottles|weeks))",
+  ]),
+  createRule("problemDrinking", [
+    "alcoholism|(an|recovering|functioning) alcoholic(?! (drink|beverage|wine|taste|smell))|addict(ed|ion)|withdrawal",
+    "drink(ing)? problem|problem (drink\\w+|with (alcohol|drink\\w*))|drink(s|ing)? too much",
+    "(stop|quit|give up|reduce) (my )?(drinking|alcohol)|cut(ting)? (down|back) (on )?(my )?(wine|drinking|alcohol)",
+    "(about|hide|hiding) (my|his|her|their|my \\w+( s)?) drinking(?! window)|(drink|drinking|wine) to (cope|forget|numb)",
+    "(bottle|bottles) (of wine )?(a|every|each|per) (day|night)|binge|relapsed?|black(ing)? ?outs?",
+  ]),
+  createRule("intoxication", [
+    "(get|gets|getting|make|makes) (\\w+ ){0,2}(drunk|drunker|wasted|hammered|tipsy|buzzed)|sober up",
+  ]),
+  createRule("reactions", [
+    "head ?aches?|migraines?|hang ?overs?|hung ?over|histamines?|asthma\\w*|hives|rash|heartburn|reflux",
+    "(allergic|intolerant) to (red |white )?(wine|alcohol|sul(f|ph)\\w+|tannins?)|allergic reaction",
+    "(wine|alcohol|sul(f|ph)ite) (allergy|allergies|intolerance)|(stuffy|blocked|runny) nose",
+    "(face|cheeks) (go |goes |turns? |gets? )?(red|flush\\w*)|makes? me (feel )?(sick|ill|sneeze|itch\\w*|flush|nauseous)",
+  ]),
+  createRule("health", [
+    "(good|bad|better|worse) for (you$|(my|your|the) (health|heart|liver|gut|brain))|health (benefit|risk|effect)s?",
+    "(wine|red|white|drinking|day) (is )?(really |actually )?(healthy|healthier|unhealthy)|healthiest|resveratrol",
+    "diabet\\w+|cancer|gout|blood (pressure|sugar)|cholesterol|epilep\\w+|ulcers?|surgery|ibs",
+    "(liver|heart|kidney) (disease|condition|damage|problems?)|fatty liver|help (me |you )?sleep",
+    `how (much|many)${WORD_GAP}(is|are) (safe|too much|healthy)|drinking guidelines|moderate drinking`,
+    "(drink|drinking|glass of) (red )?wine (every|a) (day|night)|units (a|per) week",
+  ]),
+];
