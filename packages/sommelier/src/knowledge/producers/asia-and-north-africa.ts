@@ -1,0 +1,110 @@
+import type { ProducerGroup } from "./types";
+
+export const ASIA_AND_NORTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
+  {
+    country: "Lebanon",
+    region: "Bekaa Valley",
+    producers: [
+      "Château Kefraya",
+      "Château Ksara",
+      "Château Marsyas",
+      "Château Musar",
+      "Château St Thomas",
+      "Domaine des Tourelles",
+      "Massaya",
+    ],
+  },
+  {
+    country: "Lebanon",
+    region: null,
+    producers: ["Ixsir"],
+  },
+  {
+    country: "Syria",
+    region: null,
+    producers: ["Domaine de Bargylus"],
+  },
+  {
+    country: "Israel",
+    region: null,
+    producers: [
+      "Barkan",
+      "Carmel Winery",
+      "Clos de Gat",
+      "Dalton",
+      "Domaine du Castel",
+      "Flam",
+      "Galil Mountain",
+      "Golan Heights Winery",
+      "Psagot",
+      "Recanati",
+      "Tabor",
+      "Teperberg",
+      "Tzora",
+      "Yarden",
+      "Yatir",
+    ],
+  },
+  {
+    country: "Turkey",
+    region: null,
+    producers: [
+      "Chamlija",
+      "Corvus",
+      "Doluca",
+      "Kavaklıdere",
+      "Kayra",
+      "Paşaeli",
+      "Sevilen",
+      "Suvla",
+      "Urla",
+    ],
+  },
+  {
+    country: "Morocco",
+    region: null,
+    producers: ["Domaine de la Zouina", "Domaine des Ouled Thaleb", "Les Celliers de Meknès"],
+  },
+  {
+    country: "China",
+    region: "Ningxia",
+    producers: ["Helan Qingxue", "Kanaan Winery", "Legacy Peak", "Silver Heights", "Xige Estate"],
+  },
+  {
+    country: "China",
+    region: null,
+    producers: ["Ao Yun", "Changyu", "Dynasty", "Grace Vineyard", "Great Wall", "Long Dai"],
+  },
+  {
+    country: "Japan",
+    region: "Yamanashi",
+    producers: [
+      "Château Mercian",
+      "Grace Wine",
+      "Katsunuma Jyozo",
+      "Lumière",
+      "Manns Wines",
+      "Suntory",
+    ],
+  },
+  {
+    country: "Japan",
+    region: null,
+    producers: ["Coco Farm", "Domaine Takahiko"],
+  },
+  {
+    country: "India",
+    region: null,
+    producers: ["Fratelli Vineyards", "Grover Zampa", "KRSMA", ["Sula", "Sula Vineyards"]],
+  },
+  {
+    country: "Thailand",
+    region: null,
+    producers: ["GranMonte", "Monsoon Valley"],
+  },
+  {
+    country: "Indonesia",
+    region: null,
+    producers: ["Hatten Wines"],
+  },
+];

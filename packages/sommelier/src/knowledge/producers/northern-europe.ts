@@ -1,0 +1,50 @@
+import type { ProducerGroup } from "./types";
+
+export const NORTHERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
+  {
+    country: "United Kingdom",
+    region: "England",
+    producers: [
+      "Balfour",
+      "Bolney",
+      "Camel Valley",
+      "Chapel Down",
+      "Coates & Seely",
+      "Davenport",
+      "Denbies",
+      "Digby",
+      "Exton Park",
+      "Furleigh",
+      "Gusbourne",
+      "Hambledon",
+      "Harrow & Hope",
+      "Hattingley Valley",
+      "Langham",
+      "Lyme Bay",
+      "Nyetimber",
+      "Rathfinny",
+      "Ridgeview",
+      "Roebuck",
+      "Simpsons",
+      "Three Choirs",
+      "Tillingham",
+      "Westwell",
+      "Wiston",
+    ],
+  },
+  {
+    country: "Luxembourg",
+    region: null,
+    producers: ["Alice Hartmann", "Bernard-Massard", "Domaines Vinsmoselle"],
+  },
+  {
+    country: "Belgium",
+    region: null,
+    producers: ["Chant d'Éole", "Genoels-Elderen"],
+  },
+  {
+    country: "Netherlands",
+    region: null,
+    producers: ["Apostelhoeve"],
+  },
+];
