@@ -4,9 +4,14 @@ export default defineConfig({
   test: {
     projects: [
       {
-        test: { name: "packages", include: ["packages/*/test/**/*.test.ts"], testTimeout: 60_000 },
+        test: {
+          name: "packages",
+          isolate: false,
+          include: ["packages/*/test/**/*.test.ts"],
+          testTimeout: 60_000,
+        },
       },
-      "apps/*/vitest.config.{ts,mts}",
+      "{apps/*,e2e}/vitest.config.ts",
     ],
   },
 });

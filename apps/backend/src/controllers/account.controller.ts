@@ -1,0 +1,49 @@
+import { getEffectivePlanState, PLAN_LIMITS } from "@corkwell/domain/plans";
+import type { Account, Household } from "@corkwell/schemas/accounts";
+import type { CoreServices } from "../services/core-services";
+import { countAiTurns, countBottles } from "./plan-limits.controller";
+import type { Actor } from "./sessions.controller";
+import { getUser } from "./users.controller";
+
+/** `plan` is the plan in effect now, and `members` are in order of joining. */
+export async function getHousehold(
+  { database, clock }: CoreServices,
+  householdId: string,
+): Promise<Household> {
+  const [household, members] = await Promise.all([
+    database
+      .selectFrom("households")
+      .selectAll()
+      .where("id", "=", householdId)
+      .executeTakeFirstOrThrow(),
+    database
+      .selectFrom("users")
+      .select(["id", "displayName", "discoverable", "householdJoinedAt as joinedAt"])
+      .where("householdId", "=", householdId)
+      .where("deletedAt", "is", null)
+      .orderBy("householdJoinedAt")
+      .execute(),
+  ]);
+  const { plan, planStatus, planRenewsAt } = getEffectivePlanState(household, clock.getNow());
+  return {
+    id: household.id,
+    ownerId: household.ownerId,
+    inviteCode: household.inviteCode,
+    plan,
+    planStatus,
+    planRenewsAt: planRenewsAt?.toISOString() ?? null,
+    trialUsed: household.trialUsed,
+    members: members.map((member) => ({ ...member, joinedAt: member.joinedAt.toISOString() })),
+  };
+}
+
+export async function getAccount(services: CoreServices, actor: Actor): Promise<Account> {
+  const { database, clock } = services;
+  const [user, household, bottleCount, aiTurnCount] = await Promise.all([
+    getUser(database, actor.userId),
+    getHousehold(services, actor.householdId),
+    countBottles(database, actor.householdId),
+    countAiTurns(database, actor.householdId, clock.getNow()),
+  ]);
+  return { user, household, usage: { bottleCount, aiTurnCount, ...PLAN_LIMITS[household.plan] } };
+}

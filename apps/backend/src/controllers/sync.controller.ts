@@ -1,0 +1,145 @@
+import type { BottleChanges } from "@corkwell/schemas/bottles";
+import { idSchema } from "@corkwell/schemas/common";
+import type { OpeningChanges } from "@corkwell/schemas/openings";
+import { sql, type RawBuilder } from "kysely";
+import { hash } from "node:crypto";
+import { z } from "zod";
+import type { Database } from "../database/connection";
+import type { OpeningRow } from "../database/schema/cellar";
+import { decodeCursor, encodeCursor } from "../http/cursor";
+import { serializeBottle } from "./bottles.controller";
+import { serializeOpenings } from "./opening-views.controller";
+import { listPlaces } from "./places.controller";
+import type { Actor } from "./sessions.controller";
+
+const FIRST_PAGE_SIZE = 50;
+const PAGE_SIZE = 1000;
+const GUEST_OPENING_COUNT = 100;
+const NIL_UUID = "00000000-0000-0000-0000-000000000000";
+
+const syncPositionSchema = z.object({
+  householdId: idSchema,
+  version: z.int().min(0),
+  id: idSchema,
+  /** Revision of the list that is sent whole when it changes: places or guest openings. */
+  revision: z.string(),
+});
+type SyncPosition = z.infer<typeof syncPositionSchema>;
+
+interface SyncStart {
+  position: SyncPosition;
+  isFullSync: boolean;
+  pageSize: number;
+  placesVersion: number;
+}
+
+/** A cursor of another household, or one ahead of a restored database, starts a full sync. */
+async function getSyncStart(
+  database: Database,
+  householdId: string,
+  cursor: string | undefined,
+): Promise<SyncStart> {
+  const position = cursor ? decodeCursor(cursor, syncPositionSchema) : null;
+  const { version, placesVersion } = await database
+    .selectFrom("households")
+    .select(["version", "placesVersion"])
+    .where("id", "=", householdId)
+    .executeTakeFirstOrThrow();
+  if (position?.householdId === householdId && position.version <= version) {
+    return { position, isFullSync: false, pageSize: PAGE_SIZE, placesVersion };
+  }
+  return {
+    position: { householdId, version: 0, id: NIL_UUID, revision: "" },
+    isFullSync: true,
+    pageSize: FIRST_PAGE_SIZE,
+    placesVersion,
+  };
+}
+
+function createChangeFilter({ householdId, version, id }: SyncPosition): RawBuilder<boolean> {
+  return sql`household_id = ${householdId} and (version, id) > (${version}, ${id})`;
+}
+
+/** `fetchedRows` holds one row more than a page if there is a further page. */
+function createPage<Row extends { version: number; id: string }>(
+  { position, isFullSync, pageSize }: SyncStart,
+  fetchedRows: Row[],
+  revision: string,
+): { rows: Row[]; cursor: string; hasMore: boolean; isFullSync: boolean } {
+  const rows = fetchedRows.slice(0, pageSize);
+  const { version, id } = rows.at(-1) ?? position;
+  return {
+    rows,
+    cursor: encodeCursor({ ...position, version, id, revision }),
+    hasMore: fetchedRows.length > pageSize,
+    isFullSync,
+  };
+}
+
+export async function getBottleChanges(
+  database: Database,
+  { householdId }: Actor,
+  cursor: string | undefined,
+): Promise<BottleChanges> {
+  const start = await getSyncStart(database, householdId, cursor);
+  const fetchedRows = await database
+    .selectFrom("bottles")
+    .selectAll()
+    .where(createChangeFilter(start.position))
+    .orderBy("version")
+    .orderBy("id")
+    .limit(start.pageSize + 1)
+    .execute();
+  const revision = String(start.placesVersion);
+  const { rows, ...page } = createPage(start, fetchedRows, revision);
+  return {
+    ...page,
+    bottles: rows.filter((row) => !row.deletedAt).map(serializeBottle),
+    deletedIds: rows.filter((row) => row.deletedAt).map((row) => row.id),
+    places: revision === start.position.revision ? null : await listPlaces(database, householdId),
+  };
+}
+
+function listGuestOpeningRows(database: Database, actor: Actor): Promise<OpeningRow[]> {
+  return database
+    .selectFrom("openings")
+    .innerJoin("openingParticipants", "openingId", "openings.id")
+    .selectAll("openings")
+    .where("userId", "=", actor.userId)
+    .where("householdId", "is distinct from", actor.householdId)
+    .orderBy("openedAt", "desc")
+    .orderBy("id")
+    .limit(GUEST_OPENING_COUNT)
+    .execute();
+}
+
+export async function getOpeningChanges(
+  database: Database,
+  actor: Actor,
+  cursor: string | undefined,
+): Promise<OpeningChanges> {
+  const start = await getSyncStart(database, actor.householdId, cursor);
+  const [fetchedRows, guestRows] = await Promise.all([
+    database
+      .selectFrom("openings")
+      .selectAll()
+      .where(createChangeFilter(start.position))
+      .orderBy("version")
+      .orderBy("id")
+      .limit(start.pageSize + 1)
+      .execute(),
+    listGuestOpeningRows(database, actor),
+  ]);
+  const revision = hash(
+    "sha1",
+    guestRows.map(({ id, version }) => `${id}:${version}`).join(),
+    "base64url",
+  );
+  const { rows, ...page } = createPage(start, fetchedRows, revision);
+  return {
+    ...page,
+    openings: await serializeOpenings(database, rows),
+    guestOpenings:
+      revision === start.position.revision ? null : await serializeOpenings(database, guestRows),
+  };
+}

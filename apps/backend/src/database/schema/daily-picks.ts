@@ -1,0 +1,1 @@
+export type DailyPickTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type DiscoverTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TasteTables = Record<never, never>;

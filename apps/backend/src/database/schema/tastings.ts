@@ -1,0 +1,1 @@
+export type TastingTables = Record<never, never>;

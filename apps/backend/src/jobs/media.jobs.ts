@@ -1,0 +1,3 @@
+import type { Job } from "./job";
+
+export const MEDIA_JOBS: Job[] = [];

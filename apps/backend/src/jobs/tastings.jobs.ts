@@ -1,0 +1,3 @@
+import type { Job } from "./job";
+
+export const TASTING_JOBS: Job[] = [];

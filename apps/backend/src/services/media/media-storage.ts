@@ -1,0 +1,5 @@
+export type MediaStorage = object;
+
+export async function createMediaStorage(mediaDirectory: string): Promise<MediaStorage> {
+  return { mediaDirectory };
+}

@@ -1,0 +1,65 @@
+import type { Config } from "../config";
+import { createDatabase, createPool } from "../database/connection";
+import { migrateDatabase } from "../database/migrate";
+import { createRealtimeService, type RealtimeService } from "../realtime/realtime-service";
+import { createChatService, type ChatService } from "./ai/chat-service";
+import { createLabelService, type LabelService } from "./ai/label-service";
+import { systemClock } from "./clock";
+import type { CoreServices } from "./core-services";
+import { createLogger } from "./logger";
+import { createMailService, type MailService } from "./mail/mail-service";
+import { createMediaStorage, type MediaStorage } from "./media/media-storage";
+import { createRateLimiter } from "./rate-limiter";
+import { createReceiptVerifier, type ReceiptVerifier } from "./receipts/receipt-verifier";
+
+export interface AiService {
+  labels: LabelService;
+  chat: ChatService;
+}
+
+export interface Services extends CoreServices {
+  ai: AiService;
+  mail: MailService;
+  media: MediaStorage;
+  realtime: RealtimeService;
+  receipts: ReceiptVerifier;
+}
+
+export type ServiceOverrides = Partial<
+  Pick<Services, "clock" | "logger" | "rateLimiter" | "mail" | "media" | "receipts"> & AiService
+>;
+
+/** Migrates the database and builds the real implementation of each service not in `overrides`. */
+export async function createServices(
+  config: Config,
+  overrides: ServiceOverrides = {},
+): Promise<Services> {
+  const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
+  const pool = createPool(config.DATABASE_URL, logger);
+  const core: CoreServices = {
+    config,
+    logger,
+    pool,
+    database: createDatabase(pool),
+    clock: overrides.clock ?? systemClock,
+    rateLimiter: overrides.rateLimiter ?? createRateLimiter(pool),
+  };
+  await migrateDatabase(core.database);
+  return {
+    ...core,
+    ai: {
+      labels: overrides.labels ?? createLabelService(),
+      chat: overrides.chat ?? createChatService(config, logger),
+    },
+    mail: overrides.mail ?? createMailService(config),
+    media: overrides.media ?? (await createMediaStorage(config.MEDIA_DIRECTORY)),
+    realtime: await createRealtimeService(core),
+    receipts: overrides.receipts ?? createReceiptVerifier(config, core.clock),
+  };
+}
+
+export async function closeServices(services: Services): Promise<void> {
+  await services.realtime.close();
+  await services.ai.labels.close();
+  await services.database.destroy();
+}
