@@ -1,0 +1,2 @@
+/** Config plugins that generate the home-screen widgets. */
+module.exports = [];

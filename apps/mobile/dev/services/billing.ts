@@ -1,0 +1,5 @@
+import type { BillingService } from "@/lib/device/billing";
+
+export function createDevBillingService(): BillingService {
+  return {};
+}

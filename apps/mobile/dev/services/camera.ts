@@ -1,0 +1,5 @@
+import type { CameraService } from "@/lib/device/camera";
+
+export function createDevCameraService(): CameraService {
+  return {};
+}

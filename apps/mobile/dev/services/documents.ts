@@ -1,0 +1,5 @@
+import type { DocumentsService } from "@/lib/device/documents";
+
+export function createDevDocumentsService(): DocumentsService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { KeepAwakeService } from "@/lib/device/keep-awake";
+
+export function createDevKeepAwakeService(): KeepAwakeService {
+  return {};
+}

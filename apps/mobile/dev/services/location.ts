@@ -1,0 +1,5 @@
+import type { LocationService } from "@/lib/device/location";
+
+export function createDevLocationService(): LocationService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapService } from "@/lib/device/map";
+
+export function createDevMapService(): MapService {
+  return {};
+}

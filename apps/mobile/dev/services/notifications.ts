@@ -1,0 +1,5 @@
+import type { NotificationsService } from "@/lib/device/notifications";
+
+export function createDevNotificationsService(): NotificationsService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotosService } from "@/lib/device/photos";
+
+export function createDevPhotosService(): PhotosService {
+  return {};
+}

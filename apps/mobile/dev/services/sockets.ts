@@ -1,0 +1,5 @@
+import type { SocketsService } from "@/lib/device/sockets";
+
+export function createDevSocketsService(): SocketsService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { StoryCaptureService } from "@/lib/device/story-capture";
+
+export function createDevStoryCaptureService(): StoryCaptureService {
+  return {};
+}

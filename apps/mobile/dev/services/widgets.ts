@@ -1,0 +1,5 @@
+import type { WidgetsService } from "@/lib/device/widgets";
+
+export function createDevWidgetsService(): WidgetsService {
+  return {};
+}

@@ -1,0 +1,15 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { TabBar, TABS } from "@/components/ui/TabBar";
+import { usePendingLink } from "@/hooks/use-pending-link";
+
+export default function TabsLayout(): ReactNode {
+  usePendingLink();
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}

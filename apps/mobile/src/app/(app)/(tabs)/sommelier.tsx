@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import { Screen } from "@/components/ui/Screen";
+import { TabHeader } from "@/components/ui/TabHeader";
+
+export default function SommelierScreen(): ReactNode {
+  return <Screen header={<TabHeader title="Sommelier" />} />;
+}

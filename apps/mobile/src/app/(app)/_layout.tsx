@@ -1,0 +1,35 @@
+import { Stack } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { Portal } from "react-native-paper";
+import { SignedOutRedirect } from "@/components/auth/SignedOutRedirect";
+import { AccountProvider } from "@/contexts/AccountProvider";
+import { CellarProvider } from "@/contexts/CellarProvider";
+import { OnboardingGate } from "@/contexts/OnboardingGate";
+import { useSessionState } from "@/contexts/SessionProvider";
+import { TastingsProvider } from "@/contexts/TastingsProvider";
+import { TodayProvider } from "@/contexts/TodayProvider";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function SignedInLayout(): ReactNode {
+  const user = useSessionState((state) => state.session?.user);
+  const [wasOpenedSignedOut] = useState(!user);
+
+  if (!user) return <SignedOutRedirect shouldResumeLink={wasOpenedSignedOut} />;
+  return (
+    <AccountProvider key={user.id} user={user}>
+      <CellarProvider>
+        <TodayProvider>
+          <TastingsProvider>
+            {/* Sheets render in this host, so that their content can use the providers above. */}
+            <Portal.Host>
+              <OnboardingGate>
+                <Stack screenOptions={{ headerShown: false }} />
+              </OnboardingGate>
+            </Portal.Host>
+          </TastingsProvider>
+        </TodayProvider>
+      </CellarProvider>
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,5 @@
+export type CameraService = Record<string, never>;
+
+export function createCameraService(): CameraService {
+  return {};
+}

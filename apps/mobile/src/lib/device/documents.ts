@@ -1,0 +1,5 @@
+export type DocumentsService = Record<string, never>;
+
+export function createDocumentsService(): DocumentsService {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type KeepAwakeService = Record<string, never>;
+
+export function createKeepAwakeService(): KeepAwakeService {
+  return {};
+}

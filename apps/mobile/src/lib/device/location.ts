@@ -1,0 +1,5 @@
+export type LocationService = Record<string, never>;
+
+export function createLocationService(): LocationService {
+  return {};
+}

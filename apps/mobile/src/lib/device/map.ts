@@ -1,0 +1,5 @@
+export type MapService = Record<string, never>;
+
+export function createMapService(): MapService {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type NotificationsService = Record<string, never>;
+
+export function createNotificationsService(): NotificationsService {
+  return {};
+}

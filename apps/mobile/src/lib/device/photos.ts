@@ -1,0 +1,5 @@
+export type PhotosService = Record<string, never>;
+
+export function createPhotosService(): PhotosService {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type SocketsService = Record<string, never>;
+
+export function createSocketsService(): SocketsService {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type StoryCaptureService = Record<string, never>;
+
+export function createStoryCaptureService(): StoryCaptureService {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type WidgetsService = Record<string, never>;
+
+export function createWidgetsService(): WidgetsService {
+  return {};
+}

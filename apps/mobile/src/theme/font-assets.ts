@@ -1,0 +1,14 @@
+import { Fraunces_600SemiBold } from "@expo-google-fonts/fraunces/600SemiBold";
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { FONT_FAMILIES } from "./tokens";
+
+export const FONT_ASSETS = {
+  [FONT_FAMILIES.sans]: Inter_400Regular,
+  [FONT_FAMILIES.medium]: Inter_500Medium,
+  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
+  [FONT_FAMILIES.serif]: Fraunces_600SemiBold,
+  ...MaterialCommunityIcons.font,
+};
