@@ -1,3 +1,4 @@
+import type { PriceBand } from "@corkwell/domain/money";
 import type { WineColour } from "@corkwell/domain/wine";
 
 /** A widely sold wine, independent of vintage. It satisfies `WineDescription`. */
@@ -16,7 +17,7 @@ export interface CatalogWine {
   grapes: readonly string[];
   styleId: string;
   /** Typical European retail price of the usual bottle size, in whole euros. */
-  priceBandEur: { min: number; max: number };
+  priceBandEur: PriceBand;
   /** One sentence about this wine, shown to users. */
   description: string;
 }

@@ -1,3 +1,4 @@
+import type { Producer } from "../types";
 import { ASIA_AND_NORTH_AFRICA_PRODUCERS } from "./asia-and-north-africa";
 import { CENTRAL_EUROPE_PRODUCERS } from "./central-europe";
 import { EASTERN_EUROPE_PRODUCERS } from "./eastern-europe";
@@ -18,7 +19,7 @@ import { PORTUGAL_PRODUCERS } from "./portugal";
 import { SOUTH_AFRICA_PRODUCERS } from "./south-africa";
 import { SOUTH_AMERICA_PRODUCERS } from "./south-america";
 import { SPAIN_PRODUCERS } from "./spain";
-import type { Producer, ProducerGroup } from "./types";
+import type { ProducerGroup } from "./types";
 
 function expandProducerGroup({ country, region, producers }: ProducerGroup): Producer[] {
   return producers.map((entry) => {

@@ -1,15 +1,9 @@
-/** A wine producer or brand. */
-export interface Producer {
-  name: string;
-  /** Other spellings that labels use. Differences of case, accent or punctuation are not listed. */
-  aliases: readonly string[];
-  /** English country name. Null for a brand that bottles wine from several countries. */
-  country: string | null;
-  /** Home region, which is not the origin of all its wines. Null if it has no single region. */
+/** The producers and brands that share a country and a home region. */
+export interface ProducerGroup {
+  /** English country name. Empty for brands that bottle wine from several countries. */
+  country: string;
+  /** The home region, which is not the origin of every wine. Null if there is no single region. */
   region: string | null;
-}
-
-/** The producers that share a country and a home region. */
-export interface ProducerGroup extends Pick<Producer, "country" | "region"> {
+  /** An alias is another spelling on labels; case, accent and punctuation variants need none. */
   producers: readonly (string | readonly [name: string, ...aliases: string[]])[];
 }
