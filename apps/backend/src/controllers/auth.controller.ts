@@ -93,7 +93,7 @@ export async function sendEmailLink(
 }
 
 /** Any refusal rolls the transaction back, which leaves the token unconsumed. */
-export function verifyEmailLink(
+function consumeEmailLink(
   { database, clock }: Services,
   { token, profile, password }: LinkVerification,
 ): Promise<Session> {
@@ -116,6 +116,24 @@ export function verifyEmailLink(
     if (password) await replacePassword(transaction, userId, password, null);
     return startSession(transaction, userId, now);
   });
+}
+
+export async function verifyEmailLink(
+  services: Services,
+  verification: LinkVerification,
+): Promise<Session> {
+  try {
+    return await consumeEmailLink(services, verification);
+  } catch (error) {
+    // The link holds an email address, and nothing is stored about an underage person.
+    if (error instanceof ApiError && error.code === "underage") {
+      await services.database
+        .deleteFrom("emailLinks")
+        .where("tokenHash", "=", hashToken(verification.token))
+        .execute();
+    }
+    throw error;
+  }
 }
 
 export async function signInWithPassword(

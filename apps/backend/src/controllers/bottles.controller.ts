@@ -1,4 +1,9 @@
-import { BOTTLE_DEFAULTS, type Bottle, type NewBottle } from "@corkwell/schemas/bottles";
+import {
+  BOTTLE_DEFAULTS,
+  bottleSchema,
+  type Bottle,
+  type NewBottle,
+} from "@corkwell/schemas/bottles";
 import type { WineSummary } from "@corkwell/schemas/common";
 import type { Database } from "../database/connection";
 import type { BottleRow } from "../database/schema/cellar";
@@ -35,6 +40,25 @@ export function serializeBottle(row: BottleRow): Bottle {
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };
+}
+
+export function getColumnName(field: string): string {
+  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+/** The select list of a Bottle, for the prepared statements that bypass Kysely. */
+export const BOTTLE_COLUMNS = Object.keys(bottleSchema.shape)
+  .map((field) => `bottles.${getColumnName(field)} as "${field}"`)
+  .join(", ");
+
+export async function getBottle({ pool }: CoreServices, actor: Actor, id: string): Promise<Bottle> {
+  const { rows } = await pool.query<BottleRow>({
+    name: "get-bottle",
+    text: `select ${BOTTLE_COLUMNS} from bottles where id = $1 and deleted_at is null`,
+    values: [id],
+  });
+  if (rows[0]?.householdId !== actor.householdId) throw createNotFoundError("Bottle", id);
+  return serializeBottle(rows[0]);
 }
 
 export function pickWineSummary(row: WineSummary): WineSummary {

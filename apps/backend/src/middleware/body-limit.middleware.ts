@@ -18,8 +18,11 @@ export function createBodyLimit(maxBytes: number): MiddlewareHandler {
 
 export function createDefaultBodyLimit(): MiddlewareHandler {
   const limitJsonBody = createBodyLimit(MAX_JSON_BYTES);
-  return (context, next) =>
-    context.req.method === "GET" || UPLOAD_PATHS.has(context.req.path)
-      ? next()
-      : limitJsonBody(context, next);
+  return (context, next) => {
+    const { method, path } = context.req;
+    // bodyLimit builds a web stream for every request, which a declared length makes unnecessary.
+    const isWithinLimit = Number(context.req.header("Content-Length")) <= MAX_JSON_BYTES;
+    if (method === "GET" || isWithinLimit || UPLOAD_PATHS.has(path)) return next();
+    return limitJsonBody(context, next);
+  };
 }

@@ -9,13 +9,9 @@ import {
 } from "@corkwell/schemas/bottles";
 import { cursorQuerySchema, idParamsSchema } from "@corkwell/schemas/common";
 import { createRoute } from "@hono/zod-openapi";
+import { compress } from "hono/compress";
 import { updateBottle } from "../controllers/bottle-updates.controller";
-import {
-  createBottle,
-  deleteBottle,
-  getBottleRow,
-  serializeBottle,
-} from "../controllers/bottles.controller";
+import { createBottle, deleteBottle, getBottle } from "../controllers/bottles.controller";
 import { addStock, moveStock } from "../controllers/stock.controller";
 import { getBottleChanges } from "../controllers/sync.controller";
 import {
@@ -33,6 +29,7 @@ const changesRoute = createRoute({
   path: "/bottles",
   tags,
   summary: "Get the bottles and places changed after a cursor",
+  middleware: compress(),
   request: { query: cursorQuerySchema },
   responses: describeJsonResponses(bottleChangesSchema),
 });
@@ -102,8 +99,7 @@ export function registerBottleRoutes(app: App, services: Services): void {
 
   app.openapi(getRoute, async (context) => {
     const { id } = context.req.valid("param");
-    const row = await getBottleRow(services.database, context.get("actor").householdId, id);
-    return context.json(serializeBottle(row), 200);
+    return context.json(await getBottle(services, context.get("actor"), id), 200);
   });
 
   app.openapi(addRoute, async (context) => {
