@@ -74,7 +74,3 @@ export function filterBottles<Row extends FilterableBottle>(
       (!drinkSoon || isDrinkSoon(bottle, currentYear)),
   );
 }
-
-export function countBottles(bottles: readonly { quantity: number }[]): number {
-  return bottles.reduce((bottleCount, bottle) => bottleCount + bottle.quantity, 0);
-}

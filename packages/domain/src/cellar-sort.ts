@@ -1,3 +1,4 @@
+import { groupItems } from "./collections";
 import { memoizeByIdentity } from "./memoize";
 import { normalizeText } from "./text";
 import { formatVintage } from "./wine";
@@ -43,15 +44,7 @@ export function sortBottles<Row extends SortableBottle>(
   bottles: readonly Row[],
   sort: CellarSort,
 ): Row[] {
-  const getSortKey = SORT_KEY_GETTERS[sort.key];
-  const groups = new Map<string | number | null, Row[]>();
-  for (const bottle of bottles) {
-    const sortKey = getSortKey(bottle);
-    const group = groups.get(sortKey);
-    if (group) group.push(bottle);
-    else groups.set(sortKey, [bottle]);
-  }
-
+  const groups = groupItems<Row, string | number | null>(bottles, SORT_KEY_GETTERS[sort.key]);
   const rowsWithoutKey = groups.get(null) ?? [];
   groups.delete(null);
   const sortKeys = [...groups.keys()].sort();
