@@ -15,6 +15,18 @@ export const CENTRAL_EUROPE_WINES: readonly CatalogWine[] = [
       "Warm days and cold forest air at night give Willi Bründlmayer's Grüner both ripeness and bite.",
   },
   {
+    id: "chateau-dereszla-tokaji-furmint-dry",
+    producer: "Château Dereszla",
+    name: "Tokaji Furmint Dry",
+    region: "Tokaj",
+    country: "Hungary",
+    colour: "white",
+    grapes: ["Furmint"],
+    styleId: "dry-furmint",
+    priceBandEur: { min: 7, max: 10 },
+    description: "Old cellars by the Bodrog river turn out this crisp, quince-flavoured bargain.",
+  },
+  {
     id: "disznoko-tokaji-aszu-5-puttonyos",
     producer: "Disznókő",
     name: "Tokaji Aszú 5 Puttonyos",
@@ -39,6 +51,19 @@ export const CENTRAL_EUROPE_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 11, max: 15 },
     description:
       "The grape behind sweet Tokaji turns out sharp, smoky and refreshing when made dry.",
+  },
+  {
+    id: "disznoko-tokaji-late-harvest",
+    producer: "Disznókő",
+    name: "Tokaji Late Harvest",
+    region: "Tokaj",
+    country: "Hungary",
+    colour: "dessert",
+    grapes: ["Furmint"],
+    styleId: "late-harvest",
+    priceBandEur: { min: 12, max: 17 },
+    description:
+      "Whole bunches with some shrivelled berries give a bright sweet wine of peach and acacia honey.",
   },
   {
     id: "domane-wachau-gruner-veltliner-federspiel-terrassen",
@@ -145,6 +170,32 @@ export const CENTRAL_EUROPE_WINES: readonly CatalogWine[] = [
       "From a house devoted to one grape, this is its lightest and most apple-fresh tune.",
   },
   {
+    id: "lenz-moser-prestige-beerenauslese",
+    producer: "Lenz Moser",
+    name: "Prestige Beerenauslese",
+    region: "Burgenland",
+    country: "Austria",
+    colour: "dessert",
+    grapes: ["Welschriesling"],
+    styleId: "beerenauslese",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "Few true noble rot wines cost as little as this honeyed half bottle from Lake Neusiedl.",
+  },
+  {
+    id: "lenz-moser-prestige-trockenbeerenauslese",
+    producer: "Lenz Moser",
+    name: "Prestige Trockenbeerenauslese",
+    region: "Burgenland",
+    country: "Austria",
+    colour: "dessert",
+    grapes: ["Welschriesling"],
+    styleId: "beerenauslese",
+    priceBandEur: { min: 10, max: 15 },
+    description:
+      "The long word means the berries had dried to raisins on the vine, and the wine is as rich as that sounds.",
+  },
+  {
     id: "lenz-moser-selection-blauer-zweigelt",
     producer: "Lenz Moser",
     name: "Selection Blauer Zweigelt",
@@ -195,6 +246,19 @@ export const CENTRAL_EUROPE_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 24, max: 34 },
     description:
       "Aleš Kristančič farms right across the Italian border and makes this golden white with a tea-like grip.",
+  },
+  {
+    id: "nyakas-irsai-oliver",
+    producer: "Nyakas",
+    name: "Irsai Olivér",
+    region: "Etyek-Buda",
+    country: "Hungary",
+    colour: "white",
+    grapes: ["Irsai Olivér"],
+    styleId: "aromatic-white",
+    priceBandEur: { min: 5, max: 9 },
+    description:
+      "Budapest's summer white is light and dry but smells just like a bunch of Muscat grapes.",
   },
   {
     id: "oremus-mandolas-dry-furmint",
@@ -284,5 +348,30 @@ export const CENTRAL_EUROPE_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 12, max: 17 },
     description:
       "Austria's most planted red grape is all sour cherry and pepper here, beside Lake Neusiedl.",
+  },
+  {
+    id: "winzer-krems-blauer-zweigelt",
+    producer: "Winzer Krems",
+    name: "Blauer Zweigelt",
+    region: "Niederösterreich",
+    country: "Austria",
+    colour: "red",
+    grapes: ["Zweigelt"],
+    styleId: "zweigelt",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "Gentle tannins and morello cherry make it an easy red for a cold supper of ham and bread.",
+  },
+  {
+    id: "winzer-krems-sandgrube-13-gruner-veltliner",
+    producer: "Winzer Krems",
+    name: "Sandgrube 13 Grüner Veltliner",
+    region: "Niederösterreich",
+    country: "Austria",
+    colour: "white",
+    grapes: ["Grüner Veltliner"],
+    styleId: "gruner-veltliner",
+    priceBandEur: { min: 6, max: 9 },
+    description: "The Krems growers put their street address on this light, peppery white.",
   },
 ];

@@ -2,6 +2,19 @@ import type { CatalogWine } from "./types";
 
 export const EASTERN_EUROPE_WINES: readonly CatalogWine[] = [
   {
+    id: "achaia-clauss-mavrodaphne-of-patras",
+    producer: "Achaia Clauss",
+    name: "Mavrodaphne of Patras",
+    region: "Peloponnese",
+    country: "Greece",
+    colour: "fortified",
+    grapes: ["Mavrodaphne"],
+    styleId: "fortified",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "A Bavarian settler created this sweet, raisiny red in the 1800s, and it is very good with walnuts.",
+  },
+  {
     id: "boutari-moschofilero",
     producer: "Boutari",
     name: "Moschofilero",
@@ -28,6 +41,31 @@ export const EASTERN_EUROPE_WINES: readonly CatalogWine[] = [
       "One of Greece's first bottled reds is pale and firm, with a savoury note of sun-dried tomato.",
   },
   {
+    id: "cotnari-grasa-de-cotnari",
+    producer: "Cotnari",
+    name: "Grasă de Cotnari",
+    region: "Cotnari",
+    country: "Romania",
+    colour: "dessert",
+    grapes: ["Grasă de Cotnari"],
+    styleId: "moelleux",
+    priceBandEur: { min: 5, max: 9 },
+    description:
+      'The "fat" grape of north-east Romania has made soft, honeyed wine here for centuries.',
+  },
+  {
+    id: "cramele-recas-calusari-pinot-grigio",
+    producer: "Cramele Recaș",
+    name: "Calusari Pinot Grigio",
+    region: "Banat",
+    country: "Romania",
+    colour: "white",
+    grapes: ["Pinot Grigio"],
+    styleId: "pinot-grigio",
+    priceBandEur: { min: 7, max: 10 },
+    description: "Western Romania's warm hills give a peachier Pinot Grigio than the Italian kind.",
+  },
+  {
     id: "cramele-recas-calusari-pinot-noir",
     producer: "Cramele Recaș",
     name: "Calusari Pinot Noir",
@@ -39,6 +77,19 @@ export const EASTERN_EUROPE_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 7, max: 10 },
     description:
       "Named after Romanian folk dancers, it is a light, cherryish Pinot at a price few countries can match.",
+  },
+  {
+    id: "domaine-boyar-cabernet-sauvignon",
+    producer: "Domaine Boyar",
+    name: "Cabernet Sauvignon",
+    region: "Thracian Valley",
+    country: "Bulgaria",
+    colour: "red",
+    grapes: ["Cabernet Sauvignon"],
+    styleId: "cabernet-sauvignon",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "Bulgarian Cabernet was the bargain of the 1980s, and this blackcurranty one still is.",
   },
   {
     id: "domaine-sigalas-santorini-assyrtiko",
@@ -119,6 +170,19 @@ export const EASTERN_EUROPE_WINES: readonly CatalogWine[] = [
       "Pine resin goes in during fermentation, which makes perfect sense once the feta and olives arrive.",
   },
   {
+    id: "kourtaki-samos-muscat",
+    producer: "Kourtaki",
+    name: "Samos Muscat",
+    region: "Samos",
+    country: "Greece",
+    colour: "fortified",
+    grapes: ["Muscat"],
+    styleId: "fortified-muscat",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "Honeyed and golden, this island Muscat is the obvious thing to pour with baklava.",
+  },
+  {
     id: "lyrarakis-assyrtiko-voila",
     producer: "Lyrarakis",
     name: "Assyrtiko Vóila",
@@ -145,6 +209,19 @@ export const EASTERN_EUROPE_WINES: readonly CatalogWine[] = [
       "An American painter and a Georgian grower founded the cellar behind this grippy amber wine of walnut and tea.",
   },
   {
+    id: "plantaze-vranac",
+    producer: "Plantaže",
+    name: "Vranac",
+    region: "Lake Skadar",
+    country: "Montenegro",
+    colour: "red",
+    grapes: ["Vranac"],
+    styleId: "mediterranean-red",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "The grape's name means black stallion, and it grows in one of Europe's largest single vineyards.",
+  },
+  {
     id: "purcari-negru-de-purcari",
     producer: "Purcari",
     name: "Negru de Purcari",
@@ -156,6 +233,19 @@ export const EASTERN_EUROPE_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 22, max: 32 },
     description:
       "Moldova's most celebrated red comes from a winery founded in 1827, and is dark with plum and spice.",
+  },
+  {
+    id: "purcari-rara-neagra-de-purcari",
+    producer: "Purcari",
+    name: "Rară Neagră de Purcari",
+    region: "Ștefan Vodă",
+    country: "Moldova",
+    colour: "red",
+    grapes: ["Rară Neagră"],
+    styleId: "light-red",
+    priceBandEur: { min: 8, max: 12 },
+    description:
+      "An old local grape gives a pale, velvety red with dried fruit and a touch of vanilla.",
   },
   {
     id: "samos-wines-vin-doux",
@@ -171,6 +261,31 @@ export const EASTERN_EUROPE_WINES: readonly CatalogWine[] = [
       "The island's co-operative grows Muscat on mountain terraces for this sweet, grapey golden wine.",
   },
   {
+    id: "skouras-saint-george-nemea",
+    producer: "Skouras",
+    name: "Saint George Nemea",
+    region: "Nemea",
+    country: "Greece",
+    colour: "red",
+    grapes: ["Agiorgitiko"],
+    styleId: "agiorgitiko",
+    priceBandEur: { min: 10, max: 14 },
+    description:
+      "Burgundy-trained George Skouras gives this red a silky feel, with berries and clove.",
+  },
+  {
+    id: "tbilvino-alazani-valley-red",
+    producer: "Tbilvino",
+    name: "Alazani Valley Red",
+    region: "Kakheti",
+    country: "Georgia",
+    colour: "red",
+    grapes: ["Saperavi"],
+    styleId: "sweet-red",
+    priceBandEur: { min: 6, max: 10 },
+    description: "Semi-sweet and full of black cherry, it is a favourite at long Georgian feasts.",
+  },
+  {
     id: "tbilvino-qvevris-rkatsiteli",
     producer: "Tbilvino",
     name: "Qvevris Rkatsiteli",
@@ -182,6 +297,19 @@ export const EASTERN_EUROPE_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 11, max: 15 },
     description:
       "Fermented with its skins in buried clay jars, it is a gentle first amber wine, with dried apricot.",
+  },
+  {
+    id: "tbilvino-tsinandali",
+    producer: "Tbilvino",
+    name: "Tsinandali",
+    region: "Kakheti",
+    country: "Georgia",
+    colour: "white",
+    grapes: ["Rkatsiteli", "Mtsvane"],
+    styleId: "crisp-white",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "Georgia's classic European-style white sees no clay jars and tastes of quince and meadow flowers.",
   },
   {
     id: "teliani-valley-kindzmarauli",

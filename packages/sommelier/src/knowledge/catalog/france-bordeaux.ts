@@ -2,6 +2,32 @@ import type { CatalogWine } from "./types";
 
 export const FRANCE_BORDEAUX_WINES: readonly CatalogWine[] = [
   {
+    id: "baron-de-lestac-bordeaux-rouge",
+    producer: "Baron de Lestac",
+    name: "Bordeaux Rouge",
+    region: "Bordeaux",
+    country: "France",
+    colour: "red",
+    grapes: ["Merlot", "Cabernet Sauvignon"],
+    styleId: "red-bordeaux",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "Lestac is an anagram of Castel, the family behind this oaky staple of French supermarkets.",
+  },
+  {
+    id: "calvet-reserve-merlot-cabernet-sauvignon",
+    producer: "Calvet",
+    name: "Réserve Merlot Cabernet Sauvignon",
+    region: "Bordeaux",
+    country: "France",
+    colour: "red",
+    grapes: ["Merlot", "Cabernet Sauvignon"],
+    styleId: "red-bordeaux",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "A merchant name dating from 1818 offers light, curranty claret for a midweek shepherd's pie.",
+  },
+  {
     id: "chateau-bastor-lamontagne",
     producer: "Château Bastor-Lamontagne",
     name: "Château Bastor-Lamontagne",
@@ -376,6 +402,19 @@ export const FRANCE_BORDEAUX_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 8, max: 12 },
     description:
       "Created with the wine professor Denis Dubourdieu, this helped show how zesty dry white Bordeaux could be.",
+  },
+  {
+    id: "michel-lynch-sauvignon-blanc",
+    producer: "Michel Lynch",
+    name: "Sauvignon Blanc",
+    region: "Bordeaux",
+    country: "France",
+    colour: "white",
+    grapes: ["Sauvignon Blanc"],
+    styleId: "white-bordeaux",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "This brisk, grassy white borrows its name from an eighteenth-century owner of Lynch-Bages.",
   },
   {
     id: "mouton-cadet-bordeaux-blanc",

@@ -40,6 +40,19 @@ export const FRANCE_BURGUNDY_WINES: readonly CatalogWine[] = [
       "A sunny plateau above Lugny gives this unoaked co-operative white its ripe melon and honeysuckle.",
   },
   {
+    id: "chateau-de-pizay-morgon",
+    producer: "Château de Pizay",
+    name: "Morgon",
+    region: "Morgon",
+    country: "France",
+    colour: "red",
+    grapes: ["Gamay"],
+    styleId: "beaujolais-cru",
+    priceBandEur: { min: 10, max: 14 },
+    description:
+      "One of the largest and oldest estates in Beaujolais makes this dark-cherried red for coq au vin.",
+  },
+  {
     id: "chateau-des-jacques-moulin-a-vent",
     producer: "Château des Jacques",
     name: "Moulin-à-Vent",
@@ -105,6 +118,19 @@ export const FRANCE_BURGUNDY_WINES: readonly CatalogWine[] = [
       "Faiveley owns all of this vineyard, whose name promises raspberries and whose wine delivers them.",
   },
   {
+    id: "georges-duboeuf-beaujolais-nouveau",
+    producer: "Georges Duboeuf",
+    name: "Beaujolais Nouveau",
+    region: "Beaujolais",
+    country: "France",
+    colour: "red",
+    grapes: ["Gamay"],
+    styleId: "beaujolais-nouveau",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "Released on the third Thursday of November, it is only weeks old and tastes of cherry sweets.",
+  },
+  {
     id: "georges-duboeuf-beaujolais-villages",
     producer: "Georges Duboeuf",
     name: "Beaujolais-Villages",
@@ -129,6 +155,19 @@ export const FRANCE_BURGUNDY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 13, max: 18 },
     description:
       "Pink granite soil gives it a scent of iris and roses that suits the village's name.",
+  },
+  {
+    id: "georges-duboeuf-morgon",
+    producer: "Georges Duboeuf",
+    name: "Morgon",
+    region: "Morgon",
+    country: "France",
+    colour: "red",
+    grapes: ["Gamay"],
+    styleId: "beaujolais-cru",
+    priceBandEur: { min: 11, max: 15 },
+    description:
+      "Morgon's crumbling rock gives a fleshier Gamay than its neighbours, with kirsch and ripe plum.",
   },
   {
     id: "henry-fessy-brouilly",
@@ -248,6 +287,19 @@ export const FRANCE_BURGUNDY_WINES: readonly CatalogWine[] = [
       "Crunchy cherry and a twist of pepper make this a fine red to cool slightly and pour with charcuterie.",
   },
   {
+    id: "louis-jadot-bourgogne-aligote",
+    producer: "Louis Jadot",
+    name: "Bourgogne Aligoté",
+    region: "Burgundy",
+    country: "France",
+    colour: "white",
+    grapes: ["Aligoté"],
+    styleId: "aligote",
+    priceBandEur: { min: 13, max: 18 },
+    description:
+      "Burgundy's other white grape is lean and lemony, and becomes a true kir with a dash of cassis.",
+  },
+  {
     id: "louis-jadot-bourgogne-pinot-noir",
     producer: "Louis Jadot",
     name: "Bourgogne Pinot Noir",
@@ -363,6 +415,19 @@ export const FRANCE_BURGUNDY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 32, max: 45 },
     description:
       "The family's home village is easy to overlook, which keeps this juicy, toasty Pinot within reach.",
+  },
+  {
+    id: "veuve-ambal-cremant-de-bourgogne-grande-cuvee-brut",
+    producer: "Veuve Ambal",
+    name: "Crémant de Bourgogne Grande Cuvée Brut",
+    region: "Crémant de Bourgogne",
+    country: "France",
+    colour: "sparkling",
+    grapes: ["Chardonnay", "Pinot Noir"],
+    styleId: "cremant",
+    priceBandEur: { min: 9, max: 13 },
+    description:
+      "A widow founded this house in 1898, and citrusy Burgundian bubbles have been its trade ever since.",
   },
   {
     id: "vignerons-de-buxy-montagny-premier-cru",

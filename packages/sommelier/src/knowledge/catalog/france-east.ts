@@ -2,6 +2,19 @@ import type { CatalogWine } from "./types";
 
 export const FRANCE_EAST_WINES: readonly CatalogWine[] = [
   {
+    id: "arthur-metz-cremant-dalsace-brut",
+    producer: "Arthur Metz",
+    name: "Crémant d'Alsace Brut",
+    region: "Crémant d'Alsace",
+    country: "France",
+    colour: "sparkling",
+    grapes: ["Pinot Blanc", "Auxerrois"],
+    styleId: "cremant",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "One of Alsace's biggest crémant makers keeps this one soft, fresh and full of orchard fruit.",
+  },
+  {
     id: "benedicte-stephane-tissot-trousseau-singulier",
     producer: "Bénédicte & Stéphane Tissot",
     name: "Trousseau Singulier",
@@ -193,6 +206,31 @@ export const FRANCE_EAST_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 8, max: 12 },
     description:
       "The same grape as Pinot Grigio turns rounder here, with ripe pear and a wisp of smoke.",
+  },
+  {
+    id: "wolfberger-pinot-noir-signature",
+    producer: "Wolfberger",
+    name: "Pinot Noir Signature",
+    region: "Alsace",
+    country: "France",
+    colour: "red",
+    grapes: ["Pinot Noir"],
+    styleId: "pinot-noir",
+    priceBandEur: { min: 8, max: 12 },
+    description: "Alsace's only red grape makes a pale, cherryish wine that is nicest cellar cool.",
+  },
+  {
+    id: "wolfberger-riesling-signature",
+    producer: "Wolfberger",
+    name: "Riesling Signature",
+    region: "Alsace",
+    country: "France",
+    colour: "white",
+    grapes: ["Riesling"],
+    styleId: "alsace-riesling",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "The Eguisheim co-operative's dry, lemony Riesling is the natural thing to pour with choucroute.",
   },
   {
     id: "zind-humbrecht-pinot-gris-roche-calcaire",

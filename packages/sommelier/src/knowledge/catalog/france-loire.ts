@@ -2,6 +2,19 @@ import type { CatalogWine } from "./types";
 
 export const FRANCE_LOIRE_WINES: readonly CatalogWine[] = [
   {
+    id: "ackerman-cremant-de-loire-brut",
+    producer: "Ackerman",
+    name: "Crémant de Loire Brut",
+    region: "Crémant de Loire",
+    country: "France",
+    colour: "sparkling",
+    grapes: ["Chenin Blanc", "Chardonnay"],
+    styleId: "cremant",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "Saumur's oldest sparkling house, founded in 1811, ages this appley fizz in chalky caves.",
+  },
+  {
     id: "bernard-baudry-chinon-les-granges",
     producer: "Bernard Baudry",
     name: "Chinon Les Granges",
@@ -52,6 +65,19 @@ export const FRANCE_LOIRE_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 9, max: 13 },
     description:
       "A winter on its yeast gives this light, lemony white from near Nantes a faint, refreshing prickle.",
+  },
+  {
+    id: "chateau-moncontour-vouvray-brut",
+    producer: "Château Moncontour",
+    name: "Vouvray Brut",
+    region: "Vouvray",
+    country: "France",
+    colour: "sparkling",
+    grapes: ["Chenin Blanc"],
+    styleId: "cremant",
+    priceBandEur: { min: 9, max: 13 },
+    description:
+      "Balzac longed to own this château, which now turns Chenin into fine, quince-flavoured bubbles.",
   },
   {
     id: "de-ladoucette-pouilly-fume",
@@ -158,6 +184,19 @@ export const FRANCE_LOIRE_WINES: readonly CatalogWine[] = [
       "Two cousins farm flint and limestone biodynamically to make this pure, tingling white.",
   },
   {
+    id: "gratien-meyer-saumur-brut",
+    producer: "Gratien & Meyer",
+    name: "Saumur Brut",
+    region: "Saumur",
+    country: "France",
+    colour: "sparkling",
+    grapes: ["Chenin Blanc"],
+    styleId: "cremant",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "From cellars in the cliff above the Loire comes a dry, floral sparkler for not much money.",
+  },
+  {
     id: "henri-bourgeois-petit-bourgeois-sauvignon-blanc",
     producer: "Henri Bourgeois",
     name: "Petit Bourgeois Sauvignon Blanc",
@@ -247,5 +286,18 @@ export const FRANCE_LOIRE_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 6, max: 9 },
     description:
       "Light and slightly sweet, this strawberry pink from the Loire is a good friend to a mild curry.",
+  },
+  {
+    id: "sauvion-vouvray",
+    producer: "Sauvion",
+    name: "Vouvray",
+    region: "Vouvray",
+    country: "France",
+    colour: "white",
+    grapes: ["Chenin Blanc"],
+    styleId: "off-dry-chenin",
+    priceBandEur: { min: 9, max: 13 },
+    description:
+      "A little sweetness rounds off the pear and honey, which makes it good with pork and apples.",
   },
 ];

@@ -28,6 +28,19 @@ export const FRANCE_RHONE_WINES: readonly CatalogWine[] = [
       "The co-operative at the foot of Hermitage hill offers true peppery northern Syrah at a fair price.",
   },
   {
+    id: "cellier-des-dauphins-prestige-rose",
+    producer: "Cellier des Dauphins",
+    name: "Prestige Rosé",
+    region: "Côtes du Rhône",
+    country: "France",
+    colour: "rose",
+    grapes: ["Grenache", "Cinsault", "Syrah"],
+    styleId: "rose",
+    priceBandEur: { min: 4, max: 7 },
+    description:
+      "The squat bottle is a familiar sight on French campsite tables, full of dry, redcurrant-flavoured pink.",
+  },
+  {
     id: "cellier-des-dauphins-reserve-rouge",
     producer: "Cellier des Dauphins",
     name: "Réserve Rouge",
@@ -245,6 +258,19 @@ export const FRANCE_RHONE_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 13, max: 18 },
     description:
       "Vinsobres sits high and breezy enough to suit Syrah, which adds black olive and violet to the blend.",
+  },
+  {
+    id: "la-vieille-ferme-blanc",
+    producer: "La Vieille Ferme",
+    name: "Blanc",
+    region: "Rhône Valley",
+    country: "France",
+    colour: "white",
+    grapes: ["Grenache Blanc", "Bourboulenc", "Vermentino"],
+    styleId: "white-rhone",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "The white with the chickens on the label is soft, unoaked and scented with pear and blossom.",
   },
   {
     id: "la-vieille-ferme-rose",

@@ -2,6 +2,19 @@ import type { CatalogWine } from "./types";
 
 export const FRANCE_SOUTH_WINES: readonly CatalogWine[] = [
   {
+    id: "arrogant-frog-ribet-red-cabernet-sauvignon-merlot",
+    producer: "Arrogant Frog",
+    name: "Ribet Red Cabernet Sauvignon Merlot",
+    region: "Pays d'Oc",
+    country: "France",
+    colour: "red",
+    grapes: ["Cabernet Sauvignon", "Merlot"],
+    styleId: "red-blend",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "Jean-Claude Mas pokes fun at French wine snobbery with a dapper frog and plenty of ripe fruit.",
+  },
+  {
     id: "chateau-de-monbazillac-monbazillac",
     producer: "Château de Monbazillac",
     name: "Monbazillac",
@@ -106,6 +119,19 @@ export const FRANCE_SOUTH_WINES: readonly CatalogWine[] = [
       "Picked in late October in sight of the Pyrenees, it is sweet and sharp like a ripe mango.",
   },
   {
+    id: "domaine-cazes-muscat-de-rivesaltes",
+    producer: "Domaine Cazes",
+    name: "Muscat de Rivesaltes",
+    region: "Muscat de Rivesaltes",
+    country: "France",
+    colour: "fortified",
+    grapes: ["Muscat of Alexandria", "Muscat"],
+    styleId: "fortified-muscat",
+    priceBandEur: { min: 12, max: 17 },
+    description:
+      "A large biodynamic estate near Perpignan catches lemon, mint and fresh grapes in this sweet wine.",
+  },
+  {
     id: "domaine-de-lhortus-bergerie-de-lhortus-rouge",
     producer: "Domaine de l'Hortus",
     name: "Bergerie de l'Hortus Rouge",
@@ -171,6 +197,19 @@ export const FRANCE_SOUTH_WINES: readonly CatalogWine[] = [
       "Named for the thrushes that arrive as the grapes turn sweet, it tastes of pineapple with a tangy finish.",
   },
   {
+    id: "domaine-tariquet-rose-de-pressee",
+    producer: "Domaine Tariquet",
+    name: "Rosé de Pressée",
+    region: "Côtes de Gascogne",
+    country: "France",
+    colour: "rose",
+    grapes: ["Merlot", "Cabernet Franc", "Syrah"],
+    styleId: "rose",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "Red grapes are handled like white ones here, for a crisp pink with raspberry and a little spice.",
+  },
+  {
     id: "domaine-tempier-bandol-rose",
     producer: "Domaine Tempier",
     name: "Bandol Rosé",
@@ -208,6 +247,19 @@ export const FRANCE_SOUTH_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 30, max: 42 },
     description:
       "The Otts were taking rosé seriously a century ago, and this fine, satiny one comes from their first estate.",
+  },
+  {
+    id: "georges-vigouroux-pigmentum-malbec",
+    producer: "Georges Vigouroux",
+    name: "Pigmentum Malbec",
+    region: "Cahors",
+    country: "France",
+    colour: "red",
+    grapes: ["Malbec"],
+    styleId: "cahors",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "The name nods to the deep colour of Cahors, shown here in a fruity style with soft edges.",
   },
   {
     id: "gerard-bertrand-cote-des-roses-rose",
@@ -249,6 +301,43 @@ export const FRANCE_SOUTH_WINES: readonly CatalogWine[] = [
       "The bottle with the crooked neck holds a soft, simple red that tastes of blackcurrant jam.",
   },
   {
+    id: "jp-chenet-colombard-sauvignon",
+    producer: "JP. Chenet",
+    name: "Colombard-Sauvignon",
+    region: "Côtes de Gascogne",
+    country: "France",
+    colour: "white",
+    grapes: ["Colombard", "Sauvignon Blanc"],
+    styleId: "crisp-white",
+    priceBandEur: { min: 4, max: 7 },
+    description: "Tangy Colombard gives this simple white its taste of grapefruit and green apple.",
+  },
+  {
+    id: "jp-chenet-grenache-cinsault",
+    producer: "JP. Chenet",
+    name: "Grenache-Cinsault",
+    region: "Pays d'Oc",
+    country: "France",
+    colour: "rose",
+    grapes: ["Grenache", "Cinsault"],
+    styleId: "rose",
+    priceBandEur: { min: 4, max: 7 },
+    description:
+      "Two classic southern grapes make a light strawberry pink that will not mind an ice cube.",
+  },
+  {
+    id: "jp-chenet-merlot",
+    producer: "JP. Chenet",
+    name: "Merlot",
+    region: "Pays d'Oc",
+    country: "France",
+    colour: "red",
+    grapes: ["Merlot"],
+    styleId: "merlot",
+    priceBandEur: { min: 4, max: 7 },
+    description: "One of France's most exported reds is round, plummy and asks nothing of you.",
+  },
+  {
     id: "laurent-miquel-nord-sud-viognier",
     producer: "Laurent Miquel",
     name: "Nord Sud Viognier",
@@ -273,6 +362,31 @@ export const FRANCE_SOUTH_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 7, max: 10 },
     description:
       "Two Burgundians went south to make this sunny Chardonnay with pear and a dab of butter.",
+  },
+  {
+    id: "les-jamelles-pinot-noir",
+    producer: "Les Jamelles",
+    name: "Pinot Noir",
+    region: "Pays d'Oc",
+    country: "France",
+    colour: "red",
+    grapes: ["Pinot Noir"],
+    styleId: "pinot-noir",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "Cooler hillsides of the Languedoc give a ripe, strawberry-jam Pinot for far less than Burgundy.",
+  },
+  {
+    id: "les-jamelles-viognier",
+    producer: "Les Jamelles",
+    name: "Viognier",
+    region: "Pays d'Oc",
+    country: "France",
+    colour: "white",
+    grapes: ["Viognier"],
+    styleId: "viognier",
+    priceBandEur: { min: 7, max: 10 },
+    description: "Plump with apricot and white flowers, it sits happily next to a chicken korma.",
   },
   {
     id: "listel-grain-de-gris",
@@ -444,6 +558,32 @@ export const FRANCE_SOUTH_WINES: readonly CatalogWine[] = [
       "Jean-Claude Mas offers Viognier's apricot and blossom at a small fraction of the price of Condrieu.",
   },
   {
+    id: "roche-mazet-cabernet-sauvignon",
+    producer: "Roche Mazet",
+    name: "Cabernet Sauvignon",
+    region: "Pays d'Oc",
+    country: "France",
+    colour: "red",
+    grapes: ["Cabernet Sauvignon"],
+    styleId: "cabernet-sauvignon",
+    priceBandEur: { min: 3, max: 6 },
+    description:
+      "A best-seller in French supermarkets, it pairs ripe blackcurrant with a hint of toasted wood.",
+  },
+  {
+    id: "roche-mazet-chardonnay",
+    producer: "Roche Mazet",
+    name: "Chardonnay",
+    region: "Pays d'Oc",
+    country: "France",
+    colour: "white",
+    grapes: ["Chardonnay"],
+    styleId: "chardonnay",
+    priceBandEur: { min: 3, max: 6 },
+    description:
+      "Mediterranean sun and a touch of oak give this budget white a soft, vanilla-edged roundness.",
+  },
+  {
     id: "saint-hilaire-blanquette-de-limoux-brut",
     producer: "Saint-Hilaire",
     name: "Blanquette de Limoux Brut",
@@ -455,6 +595,19 @@ export const FRANCE_SOUTH_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 10, max: 14 },
     description:
       "Limoux claims to have had bubbles before Champagne, and the local Mauzac grape tastes of apple peel.",
+  },
+  {
+    id: "uby-n-3-colombard-sauvignon",
+    producer: "Uby",
+    name: "N°3 Colombard Sauvignon",
+    region: "Côtes de Gascogne",
+    country: "France",
+    colour: "white",
+    grapes: ["Colombard", "Sauvignon Blanc"],
+    styleId: "crisp-white",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "Low in alcohol and bursting with grapefruit, it is south-west France's favourite kind of apéritif.",
   },
   {
     id: "uby-n-4-gros-et-petit-manseng",

@@ -106,6 +106,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "A family in the wine trade since 1385 rounds out Sangiovese with French grapes for this smooth, plummy red.",
   },
   {
+    id: "araldica-barbera-dasti",
+    producer: "Araldica",
+    name: "Barbera d'Asti",
+    region: "Barbera d'Asti",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Barbera"],
+    styleId: "barbera",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "Growers in the Monferrato hills make this mouth-watering, damson-flavoured red for mushroom pasta.",
+  },
+  {
     id: "araldica-la-luciana-gavi",
     producer: "Araldica",
     name: "La Luciana Gavi",
@@ -157,6 +170,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "The estate that introduced many Americans to Brunello makes a rounded one, with cherry jam and liquorice.",
   },
   {
+    id: "batasiolo-bosc-dla-rei-moscato-dasti",
+    producer: "Batasiolo",
+    name: "Bosc dla Rei Moscato d'Asti",
+    region: "Moscato d'Asti",
+    country: "Italy",
+    colour: "sparkling",
+    grapes: ["Muscat"],
+    styleId: "moscato-d-asti",
+    priceBandEur: { min: 9, max: 13 },
+    description:
+      "A Barolo house makes this barely fizzy sweet white, which is lovely with a fruit salad.",
+  },
+  {
     id: "benanti-etna-bianco",
     producer: "Benanti",
     name: "Etna Bianco",
@@ -194,6 +220,32 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 15, max: 21 },
     description:
       "Named after the clay of its steep hills, it smells of meadow flowers and ripe pear.",
+  },
+  {
+    id: "bolla-bardolino",
+    producer: "Bolla",
+    name: "Bardolino",
+    region: "Bardolino",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Corvina", "Rondinella"],
+    styleId: "valpolicella",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "From the shore of Lake Garda, it is barely darker than a rosé and just as good cool.",
+  },
+  {
+    id: "bolla-soave-classico",
+    producer: "Bolla",
+    name: "Soave Classico",
+    region: "Soave",
+    country: "Italy",
+    colour: "white",
+    grapes: ["Garganega"],
+    styleId: "soave",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "For a generation of Americans, Soave simply meant this gentle, pear-flavoured bottle.",
   },
   {
     id: "bolla-valpolicella-classico",
@@ -274,6 +326,45 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "It comes from the village that shares the grape's name, and is dry, golden and heady with roses and cloves.",
   },
   {
+    id: "cavicchioli-lambrusco-di-sorbara",
+    producer: "Cavicchioli",
+    name: "Lambrusco di Sorbara",
+    region: "Lambrusco di Sorbara",
+    country: "Italy",
+    colour: "sparkling",
+    grapes: ["Lambrusco"],
+    styleId: "lambrusco",
+    priceBandEur: { min: 4, max: 8 },
+    description:
+      "Modena's palest Lambrusco smells of violets and cuts through a bowl of tortellini.",
+  },
+  {
+    id: "cavit-pinot-grigio",
+    producer: "Cavit",
+    name: "Pinot Grigio",
+    region: "Veneto",
+    country: "Italy",
+    colour: "white",
+    grapes: ["Pinot Grigio"],
+    styleId: "pinot-grigio",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "A big group of Trentino co-operatives makes this pale, light white that suits almost any salad.",
+  },
+  {
+    id: "cecchi-chianti",
+    producer: "Cecchi",
+    name: "Chianti",
+    region: "Chianti",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Sangiovese"],
+    styleId: "chianti",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "A Tuscan family in the trade since 1893 makes this fresh, violet-tinged red for pasta.",
+  },
+  {
     id: "ceretto-blange-arneis",
     producer: "Ceretto",
     name: "Blangé Arneis",
@@ -285,6 +376,32 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 16, max: 22 },
     description:
       "A tiny prickle lifts the pear and apple in the bottle that made Arneis fashionable.",
+  },
+  {
+    id: "cinzano-asti",
+    producer: "Cinzano",
+    name: "Asti",
+    region: "Asti",
+    country: "Italy",
+    colour: "sparkling",
+    grapes: ["Muscat"],
+    styleId: "moscato-d-asti",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "All its sweetness comes from the Moscato grapes themselves, along with a scent of acacia and sage.",
+  },
+  {
+    id: "citra-montepulciano-dabruzzo",
+    producer: "Citra",
+    name: "Montepulciano d'Abruzzo",
+    region: "Montepulciano d'Abruzzo",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Montepulciano"],
+    styleId: "montepulciano",
+    priceBandEur: { min: 4, max: 8 },
+    description:
+      "Thousands of small growers between the mountains and the Adriatic supply this hearty pizza red.",
   },
   {
     id: "cleto-chiarli-vecchia-modena-premium",
@@ -323,6 +440,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 14, max: 20 },
     description:
       "Brunello's younger sibling comes here from a big organic estate, and is fresh and ready years sooner.",
+  },
+  {
+    id: "corvo-rosso",
+    producer: "Corvo",
+    name: "Rosso",
+    region: "Sicily",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Nero d'Avola"],
+    styleId: "nero-d-avola",
+    priceBandEur: { min: 5, max: 9 },
+    description:
+      "A Sicilian name since 1824, it is a warm, cherryish red for pasta with aubergine.",
   },
   {
     id: "cos-frappato",
@@ -387,6 +517,18 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     styleId: "primitivo",
     priceBandEur: { min: 6, max: 9 },
     description: "Very smooth and a touch sweet, it wins over people who find most reds too dry.",
+  },
+  {
+    id: "fantini-cerasuolo-dabruzzo",
+    producer: "Fantini",
+    name: "Cerasuolo d'Abruzzo",
+    region: "Cerasuolo d'Abruzzo",
+    country: "Italy",
+    colour: "rose",
+    grapes: ["Montepulciano"],
+    styleId: "full-rose",
+    priceBandEur: { min: 6, max: 10 },
+    description: "Cerasuolo means cherry-coloured, and this deep pink tastes just as it looks.",
   },
   {
     id: "fantini-montepulciano-dabruzzo",
@@ -491,6 +633,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     description: "This youthful take on stern Aglianico puts the blackberry and liquorice first.",
   },
   {
+    id: "feudo-arancio-grillo",
+    producer: "Feudo Arancio",
+    name: "Grillo",
+    region: "Sicily",
+    country: "Italy",
+    colour: "white",
+    grapes: ["Grillo"],
+    styleId: "italian-white",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "Once grown mostly for Marsala, Grillo makes a sunny dry white with mango and jasmine.",
+  },
+  {
     id: "florio-vecchioflorio-marsala-superiore-secco",
     producer: "Florio",
     name: "Vecchioflorio Marsala Superiore Secco",
@@ -502,6 +657,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 9, max: 14 },
     description:
       "Aged in seaside cellars built in the 1830s, it offers dates and toasted almond with a drier finish.",
+  },
+  {
+    id: "fontana-candida-frascati",
+    producer: "Fontana Candida",
+    name: "Frascati",
+    region: "Frascati",
+    country: "Italy",
+    colour: "white",
+    grapes: ["Malvasia", "Trebbiano"],
+    styleId: "italian-white",
+    priceBandEur: { min: 5, max: 9 },
+    description:
+      "Rome's house white grows on old volcanoes south of the city and goes down well with carbonara.",
   },
   {
     id: "fontanafredda-barolo-serralunga-dalba",
@@ -569,6 +737,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "The cool hills of Rufina, east of Florence, give this riserva its firm, fragrant sour cherry.",
   },
   {
+    id: "frescobaldi-remole-rosso",
+    producer: "Frescobaldi",
+    name: "Rèmole Rosso",
+    region: "Tuscany",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Sangiovese", "Cabernet Sauvignon"],
+    styleId: "sangiovese",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "A little Cabernet adds blackcurrant to the cherry in this noble family's simplest red.",
+  },
+  {
     id: "g-d-vajra-barolo-albe",
     producer: "G.D. Vajra",
     name: "Barolo Albe",
@@ -606,6 +787,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 210, max: 290 },
     description:
       "The family's flagship since 1859, this silky Nebbiolo made a small village famous around the world.",
+  },
+  {
+    id: "gancia-asti",
+    producer: "Gancia",
+    name: "Asti",
+    region: "Asti",
+    country: "Italy",
+    colour: "sparkling",
+    grapes: ["Muscat"],
+    styleId: "moscato-d-asti",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "Carlo Gancia made Italy's first sparkling wine in 1865, and his house still excels at this sweet, foamy style.",
   },
   {
     id: "guado-al-tasso-il-bruciato",
@@ -672,6 +866,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "Silvio Jermann's version has the texture and ripe pear depth that made Friuli's whites famous.",
   },
   {
+    id: "la-gioiosa-prosecco-treviso",
+    producer: "La Gioiosa",
+    name: "Prosecco Treviso",
+    region: "Prosecco",
+    country: "Italy",
+    colour: "sparkling",
+    grapes: ["Glera"],
+    styleId: "prosecco",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "Its name recalls Treviso's medieval nickname, the joyous land, and it tastes of golden apples.",
+  },
+  {
     id: "la-marca-prosecco",
     producer: "La Marca",
     name: "Prosecco",
@@ -711,6 +918,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "The house that made this village's name still offers its warm, bittersweet plum for very little.",
   },
   {
+    id: "maculan-dindarello",
+    producer: "Maculan",
+    name: "Dindarello",
+    region: "Veneto",
+    country: "Italy",
+    colour: "dessert",
+    grapes: ["Muscat"],
+    styleId: "passito",
+    priceBandEur: { min: 12, max: 17 },
+    description:
+      "Moscato grapes dry for about a month, just enough to concentrate their orange blossom and honey.",
+  },
+  {
     id: "martini-asti",
     producer: "Martini",
     name: "Asti",
@@ -724,6 +944,32 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "Sweet, grapey and low in alcohol, it is the traditional thing to open with panettone.",
   },
   {
+    id: "martini-prosecco",
+    producer: "Martini",
+    name: "Prosecco",
+    region: "Prosecco",
+    country: "Italy",
+    colour: "sparkling",
+    grapes: ["Glera"],
+    styleId: "prosecco",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "The vermouth house has long made bubbles too, and these are light with apple and thyme.",
+  },
+  {
+    id: "maschio-prosecco-treviso-extra-dry",
+    producer: "Maschio",
+    name: "Prosecco Treviso Extra Dry",
+    region: "Prosecco",
+    country: "Italy",
+    colour: "sparkling",
+    grapes: ["Glera"],
+    styleId: "prosecco",
+    priceBandEur: { min: 5, max: 9 },
+    description:
+      '"Extra dry" really means a little sweet, which is why this peachy fizz slips down so easily.',
+  },
+  {
     id: "masciarelli-montepulciano-dabruzzo",
     producer: "Masciarelli",
     name: "Montepulciano d'Abruzzo",
@@ -735,6 +981,18 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 8, max: 12 },
     description:
       "Gianni Masciarelli raised Abruzzo's sights, and even his simplest red is full of honest black cherry.",
+  },
+  {
+    id: "masi-bonacosta-valpolicella-classico",
+    producer: "Masi",
+    name: "Bonacosta Valpolicella Classico",
+    region: "Valpolicella",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Corvina", "Rondinella", "Molinara"],
+    styleId: "valpolicella",
+    priceBandEur: { min: 9, max: 13 },
+    description: "The same grapes as Amarone, used fresh, give a lively cherry red for risotto.",
   },
   {
     id: "masi-campofiorin",
@@ -813,6 +1071,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 10, max: 14 },
     description:
       "This dry, purple, foaming red is exactly what they drink with Parma ham and lasagne.",
+  },
+  {
+    id: "melini-chianti",
+    producer: "Melini",
+    name: "Chianti",
+    region: "Chianti",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Sangiovese"],
+    styleId: "chianti",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "One of Chianti's oldest names keeps to the light, tart style that wakes up a tomato sauce.",
   },
   {
     id: "mezzacorona-pinot-grigio",
@@ -905,6 +1176,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "The great coastal estate's most affordable red is supple with ripe berries and Mediterranean herbs.",
   },
   {
+    id: "pasqua-passimento-rosso",
+    producer: "Pasqua",
+    name: "Passimento Rosso",
+    region: "Veneto",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Merlot", "Corvina", "Croatina"],
+    styleId: "appassimento",
+    priceBandEur: { min: 9, max: 13 },
+    description:
+      "The label copies the love notes on Juliet's wall, and part-dried grapes make the wine soft and rich.",
+  },
+  {
     id: "pellegrino-marsala-superiore-garibaldi-dolce",
     producer: "Pellegrino",
     name: "Marsala Superiore Garibaldi Dolce",
@@ -916,6 +1200,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 8, max: 13 },
     description:
       "Sweet with raisin and caramel, it makes a proper zabaglione and is nice to sip while you whisk.",
+  },
+  {
+    id: "pellegrino-pantelleria-passito-liquoroso",
+    producer: "Pellegrino",
+    name: "Pantelleria Passito Liquoroso",
+    region: "Pantelleria",
+    country: "Italy",
+    colour: "fortified",
+    grapes: ["Zibibbo"],
+    styleId: "fortified-muscat",
+    priceBandEur: { min: 9, max: 14 },
+    description:
+      "Sun-dried island Muscat, lightly fortified, tastes of dried apricots and candied peel.",
   },
   {
     id: "piccini-chianti",
@@ -1073,6 +1370,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "Once famous for its straw flask, it is still the light, tangy red that pizza night asks for.",
   },
   {
+    id: "ruffino-orvieto-classico",
+    producer: "Ruffino",
+    name: "Orvieto Classico",
+    region: "Orvieto",
+    country: "Italy",
+    colour: "white",
+    grapes: ["Grechetto", "Trebbiano"],
+    styleId: "italian-white",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "Umbria's clifftop town gives its name to this mild white of green apple and almond.",
+  },
+  {
     id: "ruffino-riserva-ducale",
     producer: "Ruffino",
     name: "Riserva Ducale",
@@ -1084,6 +1394,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 18, max: 26 },
     description:
       "The name recalls wine set aside for the Duke of Aosta, and it tastes of cherry, tobacco and old wood.",
+  },
+  {
+    id: "san-marzano-il-pumo-negroamaro",
+    producer: "San Marzano",
+    name: "Il Pumo Negroamaro",
+    region: "Salento",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Negroamaro"],
+    styleId: "negroamaro",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "The grape's name suggests black and bitter, but this one is soft, with dark berries and thyme.",
   },
   {
     id: "san-marzano-sessantanni-primitivo-di-manduria",
@@ -1216,6 +1539,32 @@ export const ITALY_WINES: readonly CatalogWine[] = [
       "Years in huge Slavonian oak casks make it mellow and warming, ideal with a chunk of Parmesan.",
   },
   {
+    id: "tommasi-valpolicella",
+    producer: "Tommasi",
+    name: "Valpolicella",
+    region: "Valpolicella",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Corvina", "Rondinella"],
+    styleId: "valpolicella",
+    priceBandEur: { min: 8, max: 12 },
+    description:
+      "A family growing grapes since 1902 keeps this one simple, with tart cherry and a little pepper.",
+  },
+  {
+    id: "tormaresca-calafuria",
+    producer: "Tormaresca",
+    name: "Calafuria",
+    region: "Salento",
+    country: "Italy",
+    colour: "rose",
+    grapes: ["Negroamaro"],
+    styleId: "rose",
+    priceBandEur: { min: 11, max: 15 },
+    description:
+      "Antinori's estate in the heel of Italy makes this peach-coloured pink with a tang of grapefruit.",
+  },
+  {
     id: "umani-ronchi-casal-di-serra",
     producer: "Umani Ronchi",
     name: "Casal di Serra",
@@ -1227,6 +1576,19 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 11, max: 15 },
     description:
       "Months on its lees give this Adriatic white a fuller feel, with yellow plum and almond.",
+  },
+  {
+    id: "valdo-marca-oro-prosecco-superiore",
+    producer: "Valdo",
+    name: "Marca Oro Prosecco Superiore",
+    region: "Conegliano Valdobbiadene",
+    country: "Italy",
+    colour: "sparkling",
+    grapes: ["Glera"],
+    styleId: "prosecco",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "It offers the finer, more floral fruit of Prosecco's hills at close to the price of the plains.",
   },
   {
     id: "vietti-barbera-dasti-tre-vigne",
@@ -1329,5 +1691,18 @@ export const ITALY_WINES: readonly CatalogWine[] = [
     styleId: "prosecco",
     priceBandEur: { min: 7, max: 11 },
     description: "Soft bubbles with pear and a hint of almond make this an easy one for brunch.",
+  },
+  {
+    id: "zonin-valpolicella-classico",
+    producer: "Zonin",
+    name: "Valpolicella Classico",
+    region: "Valpolicella",
+    country: "Italy",
+    colour: "red",
+    grapes: ["Corvina", "Rondinella"],
+    styleId: "valpolicella",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "Light, dry and faintly almondy, it is the sort of red that Verona drinks by the jug.",
   },
 ];

@@ -40,6 +40,30 @@ export const NORTH_AMERICA_WINES: readonly CatalogWine[] = [
       "Founder Jim Clendenen loved Burgundy, and his Pinot stays savoury and light on its feet.",
   },
   {
+    id: "barefoot-bubbly-pink-moscato",
+    producer: "Barefoot",
+    name: "Bubbly Pink Moscato",
+    region: "California",
+    country: "United States",
+    colour: "sparkling",
+    grapes: ["Muscat"],
+    styleId: "demi-sec-sparkling",
+    priceBandEur: { min: 8, max: 11 },
+    description: "Sweet pink froth with jasmine and red berries makes this one for birthday cake.",
+  },
+  {
+    id: "barefoot-buttery-chardonnay",
+    producer: "Barefoot",
+    name: "Buttery Chardonnay",
+    region: "California",
+    country: "United States",
+    colour: "white",
+    grapes: ["Chardonnay"],
+    styleId: "oaked-chardonnay",
+    priceBandEur: { min: 6, max: 9 },
+    description: "It does what the label says, with caramel and cream over ripe peach.",
+  },
+  {
     id: "barefoot-merlot",
     producer: "Barefoot",
     name: "Merlot",
@@ -89,6 +113,19 @@ export const NORTH_AMERICA_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 6, max: 9 },
     description:
       "The footprint on the label promises nothing fussy, just a light glass of green apple and lemon.",
+  },
+  {
+    id: "barefoot-pinot-noir",
+    producer: "Barefoot",
+    name: "Pinot Noir",
+    region: "California",
+    country: "United States",
+    colour: "red",
+    grapes: ["Pinot Noir"],
+    styleId: "california-pinot-noir",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "Darker and sweeter-fruited than most Pinot, it is a simple glass of cherry and raspberry.",
   },
   {
     id: "beringer-main-vine-white-zinfandel",
@@ -244,6 +281,19 @@ export const NORTH_AMERICA_WINES: readonly CatalogWine[] = [
     description: "It is bolder than its price suggests, with blackberry and a shot of espresso.",
   },
   {
+    id: "dark-horse-chardonnay",
+    producer: "Dark Horse",
+    name: "Chardonnay",
+    region: "California",
+    country: "United States",
+    colour: "white",
+    grapes: ["Chardonnay"],
+    styleId: "oaked-chardonnay",
+    priceBandEur: { min: 8, max: 12 },
+    description:
+      "Baked apple and toasted oak are turned up loud in this full, caramel-edged white.",
+  },
+  {
     id: "decoy-cabernet-sauvignon",
     producer: "Decoy",
     name: "Cabernet Sauvignon",
@@ -293,6 +343,32 @@ export const NORTH_AMERICA_WINES: readonly CatalogWine[] = [
     styleId: "merlot",
     priceBandEur: { min: 48, max: 66 },
     description: "Duckhorn has championed Merlot since 1978, and this plush, plummy one shows why.",
+  },
+  {
+    id: "fetzer-gewurztraminer",
+    producer: "Fetzer",
+    name: "Gewürztraminer",
+    region: "California",
+    country: "United States",
+    colour: "white",
+    grapes: ["Gewürztraminer"],
+    styleId: "gewurztraminer",
+    priceBandEur: { min: 8, max: 12 },
+    description:
+      "Medium-sweet, with apricot and cinnamon, it is a Thanksgiving regular in many American homes.",
+  },
+  {
+    id: "gallo-family-vineyards-cabernet-sauvignon",
+    producer: "Gallo Family Vineyards",
+    name: "Cabernet Sauvignon",
+    region: "California",
+    country: "United States",
+    colour: "red",
+    grapes: ["Cabernet Sauvignon"],
+    styleId: "cabernet-sauvignon",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "The firm two brothers started in 1933 makes this mild Cabernet with plum jam and vanilla.",
   },
   {
     id: "gallo-family-vineyards-moscato",
@@ -654,6 +730,19 @@ export const NORTH_AMERICA_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 70, max: 95 },
     description:
       "Named for the goddess of the hunt, it comes from the cellar whose Cabernet won in Paris in 1976.",
+  },
+  {
+    id: "sutter-home-moscato",
+    producer: "Sutter Home",
+    name: "Moscato",
+    region: "California",
+    country: "United States",
+    colour: "white",
+    grapes: ["Muscat"],
+    styleId: "moscato",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "The Trinchero family was making this creamy, peachy sweet white long before Moscato was fashionable.",
   },
   {
     id: "sutter-home-white-zinfandel",

@@ -2,6 +2,19 @@ import type { CatalogWine } from "./types";
 
 export const PORTUGAL_WINES: readonly CatalogWine[] = [
   {
+    id: "adega-de-moncao-muralhas-de-moncao",
+    producer: "Adega de Monção",
+    name: "Muralhas de Monção",
+    region: "Vinho Verde",
+    country: "Portugal",
+    colour: "white",
+    grapes: ["Alvarinho", "Trajadura"],
+    styleId: "vinho-verde",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "A fixture of Portuguese seafood restaurants, it gets its peachy weight from Alvarinho.",
+  },
+  {
     id: "altano-douro-tinto",
     producer: "Altano",
     name: "Douro Tinto",
@@ -13,6 +26,18 @@ export const PORTUGAL_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 6, max: 10 },
     description:
       "The Symington Port family makes this supple dry red with a scent of wild cherries.",
+  },
+  {
+    id: "aveleda-fonte-vinho-verde",
+    producer: "Aveleda",
+    name: "Fonte Vinho Verde",
+    region: "Vinho Verde",
+    country: "Portugal",
+    colour: "white",
+    grapes: ["Loureiro", "Arinto", "Trajadura"],
+    styleId: "vinho-verde",
+    priceBandEur: { min: 4, max: 8 },
+    description: "Named for a fountain in the estate's gardens, it is about as refreshing as one.",
   },
   {
     id: "aveleda-loureiro-alvarinho",
@@ -93,6 +118,32 @@ export const PORTUGAL_WINES: readonly CatalogWine[] = [
       "The old friends on the label are known all over Portugal, as is its mellow taste of dried fruit.",
   },
   {
+    id: "cartuxa-ea-tinto",
+    producer: "Cartuxa",
+    name: "EA Tinto",
+    region: "Alentejo",
+    country: "Portugal",
+    colour: "red",
+    grapes: ["Aragonez", "Trincadeira", "Alicante Bouschet"],
+    styleId: "portuguese-red",
+    priceBandEur: { min: 5, max: 9 },
+    description:
+      "A charitable foundation in Évora makes this ripe, smooth red that Brazil loves as much as Portugal does.",
+  },
+  {
+    id: "casa-ferreirinha-esteva",
+    producer: "Casa Ferreirinha",
+    name: "Esteva",
+    region: "Douro",
+    country: "Portugal",
+    colour: "red",
+    grapes: ["Tinta Roriz", "Touriga Franca", "Tinta Barroca"],
+    styleId: "douro-red",
+    priceBandEur: { min: 4, max: 8 },
+    description:
+      "It is named for the rock rose that scents the Douro hills, and has a little of that resinous perfume.",
+  },
+  {
     id: "casa-ferreirinha-papa-figos-tinto",
     producer: "Casa Ferreirinha",
     name: "Papa Figos Tinto",
@@ -158,6 +209,19 @@ export const PORTUGAL_WINES: readonly CatalogWine[] = [
       "From one riverside farm at Pinhão, it gives true vintage Port with Dow's famously dry finish.",
   },
   {
+    id: "esporao-monte-velho-branco",
+    producer: "Esporão",
+    name: "Monte Velho Branco",
+    region: "Alentejo",
+    country: "Portugal",
+    colour: "white",
+    grapes: ["Antão Vaz"],
+    styleId: "iberian-white",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "The hot plains of the south give this easy white its round peach and lemon flavour.",
+  },
+  {
     id: "esporao-monte-velho-tinto",
     producer: "Esporão",
     name: "Monte Velho Tinto",
@@ -194,6 +258,19 @@ export const PORTUGAL_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 16, max: 22 },
     description:
       "A different artist draws the label each vintage for this rich, spicy red from cork oak country.",
+  },
+  {
+    id: "ferreira-tawny-port",
+    producer: "Ferreira",
+    name: "Tawny Port",
+    region: "Douro",
+    country: "Portugal",
+    colour: "fortified",
+    grapes: ["Touriga Franca", "Tinta Roriz"],
+    styleId: "tawny-port",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "Portugal's own favourite Port house gives this a mellow mix of red fruit and spice.",
   },
   {
     id: "ferreira-white-port",
@@ -261,6 +338,19 @@ export const PORTUGAL_WINES: readonly CatalogWine[] = [
       "Six bunches were the cellar mark for Graham's best lots, and this tastes like a young vintage Port.",
   },
   {
+    id: "grao-vasco-dao-tinto",
+    producer: "Grão Vasco",
+    name: "Dão Tinto",
+    region: "Dão",
+    country: "Portugal",
+    colour: "red",
+    grapes: ["Touriga Nacional", "Tinta Roriz"],
+    styleId: "dao-red",
+    priceBandEur: { min: 4, max: 7 },
+    description:
+      "This light, fresh mountain red carries the name of a Renaissance painter from nearby Viseu.",
+  },
+  {
     id: "henriques-henriques-10-year-old-sercial",
     producer: "Henriques & Henriques",
     name: "10 Year Old Sercial",
@@ -271,6 +361,19 @@ export const PORTUGAL_WINES: readonly CatalogWine[] = [
     styleId: "dry-madeira",
     priceBandEur: { min: 25, max: 36 },
     description: "The driest kind of Madeira is electric with lime peel and salted almond.",
+  },
+  {
+    id: "joao-portugal-ramos-marques-de-borba-tinto",
+    producer: "João Portugal Ramos",
+    name: "Marquês de Borba Tinto",
+    region: "Alentejo",
+    country: "Portugal",
+    colour: "red",
+    grapes: ["Alicante Bouschet", "Aragonez", "Trincadeira"],
+    styleId: "portuguese-red",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "Made near the marble town of Estremoz, it has the ripe blackberry to go with grilled pork.",
   },
   {
     id: "jose-maria-da-fonseca-alambre-moscatel-de-setubal",
@@ -325,6 +428,19 @@ export const PORTUGAL_WINES: readonly CatalogWine[] = [
       "Dirk Niepoort picks old mixed vineyards for freshness, making a Douro red that is stony and lithe.",
   },
   {
+    id: "offley-ruby-port",
+    producer: "Offley",
+    name: "Ruby Port",
+    region: "Douro",
+    country: "Portugal",
+    colour: "fortified",
+    grapes: ["Touriga Franca", "Tinta Roriz"],
+    styleId: "ruby-port",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "The house of Baron Forrester, who mapped the Douro, makes this lively, cherry-sweet ruby.",
+  },
+  {
     id: "porto-6-tinto",
     producer: "Porto 6",
     name: "Tinto",
@@ -349,6 +465,18 @@ export const PORTUGAL_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 7, max: 11 },
     description:
       "The French drink this light, raisiny tawny before dinner, and more of it than almost any other.",
+  },
+  {
+    id: "porto-cruz-white-port",
+    producer: "Porto Cruz",
+    name: "White Port",
+    region: "Douro",
+    country: "Portugal",
+    colour: "fortified",
+    grapes: ["Malvasia Fina"],
+    styleId: "white-port",
+    priceBandEur: { min: 7, max: 10 },
+    description: "Sweet with honey and pear, it makes a long summer drink with tonic and lemon.",
   },
   {
     id: "quinta-do-crasto-crasto-tinto",

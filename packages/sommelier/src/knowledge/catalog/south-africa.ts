@@ -41,6 +41,19 @@ export const SOUTH_AFRICA_WINES: readonly CatalogWine[] = [
       "There is no chocolate in it, only ripe Swartland Syrah and friends that feel just as smooth.",
   },
   {
+    id: "boschendal-1685-chardonnay",
+    producer: "Boschendal",
+    name: "1685 Chardonnay",
+    region: "Western Cape",
+    country: "South Africa",
+    colour: "white",
+    grapes: ["Chardonnay"],
+    styleId: "oaked-chardonnay",
+    priceBandEur: { min: 9, max: 13 },
+    description:
+      "The date marks the founding of this Huguenot farm, and the wine is creamy with lime and butterscotch.",
+  },
+  {
     id: "de-wetshof-limestone-hill-chardonnay",
     producer: "De Wetshof",
     name: "Limestone Hill Chardonnay",
@@ -220,6 +233,19 @@ export const SOUTH_AFRICA_WINES: readonly CatalogWine[] = [
       "Guava and pineapple spill out of this sunny take on the Cape's most planted grape.",
   },
   {
+    id: "kwv-classic-collection-chenin-blanc",
+    producer: "KWV",
+    name: "Classic Collection Chenin Blanc",
+    region: "Western Cape",
+    country: "South Africa",
+    colour: "white",
+    grapes: ["Chenin Blanc"],
+    styleId: "chenin-blanc",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "The former growers' co-operative, founded in 1918, makes this fresh white of pear and guava.",
+  },
+  {
     id: "meerlust-rubicon",
     producer: "Meerlust",
     name: "Rubicon",
@@ -297,6 +323,19 @@ export const SOUTH_AFRICA_WINES: readonly CatalogWine[] = [
     description: "Black pepper and smoked meat give it a northern Rhône feel at a weeknight price.",
   },
   {
+    id: "robertson-winery-gewurztraminer-special-late-harvest",
+    producer: "Robertson Winery",
+    name: "Gewürztraminer Special Late Harvest",
+    region: "Robertson",
+    country: "South Africa",
+    colour: "dessert",
+    grapes: ["Gewürztraminer"],
+    styleId: "late-harvest",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "Lychee and rose with a gentle sweetness make it a fine match for a Cape Malay curry.",
+  },
+  {
     id: "rustenberg-john-x-merriman",
     producer: "Rustenberg",
     name: "John X Merriman",
@@ -321,6 +360,19 @@ export const SOUTH_AFRICA_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 12, max: 17 },
     description:
       "Barrel-fermented on the slopes of the Simonsberg, it tastes of peach, orange peel and oatmeal.",
+  },
+  {
+    id: "spier-signature-chenin-blanc",
+    producer: "Spier",
+    name: "Signature Chenin Blanc",
+    region: "Western Cape",
+    country: "South Africa",
+    colour: "white",
+    grapes: ["Chenin Blanc"],
+    styleId: "chenin-blanc",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "A Stellenbosch farm dating from 1692 puts its name to this juicy, tropical Chenin.",
   },
   {
     id: "springfield-estate-life-from-stone-sauvignon-blanc",
@@ -360,5 +412,18 @@ export const SOUTH_AFRICA_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 6, max: 10 },
     description:
       "Viognier's blossom, Chenin's freshness and a little oak add up to a lot of white for the money.",
+  },
+  {
+    id: "two-oceans-sauvignon-blanc",
+    producer: "Two Oceans",
+    name: "Sauvignon Blanc",
+    region: "Western Cape",
+    country: "South Africa",
+    colour: "white",
+    grapes: ["Sauvignon Blanc"],
+    styleId: "sauvignon-blanc",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "Named for the meeting of the Atlantic and Indian oceans, it is light and breezy with green fig.",
   },
 ];

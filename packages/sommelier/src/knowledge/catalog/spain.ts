@@ -15,6 +15,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
       "One of the pioneers of modern Priorat offers its slate and wild herb flavours in a juicy, open style.",
   },
   {
+    id: "alvear-fino-cb",
+    producer: "Alvear",
+    name: "Fino CB",
+    region: "Montilla-Moriles",
+    country: "Spain",
+    colour: "fortified",
+    grapes: ["Pedro Ximénez"],
+    styleId: "fino-sherry",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "Andalusia's oldest bodega makes this dry, bready fino from a grape better known for sweet wine.",
+  },
+  {
     id: "alvear-pedro-ximenez-solera-1927",
     producer: "Alvear",
     name: "Pedro Ximénez Solera 1927",
@@ -25,6 +38,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     styleId: "pedro-ximenez",
     priceBandEur: { min: 18, max: 28 },
     description: "Drawn from casks topped up since 1927, it is like liquid figs, dates and coffee.",
+  },
+  {
+    id: "barbadillo-castillo-de-san-diego",
+    producer: "Barbadillo",
+    name: "Castillo de San Diego",
+    region: "Andalusia",
+    country: "Spain",
+    colour: "white",
+    grapes: ["Palomino"],
+    styleId: "iberian-white",
+    priceBandEur: { min: 4, max: 7 },
+    description:
+      "Sherry's grape, left unfortified, makes the light white that Cádiz drinks with fried fish.",
   },
   {
     id: "barbadillo-solear-manzanilla",
@@ -66,6 +92,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
       "Its barrels mix American staves with French ends, so you get both vanilla and spice.",
   },
   {
+    id: "bodegas-lan-crianza",
+    producer: "Bodegas LAN",
+    name: "Crianza",
+    region: "Rioja",
+    country: "Spain",
+    colour: "red",
+    grapes: ["Tempranillo"],
+    styleId: "rioja",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "The initials stand for Logroño, Álava and Navarra, and the wine for red cherry and cinnamon.",
+  },
+  {
     id: "borsao-garnacha",
     producer: "Borsao",
     name: "Garnacha",
@@ -90,6 +129,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 13, max: 18 },
     description:
       "Old bush vines on the slopes of Moncayo give a big, heady mouthful of blackberry and vanilla.",
+  },
+  {
+    id: "campo-viejo-garnacha",
+    producer: "Campo Viejo",
+    name: "Garnacha",
+    region: "Rioja",
+    country: "Spain",
+    colour: "red",
+    grapes: ["Garnacha"],
+    styleId: "grenache",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "Rioja's other red grape steps out alone here, soft and floral with ripe raspberry.",
   },
   {
     id: "campo-viejo-reserva",
@@ -157,6 +209,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
       "Named for the last heiress to bear the Codorníu surname, it owes its creaminess to Chardonnay.",
   },
   {
+    id: "codorniu-clasico-brut",
+    producer: "Codorníu",
+    name: "Clásico Brut",
+    region: "Cava",
+    country: "Spain",
+    colour: "sparkling",
+    grapes: ["Macabeo", "Xarel-lo", "Parellada"],
+    styleId: "cava",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "The house that made the first Cava in 1872 still uses the three Catalan grapes for this crisp one.",
+  },
+  {
     id: "cvne-cune-crianza",
     producer: "CVNE",
     name: "Cune Crianza",
@@ -209,6 +274,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
       "Tiny old hillside plots in Spain's green north-west give a red as floral as its name.",
   },
   {
+    id: "el-coto-blanco",
+    producer: "El Coto",
+    name: "Blanco",
+    region: "Rioja",
+    country: "Spain",
+    colour: "white",
+    grapes: ["Viura"],
+    styleId: "iberian-white",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "Unoaked and appley, it is the white you are likely to be handed in a Spanish bar.",
+  },
+  {
     id: "el-coto-crianza",
     producer: "El Coto",
     name: "Crianza",
@@ -220,6 +298,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 7, max: 10 },
     description:
       "The stag on the label is a fixture of Spanish bars, where this smooth red goes down well with tapas.",
+  },
+  {
+    id: "el-coto-rosado",
+    producer: "El Coto",
+    name: "Rosado",
+    region: "Rioja",
+    country: "Spain",
+    colour: "rose",
+    grapes: ["Tempranillo", "Garnacha"],
+    styleId: "rosado",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "Rioja's two main red grapes make a dry strawberry pink for tortilla and cured ham.",
   },
   {
     id: "emilio-moro-ribera-del-duero",
@@ -235,6 +326,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
       "The family grafts its vineyards from its own old Tempranillo vines, and the wine is dark, toasty and plush.",
   },
   {
+    id: "enate-chardonnay-234",
+    producer: "Enate",
+    name: "Chardonnay 234",
+    region: "Somontano",
+    country: "Spain",
+    colour: "white",
+    grapes: ["Chardonnay"],
+    styleId: "unoaked-chardonnay",
+    priceBandEur: { min: 9, max: 12 },
+    description:
+      "Named after its vineyard plot and dressed in modern art, it is all ripe apple and fennel.",
+  },
+  {
     id: "faustino-i-gran-reserva",
     producer: "Faustino",
     name: "I Gran Reserva",
@@ -246,6 +350,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 16, max: 24 },
     description:
       "The frosted bottle with the old portrait holds one of the cheapest ways to taste a fully mature red.",
+  },
+  {
+    id: "faustino-vii-tinto",
+    producer: "Faustino",
+    name: "VII Tinto",
+    region: "Rioja",
+    country: "Spain",
+    colour: "red",
+    grapes: ["Tempranillo"],
+    styleId: "rioja",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "The lower the numeral the older the Faustino, so number seven is the young and fruity one.",
   },
   {
     id: "freixenet-carta-nevada-semi-seco",
@@ -272,6 +389,18 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 7, max: 11 },
     description:
       "The frosted black bottle holds a light, lemony fizz that gets its bubbles the same way Champagne does.",
+  },
+  {
+    id: "freixenet-cordon-rosado",
+    producer: "Freixenet",
+    name: "Cordon Rosado",
+    region: "Cava",
+    country: "Spain",
+    colour: "sparkling",
+    grapes: ["Trepat", "Garnacha"],
+    styleId: "sparkling-rose",
+    priceBandEur: { min: 7, max: 10 },
+    description: "The local Trepat grape gives this cherry-pink Cava its light, berryish lift.",
   },
   {
     id: "godeval-godello",
@@ -415,6 +544,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
       "Matured by the sea at Sanlúcar, it is feather-light and salty, with a scent of chamomile.",
   },
   {
+    id: "jaume-serra-cristalino-brut",
+    producer: "Jaume Serra",
+    name: "Cristalino Brut",
+    region: "Cava",
+    country: "Spain",
+    colour: "sparkling",
+    grapes: ["Macabeo", "Parellada", "Xarel-lo"],
+    styleId: "cava",
+    priceBandEur: { min: 5, max: 9 },
+    description:
+      "Dry, appley and fermented in the bottle, it is cheap enough to top up with orange juice.",
+  },
+  {
     id: "jose-pariente-verdejo",
     producer: "José Pariente",
     name: "Verdejo",
@@ -452,6 +594,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 16, max: 23 },
     description:
       "Once kept for the family's own table, it is aged about three years and has no sugar added at the end.",
+  },
+  {
+    id: "la-guita-manzanilla",
+    producer: "La Guita",
+    name: "Manzanilla",
+    region: "Jerez",
+    country: "Spain",
+    colour: "fortified",
+    grapes: ["Palomino"],
+    styleId: "fino-sherry",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "A piece of string hangs on each bottle of this salty sherry, a favourite at Seville's April fair.",
   },
   {
     id: "la-rioja-alta-gran-reserva-904",
@@ -505,6 +660,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     description: "Amber, dry and nutty, it does wonders for a bowl of mushroom soup.",
   },
   {
+    id: "luzon-coleccion-monastrell",
+    producer: "Luzón",
+    name: "Colección Monastrell",
+    region: "Jumilla",
+    country: "Spain",
+    colour: "red",
+    grapes: ["Monastrell"],
+    styleId: "monastrell",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "Jumilla's scorching summers put a lot of black plum into this young, inexpensive red.",
+  },
+  {
     id: "marques-de-caceres-crianza",
     producer: "Marqués de Cáceres",
     name: "Crianza",
@@ -528,6 +696,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     styleId: "rosado",
     priceBandEur: { min: 6, max: 9 },
     description: "Dry, coral pink and full of strawberries, it is a natural with paella.",
+  },
+  {
+    id: "marques-de-caceres-satinela",
+    producer: "Marqués de Cáceres",
+    name: "Satinela",
+    region: "Rioja",
+    country: "Spain",
+    colour: "white",
+    grapes: ["Viura"],
+    styleId: "off-dry-white",
+    priceBandEur: { min: 5, max: 8 },
+    description:
+      "Late-picked grapes leave this unusual white Rioja semi-sweet, with peach and acacia.",
   },
   {
     id: "marques-de-murrieta-reserva",
@@ -595,6 +776,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
       "The young man's face on the label tells you this is the youngest and boldest of the range.",
   },
   {
+    id: "montecillo-crianza",
+    producer: "Montecillo",
+    name: "Crianza",
+    region: "Rioja",
+    country: "Spain",
+    colour: "red",
+    grapes: ["Tempranillo"],
+    styleId: "rioja",
+    priceBandEur: { min: 6, max: 10 },
+    description:
+      "One of Rioja's oldest bodegas gives this red more barrel time than the rules ask, and it shows in the spice.",
+  },
+  {
     id: "muga-blanco",
     producer: "Muga",
     name: "Blanco",
@@ -630,6 +824,45 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     styleId: "rosado",
     priceBandEur: { min: 9, max: 13 },
     description: "White Viura joins the Garnacha to make this pale pink especially tangy.",
+  },
+  {
+    id: "ochoa-moscatel-vendimia-tardia",
+    producer: "Ochoa",
+    name: "Moscatel Vendimia Tardía",
+    region: "Navarra",
+    country: "Spain",
+    colour: "dessert",
+    grapes: ["Muscat"],
+    styleId: "late-harvest",
+    priceBandEur: { min: 11, max: 15 },
+    description:
+      "Javier Ochoa helped revive small-berried Muscat in Navarra with this fresh, honeyed sweet wine.",
+  },
+  {
+    id: "osborne-fino-quinta",
+    producer: "Osborne",
+    name: "Fino Quinta",
+    region: "Jerez",
+    country: "Spain",
+    colour: "fortified",
+    grapes: ["Palomino"],
+    styleId: "fino-sherry",
+    priceBandEur: { min: 7, max: 10 },
+    description:
+      "The firm behind Spain's roadside bulls ages this almondy fino by the sea in El Puerto.",
+  },
+  {
+    id: "osborne-pedro-ximenez-1827",
+    producer: "Osborne",
+    name: "Pedro Ximénez 1827",
+    region: "Jerez",
+    country: "Spain",
+    colour: "fortified",
+    grapes: ["Pedro Ximénez"],
+    styleId: "pedro-ximenez",
+    priceBandEur: { min: 10, max: 14 },
+    description:
+      "Nearly black and tasting of raisins and treacle, a small glass is a pudding in itself.",
   },
   {
     id: "paco-lola-albarino",
@@ -669,6 +902,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 8, max: 12 },
     description:
       "The region's pioneer, with cellars under Peñafiel castle, gives this blackberry red just a brush of oak.",
+  },
+  {
+    id: "protos-verdejo",
+    producer: "Protos",
+    name: "Verdejo",
+    region: "Rueda",
+    country: "Spain",
+    colour: "white",
+    grapes: ["Verdejo"],
+    styleId: "verdejo",
+    priceBandEur: { min: 6, max: 9 },
+    description:
+      "Picked at night to keep it fresh, it has green apple fruit and Verdejo's slightly bitter finish.",
   },
   {
     id: "r-lopez-de-heredia-vina-tondonia-reserva",
@@ -723,6 +969,18 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
       "Extra time on the yeast gives this dry Cava a bready note that is rare at the price.",
   },
   {
+    id: "segura-viudas-brut-rose",
+    producer: "Segura Viudas",
+    name: "Brut Rosé",
+    region: "Cava",
+    country: "Spain",
+    colour: "sparkling",
+    grapes: ["Trepat", "Garnacha"],
+    styleId: "sparkling-rose",
+    priceBandEur: { min: 7, max: 10 },
+    description: "Redcurrant and grenadine flavours make it a cheerful match for a table of tapas.",
+  },
+  {
     id: "terras-gauda-o-rosal",
     producer: "Terras Gauda",
     name: "O Rosal",
@@ -747,6 +1005,19 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 19, max: 27 },
     description:
       "Alejandro Fernández woke up Ribera del Duero with this hearty Tempranillo, made for roast lamb.",
+  },
+  {
+    id: "torres-floralis-moscatel-oro",
+    producer: "Torres",
+    name: "Floralis Moscatel Oro",
+    region: "Catalonia",
+    country: "Spain",
+    colour: "fortified",
+    grapes: ["Muscat of Alexandria"],
+    styleId: "fortified-muscat",
+    priceBandEur: { min: 8, max: 11 },
+    description:
+      "It lives up to its name with roses and orange blossom, and is made for crema catalana.",
   },
   {
     id: "torres-gran-coronas",
@@ -863,5 +1134,43 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     priceBandEur: { min: 6, max: 10 },
     description:
       "Five years of ageing make it soft and vanilla-scented, for the price of a sandwich or two.",
+  },
+  {
+    id: "vinas-del-vero-gewurztraminer",
+    producer: "Viñas del Vero",
+    name: "Gewürztraminer",
+    region: "Somontano",
+    country: "Spain",
+    colour: "white",
+    grapes: ["Gewürztraminer"],
+    styleId: "gewurztraminer",
+    priceBandEur: { min: 9, max: 13 },
+    description:
+      "An Alsace grape thrives in the Pyrenean foothills and gives a dry white full of roses.",
+  },
+  {
+    id: "williams-humbert-canasta-cream",
+    producer: "Williams & Humbert",
+    name: "Canasta Cream",
+    region: "Jerez",
+    country: "Spain",
+    colour: "fortified",
+    grapes: ["Palomino", "Pedro Ximénez"],
+    styleId: "cream-sherry",
+    priceBandEur: { min: 7, max: 10 },
+    description: "Andalusians drink this raisin-and-walnut sweet sherry on the rocks.",
+  },
+  {
+    id: "williams-humbert-dry-sack-medium",
+    producer: "Williams & Humbert",
+    name: "Dry Sack Medium",
+    region: "Jerez",
+    country: "Spain",
+    colour: "fortified",
+    grapes: ["Palomino", "Pedro Ximénez"],
+    styleId: "cream-sherry",
+    priceBandEur: { min: 8, max: 12 },
+    description:
+      'Despite the name it is gently sweet, and "sack" is what Shakespeare called sherry.',
   },
 ];
