@@ -1,0 +1,180 @@
+import type { TextLine } from "@corkwell/sommelier/label/text-line";
+import type { LineReading } from "./ctc-decoder";
+import { containsPoint, reverseBand, type LineBand } from "./line-geometry";
+import type { DetectionTask, ReadingTask } from "./ocr.worker";
+import { resizeRaster, rotateRaster, type Raster } from "./raster";
+
+/** The two model calls. Concurrent calls run on different workers. */
+export interface OcrModels {
+  detectBands(task: DetectionTask): Promise<LineBand[]>;
+  readBand(task: ReadingTask): Promise<LineReading>;
+}
+
+interface BandReading extends LineReading {
+  band: LineBand;
+}
+
+/** Longer side of the detector input. The coarse pass keeps large and script lines whole. */
+const FINE_DETECTION_SIDE = 640;
+const COARSE_DETECTION_SIDE = 352;
+const DETECTOR_STRIDE = 32;
+/** Reading time is proportional to a band's aspect ratio, so this sum bounds the time per pass. */
+const MAX_TOTAL_ASPECT_RATIO = 140;
+const MIN_ASPECT_RATIO = 1.25;
+const MIN_CONFIDENCE = 0.5;
+const RELIABLE_CONFIDENCE = 0.9;
+const ORIENTATION_PROBE_COUNT = 3;
+
+function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+function isVertical(band: LineBand): boolean {
+  return Math.abs(Math.cos(band.angle)) < 0.5;
+}
+
+/** Estimates the count of correctly read characters; a reading at `MIN_CONFIDENCE` has none. */
+function scoreReading({ text, confidence }: LineReading): number {
+  const characterCount = text.replace(/[^\p{L}\p{N}]/gu, "").length;
+  return (characterCount * Math.max(confidence - MIN_CONFIDENCE, 0)) / (1 - MIN_CONFIDENCE);
+}
+
+/** Keeps the tallest bands that fit within `MAX_TOTAL_ASPECT_RATIO`, tallest first. */
+function selectBands(bands: LineBand[]): LineBand[] {
+  let totalAspectRatio = 0;
+  return bands
+    .filter((band) => band.length / band.thickness >= MIN_ASPECT_RATIO)
+    .sort((first, second) => second.thickness - first.thickness)
+    .filter((band) => (totalAspectRatio += band.length / band.thickness) <= MAX_TOTAL_ASPECT_RATIO);
+}
+
+async function detectBands(models: OcrModels, raster: Raster, side: number): Promise<LineBand[]> {
+  const scale = side / Math.max(raster.width, raster.height);
+  const scaleLength = (length: number): number =>
+    Math.max(Math.round((length * scale) / DETECTOR_STRIDE), 1) * DETECTOR_STRIDE;
+  const bands = await models.detectBands({
+    raster: await resizeRaster(raster, scaleLength(raster.width), scaleLength(raster.height)),
+    imageWidth: raster.width,
+    imageHeight: raster.height,
+  });
+  return selectBands(bands);
+}
+
+function readBands(models: OcrModels, raster: Raster, bands: LineBand[]): Promise<BandReading[]> {
+  return Promise.all(
+    bands.map(async (band) => ({ band, ...(await models.readBand({ raster, band })) })),
+  );
+}
+
+/** Vertical text runs up or down, so it is read both ways. */
+async function readLine(models: OcrModels, raster: Raster, band: LineBand): Promise<BandReading> {
+  const variants = isVertical(band) ? [band, reverseBand(band)] : [band];
+  const readings = await readBands(models, raster, variants);
+  return readings.reduce((best, reading) =>
+    scoreReading(reading) > scoreReading(best) ? reading : best,
+  );
+}
+
+function overlapsBand(first: LineBand, second: LineBand): boolean {
+  return containsPoint(first, second.center) || containsPoint(second, first.center);
+}
+
+/** Reads each coarse band where the fine pass read nothing or read badly, and keeps the better. */
+async function refineReadings(
+  models: OcrModels,
+  raster: Raster,
+  fineReadings: BandReading[],
+  coarseBands: LineBand[],
+): Promise<BandReading[]> {
+  let readings = fineReadings;
+  const findOverlaps = (band: LineBand): BandReading[] =>
+    readings.filter((reading) => overlapsBand(band, reading.band));
+
+  const doubtfulBands = coarseBands.filter((band) => {
+    const reliableReadings = findOverlaps(band).filter(
+      ({ confidence }) => confidence >= RELIABLE_CONFIDENCE,
+    );
+    return (
+      sumBy(reliableReadings, (reading) => reading.band.length) < band.length - 0.6 * band.thickness
+    );
+  });
+  for (const coarseReading of await readBands(models, raster, doubtfulBands)) {
+    const overlaps = findOverlaps(coarseReading.band);
+    if (scoreReading(coarseReading) > sumBy(overlaps, scoreReading)) {
+      readings = [...readings.filter((reading) => !overlaps.includes(reading)), coarseReading];
+    }
+  }
+  return readings;
+}
+
+/** Reads the largest bands in both directions; returns the clockwise turn that makes them upright. */
+async function findUprightRotation(
+  models: OcrModels,
+  raster: Raster,
+  bands: LineBand[],
+): Promise<number> {
+  const probes = bands
+    .toSorted((first, second) => second.length * second.thickness - first.length * first.thickness)
+    .slice(0, ORIENTATION_PROBE_COUNT);
+  const readings = await readBands(models, raster, [...probes, ...probes.map(reverseBand)]);
+  const scoreRotation = (degrees: number): number =>
+    sumBy(
+      readings,
+      (reading) => scoreReading(reading) * Math.cos(reading.band.angle + (degrees * Math.PI) / 180),
+    );
+  return [0, 90, 180, 270].reduce((best, degrees) =>
+    scoreRotation(degrees) > scoreRotation(best) ? degrees : best,
+  );
+}
+
+function isSideways(bands: LineBand[]): boolean {
+  return sumBy(bands, (band) => (isVertical(band) ? band.length : -band.length)) > 0;
+}
+
+function isMostlyUnreliable(readings: BandReading[]): boolean {
+  return (
+    sumBy(readings, ({ band, confidence }) => band.length * band.thickness * (confidence - 0.8)) < 0
+  );
+}
+
+function toTextLine({ text, confidence, band }: BandReading, raster: Raster): TextLine {
+  const longerSide = Math.max(raster.width, raster.height);
+  return {
+    text,
+    confidence,
+    centerX: (band.center.x - raster.width / 2) / longerSide,
+    centerY: (band.center.y - raster.height / 2) / longerSide,
+    width: band.length / longerSide,
+    height: band.thickness / longerSide,
+    angle: band.angle,
+  };
+}
+
+/** Returns the lines of `raster`, positioned in the orientation in which they are upright. */
+export async function recognizeLines(
+  models: OcrModels,
+  raster: Raster,
+  isKnownUpright = false,
+): Promise<TextLine[]> {
+  const [fineBands, coarseBands] = await Promise.all([
+    detectBands(models, raster, FINE_DETECTION_SIDE),
+    detectBands(models, raster, COARSE_DETECTION_SIDE),
+  ]);
+  const recognizeUpright = async (): Promise<TextLine[] | null> => {
+    const rotation = isKnownUpright ? 0 : await findUprightRotation(models, raster, fineBands);
+    return rotation ? recognizeLines(models, await rotateRaster(raster, rotation), true) : null;
+  };
+
+  const sidewaysLines = isSideways(fineBands) && (await recognizeUpright());
+  if (sidewaysLines) return sidewaysLines;
+
+  const fineReadings = await Promise.all(fineBands.map((band) => readLine(models, raster, band)));
+  const invertedLines = isMostlyUnreliable(fineReadings) && (await recognizeUpright());
+  if (invertedLines) return invertedLines;
+
+  const readings = await refineReadings(models, raster, fineReadings, coarseBands);
+  return readings
+    .filter((reading) => scoreReading(reading) > 0)
+    .map((reading) => toTextLine(reading, raster))
+    .sort((first, second) => first.centerY - second.centerY);
+}

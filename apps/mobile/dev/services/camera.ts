@@ -1,5 +1,0 @@
-import type { CameraService } from "@/lib/device/camera";
-
-export function createDevCameraService(): CameraService {
-  return {};
-}

@@ -1,5 +1,0 @@
-export type CameraService = Record<string, never>;
-
-export function createCameraService(): CameraService {
-  return {};
-}
