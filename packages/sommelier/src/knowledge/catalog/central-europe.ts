@@ -166,8 +166,7 @@ export const CENTRAL_EUROPE_WINES: readonly CatalogWine[] = [
     grapes: ["Grüner Veltliner"],
     styleId: "gruner-veltliner",
     priceBandEur: { min: 10, max: 14 },
-    description:
-      "From a house devoted to one grape, this is its lightest and most apple-fresh tune.",
+    description: "From a house devoted to one grape, this is a light, apple-fresh tune.",
   },
   {
     id: "lenz-moser-prestige-beerenauslese",

@@ -464,7 +464,7 @@ export const PORTUGAL_WINES: readonly CatalogWine[] = [
     styleId: "tawny-port",
     priceBandEur: { min: 7, max: 11 },
     description:
-      "The French drink this light, raisiny tawny before dinner, and more of it than almost any other.",
+      "The French drink this light, raisiny tawny before dinner, cool and in small glasses.",
   },
   {
     id: "porto-cruz-white-port",

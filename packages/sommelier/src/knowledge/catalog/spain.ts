@@ -1133,7 +1133,7 @@ export const SPAIN_WINES: readonly CatalogWine[] = [
     styleId: "tempranillo",
     priceBandEur: { min: 6, max: 10 },
     description:
-      "Five years of ageing make it soft and vanilla-scented, for the price of a sandwich or two.",
+      "Five years of ageing make it soft and vanilla-scented, at the price of a young wine.",
   },
   {
     id: "vinas-del-vero-gewurztraminer",

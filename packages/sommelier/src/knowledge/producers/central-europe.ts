@@ -141,7 +141,7 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
   {
     country: "Hungary",
     region: "Villány",
-    producers: ["Bock", "Csányi", "Gere Attila", "Malatinszky", "Vylyan"],
+    producers: ["Bock", "Csányi", ["Gere Attila", "Attila Gere"], "Malatinszky", "Vylyan"],
   },
   {
     country: "Hungary",

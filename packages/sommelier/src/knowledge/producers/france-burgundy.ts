@@ -220,7 +220,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
       "Comte Armand",
       "Domaine de Courcel",
       "Domaine Parent",
-      "Jean-Marc Boillot",
+      ["Jean-Marc Boillot", "J.M. Boillot"],
     ],
   },
   {

@@ -179,7 +179,6 @@ export const FRANCE_SOUTH_PRODUCERS: readonly ProducerGroup[] = [
       "Le Grand Noir",
       "Les Ormes de Cambras",
       "Listel",
-      "Longue-Dog",
       "Maison Castel",
       "Piat d'Or",
       "Pierre Chainier",

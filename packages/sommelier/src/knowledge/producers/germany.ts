@@ -167,7 +167,7 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
       "Horst Sauer",
       "Juliusspital",
       "Rainer Sauer",
-      "Rudolf Fürst",
+      ["Rudolf Fürst", "Weingut Fürst"],
       "Staatlicher Hofkeller",
       "Weingut am Stein",
     ],
@@ -180,7 +180,13 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
   {
     country: "Germany",
     region: "Württemberg",
-    producers: ["Aldinger", "Dautel", "Graf Neipperg", "Karl Haidle", "Rainer Schnaitmann"],
+    producers: [
+      "Aldinger",
+      "Dautel",
+      "Graf Neipperg",
+      "Karl Haidle",
+      ["Schnaitmann", "Rainer Schnaitmann"],
+    ],
   },
   {
     country: "Germany",

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const INTERNATIONAL_BRANDS_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: null,
+    country: "",
     region: null,
     producers: [
       "Asda Extra Special",

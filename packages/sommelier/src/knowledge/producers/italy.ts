@@ -140,7 +140,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
       "Castello di Monsanto",
       "Castello di Querceto",
       "Castello di Verrazzano",
-      "Castello di Volpaia",
+      ["Castello di Volpaia", "Volpaia"],
       "Fèlsina",
       "Fontodi",
       "Isole e Olena",

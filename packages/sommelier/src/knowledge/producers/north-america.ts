@@ -79,7 +79,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
       "Lewis Cellars",
       "Lokoya",
       "Long Meadow Ranch",
-      "Louis M. Martini",
+      ["Louis M. Martini", "Louis Martini"],
       "MacDonald",
       "Markham",
       "Matthiasson",

@@ -41,7 +41,7 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
       "Finca Flichman",
       "Finca La Anita",
       "Finca La Celia",
-      "Finca Sophenia",
+      ["Finca Sophenia", "Sophenia"],
       "Fuzion",
       "Huentala",
       "Kaiken",
@@ -110,7 +110,7 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
   {
     country: "Argentina",
     region: "San Juan",
-    producers: ["Callia", "Finca Las Moras", "Graffigna"],
+    producers: ["Callia", ["Finca Las Moras", "Las Moras"], "Graffigna"],
   },
   {
     country: "Chile",

@@ -213,7 +213,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
       "Acústic Celler",
       "Castell d'Encus",
       "Castell del Remei",
-      "Celler de Capçanes",
+      ["Celler de Capçanes", "Capçanes"],
       "Espelt",
       "Partida Creus",
       ["Perelada", "Castillo Perelada"],
