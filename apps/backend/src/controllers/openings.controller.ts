@@ -14,7 +14,7 @@ import type { Actor } from "./sessions.controller";
 import { adjustQuantity } from "./stock.controller";
 import { listCompanions } from "./users.controller";
 
-async function assertCompanions(
+export async function assertCompanions(
   database: Database,
   actor: Actor,
   userIds: string[],

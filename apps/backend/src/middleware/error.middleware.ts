@@ -5,7 +5,7 @@ import { isConnectionError } from "../database/errors";
 import { ApiError } from "../http/api-error";
 import type { Logger } from "../services/logger";
 
-function convertToApiError(error: Error): ApiError {
+export function convertToApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof HTTPException) {
     const code = error.status === 415 ? "unsupported_media_type" : "validation_failed";
