@@ -4,12 +4,12 @@ import { scanLabel } from "@/lib/api/labels";
 import { ACCOUNT_QUERY_KEY } from "./use-account";
 import { useLabelRequest, type LabelRequest } from "./use-label-request";
 
+/** Refetches the account after each scan, because it holds `aiTurnCount`. */
 export function useLabelScan(): LabelRequest<LabelScan> {
   const queryClient = useQueryClient();
-  return useLabelRequest(async (api, labelImageKey, signal) => {
-    const scan = await scanLabel(api, labelImageKey, signal);
-    // The account holds aiTurnCount, which the scan has raised.
-    void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
-    return scan;
-  });
+  return useLabelRequest((api, labelImageKey, signal) =>
+    scanLabel(api, labelImageKey, signal).finally(
+      () => void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }),
+    ),
+  );
 }
