@@ -1,7 +1,8 @@
 import { createApp } from "./app";
 import { parseConfig } from "./config";
 import { checkConnection } from "./database/client";
-import { exitWithError, runBackend } from "./lifecycle";
+import { exitWithError } from "./exit";
+import { runBackend } from "./lifecycle";
 import { createServices } from "./services/services";
 
 async function main(): Promise<void> {

@@ -24,6 +24,12 @@ import {
 } from "../../src/services/services";
 import { createTestClock, START_TIME } from "./test-clock";
 
+/** Calls `app` in process, as a client on the loopback address. */
+export function createAppTransport(app: App) {
+  return async (path: string, init?: RequestInit) =>
+    app.request(path, init, { incoming: { socket: { remoteAddress: "127.0.0.1" } } });
+}
+
 /** Gives the enclosing file or suite an app on its own database. Each test starts at START_TIME. */
 export function setUpTestServer(overrides: ServiceOverrides = {}, environment = {}) {
   const clock = createTestClock();
@@ -64,9 +70,7 @@ export function setUpTestServer(overrides: ServiceOverrides = {}, environment = 
     await rm(services.config.MEDIA_DIRECTORY, { recursive: true, force: true });
   });
 
-  async function fetchResponse(path: string, init?: RequestInit) {
-    return app.request(path, init, { incoming: { socket: { remoteAddress: "127.0.0.1" } } });
-  }
+  const fetchResponse = (path: string, init?: RequestInit) => createAppTransport(app)(path, init);
 
   async function getLinkToken(email: string) {
     return extractLinkToken(sentMail.findLast(({ to }) => to === email.toLowerCase())?.text ?? "");
