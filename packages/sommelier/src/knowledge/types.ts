@@ -75,19 +75,36 @@ export interface Grape {
   /** The colour of the still wine that it normally makes. */
   colour: "red" | "white";
   styleId: string;
+  /** Synonyms that signal another style than `styleId`, such as "Pinot Grigio". */
+  synonymStyleIds?: Readonly<Record<string, string>>;
   description: string;
+}
+
+/** Style ids by Grape name, for grapes whose local style differs from their default style. */
+export type GrapeStyleIds = Readonly<Record<string, string>>;
+
+export interface Country {
+  name: string;
+  aliases: readonly string[];
+  /** Abbreviations that match a whole field only, because "US" and "IT" are also words. */
+  codes: readonly string[];
+  grapeStyleIds?: GrapeStyleIds;
 }
 
 /** What a region makes in one colour. `grapes` are Grape names, the dominant one first. */
 export interface RegionWine {
   styleId: string;
   grapes: readonly string[];
+  /** True if `grapes` is the usual composition, false if it lists alternative varietal wines. */
+  areGrapesImplied: boolean;
 }
 
 export interface Region {
   /** Unique; other entries refer to a region by this name. */
   name: string;
   aliases: readonly string[];
+  /** True if `name` is also a common word or a grape, so it does not match within free text. */
+  isAmbiguousName: boolean;
   /** English country name, such as "United States". */
   country: string;
   parentName: string | null;
@@ -95,6 +112,7 @@ export interface Region {
   /** The colour of a bottle that states none, or null if no colour dominates. */
   defaultColour: WineColour | null;
   wines: Partial<Record<WineColour, RegionWine>>;
+  grapeStyleIds: GrapeStyleIds;
   /** The level that the appellation itself implies, such as "top" for a Burgundy Grand Cru. */
   qualityLevel: QualityLevel | null;
   description: string | null;
@@ -103,16 +121,57 @@ export interface Region {
 export interface Producer {
   name: string;
   aliases: readonly string[];
+  /** Empty for a brand that bottles wine from several countries. */
   country: string;
   /** A Region name or alias, or null for a brand that is not tied to one region. */
   region: string | null;
 }
 
+/** A wine that is known by a proprietary name that states neither its region nor its grapes. */
+export interface NamedWine {
+  name: string;
+  producer: string;
+  region: string;
+  styleId: string;
+  grapes: readonly string[];
+  qualityLevel: QualityLevel;
+}
+
+/** A label term and what it says about the wine. */
+export interface WineTerm {
+  name: string;
+  aliases: readonly string[];
+  colour?: WineColour;
+  sweetness?: Level;
+  /** Replaces `sweetness` on a sparkling wine, where "sec" is not dry. */
+  sparklingSweetness?: Level;
+  qualityLevel?: QualityLevel;
+  /** Region and country names in which the term does not imply `qualityLevel`. */
+  unrankedIn?: readonly string[];
+  /** Applies only to a wine of that style's colour. */
+  styleId?: string;
+  /** The grape that is part of the term, as in "White Zinfandel". */
+  grapeName?: string;
+}
+
+/** Replaces one of `baseStyleIds` with `styleId` if every stated condition holds. */
+export interface StyleRule {
+  styleId: string;
+  baseStyleIds: readonly string[];
+  termName?: string;
+  grapeName?: string;
+  sweetnessRange?: NumberRange;
+  qualityLevel?: QualityLevel;
+  requiresVintage?: boolean;
+}
+
+/** What determined a style. "colour" means that only a generic style could be assigned. */
+export type StyleSource = "term" | "region" | "grape" | "producer" | "colour";
+
 export interface WineIdentity {
-  /** Null exactly when `colour` is null. */
+  /** Null exactly when `colour` is null. A Sauternes given as "white" keeps its dessert style. */
   style: WineStyle | null;
-  /** What determined `style`. "colour" means that only a generic style could be assigned. */
-  styleSource: "term" | "region" | "grape" | "producer" | "colour" | null;
+  styleSource: StyleSource | null;
   /** Null if it was not given and cannot be inferred. */
   colour: WineColour | null;
   region: Region | null;

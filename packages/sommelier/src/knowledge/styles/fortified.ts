@@ -102,7 +102,7 @@ export const FORTIFIED_STYLES: readonly WineStyle[] = [
     flavours: ["nutty", "caramel", "dried-fruit"],
     aromas: ["walnut", "caramel", "dried fig", "orange peel", "toffee", "cinnamon"],
     ageing: {
-      standard: [7, 40, "Tawny has done its ageing in cask: it is ready now and will not improve."],
+      standard: [7, 70, "Tawny has done its ageing in cask: it is ready now and will not improve."],
     },
     nonVintageYears: 5,
     servingCelsius: [12, 14],

@@ -601,6 +601,7 @@ export const LIGHT_RED_STYLES: readonly WineStyle[] = [
     flavours: ["red-fruit", "black-fruit"],
     aromas: ["cherry jam", "blackberry", "strawberry", "plum", "violet", "pomegranate"],
     ageing: { standard: [0, 3, REASONS.brightFruit] },
+    nonVintageYears: 1,
     servingCelsius: [10, 14],
     decantMinutes: 0,
     priceBandEur: [6, 15],

@@ -1,0 +1,50 @@
+import type { RegionGroup } from "./types";
+
+export const UNITED_KINGDOM_REGIONS: readonly RegionGroup[] = [
+  {
+    country: "United Kingdom",
+    regions: [
+      {
+        name: "England",
+        aliases: ["English"],
+        defaultColour: "sparkling",
+        wines: {
+          sparkling: {
+            styleId: "english-sparkling",
+            grapes: ["Chardonnay", "Pinot Noir", "Pinot Meunier"],
+          },
+          white: { styleId: "aromatic-white", oneOf: ["Bacchus", "Chardonnay"] },
+          red: { styleId: "pinot-noir", oneOf: ["Pinot Noir"] },
+          rose: { styleId: "rose", oneOf: ["Pinot Noir"] },
+        },
+        description:
+          "Chalk soils and a cool climate make southern England a source of fine sparkling wine.",
+        subregions: [
+          {
+            name: "Sussex",
+            aliases: ["West Sussex", "East Sussex"],
+            description:
+              "The South Downs are home to many of England's leading sparkling wine estates.",
+          },
+          {
+            name: "Kent",
+            description: "England's sunny south-east corner has more vines than any other county.",
+          },
+          "Hampshire",
+          "Surrey",
+          "Dorset",
+          { name: "Essex", colours: ["sparkling", "white", "red", "rose"] },
+          { name: "Cornwall", colours: ["sparkling", "white", "red", "rose"] },
+          { name: "Devon", colours: ["sparkling", "white", "red", "rose"] },
+        ],
+      },
+      {
+        name: "Wales",
+        wines: {
+          sparkling: { styleId: "english-sparkling", oneOf: ["Seyval Blanc", "Chardonnay"] },
+          white: { styleId: "aromatic-white", oneOf: ["Solaris", "Bacchus"] },
+        },
+      },
+    ],
+  },
+];
