@@ -6,7 +6,7 @@ import { TextField, type TextFieldProps } from "./TextField";
 export const { fieldContext, formContext, useFieldContext, useFormContext } =
   createFormHookContexts();
 
-interface FormTextFieldProps extends Omit<TextFieldProps, "value"> {
+export interface FormTextFieldProps extends Omit<TextFieldProps, "value"> {
   /** Replaces the validator's message, for a shared schema whose messages are technical. */
   invalidMessage?: string;
 }
