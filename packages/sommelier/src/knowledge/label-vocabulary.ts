@@ -1,7 +1,7 @@
 import type { WineTerm } from "./types";
 
 /** Countries in which "Reserva" appears on entry-level wines. */
-const UNRANKED_RESERVA_COUNTRIES = ["Chile", "Argentina", "Uruguay", "Brazil"];
+const UNRANKED_RESERVA_COUNTRIES = ["CL", "AR", "UY", "BR"];
 
 const COLOUR_TERMS: readonly WineTerm[] = [
   { name: "Red", aliases: ["Rouge", "Rosso", "Tinto", "Rotwein", "Negre"], colour: "red" },

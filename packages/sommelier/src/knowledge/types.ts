@@ -84,10 +84,12 @@ export interface Grape {
 export type GrapeStyleIds = Readonly<Record<string, string>>;
 
 export interface Country {
+  /** ISO 3166 alpha-2. Every `country` field holds this code. */
+  code: string;
   name: string;
   aliases: readonly string[];
-  /** Abbreviations that match a whole field only, because "US" and "IT" are also words. */
-  codes: readonly string[];
+  /** Names that, like `code`, match a whole field only, because they are ambiguous in text. */
+  fieldAliases?: readonly string[];
   grapeStyleIds?: GrapeStyleIds;
 }
 
@@ -105,7 +107,7 @@ export interface Region {
   aliases: readonly string[];
   /** True if `name` is also a common word or a grape, so it does not match within free text. */
   isAmbiguousName: boolean;
-  /** English country name, such as "United States". */
+  /** ISO 3166 alpha-2 code. */
   country: string;
   parentName: string | null;
   colours: readonly WineColour[];
@@ -146,7 +148,7 @@ export interface WineTerm {
   /** Replaces `sweetness` on a sparkling wine, where "sec" is not dry. */
   sparklingSweetness?: Level;
   qualityLevel?: QualityLevel;
-  /** Region and country names in which the term does not imply `qualityLevel`. */
+  /** Region names and country codes in which the term does not imply `qualityLevel`. */
   unrankedIn?: readonly string[];
   /** Applies only to a wine of that style's colour. */
   styleId?: string;
@@ -175,6 +177,7 @@ export interface WineIdentity {
   /** Null if it was not given and cannot be inferred. */
   colour: WineColour | null;
   region: Region | null;
+  /** ISO 3166 alpha-2 code. */
   country: string | null;
   /** Given grapes, else those named in the text, else the region's; known ones as Grape names. */
   grapes: readonly string[];

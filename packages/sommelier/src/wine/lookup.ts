@@ -17,7 +17,11 @@ export function listNames(entry: Grape | { name: string; aliases: readonly strin
 const getStylesById = createLazyGetter(() => new Map(STYLES.map((style) => [style.id, style])));
 const getRegionIndex = createLazyGetter(() => createPhraseIndex(REGIONS, listNames));
 const getCountryIndex = createLazyGetter(() =>
-  createPhraseIndex(COUNTRIES, (country) => [...listNames(country), ...country.codes]),
+  createPhraseIndex(COUNTRIES, (country) => [
+    ...listNames(country),
+    country.code,
+    ...(country.fieldAliases ?? []),
+  ]),
 );
 export const getGrapeIndex = createLazyGetter(() => createPhraseIndex(GRAPES, listNames));
 const getProducerIndex = createLazyGetter(() => createPhraseIndex(PRODUCERS, listProducerPhrases));
@@ -50,9 +54,9 @@ export const findGrape = memoizeByText((name): Grape | null =>
   findExactMatch(getGrapeIndex(), tokenizeText(name)),
 );
 
-/** Returns the English name of the country. */
+/** Returns the ISO 3166 alpha-2 code of the country. */
 export const findCountry = memoizeByText(
-  (name): string | null => findExactMatch(getCountryIndex(), tokenizeText(name))?.name ?? null,
+  (name): string | null => findExactMatch(getCountryIndex(), tokenizeText(name))?.code ?? null,
 );
 
 /** A title may be omitted or added, but not exchanged: "Domaine Latour" is not "Château Latour". */

@@ -98,7 +98,7 @@ export function parseWineName(name: string, producerName: string): ParsedWineNam
       if (hasProducerTitle(precedingTokens, followingTokens)) parsedName.producerRegion = region;
       else parsedName.regions.push(region);
     } else if (country) {
-      parsedName.country = country.name;
+      parsedName.country = country.code;
     } else if (isSeparateName(mention, mentions[index - 1], tokens)) {
       parsedName.namedWine ??= namedWine ?? null;
       parsedName.producer ??= producer ?? null;

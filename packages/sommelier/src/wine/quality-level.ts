@@ -9,7 +9,9 @@ const DESCENDING_QUALITY_LEVELS = [...QUALITY_LEVELS].reverse();
 const getTopProducers = createLazyGetter(() => new Set(TOP_PRODUCER_NAMES.map(findProducer)));
 
 function isRankedTerm({ unrankedIn }: WineTerm, { country, region }: WineEvidence): boolean {
-  return !unrankedIn?.some((name) => name === country || (region && isWithinRegion(region, name)));
+  return !unrankedIn?.some(
+    (origin) => origin === country || (region && isWithinRegion(region, origin)),
+  );
 }
 
 function isMainWineOfTopProducer({ producer }: WineEvidence, region: Region | null): boolean {

@@ -25,7 +25,7 @@ const listStyleRules = memoizeByText((baseStyleId) =>
 );
 
 const getCountryStyleIds = memoizeByText(
-  (countryName) => COUNTRIES.find(({ name }) => name === countryName)?.grapeStyleIds ?? {},
+  (countryCode) => COUNTRIES.find(({ code }) => code === countryCode)?.grapeStyleIds ?? {},
 );
 
 const findSynonymStyleId = memoizeByText((grapeName) => {

@@ -68,10 +68,10 @@ describe("cross-references", () => {
     expect(grapeNames.filter((name) => findGrape(name)?.name !== name)).toEqual([]);
   });
 
-  it("refers to countries by their English name", () => {
-    const countryNames = new Set([...REGIONS, ...PRODUCERS].map((entry) => entry.country));
+  it("refers to countries by their code", () => {
+    const countryCodes = new Set([...REGIONS, ...PRODUCERS].map((entry) => entry.country));
 
-    expect([...countryNames].filter((name) => name && findCountry(name) !== name)).toEqual([]);
+    expect([...countryCodes].filter((code) => code && findCountry(code) !== code)).toEqual([]);
   });
 
   it("locates each producer's region in the producer's country", () => {

@@ -50,7 +50,7 @@ describe("completeWine", () => {
     expect(completeWine(wine, CURRENT_YEAR)).toEqual({
       ...wine,
       colour: "white",
-      country: "France",
+      country: "FR",
       grapes: ["Chardonnay"],
       windowFrom: 2023,
       windowTo: 2028,
@@ -61,7 +61,7 @@ describe("completeWine", () => {
     const wine = {
       name: "Chablis 2022",
       colour: "red",
-      country: "Frankreich",
+      country: "AU",
       grapes: ["shiraz"],
       windowFrom: null,
       windowTo: 2050,

@@ -57,7 +57,7 @@ describe("identifyWine with a name only", () => {
   it("infers the grape and country from an appellation", () => {
     expect(identifyWine({ name: "Chablis" })).toMatchObject({
       grapes: ["Chardonnay"],
-      country: "France",
+      country: "FR",
     });
   });
 
@@ -117,7 +117,7 @@ describe("identifyWine with given fields", () => {
   it("keeps fields that contradict the name", () => {
     const givenFields = {
       colour: "red",
-      country: "Atlantis",
+      country: "IS",
       grapes: ["Homegrown"],
       vintage: 2001,
     } as const;
@@ -149,7 +149,7 @@ describe("identifyWine with given fields", () => {
   });
 
   it("ignores a region outside the given country", () => {
-    expect(identifyWine({ name: "Hermitage Shiraz", country: "Australia" })).toMatchObject({
+    expect(identifyWine({ name: "Hermitage Shiraz", country: "AU" })).toMatchObject({
       region: null,
       style: { id: "australian-shiraz" },
     });

@@ -20,7 +20,7 @@ describe("lookup", () => {
   });
 
   it.each(["Espagne", "españa", "ES"])("resolves country %s", (name) => {
-    expect(findCountry(name)).toBe("Spain");
+    expect(findCountry(name)).toBe("ES");
   });
 
   it("resolves a producer without its title", () => {

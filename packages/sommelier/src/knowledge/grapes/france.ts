@@ -282,6 +282,13 @@ export const FRANCE_GRAPES: readonly Grape[] = [
     description: "An old, tannic grape blended with Pinot Noir in Irancy.",
   },
   {
+    name: "Black Muscat",
+    synonyms: ["Muscat of Hamburg", "Muscat de Hambourg"],
+    colour: "red",
+    styleId: "sweet-red",
+    description: "A dark table grape that also makes sweet, rose-scented reds.",
+  },
+  {
     name: "Braquet",
     synonyms: [],
     colour: "red",
@@ -390,6 +397,14 @@ export const FRANCE_GRAPES: readonly Grape[] = [
     styleId: "dry-muscat",
     synonymStyleIds: { Moscatel: "moscato" },
     description: "A heat-loving Muscat used for sweet wines in Pantelleria, Málaga and Setúbal.",
+  },
+  {
+    name: "Orange Muscat",
+    synonyms: [],
+    colour: "white",
+    styleId: "late-harvest",
+    description:
+      "A Muscat with a scent of orange blossom, used for sweet wines in California and Australia.",
   },
   {
     name: "Muscat Ottonel",

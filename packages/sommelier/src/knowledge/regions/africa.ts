@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const AFRICA_REGIONS: readonly RegionGroup[] = [
   {
-    country: "South Africa",
+    country: "ZA",
     regions: [
       {
         name: "Western Cape",
@@ -139,7 +139,7 @@ export const AFRICA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Morocco",
+    country: "MA",
     regions: [
       {
         name: "Meknès",

@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const ASIA_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Georgia",
+    country: "GE",
     regions: [
       {
         name: "Kakheti",
@@ -43,7 +43,7 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Armenia",
+    country: "AM",
     regions: [
       {
         name: "Vayots Dzor",
@@ -56,7 +56,7 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Turkey",
+    country: "TR",
     regions: [
       {
         name: "Cappadocia",
@@ -73,7 +73,7 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Lebanon",
+    country: "LB",
     regions: [
       {
         name: "Bekaa Valley",
@@ -99,7 +99,7 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Israel",
+    country: "IL",
     regions: [
       {
         name: "Galilee",
@@ -121,7 +121,7 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "China",
+    country: "CN",
     regions: [
       {
         name: "Ningxia",
@@ -161,7 +161,7 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Japan",
+    country: "JP",
     regions: [
       {
         name: "Yamanashi",
@@ -187,7 +187,7 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "India",
+    country: "IN",
     regions: [
       {
         name: "Nashik",

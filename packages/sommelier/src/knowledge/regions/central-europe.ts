@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Austria",
+    country: "AT",
     regions: [
       {
         name: "Niederösterreich",
@@ -105,7 +105,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Switzerland",
+    country: "CH",
     regions: [
       {
         name: "Valais",
@@ -163,7 +163,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Hungary",
+    country: "HU",
     regions: [
       {
         name: "Tokaj",
@@ -260,7 +260,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Czechia",
+    country: "CZ",
     regions: [
       {
         name: "Moravia",
@@ -273,7 +273,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Slovakia",
+    country: "SK",
     regions: [
       {
         name: "Small Carpathians",
@@ -286,7 +286,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Luxembourg",
+    country: "LU",
     regions: [
       {
         name: "Moselle Luxembourgeoise",
@@ -300,7 +300,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Slovenia",
+    country: "SI",
     regions: [
       {
         name: "Primorska",

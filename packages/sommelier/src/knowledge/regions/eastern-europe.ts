@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Greece",
+    country: "GR",
     regions: [
       {
         name: "Peloponnese",
@@ -113,7 +113,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Cyprus",
+    country: "CY",
     regions: [
       {
         name: "Commandaria",
@@ -132,7 +132,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Croatia",
+    country: "HR",
     regions: [
       {
         name: "Istria",
@@ -181,7 +181,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Romania",
+    country: "RO",
     regions: [
       {
         name: "Dealu Mare",
@@ -239,7 +239,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Bulgaria",
+    country: "BG",
     regions: [
       {
         name: "Thracian Valley",
@@ -265,7 +265,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Moldova",
+    country: "MD",
     regions: [
       {
         name: "Codru",
@@ -300,7 +300,20 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "North Macedonia",
+    country: "ME",
+    regions: [
+      {
+        name: "Lake Skadar",
+        defaultColour: "red",
+        wines: {
+          red: { styleId: "mediterranean-red", grapes: ["Vranac"] },
+          white: { styleId: "chardonnay", oneOf: ["Chardonnay"] },
+        },
+      },
+    ],
+  },
+  {
+    country: "MK",
     regions: [
       {
         name: "Tikveš",

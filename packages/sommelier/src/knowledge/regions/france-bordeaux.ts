@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const FRANCE_BORDEAUX_REGIONS: readonly RegionGroup[] = [
   {
-    country: "France",
+    country: "FR",
     regions: [
       {
         name: "Bordeaux",

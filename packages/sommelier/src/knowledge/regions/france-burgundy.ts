@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const FRANCE_BURGUNDY_REGIONS: readonly RegionGroup[] = [
   {
-    country: "France",
+    country: "FR",
     regions: [
       {
         name: "Burgundy",

@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const FRANCE_NORTH_REGIONS: readonly RegionGroup[] = [
   {
-    country: "France",
+    country: "FR",
     regions: [
       {
         name: "Champagne",

@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const FRANCE_SOUTH_REGIONS: readonly RegionGroup[] = [
   {
-    country: "France",
+    country: "FR",
     regions: [
       {
         name: "Rhône Valley",

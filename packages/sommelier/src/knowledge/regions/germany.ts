@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const GERMANY_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Germany",
+    country: "DE",
     regions: [
       {
         name: "Mosel",

@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Italy",
+    country: "IT",
     regions: [
       {
         name: "Piedmont",

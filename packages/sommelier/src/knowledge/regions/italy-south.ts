@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Italy",
+    country: "IT",
     regions: [
       {
         name: "Tuscany",

@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
   {
-    country: "United States",
+    country: "US",
     regions: [
       {
         name: "California",
@@ -545,7 +545,7 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Canada",
+    country: "CA",
     regions: [
       {
         name: "Ontario",
@@ -592,7 +592,7 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Mexico",
+    country: "MX",
     regions: [
       {
         name: "Baja California",

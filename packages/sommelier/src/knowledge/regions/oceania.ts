@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const OCEANIA_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Australia",
+    country: "AU",
     regions: [
       {
         name: "South Eastern Australia",
@@ -332,7 +332,7 @@ export const OCEANIA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "New Zealand",
+    country: "NZ",
     regions: [
       {
         name: "Marlborough",

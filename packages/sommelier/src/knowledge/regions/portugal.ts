@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const PORTUGAL_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Portugal",
+    country: "PT",
     regions: [
       {
         name: "Douro",

@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const SOUTH_AMERICA_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Argentina",
+    country: "AR",
     regions: [
       {
         name: "Mendoza",
@@ -85,7 +85,7 @@ export const SOUTH_AMERICA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Chile",
+    country: "CL",
     regions: [
       {
         name: "Central Valley",
@@ -234,7 +234,7 @@ export const SOUTH_AMERICA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Uruguay",
+    country: "UY",
     regions: [
       {
         name: "Canelones",
@@ -255,7 +255,7 @@ export const SOUTH_AMERICA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Brazil",
+    country: "BR",
     regions: [
       {
         name: "Serra Gaúcha",
@@ -274,7 +274,7 @@ export const SOUTH_AMERICA_REGIONS: readonly RegionGroup[] = [
     ],
   },
   {
-    country: "Bolivia",
+    country: "BO",
     regions: [
       {
         name: "Tarija",

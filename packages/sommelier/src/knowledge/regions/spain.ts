@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const SPAIN_REGIONS: readonly RegionGroup[] = [
   {
-    country: "Spain",
+    country: "ES",
     regions: [
       {
         name: "Rioja",

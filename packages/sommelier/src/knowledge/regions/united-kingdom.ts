@@ -2,7 +2,7 @@ import type { RegionGroup } from "./types";
 
 export const UNITED_KINGDOM_REGIONS: readonly RegionGroup[] = [
   {
-    country: "United Kingdom",
+    country: "GB",
     regions: [
       {
         name: "England",
