@@ -11,6 +11,7 @@ import { CATALOG_WINES } from "@corkwell/sommelier/knowledge/catalog/index";
 import type { CatalogWine } from "@corkwell/sommelier/knowledge/catalog/types";
 import { PRODUCERS } from "@corkwell/sommelier/knowledge/producers/index";
 import type { Producer } from "@corkwell/sommelier/knowledge/types";
+import { findCountry } from "@corkwell/sommelier/wine/lookup";
 import { closest } from "fastest-levenshtein";
 import Papa from "papaparse";
 
@@ -83,7 +84,7 @@ function findRowsWithTokens(tokens: readonly string[]): ReferenceRow[] {
 function classifyProducer(producer: Producer): string {
   const names = [producer.name, ...producer.aliases];
   const hasSameCountry = (row: ReferenceRow): boolean =>
-    producer.country === "" || row.COUNTRY === producer.country;
+    producer.country === "" || findCountry(row.COUNTRY) === producer.country;
   const producerRows = names.flatMap((name) => [
     ...(rowsByProducerKey.get(getNameKey(name)) ?? []),
   ]);
@@ -99,7 +100,7 @@ function classifyCatalogWine(wine: CatalogWine): string {
   const hasProducerRow = (extraTokens: readonly string[]): boolean =>
     [wine.producer, ...aliases]
       .flatMap((name) => findRowsWithTokens([...tokenizeName(name), ...extraTokens]))
-      .some((row) => row.COUNTRY === wine.country);
+      .some((row) => findCountry(row.COUNTRY) === wine.country);
   const wineTokens = tokenizeName(wine.name).filter((token) => !IGNORED_WINE_TOKENS.has(token));
   if (hasProducerRow(wineTokens)) return "match";
   return hasProducerRow([]) ? "producer only" : "absent";

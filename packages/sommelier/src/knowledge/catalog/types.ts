@@ -10,7 +10,7 @@ export interface CatalogWine {
   /** Equal to `producer` if the wine is named after its estate. */
   name: string;
   region: string;
-  /** English country name. */
+  /** ISO 3166 alpha-2 code. */
   country: string;
   colour: WineColour;
   /** The main grapes. Minor blending grapes vary by vintage and are omitted. */

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const ASIA_AND_NORTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "Lebanon",
+    country: "LB",
     region: "Bekaa Valley",
     producers: [
       "Château Kefraya",
@@ -15,17 +15,17 @@ export const ASIA_AND_NORTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Lebanon",
+    country: "LB",
     region: null,
     producers: ["Ixsir"],
   },
   {
-    country: "Syria",
+    country: "SY",
     region: null,
     producers: ["Domaine de Bargylus"],
   },
   {
-    country: "Israel",
+    country: "IL",
     region: null,
     producers: [
       "Barkan",
@@ -46,7 +46,7 @@ export const ASIA_AND_NORTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Turkey",
+    country: "TR",
     region: null,
     producers: [
       "Chamlija",
@@ -61,22 +61,22 @@ export const ASIA_AND_NORTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Morocco",
+    country: "MA",
     region: null,
     producers: ["Domaine de la Zouina", "Domaine des Ouled Thaleb", "Les Celliers de Meknès"],
   },
   {
-    country: "China",
+    country: "CN",
     region: "Ningxia",
     producers: ["Helan Qingxue", "Kanaan Winery", "Legacy Peak", "Silver Heights", "Xige Estate"],
   },
   {
-    country: "China",
+    country: "CN",
     region: null,
     producers: ["Ao Yun", "Changyu", "Dynasty", "Grace Vineyard", "Great Wall", "Long Dai"],
   },
   {
-    country: "Japan",
+    country: "JP",
     region: "Yamanashi",
     producers: [
       "Château Mercian",
@@ -88,22 +88,22 @@ export const ASIA_AND_NORTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Japan",
+    country: "JP",
     region: null,
     producers: ["Coco Farm", "Domaine Takahiko"],
   },
   {
-    country: "India",
+    country: "IN",
     region: null,
     producers: ["Fratelli Vineyards", "Grover Zampa", "KRSMA", ["Sula", "Sula Vineyards"]],
   },
   {
-    country: "Thailand",
+    country: "TH",
     region: null,
     producers: ["GranMonte", "Monsoon Valley"],
   },
   {
-    country: "Indonesia",
+    country: "ID",
     region: null,
     producers: ["Hatten Wines"],
   },

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "Austria",
+    country: "AT",
     region: "Wachau",
     producers: [
       "Alzinger",
@@ -19,7 +19,7 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Austria",
+    country: "AT",
     region: "Kamptal",
     producers: [
       "Allram",
@@ -33,7 +33,7 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Austria",
+    country: "AT",
     region: "Kremstal",
     producers: [
       "Lenz Moser",
@@ -47,7 +47,7 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Austria",
+    country: "AT",
     region: "Niederösterreich",
     producers: [
       "Bernhard Ott",
@@ -62,7 +62,7 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Austria",
+    country: "AT",
     region: "Burgenland",
     producers: [
       "Christian Tschida",
@@ -88,17 +88,17 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Austria",
+    country: "AT",
     region: "Steiermark",
     producers: ["Lackner-Tinnacher", "Polz", "Sattlerhof", "Sepp Muster", "Tement", "Wohlmuth"],
   },
   {
-    country: "Austria",
+    country: "AT",
     region: "Wien",
     producers: ["Mayer am Pfarrplatz", "Wieninger"],
   },
   {
-    country: "Switzerland",
+    country: "CH",
     region: "Valais",
     producers: [
       "Domaine des Muses",
@@ -109,17 +109,17 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Switzerland",
+    country: "CH",
     region: "Vaud",
     producers: ["Henri Badoux", "Louis Bovard"],
   },
   {
-    country: "Switzerland",
+    country: "CH",
     region: null,
     producers: ["Donatsch", "Gantenbein", "Guido Brivio"],
   },
   {
-    country: "Hungary",
+    country: "HU",
     region: "Tokaj",
     producers: [
       "Barta",
@@ -139,22 +139,22 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Hungary",
+    country: "HU",
     region: "Villány",
     producers: ["Bock", "Csányi", ["Gere Attila", "Attila Gere"], "Malatinszky", "Vylyan"],
   },
   {
-    country: "Hungary",
+    country: "HU",
     region: "Eger",
     producers: ["St. Andrea", "Thummerer", "Tibor Gál"],
   },
   {
-    country: "Hungary",
+    country: "HU",
     region: null,
     producers: ["Frittmann", "Heimann", "Kreinbacher", "Nyakas", "Sauska", "Takler", "Törley"],
   },
   {
-    country: "Slovenia",
+    country: "SI",
     region: null,
     producers: [
       "Batič",
@@ -172,7 +172,7 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Croatia",
+    country: "HR",
     region: null,
     producers: [
       "Bibich",
@@ -191,22 +191,22 @@ export const CENTRAL_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Czechia",
+    country: "CZ",
     region: "Moravia",
     producers: ["Dobrá Vinice", "Krásná Hora", "Milan Nestarec", "Sonberk", "Znovín Znojmo"],
   },
   {
-    country: "Czechia",
+    country: "CZ",
     region: null,
     producers: ["Bohemia Sekt"],
   },
   {
-    country: "Slovakia",
+    country: "SK",
     region: null,
     producers: ["Château Belá", "Elesko", "Mrva & Stanko", "Slobodné Vinárstvo", "Strekov 1075"],
   },
   {
-    country: "Poland",
+    country: "PL",
     region: null,
     producers: ["Dom Bliskowice", "Winnica Turnau"],
   },

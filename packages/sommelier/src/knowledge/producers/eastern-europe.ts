@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const EASTERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "Greece",
+    country: "GR",
     region: "Santorini",
     producers: [
       "Domaine Sigalas",
@@ -14,17 +14,17 @@ export const EASTERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Greece",
+    country: "GR",
     region: "Naoussa",
     producers: ["Dalamara", "Kir-Yianni", "Thymiopoulos"],
   },
   {
-    country: "Greece",
+    country: "GR",
     region: "Crete",
     producers: ["Douloufakis", "Lyrarakis", "Manousakis"],
   },
   {
-    country: "Greece",
+    country: "GR",
     region: null,
     producers: [
       "Achaia Clauss",
@@ -52,12 +52,12 @@ export const EASTERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Cyprus",
+    country: "CY",
     region: null,
     producers: ["ETKO", "KEO", "Kyperounda", "Tsiakkas", "Vouni Panayia", "Zambartas"],
   },
   {
-    country: "Romania",
+    country: "RO",
     region: null,
     producers: [
       "Avincis",
@@ -74,7 +74,7 @@ export const EASTERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Moldova",
+    country: "MD",
     region: null,
     producers: [
       "Asconi",
@@ -88,7 +88,7 @@ export const EASTERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Bulgaria",
+    country: "BG",
     region: null,
     producers: [
       "Bessa Valley",
@@ -103,32 +103,32 @@ export const EASTERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Serbia",
+    country: "RS",
     region: null,
     producers: ["Aleksandrović", "Kovačević", "Matalj", "Radovanović", "Zvonko Bogdan"],
   },
   {
-    country: "North Macedonia",
+    country: "MK",
     region: null,
     producers: ["Bovin", "Stobi", "Tikveš"],
   },
   {
-    country: "Montenegro",
+    country: "ME",
     region: null,
     producers: ["Plantaže"],
   },
   {
-    country: "Ukraine",
+    country: "UA",
     region: null,
     producers: ["Artwinery", "Beykush", "Kolonist", "Massandra", "Shabo"],
   },
   {
-    country: "Russia",
+    country: "RU",
     region: null,
     producers: ["Abrau-Durso", "Fanagoria"],
   },
   {
-    country: "Georgia",
+    country: "GE",
     region: "Kakheti",
     producers: [
       "Badagoni",
@@ -147,12 +147,12 @@ export const EASTERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Georgia",
+    country: "GE",
     region: null,
     producers: ["Askaneli", "Bagrationi", "Baia's Wine", "Château Mukhrani", "Iago's Wine"],
   },
   {
-    country: "Armenia",
+    country: "AM",
     region: null,
     producers: ["ArmAs", "Karas", "Keush", "Van Ardi", "Voskevaz", "Zorah"],
   },

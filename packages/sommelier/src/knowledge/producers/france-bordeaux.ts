@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "France",
+    country: "FR",
     region: "Pauillac",
     producers: [
       "Château Batailley",
@@ -28,7 +28,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Margaux",
     producers: [
       "Château Angludet",
@@ -61,7 +61,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Saint-Julien",
     producers: [
       "Château Beychevelle",
@@ -81,7 +81,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Saint-Estèphe",
     producers: [
       "Château Beau-Site",
@@ -103,7 +103,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Haut-Médoc",
     producers: [
       "Château Barreyres",
@@ -138,7 +138,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Médoc",
     producers: [
       "Château Greysac",
@@ -154,7 +154,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Moulis-en-Médoc",
     producers: [
       "Château Brillette",
@@ -164,7 +164,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Listrac-Médoc",
     producers: [
       "Château Clarke",
@@ -174,7 +174,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Pessac-Léognan",
     producers: [
       "Château Bouscaut",
@@ -200,12 +200,12 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Graves",
     producers: ["Château de Chantegrive", "Château Ferrande", "Château Rahoul", "Clos Floridène"],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Saint-Émilion",
     producers: [
       "Château Angélus",
@@ -267,7 +267,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Pomerol",
     producers: [
       "Château Beauregard",
@@ -304,7 +304,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Sauternes",
     producers: [
       "Château Bastor-Lamontagne",
@@ -332,7 +332,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Barsac",
     producers: [
       "Château Climens",
@@ -344,7 +344,7 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Fronsac",
     producers: [
       "Château Dalem",
@@ -355,12 +355,12 @@ export const FRANCE_BORDEAUX_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Lalande-de-Pomerol",
     producers: ["Château Les Cruzelles", "Château Siaurac", "La Fleur de Boüard"],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Bordeaux",
     producers: [
       "André Lurton",

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "France",
+    country: "FR",
     region: "Burgundy",
     producers: [
       "Albert Bichot",
@@ -43,7 +43,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Chablis",
     producers: [
       "Alain Geoffroy",
@@ -77,7 +77,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Gevrey-Chambertin",
     producers: [
       "Armand Rousseau",
@@ -96,7 +96,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Morey-Saint-Denis",
     producers: [
       "Clos de Tart",
@@ -110,7 +110,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Chambolle-Musigny",
     producers: [
       "Amiot-Servelle",
@@ -122,7 +122,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Vosne-Romanée",
     producers: [
       "Anne Gros",
@@ -144,7 +144,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Nuits-Saint-Georges",
     producers: [
       "Daniel Rion",
@@ -158,7 +158,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Côte de Nuits",
     producers: [
       "Bruno Clair",
@@ -180,7 +180,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Côte de Beaune",
     producers: [
       "Agnès Paquet",
@@ -213,7 +213,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Pommard",
     producers: [
       "Château de Pommard",
@@ -224,7 +224,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Volnay",
     producers: [
       "Domaine de la Pousse d'Or",
@@ -236,7 +236,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Meursault",
     producers: [
       "Antoine Jobard",
@@ -257,7 +257,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Puligny-Montrachet",
     producers: [
       "Domaine Leflaive",
@@ -270,7 +270,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Chassagne-Montrachet",
     producers: [
       "Bernard Moreau",
@@ -287,7 +287,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Côte Chalonnaise",
     producers: [
       "Château de Chamirey",
@@ -302,7 +302,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Mâconnais",
     producers: [
       "Bret Brothers",
@@ -321,7 +321,7 @@ export const FRANCE_BURGUNDY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Beaujolais",
     producers: [
       "Château de La Chaize",

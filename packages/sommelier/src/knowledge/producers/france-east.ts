@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const FRANCE_EAST_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "France",
+    country: "FR",
     region: "Alsace",
     producers: [
       "Albert Boxler",
@@ -47,7 +47,7 @@ export const FRANCE_EAST_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Jura",
     producers: [
       ["Bénédicte & Stéphane Tissot", "Stéphane Tissot"],
@@ -69,7 +69,7 @@ export const FRANCE_EAST_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Savoie",
     producers: [
       "André et Michel Quenard",

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const FRANCE_LOIRE_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "France",
+    country: "FR",
     region: "Sancerre",
     producers: [
       "Alphonse Mellot",
@@ -28,7 +28,7 @@ export const FRANCE_LOIRE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Pouilly-Fumé",
     producers: [
       "Château de Tracy",
@@ -41,7 +41,7 @@ export const FRANCE_LOIRE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Vouvray",
     producers: [
       "Champalou",
@@ -55,7 +55,7 @@ export const FRANCE_LOIRE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Chinon",
     producers: [
       "Bernard Baudry",
@@ -66,7 +66,7 @@ export const FRANCE_LOIRE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Touraine",
     producers: [
       "Catherine & Pierre Breton",
@@ -81,7 +81,7 @@ export const FRANCE_LOIRE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Saumur",
     producers: [
       "Ackerman",
@@ -100,7 +100,7 @@ export const FRANCE_LOIRE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Anjou",
     producers: [
       "Château de Fesles",
@@ -118,7 +118,7 @@ export const FRANCE_LOIRE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Muscadet",
     producers: [
       "Château du Cléray",
@@ -131,7 +131,7 @@ export const FRANCE_LOIRE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Loire Valley",
     producers: [
       "Bougrier",

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const FRANCE_RHONE_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "France",
+    country: "FR",
     region: "Rhône Valley",
     producers: [
       "Brotte",
@@ -24,7 +24,7 @@ export const FRANCE_RHONE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Côte-Rôtie",
     producers: [
       "Bernard Burgaud",
@@ -38,7 +38,7 @@ export const FRANCE_RHONE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Condrieu",
     producers: [
       "André Perret",
@@ -50,7 +50,7 @@ export const FRANCE_RHONE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Northern Rhône",
     producers: [
       "Bernard Faurie",
@@ -68,12 +68,12 @@ export const FRANCE_RHONE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Crozes-Hermitage",
     producers: ["Alain Graillot", "Domaine Belle", "Domaine Combier", "Gilles Robin", "Yann Chave"],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Cornas",
     producers: [
       "Alain Voge",
@@ -87,7 +87,7 @@ export const FRANCE_RHONE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Châteauneuf-du-Pape",
     producers: [
       "Bosquet des Papes",
@@ -119,7 +119,7 @@ export const FRANCE_RHONE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Gigondas",
     producers: [
       "Château de Saint Cosme",
@@ -132,7 +132,7 @@ export const FRANCE_RHONE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Southern Rhône",
     producers: [
       "Château d'Aquéria",

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const FRANCE_SOUTH_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "France",
+    country: "FR",
     region: "Provence",
     producers: [
       "Château d'Esclans",
@@ -33,7 +33,7 @@ export const FRANCE_SOUTH_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Bandol",
     producers: [
       "Château de Pibarnon",
@@ -46,7 +46,7 @@ export const FRANCE_SOUTH_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Corsica",
     producers: [
       "Antoine Arena",
@@ -57,7 +57,7 @@ export const FRANCE_SOUTH_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Languedoc",
     producers: [
       "Abbotts & Delaunay",
@@ -104,7 +104,7 @@ export const FRANCE_SOUTH_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Roussillon",
     producers: [
       "Clos des Fées",
@@ -121,7 +121,7 @@ export const FRANCE_SOUTH_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "Cahors",
     producers: [
       "Château de Chambert",
@@ -135,7 +135,7 @@ export const FRANCE_SOUTH_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: "South West France",
     producers: [
       "Alain Brumont",
@@ -161,7 +161,7 @@ export const FRANCE_SOUTH_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "France",
+    country: "FR",
     region: null,
     producers: [
       "Baron Philippe de Rothschild",

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "Germany",
+    country: "DE",
     region: "Mosel",
     producers: [
       "A.J. Adam",
@@ -54,7 +54,7 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Rheingau",
     producers: [
       "Allendorf",
@@ -80,7 +80,7 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Rheinhessen",
     producers: [
       "Battenfeld-Spanier",
@@ -97,7 +97,7 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Pfalz",
     producers: [
       "A. Christmann",
@@ -129,7 +129,7 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Nahe",
     producers: [
       "Dönnhoff",
@@ -143,7 +143,7 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Baden",
     producers: [
       "Affentaler",
@@ -159,7 +159,7 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Franken",
     producers: [
       "Bürgerspital",
@@ -173,12 +173,12 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Ahr",
     producers: ["Deutzerhof", "J.J. Adeneuer", "Jean Stodden", "Meyer-Näkel"],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Württemberg",
     producers: [
       "Aldinger",
@@ -189,17 +189,17 @@ export const GERMANY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Mittelrhein",
     producers: ["Matthias Müller", "Ratzenberger", "Toni Jost"],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: "Sachsen",
     producers: ["Schloss Proschwitz", "Schloss Wackerbarth"],
   },
   {
-    country: "Germany",
+    country: "DE",
     region: null,
     producers: [
       "Black Tower",

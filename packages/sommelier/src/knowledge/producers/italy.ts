@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "Italy",
+    country: "IT",
     region: "Barolo",
     producers: [
       "Aldo Conterno",
@@ -52,7 +52,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Barbaresco",
     producers: [
       "Albino Rocca",
@@ -73,7 +73,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Piedmont",
     producers: [
       "Antoniolo",
@@ -127,7 +127,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Chianti Classico",
     producers: [
       "Badia a Coltibuono",
@@ -159,7 +159,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Brunello di Montalcino",
     producers: [
       "Altesino",
@@ -193,7 +193,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Bolgheri",
     producers: [
       "Argentiera",
@@ -209,7 +209,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Tuscany",
     producers: [
       "Ampeleia",
@@ -265,7 +265,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Valpolicella",
     producers: [
       "Allegrini",
@@ -291,7 +291,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Soave",
     producers: [
       "Ca' Rugate",
@@ -305,7 +305,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Prosecco",
     producers: [
       "Adami",
@@ -331,7 +331,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Veneto",
     producers: [
       "Angiolino Maule",
@@ -350,7 +350,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Friuli-Venezia Giulia",
     producers: [
       "Attems",
@@ -376,7 +376,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Alto Adige",
     producers: [
       "Abbazia di Novacella",
@@ -398,7 +398,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Trentino",
     producers: [
       "Cavit",
@@ -412,7 +412,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Lombardy",
     producers: [
       ["Ar.Pe.Pe", "Arpepe"],
@@ -430,7 +430,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Emilia-Romagna",
     producers: [
       "Camillo Donati",
@@ -447,7 +447,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Marche",
     producers: [
       "Bucci",
@@ -461,7 +461,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Abruzzo",
     producers: [
       "Cantina Tollo",
@@ -480,7 +480,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Umbria",
     producers: [
       "Antonelli",
@@ -495,7 +495,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Lazio",
     producers: [
       "Casale del Giglio",
@@ -505,7 +505,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Campania",
     producers: [
       "Benito Ferrara",
@@ -523,7 +523,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Puglia",
     producers: [
       "A Mano",
@@ -543,7 +543,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Sicily",
     producers: [
       ["Arianna Occhipinti", "Occhipinti"],
@@ -571,7 +571,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Etna",
     producers: [
       "Benanti",
@@ -586,7 +586,7 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Sardinia",
     producers: [
       "Agricola Punica",
@@ -601,27 +601,27 @@ export const ITALY_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Basilicata",
     producers: ["Cantine del Notaio", "D'Angelo", "Elena Fucci", "Grifalco", "Paternoster"],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Calabria",
     producers: ["Ippolito 1845", "Librandi"],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Liguria",
     producers: ["Bisson", "Lunae"],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: "Valle d'Aosta",
     producers: ["Grosjean", "Les Crêtes"],
   },
   {
-    country: "Italy",
+    country: "IT",
     region: null,
     producers: [
       "Bella Sera",

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "United States",
+    country: "US",
     region: "Napa Valley",
     producers: [
       "Abreu",
@@ -150,7 +150,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Sonoma County",
     producers: [
       "A. Rafanelli",
@@ -238,7 +238,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Paso Robles",
     producers: [
       "Austin Hope",
@@ -258,7 +258,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Santa Barbara County",
     producers: [
       "Au Bon Climat",
@@ -281,7 +281,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Central Coast",
     producers: [
       "Alban",
@@ -306,7 +306,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Mendocino County",
     producers: [
       "Frey",
@@ -319,7 +319,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "California",
     producers: [
       "Almaden",
@@ -392,7 +392,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Willamette Valley",
     producers: [
       "A to Z Wineworks",
@@ -441,7 +441,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Columbia Valley",
     producers: [
       "14 Hands",
@@ -481,7 +481,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Finger Lakes",
     producers: [
       "Dr. Konstantin Frank",
@@ -493,17 +493,17 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Long Island",
     producers: ["Bedell", "Channing Daughters", "Paumanok", "Wölffer Estate"],
   },
   {
-    country: "United States",
+    country: "US",
     region: "Virginia",
     producers: ["Barboursville", "Early Mountain", "Linden", "RdV Vineyards"],
   },
   {
-    country: "United States",
+    country: "US",
     region: null,
     producers: [
       "Becker Vineyards",
@@ -517,7 +517,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Canada",
+    country: "CA",
     region: "Niagara Peninsula",
     producers: [
       "Bachelder",
@@ -541,7 +541,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Canada",
+    country: "CA",
     region: "Okanagan Valley",
     producers: [
       "Blue Mountain",
@@ -561,7 +561,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Canada",
+    country: "CA",
     region: null,
     producers: [
       "Benjamin Bridge",
@@ -573,7 +573,7 @@ export const NORTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Mexico",
+    country: "MX",
     region: null,
     producers: [
       "Adobe Guadalupe",

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const NORTHERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "United Kingdom",
+    country: "GB",
     region: "England",
     producers: [
       "Balfour",
@@ -33,17 +33,17 @@ export const NORTHERN_EUROPE_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Luxembourg",
+    country: "LU",
     region: null,
     producers: ["Alice Hartmann", "Bernard-Massard", "Domaines Vinsmoselle"],
   },
   {
-    country: "Belgium",
+    country: "BE",
     region: null,
     producers: ["Chant d'Éole", "Genoels-Elderen"],
   },
   {
-    country: "Netherlands",
+    country: "NL",
     region: null,
     producers: ["Apostelhoeve"],
   },

@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "Australia",
+    country: "AU",
     region: "Barossa Valley",
     producers: [
       "Barossa Valley Estate",
@@ -47,12 +47,12 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Eden Valley",
     producers: ["Heggies", "Henschke", "Mountadam", "Pewsey Vale", "Yalumba"],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "McLaren Vale",
     producers: [
       "Bekkers",
@@ -84,7 +84,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Clare Valley",
     producers: [
       "Annie's Lane",
@@ -102,7 +102,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Coonawarra",
     producers: [
       "Balnaves",
@@ -117,7 +117,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Adelaide Hills",
     producers: [
       "Ashton Hills",
@@ -132,7 +132,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Margaret River",
     producers: [
       "Cape Mentelle",
@@ -154,7 +154,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Western Australia",
     producers: [
       "Alkoomi",
@@ -168,7 +168,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Yarra Valley",
     producers: [
       "Coldstream Hills",
@@ -186,7 +186,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Mornington Peninsula",
     producers: [
       "Kooyong",
@@ -198,7 +198,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Victoria",
     producers: [
       "Bass Phillip",
@@ -231,12 +231,12 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Rutherglen",
     producers: ["All Saints", "Campbells", "Chambers Rosewood", "Morris", "Stanton & Killeen"],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Hunter Valley",
     producers: [
       "Audrey Wilkinson",
@@ -250,7 +250,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "Tasmania",
     producers: [
       "Bay of Fires",
@@ -266,7 +266,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: "South Australia",
     producers: [
       "Angove",
@@ -280,7 +280,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Australia",
+    country: "AU",
     region: null,
     producers: [
       "19 Crimes",
@@ -309,7 +309,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "New Zealand",
+    country: "NZ",
     region: "Marlborough",
     producers: [
       "Allan Scott",
@@ -372,7 +372,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "New Zealand",
+    country: "NZ",
     region: "Central Otago",
     producers: [
       "Akarua",
@@ -392,7 +392,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "New Zealand",
+    country: "NZ",
     region: "Hawke's Bay",
     producers: [
       "Bilancia",
@@ -409,7 +409,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "New Zealand",
+    country: "NZ",
     region: "Martinborough",
     producers: [
       "Ata Rangi",
@@ -423,7 +423,7 @@ export const OCEANIA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "New Zealand",
+    country: "NZ",
     region: null,
     producers: [
       "Bell Hill",

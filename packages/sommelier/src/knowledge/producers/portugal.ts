@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const PORTUGAL_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "Portugal",
+    country: "PT",
     region: "Douro",
     producers: [
       "Altano",
@@ -64,7 +64,7 @@ export const PORTUGAL_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Portugal",
+    country: "PT",
     region: "Vinho Verde",
     producers: [
       "Adega de Monção",
@@ -82,7 +82,7 @@ export const PORTUGAL_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Portugal",
+    country: "PT",
     region: "Dão",
     producers: [
       "António Madeira",
@@ -96,7 +96,7 @@ export const PORTUGAL_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Portugal",
+    country: "PT",
     region: "Bairrada",
     producers: [
       "Aliança",
@@ -109,7 +109,7 @@ export const PORTUGAL_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Portugal",
+    country: "PT",
     region: "Alentejo",
     producers: [
       "Adega de Borba",
@@ -138,12 +138,12 @@ export const PORTUGAL_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Portugal",
+    country: "PT",
     region: "Setúbal",
     producers: ["Adega de Pegões", "Bacalhôa", "Casa Ermelinda Freitas", "José Maria da Fonseca"],
   },
   {
-    country: "Portugal",
+    country: "PT",
     region: "Lisboa",
     producers: [
       "Adega Regional de Colares",
@@ -156,12 +156,12 @@ export const PORTUGAL_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Portugal",
+    country: "PT",
     region: "Tejo",
     producers: ["Fiuza", "Quinta da Alorna", "Quinta da Lagoalva"],
   },
   {
-    country: "Portugal",
+    country: "PT",
     region: "Madeira",
     producers: [
       "Barbeito",
@@ -175,7 +175,7 @@ export const PORTUGAL_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Portugal",
+    country: "PT",
     region: null,
     producers: [
       "Azores Wine Company",

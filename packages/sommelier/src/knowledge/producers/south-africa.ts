@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const SOUTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "South Africa",
+    country: "ZA",
     region: "Stellenbosch",
     producers: [
       "Alto",
@@ -60,7 +60,7 @@ export const SOUTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "South Africa",
+    country: "ZA",
     region: "Swartland",
     producers: [
       "A.A. Badenhorst",
@@ -76,7 +76,7 @@ export const SOUTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "South Africa",
+    country: "ZA",
     region: "Constantia",
     producers: [
       "Buitenverwachting",
@@ -88,7 +88,7 @@ export const SOUTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "South Africa",
+    country: "ZA",
     region: "Franschhoek",
     producers: [
       "Anthonij Rupert",
@@ -103,7 +103,7 @@ export const SOUTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "South Africa",
+    country: "ZA",
     region: "Paarl",
     producers: [
       "Babylonstoren",
@@ -117,7 +117,7 @@ export const SOUTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "South Africa",
+    country: "ZA",
     region: "Walker Bay",
     producers: [
       "Ataraxia",
@@ -131,7 +131,7 @@ export const SOUTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "South Africa",
+    country: "ZA",
     region: "Robertson",
     producers: [
       "De Wetshof",
@@ -142,12 +142,12 @@ export const SOUTH_AFRICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "South Africa",
+    country: "ZA",
     region: "Elgin",
     producers: ["Iona", "Oak Valley", "Paul Clüver", "Richard Kershaw"],
   },
   {
-    country: "South Africa",
+    country: "ZA",
     region: "Western Cape",
     producers: [
       "Alheit",

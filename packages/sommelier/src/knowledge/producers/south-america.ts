@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "Argentina",
+    country: "AR",
     region: "Mendoza",
     producers: [
       "Achaval-Ferrer",
@@ -83,7 +83,7 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Argentina",
+    country: "AR",
     region: "Salta",
     producers: [
       "Amalaya",
@@ -96,7 +96,7 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Argentina",
+    country: "AR",
     region: "Patagonia",
     producers: [
       "Bodega del Fin del Mundo",
@@ -108,12 +108,12 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Argentina",
+    country: "AR",
     region: "San Juan",
     producers: ["Callia", ["Finca Las Moras", "Las Moras"], "Graffigna"],
   },
   {
-    country: "Chile",
+    country: "CL",
     region: "Maipo Valley",
     producers: [
       "Almaviva",
@@ -134,7 +134,7 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Chile",
+    country: "CL",
     region: "Colchagua Valley",
     producers: [
       "Bisquertt",
@@ -154,12 +154,12 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Chile",
+    country: "CL",
     region: "Casablanca Valley",
     producers: ["Casas del Bosque", "Kingston Family", "Loma Larga", "Quintay", "Veramonte"],
   },
   {
-    country: "Chile",
+    country: "CL",
     region: "Aconcagua",
     producers: [
       "Arboleda",
@@ -173,7 +173,7 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Chile",
+    country: "CL",
     region: null,
     producers: [
       "Anakena",
@@ -223,7 +223,7 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Uruguay",
+    country: "UY",
     region: null,
     producers: [
       "Alto de la Ballena",
@@ -239,7 +239,7 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Brazil",
+    country: "BR",
     region: "Serra Gaúcha",
     producers: [
       "Aurora",
@@ -258,17 +258,17 @@ export const SOUTH_AMERICA_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Brazil",
+    country: "BR",
     region: null,
     producers: ["Guaspari", "Pérgola", "Quinta do Morgado", "Rio Sol", "Sangue de Boi"],
   },
   {
-    country: "Peru",
+    country: "PE",
     region: null,
     producers: ["Intipalka", "Tabernero", "Tacama"],
   },
   {
-    country: "Bolivia",
+    country: "BO",
     region: null,
     producers: ["Aranjuez", "Campos de Solana", "Kohlberg"],
   },

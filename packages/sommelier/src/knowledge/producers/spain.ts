@@ -2,7 +2,7 @@ import type { ProducerGroup } from "./types";
 
 export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
   {
-    country: "Spain",
+    country: "ES",
     region: "Rioja",
     producers: [
       "Abel Mendoza",
@@ -76,7 +76,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Ribera del Duero",
     producers: [
       "Aalto",
@@ -118,12 +118,12 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Toro",
     producers: ["Matsu", "Numanthia", "Pintia", "San Román", "Teso La Monja"],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Rueda",
     producers: [
       "Belondrade",
@@ -137,7 +137,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Bierzo",
     producers: [
       "Descendientes de J. Palacios",
@@ -149,12 +149,12 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Castilla y León",
     producers: ["Abadía Retuerta", "Mauro", "Ossian"],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Priorat",
     producers: [
       "Álvaro Palacios",
@@ -172,7 +172,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Cava",
     producers: [
       "Agustí Torelló Mata",
@@ -192,7 +192,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Penedès",
     producers: [
       "Albet i Noya",
@@ -207,7 +207,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Catalonia",
     producers: [
       "Acústic Celler",
@@ -223,7 +223,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Rías Baixas",
     producers: [
       "Albamar",
@@ -246,7 +246,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Galicia",
     producers: [
       "Algueira",
@@ -261,7 +261,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Navarra",
     producers: [
       "Arínzano",
@@ -276,7 +276,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Aragón",
     producers: [
       "Alto Moncayo",
@@ -292,7 +292,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Jumilla",
     producers: [
       "Carchelo",
@@ -305,7 +305,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Valencia",
     producers: [
       "Celler del Roure",
@@ -317,7 +317,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Castilla-La Mancha",
     producers: [
       "Bodegas Ponce",
@@ -332,7 +332,7 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Jerez",
     producers: [
       "Barbadillo",
@@ -357,27 +357,27 @@ export const SPAIN_PRODUCERS: readonly ProducerGroup[] = [
     ],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Montilla-Moriles",
     producers: ["Alvear", "Pérez Barquero", "Toro Albalá"],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Canary Islands",
     producers: ["El Grifo", "Los Bermejos", "Suertes del Marqués", "Viñátigo"],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Mallorca",
     producers: ["4 Kilos", "Ànima Negra", "José L. Ferrer", "Macià Batle"],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: "Getariako Txakolina",
     producers: ["Ameztoi", "Txomin Etxaniz"],
   },
   {
-    country: "Spain",
+    country: "ES",
     region: null,
     producers: [
       "Bernabeleva",

@@ -1,6 +1,6 @@
 /** The producers and brands that share a country and a home region. */
 export interface ProducerGroup {
-  /** English country name. Empty for brands that bottle wine from several countries. */
+  /** ISO 3166 alpha-2 code. Empty for brands that bottle wine from several countries. */
   country: string;
   /** The home region, which is not the origin of every wine. Null if there is no single region. */
   region: string | null;
