@@ -65,7 +65,7 @@ const HERO_PALETTE: Palette = {
 export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE, hero: HERO_PALETTE };
 export type PaletteName = keyof typeof PALETTES;
 
-export const SCRIM_COLOR = "rgba(24, 12, 15, 0.55)";
+export const SCRIM_COLOR = "rgba(8, 3, 4, 0.6)";
 export const CARD_SHADOW = "0 1px 3px rgba(33, 16, 20, 0.1)";
 
 export const WINE_COLOUR_SWATCHES: Record<WineColour, string> = {

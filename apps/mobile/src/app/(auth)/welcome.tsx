@@ -33,7 +33,7 @@ export default function WelcomeScreen(): ReactNode {
           </Text>
         </View>
         <View className={isCompact ? "gap-3" : "gap-10"}>
-          <LabelFan labelWidth={Math.min(136, width * (isCompact ? 0.27 : 0.33))} />
+          <LabelFan labelWidth={Math.min(136, width * (isCompact ? 0.27 : 0.32))} />
           <View className="gap-3">
             <Text variant={isCompact ? "title" : "display"} className="text-center">
               {"Always know\nwhat to open"}

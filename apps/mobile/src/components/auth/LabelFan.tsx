@@ -20,7 +20,7 @@ export function LabelFan({ labelWidth }: { labelWidth: number }): ReactNode {
           style={{
             boxShadow: "0 10px 28px rgba(0, 0, 0, 0.35)",
             transform: [
-              { translateX: position * labelWidth * 0.8 },
+              { translateX: position * labelWidth * 0.87 },
               { translateY: Math.abs(position) * labelWidth * 0.14 },
               { rotate: `${position * 11}deg` },
               { scale: position === 0 ? 1 : 0.8 },

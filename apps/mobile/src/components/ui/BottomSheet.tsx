@@ -81,7 +81,7 @@ function SheetPanel({
         <Animated.View style={[styles.panel, panelStyle]}>
           <ThemeScope
             palette={paletteName}
-            className="shrink rounded-t-[28px] bg-background"
+            className="-m-px shrink rounded-t-[28px] border border-divider bg-background"
             style={{ paddingBottom: insets.bottom }}
           >
             <GestureDetector gesture={dragGesture}>

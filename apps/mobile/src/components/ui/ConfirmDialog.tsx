@@ -32,7 +32,10 @@ export function ConfirmDialog({
         overlayAccessibilityLabel="Dismiss"
         contentContainerStyle={{ margin: 24, maxHeight: "85%", borderRadius: 28 }}
       >
-        <View role="alertdialog" className="shrink gap-5 rounded-[28px] bg-surface p-6">
+        <View
+          role="alertdialog"
+          className="shrink gap-5 rounded-[28px] border border-divider bg-surface p-6"
+        >
           <ScrollView
             alwaysBounceVertical={false}
             className="grow-0"
