@@ -63,12 +63,24 @@ function roundEstimate(amount: number): number {
   return Math.max(1, Math.round(Number(amount.toPrecision(2))));
 }
 
-/** Formats a band given in euros, such as "€18–28". A `currency` without a rate shows euros. */
-export function formatPriceBand(bandInEuros: PriceBand, currency: string): string {
+/** Converts and rounds a band given in euros. A `currency` without a rate keeps it in euros. */
+export function convertPriceBand(
+  bandInEuros: PriceBand,
+  currency: string,
+): PriceBand & { currency: string } {
   const rate = UNITS_PER_EURO[currency];
-  if (rate === undefined) return formatPriceBand(bandInEuros, "EUR");
-  const minimumText = formatMoney(roundEstimate(bandInEuros.min * rate), currency);
-  return `${minimumText}–${roundEstimate(bandInEuros.max * rate).toLocaleString("en")}`;
+  if (rate === undefined) return convertPriceBand(bandInEuros, "EUR");
+  return {
+    min: roundEstimate(bandInEuros.min * rate),
+    max: roundEstimate(bandInEuros.max * rate),
+    currency,
+  };
+}
+
+/** Formats a band given in euros, such as "€18–28". */
+export function formatPriceBand(bandInEuros: PriceBand, currency: string): string {
+  const band = convertPriceBand(bandInEuros, currency);
+  return `${formatMoney(band.min, band.currency)}–${band.max.toLocaleString("en")}`;
 }
 
 export interface PricedStock {

@@ -5,6 +5,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 import { useCellarScope } from "@/contexts/CellarProvider";
+import { useServices } from "@/contexts/ServicesProvider";
 import { isAwaitingRating } from "@/lib/cellar/openings";
 import type { CellarActions } from "@/lib/sync/cellar-actions";
 import { countUnsentChanges } from "@/lib/sync/cellar-view";
@@ -49,7 +50,9 @@ export function useBottle(bottleId: string | null | undefined): Bottle | undefin
 }
 
 export function usePendingPhotoUri(bottleId: string | null | undefined): string | undefined {
-  return useSyncState(({ view }) => view.photoUrisByBottleId.get(bottleId ?? ""));
+  const { photos } = useServices();
+  const keptUri = useSyncState(({ view }) => view.photoUrisByBottleId.get(bottleId ?? ""));
+  return keptUri && photos.resolvePhotoUri(keptUri);
 }
 
 export function usePlaces(): readonly Place[] {

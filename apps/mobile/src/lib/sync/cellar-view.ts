@@ -3,7 +3,8 @@ import type { Opening } from "@corkwell/schemas/openings";
 import type { Place } from "@corkwell/schemas/places";
 import { applyOperation, type CellarUser, type DraftTables } from "./apply-operation";
 import { indexById, type CellarCache } from "./cellar-cache";
-import { groupRefusals, type QueueEntry, type Refusal } from "./operations";
+import type { QueueEntry } from "./operations";
+import { groupRefusals, type Refusal } from "./refusals";
 
 export type RowSyncStatus = "pending" | "refused";
 

@@ -57,41 +57,6 @@ export interface QueueEntry {
   errorCode: string | null;
 }
 
-/** Returns the id of the row that `operation` creates, on which later operations may depend. */
-function getCreatedId(operation: CellarOperation): string | null {
-  if (operation.type === "create_bottle") return operation.bottleId;
-  if (operation.type === "move_stock") return operation.targetBottleId;
-  if (operation.type === "open_bottle") return operation.openingId;
-  return null;
-}
-
-function getTargetId(operation: CellarOperation): string {
-  if ("bottleId" in operation) return operation.bottleId;
-  return "openingId" in operation ? operation.openingId : operation.placeId;
-}
-
-export interface Refusal {
-  cause: QueueEntry;
-  /** `cause`, then the entries that failed because the row that it creates does not exist. */
-  entries: QueueEntry[];
-}
-
-export function groupRefusals(queue: readonly QueueEntry[]): Refusal[] {
-  const refusals: Refusal[] = [];
-  const refusalsByCreatedId = new Map<string | null, Refusal>();
-  for (const entry of queue.filter(({ status }) => status === "refused")) {
-    const parent =
-      entry.errorCode === "not_found"
-        ? refusalsByCreatedId.get(getTargetId(entry.operation))
-        : undefined;
-    const refusal = parent ?? { cause: entry, entries: [] };
-    if (!parent) refusals.push(refusal);
-    refusal.entries.push(entry);
-    refusalsByCreatedId.set(getCreatedId(entry.operation), refusal);
-  }
-  return refusals;
-}
-
 /** Returns `operation` itself if it does not refer to `previousId`. */
 export function replacePlaceId(
   operation: CellarOperation,

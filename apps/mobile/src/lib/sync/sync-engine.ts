@@ -45,6 +45,8 @@ export interface SyncEngine {
   /** Returns refused `entries` to the queue with their original ids and timestamps. */
   retryEntries(entries: readonly QueueEntry[]): Promise<void>;
   discardEntries(entries: readonly QueueEntry[]): Promise<void>;
+  /** Discards every entry, and the photos that await upload. */
+  discardQueue(): Promise<void>;
 }
 
 export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
@@ -224,6 +226,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     restoreState,
     syncNow,
     discardEntries,
+    discardQueue: () => discardEntries(queue),
     async enqueueOperations(subjectName, operations) {
       await restoreState();
       await saveEntries(

@@ -1,5 +1,8 @@
 import { ApiError } from "../api/api-error";
+import type { ApiClient } from "../api/client";
+import { uploadLabelPhoto } from "../api/labels";
 import type { Transport } from "../api/transport";
+import type { PhotosService } from "../device/photos";
 
 /** These say nothing about the operation itself, so they pause the queue as a 5xx does. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
@@ -16,4 +19,18 @@ export function isRefusal(error: unknown): error is ApiError {
   return (
     error.status >= 400 && error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status)
   );
+}
+
+export function createSyncTransport(api: ApiClient, photos: PhotosService): SyncTransport {
+  return {
+    request: api.request,
+    async uploadPhoto(photoUri) {
+      // React Native reports a missing file as a network error, which would pause the queue forever.
+      if (!(await photos.hasPhoto(photoUri))) {
+        const message = `photoUri ${photoUri} does not exist`;
+        throw new ApiError({ kind: "http", status: 410, code: "photo_missing", message });
+      }
+      return uploadLabelPhoto(api, photos.resolvePhotoUri(photoUri));
+    },
+  };
 }

@@ -1,0 +1,105 @@
+import { formatWineTitle } from "@corkwell/domain/wine";
+import type { Bottle, BottleFields } from "@corkwell/schemas/bottles";
+import { router } from "expo-router";
+import { useServices } from "@/contexts/ServicesProvider";
+import { useSnackbar } from "@/contexts/SnackbarProvider";
+import {
+  getChangedFields,
+  parseFormValues,
+  type BottleFormValues,
+} from "@/lib/bottle-form/bottle-form-values";
+import { FIELD_LABELS } from "@/lib/bottle-form/field-labels";
+import type { BottleInput } from "@/lib/sync/operations";
+import { useBottleCapacity } from "./use-bottle-capacity";
+import { useCellarCommand } from "./use-cellar-command";
+import { useSavedBottle } from "./use-saved-bottle";
+
+export interface BottleDraft {
+  fields: BottleInput;
+  photoUri: string | null;
+}
+
+/** At the bottle limit, both saves open the paywall and do not call `onSaved`. */
+interface BottleSubmission {
+  /** Adds the draft's quantity to `existingBottle`, or creates a row if that is null. */
+  addBottle(
+    draft: BottleDraft,
+    existingBottle: Bottle | null,
+    onSaved: (bottleId: string) => void,
+  ): Promise<void>;
+  editBottle(
+    original: { bottle: Bottle; photoUri: string | null },
+    draft: BottleDraft,
+    onSaved: () => Promise<void>,
+  ): Promise<void>;
+  /** Names the invalid fields, which may be scrolled out of view. */
+  reportInvalidFields(values: BottleFormValues): void;
+}
+
+export function useBottleSubmission(): BottleSubmission {
+  const { photos, haptics } = useServices();
+  const showSnackbar = useSnackbar();
+  const runCommand = useCellarCommand();
+  const requireCapacity = useBottleCapacity();
+  const { setSavedBottleId } = useSavedBottle();
+
+  async function keepUnsentPhoto({ fields, photoUri }: BottleDraft): Promise<string | null> {
+    return photoUri && fields.labelImageKey === null ? photos.keepPhoto(photoUri) : null;
+  }
+
+  return {
+    addBottle: (draft, existingBottle, onSaved) =>
+      runCommand(async (actions) => {
+        const { quantity, labelImageKey } = draft.fields;
+        if (!requireCapacity(quantity)) return;
+
+        if (existingBottle?.labelImageKey === null) {
+          await actions.updateBottle(
+            existingBottle,
+            labelImageKey ? { labelImageKey } : {},
+            await keepUnsentPhoto(draft),
+          );
+        }
+        if (existingBottle) await actions.addStock(existingBottle, quantity);
+        const bottleId =
+          existingBottle?.id ??
+          (await actions.createBottle(draft.fields, await keepUnsentPhoto(draft)));
+
+        haptics.playSuccess();
+        setSavedBottleId(bottleId);
+        showSnackbar({
+          message: `Added ${formatWineTitle(draft.fields)}`,
+          action: { label: "View", onPress: () => router.push(`/bottles/${bottleId}`) },
+        });
+        onSaved(bottleId);
+      }),
+
+    editBottle: ({ bottle, photoUri }, draft, onSaved) =>
+      runCommand(async (actions) => {
+        if (!requireCapacity(draft.fields.quantity - bottle.quantity)) return;
+        const changedFields = getChangedFields(bottle, draft.fields);
+        const isPhotoChanged = draft.photoUri !== photoUri;
+        // Sent even if the key is null now, because a queued upload is about to set it.
+        if (isPhotoChanged && draft.photoUri === null) changedFields.labelImageKey = null;
+        // The previous photo stays until its replacement has been uploaded.
+        if (draft.photoUri !== null) delete changedFields.labelImageKey;
+
+        await actions.updateBottle(
+          bottle,
+          changedFields,
+          isPhotoChanged ? await keepUnsentPhoto(draft) : null,
+        );
+        setSavedBottleId(bottle.id);
+        await onSaved();
+      }),
+
+    reportInvalidFields(values) {
+      const fieldNames = Object.keys(
+        parseFormValues(values).errors ?? {},
+      ) as (keyof BottleFields)[];
+      showSnackbar({
+        message: `Before saving, check: ${fieldNames.map((fieldName) => FIELD_LABELS[fieldName]).join(", ")}`,
+      });
+    },
+  };
+}
