@@ -8,6 +8,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "where to keep wine without a cellar",
       "storing wine in a small apartment",
       "how to keep unopened bottles properly",
+      "best place in the house to keep bottles",
+      "I don't have a wine fridge or basement where should wine go",
     ],
     answer:
       "Keep wine somewhere cool, dark and steady, ideally 10-15°C (50-59°F), with cork-sealed bottles on their sides. Without a cellar, the floor of an interior closet, under a bed or under the stairs works well for a year or two. Avoid the kitchen, radiators, sunlight and vibration. For longer ageing, use a wine fridge or professional storage.",
@@ -19,6 +21,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "what should I set my wine fridge to",
       "best temperature for long term storage",
       "do reds and whites need different storage temperatures",
+      "what temperature should my wine cooler be",
+      "how cold should a wine cellar be",
     ],
     answer:
       "About 12-13°C (55°F) is ideal for storing every kind of wine, whether red, white or sparkling. Anything from 10 to 15°C (50-59°F) is fine, and a constant temperature matters more than the exact number. Above about 21°C (70°F) wine ages faster and less gracefully. Chill or warm each bottle to serving temperature when you need it.",
@@ -30,6 +34,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "is it bad to store wine standing up",
       "how long can wine stay upright",
       "does wine need to lie horizontally",
+      "should wine be kept lying down or standing",
+      "why lay corked bottles flat",
     ],
     answer:
       "Lying a bottle on its side keeps the cork moist, so it is less likely to dry out, shrink and let air in. It only matters for natural corks and long storage: a few months upright does no harm. Screw caps, plastic corks and glass stoppers can be kept either way. Opened bottles, Sherry and Madeira should stand upright.",
@@ -62,6 +68,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "is a regular fridge too cold for storing wine",
       "white wine has been in the fridge for months",
       "long term storage in a normal fridge",
+      "unopened bottle has been in the fridge since last year",
+      "is it bad to store wine in a regular refrigerator",
     ],
     answer:
       "Yes, for a few weeks or a couple of months, but it is a poor long-term home. A kitchen fridge runs at about 4°C (39°F), cold enough to stall ageing, and its dry air can slowly dry out a cork. A bottle forgotten there is safe and usually tastes fine. In a very hot home, the fridge is still the better choice.",
@@ -73,6 +81,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "can I take wine out of the fridge and put it back on the rack",
       "cold wine went back to room temperature",
       "chilled champagne then let it get warm",
+      "once wine has been chilled does it have to stay cold",
+      "can refrigerated wine go back in the cupboard",
     ],
     answer:
       "Yes, moving a bottle from the fridge to room temperature and back a few times does no noticeable harm, even to Champagne. Wine is damaged by real heat, above about 27°C (80°F), and by repeated large swings over months. Put the unopened bottle back somewhere cool and dark, and chill it again when you need it.",
@@ -84,6 +94,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "wine got hot is it still ok",
       "how hot is too hot for wine",
       "how long can wine sit in the heat",
+      "does heat ruin wine",
+      "bottle sat in the sun or a hot car for hours",
     ],
     answer:
       "It may be: heat above about 30°C (86°F) can cook wine within hours, and a parked car gets far hotter. Look for a pushed-up cork or sticky leaks. Cool the bottle, open it soon and taste: heat damage shows as stewed, jammy or flat fruit. It is safe to drink either way, but don't keep it for ageing.",
@@ -95,6 +107,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "how long does wine keep in a warm room",
       "my house is 22 degrees will wine spoil",
       "will a heatwave hurt my wine",
+      "is it ok to keep wine in a room that is always warm",
     ],
     answer:
       "Yes, for several months and usually up to a year, if the room stays near 20-22°C (68-72°F) and the bottles are out of the sun. Warmth speeds ageing and dulls fruit, and weeks above 26°C (79°F) do real damage. In a heatwave, move your best bottles to the fridge or the lowest, most shaded cupboard.",
@@ -116,6 +129,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "what is lightstrike",
       "why are wine bottles green or dark",
       "are LED lights safe for a cellar",
+      "why keep wine in the dark",
+      "my wine rack gets direct sun",
     ],
     answer:
       "Yes, sunlight and other ultraviolet (UV) light break down wine's aromas and can leave a smell of cabbage or wet wool, called lightstrike. That is why most bottles are green or amber. Rosé, white and sparkling wines in clear glass can suffer within hours. Store bottles in the dark, and use dim, warm LED lighting only when needed.",
@@ -156,6 +171,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "is it ok to store wine on top of the fridge",
       "wine rack next to the oven",
       "bottles near a radiator",
+      "is a rack above the fridge or stove bad for wine",
     ],
     answer:
       "Only for bottles you will drink within a few weeks. The kitchen is usually the warmest, brightest room, and the top of the fridge adds heat and vibration. Spots beside an oven, dishwasher or radiator are just as bad. Keep a few everyday bottles in a low cupboard, and put the rest somewhere cool and dark.",
@@ -236,6 +252,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "is cold weather bad for wine",
       "left wine in the car overnight in winter",
       "minimum temperature for storing wine",
+      "is it ok if wine is stored near or below zero",
     ],
     answer:
       "Cold does little harm unless the wine freezes, at around -5 to -7°C (about 20°F). Above that it only slows ageing and may leave harmless tartrate crystals. Freezing expands the wine and can push out the cork or crack the glass. Let a very cold bottle warm gradually, and check the seal before storing it again.",
@@ -319,5 +336,126 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     ],
     answer:
       "Don't drink from bottles that were under flood water, since sewage and chemicals lodge under capsules and caps and can't be cleaned out reliably. After a fire, heat and fumes are the danger: discard anything scorched, leaking or with a raised cork. Photograph everything and speak to your insurer before throwing any away.",
+  },
+  {
+    questions: [
+      "Can reds and whites share one wine fridge?",
+      "store red and white together at the same temperature",
+      "single zone cooler setting for mixed wines",
+      "what to set each zone of a dual zone fridge to",
+    ],
+    answer:
+      "Yes, set a single-zone fridge to about 12°C (54°F) and store everything together. Give whites 20-30 minutes in the kitchen fridge before serving, and let reds stand in the room for the same time. With two zones, use 7-10°C (45-50°F) for whites and sparkling, and 13-16°C (55-61°F) for reds.",
+  },
+  {
+    questions: [
+      "Can I use a mini fridge as a wine fridge?",
+      "convert an old refrigerator for wine storage",
+      "is a beer or beverage cooler ok for wine",
+      "spare fridge with a thermostat controller",
+    ],
+    answer:
+      "Yes, for the short term, though even its warmest setting is usually only 6-8°C (43-46°F) and the air is dry. A plug-in thermostat controller will hold it at 12°C (54°F) cheaply, and a dish of water adds humidity. That is good enough for a few years, especially for screw-cap bottles.",
+  },
+  {
+    questions: [
+      "How do I store wine in a hot climate?",
+      "keeping wine without air conditioning",
+      "wine storage in the tropics",
+      "my apartment gets very hot in summer",
+      "going on vacation with the AC off",
+    ],
+    answer:
+      "Use refrigeration: if your home spends weeks above 26°C (79°F), a wine fridge or even the kitchen fridge is far better than any cupboard. Otherwise keep bottles on the floor of an interior closet, in polystyrene shipping boxes, and buy only a month's supply at a time. When you are away, leave the air conditioning at about 24°C (75°F).",
+  },
+  {
+    questions: [
+      "Is a closet a good place for wine?",
+      "storing wine under the stairs",
+      "can I keep wine under the bed",
+      "wine in a pantry or wardrobe",
+    ],
+    answer:
+      "Yes, an interior closet or the space under the stairs is usually the best spot in a home without a cellar, since it is dark and changes temperature slowly. Keep bottles low down, away from hot pipes, underfloor heating and sunny outside walls. At a steady 18-20°C (64-68°F), wine keeps well for two or three years.",
+  },
+  {
+    questions: [
+      "Should I keep wine in its box or tissue paper?",
+      "leave bottles in the wooden case",
+      "remove the paper wrapping before cellaring",
+      "store wine in styrofoam shippers",
+    ],
+    answer:
+      "Leave it packed if you can. Boxes block light and slow temperature changes, and an unopened original wooden case adds resale value. Tissue paper protects labels in a dry place, but can stick to them and grow mould in a damp cellar, so remove it there. Lay the case so that the bottles are on their sides.",
+  },
+  {
+    questions: [
+      "Does unopened white wine need refrigerating?",
+      "should I store white wine in the fridge or on the rack",
+      "can unopened rose be kept out of the fridge",
+      "does sealed prosecco need to stay cold",
+    ],
+    answer:
+      "No, unopened white, rosé and sparkling wines are stored just like reds, somewhere cool and dark, and only need chilling a few hours before you serve them. Keeping one or two in the fridge for a few weeks is convenient and harmless. Low-sulphite natural wines are the exception, and are best kept below 15°C (59°F).",
+  },
+  {
+    questions: [
+      "How do I monitor my cellar?",
+      "thermometer and hygrometer for wine storage",
+      "wine fridge display is not accurate",
+      "top shelf is warmer than the bottom",
+    ],
+    answer:
+      "Use an inexpensive digital thermometer and hygrometer that records highs and lows, ideally with phone alerts. Air temperature swings by a few degrees as a cooler cycles, while the wine barely moves, so put the probe in a bottle of water for a true reading. Top shelves run 2-3°C warmer, so keep long-term bottles low.",
+  },
+  {
+    questions: [
+      "Can insects or mice damage stored wine?",
+      "holes in my corks",
+      "what is cork moth",
+      "silverfish eating wine labels",
+    ],
+    answer:
+      "Yes. Cork moth larvae tunnel into corks in damp cellars, leaving fine dust and eventually leaks, while silverfish, slugs and mice eat labels and cardboard. Intact capsules or wax protect the corks. Clear out old boxes, use traps rather than sprays near bottles, and drink any wine with a damaged cork soon.",
+  },
+  {
+    questions: [
+      "Should Port, Sherry and Madeira be stored upright?",
+      "do fortified wines lie down",
+      "storing bottles with a stopper cork",
+      "should dessert wine be stored on its side",
+    ],
+    answer:
+      "Mostly, yes. Anything with a stopper cork, including Sherry, tawny and ruby Port, should stand upright, because those corks can leak; Madeira is traditionally kept upright too. Vintage Port, which has a long driven cork, should lie on its side, as should unfortified dessert wines such as Sauternes. Keep them all cool and dark.",
+  },
+  {
+    questions: [
+      "Is wine on shop shelves stored badly?",
+      "store keeps bottles upright under bright lights",
+      "should I buy a dusty bottle from a warm shop",
+      "old vintage in the clearance bin",
+    ],
+    answer:
+      "It is fine for wine that sells within a few months, even upright at room temperature. Be careful with older vintages in a warm shop, bottles from a sunny window, and clearance whites or rosés more than three years old. Check the level, the cork and the colour, and take a bottle from the back of the shelf.",
+  },
+  {
+    questions: [
+      "Does colder storage slow ageing?",
+      "will wine age faster at 65 than 55 degrees",
+      "does wine still mature in a wine fridge",
+      "can I stop a wine ageing once it peaks",
+    ],
+    answer:
+      "Yes. The reactions that age wine roughly double in speed with every 8-10°C of warmth, so a bottle at 18°C (65°F) matures noticeably sooner than one at 13°C (55°F). Wine still develops normally in a wine fridge. You can't halt ageing, but moving a mature bottle to about 8-10°C (46-50°F) will stretch its peak.",
+  },
+  {
+    questions: [
+      "My wine was stored badly for years. Can it be saved?",
+      "bottles stood upright in a warm cupboard for years",
+      "will moving wine to a cooler reverse the damage",
+      "can I rehydrate a dried cork",
+    ],
+    answer:
+      "Damage from heat or air can't be reversed, but wine is often tougher than people expect. Move the bottles somewhere cool, check for low levels, leaks and raised corks, and open one of the lesser ones as a test. Laying them down won't restore a shrunken cork. Drink them soon rather than ageing them further.",
   },
 ];

@@ -1,0 +1,248 @@
+import type { Explanation } from "./types";
+
+export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
+  {
+    questions: [
+      "Are Syrah and Shiraz the same?",
+      "syrah vs shiraz",
+      "difference between shiraz and syrah",
+      "why two names for syrah",
+    ],
+    answer:
+      "Yes, they are the same grape. It is called Syrah in France, where the northern Rhône makes savoury, peppery, firm reds, and Shiraz in Australia, where the style is typically riper, fuller and fruitier. Producers elsewhere choose whichever name signals their style. Petite Sirah, despite its name, is a different variety.",
+  },
+  {
+    questions: [
+      "Are Pinot Grigio and Pinot Gris the same?",
+      "pinot gris vs pinot grigio",
+      "difference between grigio and gris",
+      "is grauburgunder pinot gris",
+    ],
+    answer:
+      "Yes, they are the same grape, a pink-skinned mutation of Pinot Noir, under its Italian and French names. The name hints at the style: Pinot Grigio from Italy is light, crisp and dry, while Pinot Gris from Alsace is richer, spicier and sometimes off-dry. Oregon and New Zealand fall in between. Germans call it Grauburgunder.",
+  },
+  {
+    questions: [
+      "Are Zinfandel and Primitivo the same?",
+      "primitivo vs zinfandel",
+      "where did zinfandel originate",
+      "what is tribidrag",
+    ],
+    answer:
+      "Yes, DNA tests show that they are the same grape, originally from Croatia, where it is called Tribidrag or Crljenak Kaštelanski. Californian Zinfandel tends to be bold, brambly and high in alcohol. Primitivo, from Puglia in southern Italy, is similarly ripe, often a little earthier, and usually cheaper.",
+  },
+  {
+    questions: [
+      "Is White Zinfandel the same grape as red Zinfandel?",
+      "white zinfandel vs rose",
+      "what is blush wine",
+      "why is white zin pink and sweet",
+    ],
+    answer:
+      "Yes, White Zinfandel is a rosé made from the red Zinfandel grape, with only brief skin contact. It is sweetish and low in alcohol, around 9-10%, unlike both the powerful dry red and dry European rosé. The style, also called blush, took off in 1975, when a fermentation at Sutter Home stopped early by accident.",
+  },
+  {
+    questions: [
+      "Is Petite Sirah the same as Syrah?",
+      "petite sirah vs syrah",
+      "is petite sirah a lighter syrah",
+      "what is durif",
+    ],
+    answer:
+      "No, Petite Sirah is a separate grape, also called Durif, a cross of Syrah and the obscure Peloursin. Only its berries are petite: the wine is inkier and more tannic than Syrah, with blueberry, black pepper and chocolate flavours. It grows mainly in California and Australia, and suits barbecue and braised beef.",
+  },
+  {
+    questions: [
+      "Is Chablis the same as Chardonnay?",
+      "I hate chardonnay but love chablis",
+      "what grape is white burgundy",
+      "chablis vs chardonnay",
+      "is white burgundy chardonnay",
+    ],
+    answer:
+      "Yes, Chablis is made entirely from Chardonnay; it is a place in the cool north of Burgundy. The climate and little or no new oak make it lean, citrusy and flinty, quite unlike buttery Californian versions. Nearly all other white Burgundy is Chardonnay too. American jug wine labelled chablis has no connection with it.",
+  },
+  {
+    questions: [
+      "What is the difference between Bordeaux and Burgundy?",
+      "burgundy vs bordeaux",
+      "is burgundy a grape",
+      "is red burgundy pinot noir",
+      "is bordeaux a grape or a place",
+    ],
+    answer:
+      "Both are French regions, not grapes. Red Bordeaux is a blend based on Cabernet Sauvignon and Merlot: dark, firm and tasting of blackcurrant and cedar. Red Burgundy is Pinot Noir alone: paler, silkier and more perfumed, and its whites are Chardonnay. Bordeaux ranks large estates, while Burgundy ranks small vineyards shared among many growers.",
+  },
+  {
+    questions: [
+      "What are the Left Bank and Right Bank?",
+      "left bank vs right bank bordeaux",
+      "which side of bordeaux is merlot",
+      "medoc vs saint emilion",
+    ],
+    answer:
+      "They are the two sides of Bordeaux's Gironde estuary and its rivers. The Left Bank, including the Médoc and Graves, has gravel soil and blends led by Cabernet Sauvignon, which are firm and long-lived. The Right Bank, including Saint-Émilion and Pomerol, has clay and limestone and favours Merlot, giving plusher wines that are ready sooner.",
+  },
+  {
+    questions: [
+      "What is the difference between Pouilly-Fumé and Pouilly-Fuissé?",
+      "pouilly fume vs pouilly fuisse",
+      "is pouilly fuisse sauvignon blanc",
+      "sancerre vs pouilly fume",
+    ],
+    answer:
+      "Pouilly-Fumé is Sauvignon Blanc from the Loire: crisp, citrusy and sometimes smoky, and very like Sancerre, its neighbour across the river. Pouilly-Fuissé is Chardonnay from the Mâconnais in southern Burgundy: rounder, peachy and often lightly oaked. They share nothing but part of a name. Remember fumé, smoke, for flinty Sauvignon.",
+  },
+  {
+    questions: [
+      "Is Fumé Blanc the same as Sauvignon Blanc?",
+      "fume blanc vs sauvignon blanc",
+      "is sancerre sauvignon blanc",
+      "is sancerre a grape",
+    ],
+    answer:
+      "Yes, Fumé Blanc is simply another name for Sauvignon Blanc, coined by Robert Mondavi in California in 1968. It often, but not always, signals some oak ageing. White Sancerre and Pouilly-Fumé are also Sauvignon Blanc, named after their Loire villages, and are more restrained and stony than New Zealand versions.",
+  },
+  {
+    questions: [
+      "Is Montepulciano a grape or a place?",
+      "montepulciano d'abruzzo vs vino nobile di montepulciano",
+      "is vino nobile made from montepulciano",
+      "two montepulcianos",
+    ],
+    answer:
+      "Both, and they are unrelated. Montepulciano d'Abruzzo is made from the Montepulciano grape on Italy's Adriatic side, and is dark, soft and usually inexpensive. Vino Nobile di Montepulciano comes from the Tuscan town of that name and is made mainly from Sangiovese, so it is firmer and more like Chianti Classico.",
+  },
+  {
+    questions: [
+      "What is the difference between Barolo and Barbaresco?",
+      "barolo vs barbaresco",
+      "is barbera the same as barbaresco",
+      "is barolo a grape",
+    ],
+    answer:
+      "Both are villages in Piedmont whose reds are made entirely from Nebbiolo. Barolo is usually more powerful and tannic and must age for 38 months before release; Barbaresco, slightly warmer and lower, needs 26 and softens sooner. Barbera is a different grape from the same region, juicy and low in tannin.",
+  },
+  {
+    questions: [
+      "What is the difference between Chianti and Chianti Classico?",
+      "what does the black rooster mean",
+      "is chianti a grape",
+      "chianti vs sangiovese",
+    ],
+    answer:
+      "Chianti Classico is a separate appellation covering the original hills between Florence and Siena, marked by a black rooster on the bottle. It requires at least 80% Sangiovese, lower yields and longer ageing. Plain Chianti comes from a much larger part of Tuscany, needs 70% Sangiovese and is usually lighter and cheaper.",
+  },
+  {
+    questions: [
+      "What is the difference between Brunello and Rosso di Montalcino?",
+      "brunello vs rosso",
+      "is brunello sangiovese",
+      "what is baby brunello",
+    ],
+    answer:
+      "Both are pure Sangiovese from Montalcino in Tuscany. Brunello comes from the best grapes, is released in the fifth year after harvest with at least two in oak, and can age for decades. Rosso is released after one year, tastes fresher and costs a third to a half as much, so it is the one to drink young.",
+  },
+  {
+    questions: [
+      "What is the difference between Amarone, Ripasso and Valpolicella?",
+      "what does ripasso mean",
+      "amarone vs ripasso",
+      "what is recioto",
+    ],
+    answer:
+      "All come from the same grapes, led by Corvina, near Verona. Valpolicella is light and cherry-fresh. Amarone is made from dried grapes and is rich, dry and 15% or more. Ripasso is Valpolicella refermented on Amarone's leftover skins, landing between them in body and price. Recioto is the sweet version of Amarone.",
+  },
+  {
+    questions: [
+      "Are Muscadet, Muscat and Moscato the same?",
+      "muscadet vs muscat",
+      "is muscadet sweet",
+      "moscato vs moscatel",
+      "what is muscadine",
+    ],
+    answer:
+      "Muscat, Moscato and Moscatel are the same family of grapes, floral, grapey and often made sweet. Muscadet is unrelated: a bone-dry, light white from the Loire, made from Melon de Bourgogne and famous with oysters. Muscadine is different again, a native grape of the south-eastern United States, usually made into sweet wine.",
+  },
+  {
+    questions: [
+      "Is all Riesling sweet?",
+      "is riesling always a sweet wine",
+      "does dry riesling exist",
+      "are german wines all sweet",
+    ],
+    answer:
+      "No, Riesling ranges from bone dry to intensely sweet, and much of it is dry. Bottles from Alsace, Austria and Australia's Clare and Eden Valleys are nearly always dry, as are German ones marked trocken. Check the alcohol: 12% or more usually means dry, and under 10% noticeably sweet. High acidity keeps even the sweet ones fresh.",
+  },
+  {
+    questions: [
+      "Are Cabernet Sauvignon, Cabernet Franc and Sauvignon Blanc related?",
+      "parents of cabernet sauvignon",
+      "why do two grapes share the name sauvignon",
+      "is cabernet franc the same as cabernet sauvignon",
+    ],
+    answer:
+      "Yes, Cabernet Sauvignon is the offspring of Cabernet Franc and Sauvignon Blanc, a chance crossing in south-west France some 300 years ago, revealed by DNA in 1996. All three share a leafy, green-pepper streak. Cabernet Franc is lighter, more fragrant and less tannic than its child, and ripens earlier.",
+  },
+  {
+    questions: [
+      "Are Grenache and Garnacha the same?",
+      "why do grapes have different names",
+      "is monastrell mourvedre",
+      "is cannonau grenache",
+      "grape synonyms",
+    ],
+    answer:
+      "Yes, Grenache, Garnacha and Sardinia's Cannonau are one grape. Varieties picked up local names as they travelled. Likewise Mourvèdre is Monastrell and Mataro, Tempranillo is Tinta Roriz and Tinto Fino, Pinot Noir is Spätburgunder and Pinot Nero, Malbec is Côt, Albariño is Alvarinho, and Chenin Blanc is Steen.",
+  },
+  {
+    questions: [
+      "Is Rioja a grape?",
+      "rioja vs tempranillo",
+      "is tempranillo the same as rioja",
+      "is rioja a region or a variety",
+    ],
+    answer:
+      "No, Rioja is a region in northern Spain. Its reds are made mainly from the Tempranillo grape, often blended with Garnacha, Graciano and Mazuelo and aged in oak. So most red Rioja is Tempranillo, but Tempranillo also grows elsewhere, notably in Ribera del Duero and Toro. White Rioja is mostly Viura.",
+  },
+  {
+    questions: [
+      "What is Beaujolais Nouveau?",
+      "beaujolais nouveau vs cru beaujolais",
+      "when is beaujolais day",
+      "can nouveau be kept",
+    ],
+    answer:
+      "Beaujolais Nouveau is a light, fruity Gamay released on the third Thursday of November, only weeks after the harvest. Drink it lightly chilled within about six months. It is quite different from cru Beaujolais, from ten named areas such as Morgon and Fleurie, which is more serious and can age for five to ten years.",
+  },
+  {
+    questions: [
+      "Is Vinho Verde green?",
+      "what does green wine mean",
+      "why is vinho verde slightly fizzy",
+      "is vinho verde a grape",
+    ],
+    answer:
+      "No, Vinho Verde is a region in lush north-west Portugal, and the name is usually explained as young wine. Most is white, light, sharp and low in alcohol, though rosé and red exist. Its slight fizz once came from fermentation finishing in the bottle, and is now usually added. Serious Alvarinho versions are still and fuller.",
+  },
+  {
+    questions: [
+      "Are all the Pinot grapes related?",
+      "is pinotage the same as pinot noir",
+      "pinot blanc vs pinot noir family",
+      "what does pinot mean",
+    ],
+    answer:
+      "Pinot Noir, Pinot Gris, Pinot Blanc and Meunier are all mutations of a single ancient variety, differing mainly in skin colour or leaf. The name probably comes from the pine-cone shape of the bunches. Pinotage is a separate South African grape, bred in 1925 from Pinot Noir and Cinsault, and makes much darker, smokier wine.",
+  },
+  {
+    questions: [
+      "What are the main types of wine?",
+      "different kinds of wine explained",
+      "basic wine categories",
+      "what is still wine",
+    ],
+    answer:
+      "The main types are red, white, rosé, sparkling, dessert and fortified. Reds ferment with their grape skins, whites without, and rosés with brief contact; orange wine is white made like a red. Sparkling wine holds trapped gas, and anything without bubbles is called still. Dessert wines keep a lot of sugar, and fortified ones have spirit added.",
+  },
+];

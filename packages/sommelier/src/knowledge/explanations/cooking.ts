@@ -1,0 +1,342 @@
+import type { Explanation } from "./types";
+
+export const COOKING_EXPLANATIONS: Explanation[] = [
+  {
+    questions: [
+      "Which white wine is best for cooking?",
+      "recipe calls for dry white wine",
+      "what white to use in risotto",
+      "wine for cooking mussels or a cream sauce",
+      "what counts as a dry white for a recipe",
+      "what kind of white wine should I cook with",
+    ],
+    answer:
+      "Use a crisp, dry, unoaked white such as Sauvignon Blanc, Pinot Grigio or unoaked Chardonnay. Its acidity brightens risotto, seafood and cream sauces. Avoid sweet wines and heavily oaked ones, which turn cloying or bitter as they reduce. An inexpensive bottle that you would be willing to drink is ideal, and dry vermouth works too.",
+  },
+  {
+    questions: [
+      "Which red wine is best for cooking?",
+      "recipe calls for dry red wine",
+      "what red to put in beef stew or bolognese",
+      "wine to use for making coq au vin or bourguignon",
+      "red for braising or a sauce",
+      "what kind of red wine should I cook with",
+      "which red goes into a stew or pasta sauce",
+    ],
+    answer:
+      "Use a dry, medium-bodied red with moderate tannin and little oak, such as Merlot, Pinot Noir, Côtes du Rhône or Chianti. Very tannic or oaky wines turn bitter as they reduce, and sweet, jammy ones make a sauce cloying. An inexpensive but drinkable bottle is all that a stew, braise or ragù needs.",
+  },
+  {
+    questions: [
+      "Do I need good wine for cooking?",
+      "can I cook with cheap wine",
+      "only cook with wine you would drink",
+      "does expensive wine make a better dish",
+      "is it a waste to cook with a nice bottle",
+      "does the quality of wine matter in cooking",
+    ],
+    answer:
+      "No, inexpensive wine is fine, because heat destroys the subtleties that you pay for. What survives is acidity, sweetness and tannin, so choose something dry, sound and not too oaky. The old rule really means not to cook with wine that tastes nasty. Boxed wine is handy, since it keeps for weeks.",
+  },
+  {
+    questions: [
+      "Can I cook with old or corked wine?",
+      "is wine that has been open for weeks ok for cooking",
+      "cooking with oxidised wine",
+      "does cork taint cook off",
+      "how long does wine keep for cooking",
+    ],
+    answer:
+      "Wine that is merely tired is fine for cooking, and keeps for that purpose for two weeks to a month or so in the fridge. Taste it first: if it is vinegary or foul, it will make the dish so. Corked wine is a gamble, as the mustiness can persist in a sauce, and you can get a refund instead.",
+  },
+  {
+    questions: [
+      "Does alcohol cook off?",
+      "how much alcohol remains after cooking",
+      "does simmering burn off the wine",
+      "how long to evaporate alcohol in a sauce",
+      "is there still alcohol in food cooked with wine",
+    ],
+    answer:
+      "Only partly. In US Department of Agriculture figures, about 40% of the alcohol remains after 15 minutes of simmering, 25% after an hour and 5% after two and a half hours; flambéing leaves around 75%. A wide, uncovered pan loses more. The amount in a portion is usually small, but use a substitute for anyone who must avoid alcohol.",
+  },
+  {
+    questions: [
+      "What can I use instead of white wine in a recipe?",
+      "substitute for white wine in cooking",
+      "risotto without wine",
+      "non alcoholic replacement for wine in a recipe",
+      "recipe needs white wine and I have none",
+      "what can I use if I don't have wine for a recipe",
+    ],
+    answer:
+      "Use the same amount of chicken or vegetable stock (broth), with a squeeze of lemon juice or a teaspoon or two of white wine vinegar for each cup, to replace the acidity. Verjus, or diluted apple or white grape juice, also works. If alcohol isn't the issue, dry vermouth or dry Sherry is the closest swap.",
+  },
+  {
+    questions: [
+      "What can I use instead of red wine in a recipe?",
+      "substitute for red wine in cooking",
+      "beef stew without wine",
+      "replace red wine in bolognese",
+      "recipe needs red wine and I have none",
+    ],
+    answer:
+      "Use the same amount of beef or vegetable stock (broth), with a tablespoon of red wine vinegar or balsamic for each cup. Unsweetened pomegranate, cranberry or grape juice, mixed half and half with stock, adds fruit and colour, and a spoonful of tomato paste adds depth. Add vinegar gradually, tasting as you go.",
+  },
+  {
+    questions: [
+      "What can I substitute for Marsala, Madeira, Sherry or Port?",
+      "no marsala for chicken marsala",
+      "replacement for dry sherry in a recipe",
+      "substitute for port in a sauce",
+      "alternative to madeira in cooking",
+      "what to use when I don't have marsala or sherry",
+    ],
+    answer:
+      "They stand in for each other well: Madeira, Marsala and Amontillado Sherry are nearly interchangeable, if you match dry with dry and sweet with sweet. Otherwise use white wine with a splash of brandy, or, for Port, a fruity red with a little sugar. Without alcohol, try stock with grape juice and a dash of Sherry vinegar.",
+  },
+  {
+    questions: [
+      "Should I cook with dry or sweet Marsala?",
+      "which marsala for tiramisu",
+      "what sherry to use for cooking",
+      "which marsala for chicken marsala",
+    ],
+    answer:
+      "Use dry (secco) Marsala for savoury dishes such as chicken or veal, and sweet (dolce) for tiramisu and zabaglione. If you buy only one, choose dry, since you can add sugar. When a recipe says Sherry, it means a dry one, such as Fino or Amontillado, rather than cream Sherry. Avoid salted cooking versions.",
+  },
+  {
+    questions: [
+      "What is cooking wine?",
+      "cooking wine vs regular wine",
+      "can you drink cooking wine",
+      "is supermarket cooking sherry ok",
+    ],
+    answer:
+      "Cooking wine is low-grade wine with salt and preservatives added, so that it keeps for months and can be sold as a grocery item. It contains alcohol but tastes unpleasant and can oversalt a dish. An inexpensive ordinary wine or dry vermouth gives better results. If you do use it, cut back the salt in the recipe.",
+  },
+  {
+    questions: [
+      "Can I swap red and white wine in a recipe?",
+      "use red instead of white for cooking",
+      "can I cook with rose or champagne",
+      "can I use sweet wine when the recipe says dry",
+    ],
+    answer:
+      "Usually, yes. White works in almost any dish that calls for red, giving a lighter result, and dry rosé or flat sparkling wine can replace white. Red in place of white will turn pale sauces purple and can overpower fish. The swap to avoid is sweet for dry, because the sugar concentrates as it cooks.",
+  },
+  {
+    questions: [
+      "Why add wine to food?",
+      "what does wine do in cooking",
+      "how to deglaze a pan",
+      "when to add wine to a dish",
+      "how to make a wine reduction",
+    ],
+    answer:
+      "Wine adds acidity, fruit and savoury depth, and dissolves the browned bits in a pan. Add it after browning and before the stock, scrape the pan, and simmer until it has reduced by about half, so that the raw alcohol taste goes. For a quick sauce, use 125 ml each of wine and stock, then whisk in cold butter.",
+  },
+  {
+    questions: [
+      "Does wine tenderise meat?",
+      "marinating in wine",
+      "how long to marinate beef in red wine",
+      "wine marinade tips",
+    ],
+    answer:
+      "Only slightly: a wine marinade flavours the outer few millimetres, and long soaking can make the surface mushy. Allow up to 30 minutes for fish, 2-4 hours for chicken and overnight for stewing beef, in the fridge and not in aluminium. Dry the meat before browning, and boil any marinade that you use in the sauce.",
+  },
+  {
+    questions: [
+      "Can I use wine vinegar instead of wine?",
+      "is red wine vinegar the same as red wine",
+      "substitute vinegar for wine",
+      "what is verjus",
+    ],
+    answer:
+      "Not measure for measure, as vinegar is roughly ten times as sour. Use about a tablespoon of wine vinegar in a cup of stock or water to replace a cup of wine. Verjus, the juice of unripe grapes, is much gentler and can be swapped almost directly. Wine can't replace vinegar in dressings or pickles.",
+  },
+  {
+    questions: [
+      "What can replace Shaoxing wine or mirin?",
+      "substitute for chinese rice wine",
+      "can I use white wine instead of mirin or sake",
+      "is rice wine the same as rice vinegar",
+    ],
+    answer:
+      "Dry Sherry is the best substitute for Shaoxing wine, in the same quantity, and dry Sherry or dry vermouth can replace sake. For mirin, which is sweet, add about a teaspoon of sugar to each tablespoon of sake or white wine. Rice vinegar is not the same thing and will make the dish sour.",
+  },
+  {
+    questions: [
+      "How do I fix a sauce that tastes too much of wine?",
+      "added too much wine to my stew",
+      "wine sauce is bitter or sour",
+      "why did wine curdle my cream sauce",
+    ],
+    answer:
+      "Simmer it uncovered for another 10-15 minutes to drive off the raw taste, then dilute it with stock. Butter or cream softens sourness, and a pinch of salt and sugar counters bitterness. To prevent curdling next time, reduce the wine by half before adding dairy, and use double or heavy cream rather than milk.",
+  },
+  {
+    questions: [
+      "Which wine is best for poaching pears or making fondue?",
+      "wine to put in cheese fondue",
+      "red wine for poached pears",
+      "wine for baking desserts",
+    ],
+    answer:
+      "For poached pears, use a fruity, low-tannin red such as Merlot or Beaujolais, with about 150 g of sugar to a bottle. For fondue, use a sharp, dry white such as Chasselas or Sauvignon Blanc, about 300 ml to 600 g of cheese, since its acidity keeps the cheese smooth. Neither needs to be expensive.",
+  },
+  {
+    questions: [
+      "How do I make sangria?",
+      "best wine for sangria",
+      "sangria recipe",
+      "white sangria",
+    ],
+    answer:
+      "Mix a bottle of inexpensive, fruity, dry red, such as Garnacha or young Tempranillo, with 60 ml of brandy, 200 ml of orange juice, two tablespoons of sugar and sliced orange and apple. Chill for at least two hours, then serve over ice with a splash of soda. Avoid oaky, tannic wines. For white sangria, use Verdejo with peaches.",
+  },
+  {
+    questions: [
+      "How do I make mulled wine?",
+      "best wine for mulling",
+      "gluhwein recipe",
+      "hot spiced wine",
+    ],
+    answer:
+      "Gently heat a bottle of inexpensive, fruity red, such as Merlot or Garnacha, with 60 g of sugar, a sliced orange, two cinnamon sticks, four cloves and a star anise for 20 minutes. Keep it below a simmer, at about 70°C (160°F), as boiling makes it bitter. Add brandy if you like. Strained leftovers keep for three days in the fridge.",
+  },
+  {
+    questions: [
+      "How do I make a mimosa or Bellini?",
+      "best sparkling wine for mimosas",
+      "buck's fizz ratio",
+      "champagne and orange juice",
+    ],
+    answer:
+      "For a mimosa, pour chilled dry sparkling wine into a flute and add an equal amount of orange juice; Buck's Fizz uses two parts wine to one of juice. A Bellini is two parts Prosecco to one of white peach purée. Use inexpensive Brut Cava or Prosecco, because juice hides everything that makes Champagne costly.",
+  },
+  {
+    questions: [
+      "How do I make a spritz?",
+      "aperol spritz recipe",
+      "what is a white wine spritzer",
+      "hugo spritz",
+      "which prosecco for a spritz",
+    ],
+    answer:
+      "Fill a large glass with ice and add three parts Prosecco, two parts Aperol or Campari and one part soda, with a slice of orange. Choose Brut, as the liqueur is sweet. A Hugo uses elderflower and mint instead. A plain spritzer is two or three parts cold, crisp white wine to one of soda water.",
+  },
+  {
+    questions: [
+      "What cocktails can I make with wine?",
+      "what is a kir royale",
+      "french 75 recipe",
+      "what can I mix with wine",
+      "port and tonic",
+    ],
+    answer:
+      "Try a Kir, which is dry white wine with 10-15 ml of crème de cassis, or a Kir Royale with sparkling wine. A French 75 is 30 ml of gin with 15 ml each of lemon juice and syrup, topped with Champagne. White Port with tonic, or Fino Sherry with lemonade, makes a refreshing long drink.",
+  },
+  {
+    questions: [
+      "Can I mix red wine with cola or lemonade?",
+      "what is kalimotxo",
+      "tinto de verano",
+      "wine with sprite or coke",
+    ],
+    answer:
+      "Yes, and Spain does it all summer. Kalimotxo is equal parts red wine and cola over ice with a squeeze of lemon. Tinto de verano is equal parts red wine and sparkling lemonade. Both are best with cheap, young, fruity wine, and come out at about 6-7% alcohol.",
+  },
+  {
+    questions: [
+      "How do I make frosé?",
+      "frozen rose slushie",
+      "wine slush recipe",
+      "wine popsicles",
+    ],
+    answer:
+      "Freeze a bottle of dark, fruity rosé in a shallow tray for about six hours; the alcohol keeps it soft. Blend it with 200 g of strawberries, 60 ml of sugar syrup and the juice of a lemon. Cold dulls flavour, so a bold, inexpensive rosé works better than a pale one. It serves four to six.",
+  },
+  {
+    questions: [
+      "Can I mix two wines together?",
+      "blend my own wine at home from bottles",
+      "mixing red and white in a glass",
+      "can I add water to wine",
+      "is it ok to dilute wine with water",
+    ],
+    answer:
+      "Yes, it is harmless, and blending is what winemakers do. A splash of crisp wine can lift a heavy one, and a soft red can round out a harsh one; try it in a glass first. A teaspoon or two of water can open up a very alcoholic wine. Never blend in a faulty bottle, as it spoils the lot.",
+  },
+  {
+    questions: [
+      "Can I use vermouth instead of white wine?",
+      "cooking with dry vermouth",
+      "what to keep for cooking if I don't drink wine",
+      "recipe needs only a splash of wine",
+    ],
+    answer:
+      "Yes, dry vermouth is an excellent stand-in, and keeps for two or three months in the fridge. It is stronger and more herbal, so use about three-quarters as much. Don't use sweet vermouth in its place. Mini bottles, boxed wine or wine frozen in ice cube trays also save you opening a whole bottle.",
+  },
+  {
+    questions: [
+      "Can I cook with wine in cast iron or aluminium?",
+      "does wine react with pans",
+      "wine sauce tastes metallic",
+      "what is a non reactive pan",
+    ],
+    answer:
+      "A quick deglaze is fine, but long simmering in bare cast iron, aluminium or unlined copper lets wine's acid dissolve some metal, which gives a tinny taste and grey colour and can strip seasoning. For braises and reductions, use a non-reactive pan: stainless steel, enamelled cast iron or ceramic.",
+  },
+  {
+    questions: [
+      "How do I use wine in a slow cooker?",
+      "wine in a pressure cooker or instant pot",
+      "slow cooked stew tastes boozy",
+      "should I reduce wine first",
+    ],
+    answer:
+      "Boil the wine in a pan for five minutes first, until it has reduced by about half. Slow cookers and pressure cookers are sealed, so little alcohol or water escapes and the dish can taste raw and sharp. When adapting an oven recipe, use about half the wine. Simmering uncovered at the end also helps.",
+  },
+  {
+    questions: [
+      "Will wine catch fire in the pan?",
+      "can you flambe with wine",
+      "is wine flammable",
+      "is it safe to pour wine into a hot pan",
+    ],
+    answer:
+      "Table wine has too little alcohol to flambé, which needs a spirit of about 40%, though its vapour can flare briefly in a very hot pan, and fortified wines more readily. Take the pan off the heat, pour from a cup rather than the bottle and stand back from the spitting fat. Keep a lid nearby.",
+  },
+  {
+    questions: [
+      "How much is a glass of wine in a recipe?",
+      "how many cups in a bottle of wine",
+      "how much is a splash of wine",
+      "can I leave the wine out of a recipe",
+    ],
+    answer:
+      "A glass in a recipe usually means 150-175 ml, about two-thirds of a cup, and a splash is two or three tablespoons. A bottle holds just over three US cups. Precision rarely matters. You can leave out a small amount altogether; replace a larger one with stock and a squeeze of lemon.",
+  },
+  {
+    questions: [
+      "What does it mean when a recipe calls for Burgundy or Sauterne?",
+      "recipe asks for chablis or claret",
+      "do I need real burgundy for a stew",
+      "what is sauterne cooking wine",
+    ],
+    answer:
+      "Older recipes use these names loosely. Burgundy or claret just means a dry red, so inexpensive Pinot Noir, Merlot or Côtes du Rhône is fine. Chablis means any dry, unoaked white. In old American cookbooks, sauterne without the final s is a medium-dry white, not the sweet French Sauternes.",
+  },
+  {
+    questions: [
+      "Why did wine turn my food purple?",
+      "chicken went grey in red wine",
+      "how to get a rich brown red wine sauce",
+      "garlic turned blue in white wine",
+    ],
+    answer:
+      "Red wine's pigments stain pale food purple, and turn greyer as other ingredients lower the acidity. It is harmless. For a rich brown, sear the meat well, reduce the wine by half first and add tomato paste and dark stock. Garlic turning blue-green in white wine is another harmless reaction with acid.",
+  },
+];

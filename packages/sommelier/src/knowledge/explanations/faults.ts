@@ -1,0 +1,397 @@
+import type { Explanation } from "./types";
+
+export const FAULTS_EXPLANATIONS: Explanation[] = [
+  {
+    questions: [
+      "What does corked mean?",
+      "how can I tell if a wine is corked",
+      "wine smells like wet cardboard or wet dog",
+      "musty damp basement smell",
+      "what is cork taint or TCA",
+      "smells mouldy like old newspaper",
+      "wine smells like a damp cellar or dirty socks",
+    ],
+    answer:
+      "A corked wine is tainted by TCA, a compound that usually comes from the cork and smells musty, like wet cardboard, wet dog or a damp basement. It also flattens the fruit. It has nothing to do with bits of cork in the glass. It is harmless but won't air out, so return the bottle. Roughly 1-3% of natural corks are affected.",
+  },
+  {
+    questions: [
+      "Can a corked wine be fixed?",
+      "plastic wrap trick for cork taint",
+      "does cling film remove TCA",
+      "will corked smell go away with decanting",
+    ],
+    answer:
+      "Not really. Air makes cork taint more obvious, not less. Swirling the wine with a sheet of polyethylene cling film for 15 minutes absorbs some TCA, but it strips aroma too and rarely gives a wine worth drinking. It is better to put the cork back and return the bottle for a refund or replacement.",
+  },
+  {
+    questions: [
+      "Is corked wine safe to drink?",
+      "will corked wine make me sick",
+      "is TCA harmful",
+      "I drank a corked bottle",
+    ],
+    answer:
+      "Yes, corked wine is safe. TCA, the compound responsible, is present in a few parts per trillion and is harmless at those levels; it just makes the wine smell musty and taste dull. There is no reason to put up with it, though. Most shops and restaurants will replace the bottle if you bring it back mostly full.",
+  },
+  {
+    questions: [
+      "Can a screw-cap wine be corked?",
+      "musty wine with no cork",
+      "cork taint with a synthetic closure",
+      "if one bottle is corked is the whole case",
+    ],
+    answer:
+      "Yes, but rarely. TCA can come from barrels, pallets or the winery itself, and then it tends to affect the whole batch, whatever the closure. Ordinary cork taint strikes single bottles at random, so one corked bottle doesn't condemn the rest of a case. A rubbery or eggy smell under screw cap is reduction instead.",
+  },
+  {
+    questions: [
+      "What is oxidised wine?",
+      "wine tastes like sherry or bruised apple",
+      "flat nutty stale flavour",
+      "what does oxidation do to wine",
+      "why does air spoil wine",
+      "what does it mean when a wine is oxidized",
+    ],
+    answer:
+      "Oxidised wine has had too much contact with oxygen, like a cut apple going brown. It loses its fresh fruit, darkens, and tastes flat, nutty or of bruised apple and Sherry. The cause is a failed cork, too much age or being open too long. It is harmless but can't be reversed. Return a young bottle that opens that way.",
+  },
+  {
+    questions: [
+      "Why does my wine smell of vinegar?",
+      "what is volatile acidity",
+      "wine tastes sour and vinegary",
+      "why does wine turn to vinegar",
+      "wine has a sharp vinegar taste",
+    ],
+    answer:
+      "A vinegar smell is volatile acidity, mostly acetic acid, made by bacteria that feed on alcohol when air is present. It appears in bottles left open too long or made carelessly. A trace can lift a wine's aroma, but a sharp, sour hit is a fault. It is harmless and can't be fixed, so return a newly opened bottle.",
+  },
+  {
+    questions: [
+      "Why does my wine smell of nail polish remover?",
+      "acetone smell in wine",
+      "smells like glue or paint thinner",
+      "what is ethyl acetate",
+    ],
+    answer:
+      "That smell is ethyl acetate, a form of volatile acidity produced by wild yeasts and vinegar bacteria. A hint is normal in some sweet wines, Amarone and natural wines, and may fade with swirling. If it dominates, the wine is faulty. It isn't dangerous at these levels, but you can ask for a replacement.",
+  },
+  {
+    questions: [
+      "Why does my wine smell of rotten eggs?",
+      "what is reduction or a reductive wine",
+      "sulphur struck match smell",
+      "smells like burnt rubber cabbage or farts",
+      "stinky drain smell on opening",
+      "wine smells of sulphur or burnt matches",
+      "smells like onion garlic or sewage",
+    ],
+    answer:
+      "That is reduction: sulphur compounds such as hydrogen sulphide form when wine is made or kept with very little oxygen. It is harmless and often blows off, so decant it vigorously or swirl and wait 20 minutes. A clean copper coin can help too. If rubber, onion or cabbage smells persist after airing, return the bottle.",
+  },
+  {
+    questions: [
+      "Does a copper coin fix smelly wine?",
+      "penny in wine trick",
+      "why drop copper in a glass",
+      "silver spoon to remove sulphur smell",
+    ],
+    answer:
+      "Yes, for one fault only. Copper reacts with the sulphur compounds that smell of rotten egg or drains, so a well-washed copper coin stirred in a glass for 30 seconds can clear them. Take it out before drinking. It does nothing for cork taint, oxidation or vinegar, and it can dull Sauvignon Blanc's aroma.",
+  },
+  {
+    questions: [
+      "Why does my wine smell like a barnyard?",
+      "what is brett or brettanomyces",
+      "smells of horse manure or sweaty saddle",
+      "band aid or sticking plaster smell",
+      "funky farmyard red",
+    ],
+    answer:
+      "That is usually brett, short for Brettanomyces, a wild yeast that gives smells of barnyard, horse, leather or sticking plaster. It is harmless. In small amounts many people enjoy it as earthy complexity, especially in traditional reds, but it is a fault when it smothers the fruit. Air won't remove it, and warm storage makes it grow.",
+  },
+  {
+    questions: [
+      "What is mousiness?",
+      "mouse taint in natural wine",
+      "aftertaste like a hamster cage",
+      "stale popcorn or cracker aftertaste",
+    ],
+    answer:
+      "Mousiness is a fault that leaves a lingering aftertaste of mouse cage, stale crackers or popcorn. You can't smell it; it appears seconds after swallowing, and some people can't detect it at all. Microbes cause it, mostly in wines made with little sulphur. It is harmless but worsens with air, so drink up quickly or return the bottle.",
+  },
+  {
+    questions: [
+      "What is cooked wine?",
+      "how to tell if wine is heat damaged",
+      "tastes stewed like prunes",
+      "what does maderised mean",
+    ],
+    answer:
+      "Cooked, or maderised, wine has been damaged by heat. It tastes of stewed or jammy fruit, prunes and caramel, with a flat finish and often a brownish colour. A raised cork or a sticky neck is a warning, though damage can occur without either. It is safe but won't recover, so ask the seller for a replacement.",
+  },
+  {
+    questions: [
+      "Why is my still wine fizzy?",
+      "red wine has tiny bubbles",
+      "slight tingle or prickle on the tongue",
+      "wine is carbonated but should not be",
+      "refermentation in the bottle",
+      "my red wine is slightly fizzy",
+      "why are there bubbles in my non sparkling white",
+    ],
+    answer:
+      "Either a little carbon dioxide was left in on purpose, or the wine has refermented in the bottle. A light prickle is normal in young whites such as Vinho Verde and Riesling, and in some natural reds; swirling removes it. If the wine is also cloudy, sour or yeasty, an unwanted second fermentation has spoiled it. It is harmless, but return it.",
+  },
+  {
+    questions: [
+      "Why is my wine cloudy?",
+      "is hazy wine safe",
+      "murky white wine",
+      "wine is not clear",
+      "wine looks cloudy is it ok to drink",
+    ],
+    answer:
+      "Cloudy wine is usually just unfiltered, or its sediment has been shaken up, and it is safe to drink. Stand the bottle upright for a day and pour gently. Natural wines and pét-nats are often hazy by design. If a normally clear wine has turned cloudy and also smells off or fizzes, yeast or bacteria have spoiled it.",
+  },
+  {
+    questions: [
+      "What are the crystals in my wine?",
+      "looks like shards of glass at the bottom of the bottle",
+      "sugar like crystals on the cork",
+      "what are tartrates or wine diamonds",
+      "clear gritty bits in white wine",
+      "crystals on the underside of the cork",
+      "white flakes like salt or sand in the bottle",
+    ],
+    answer:
+      "They are tartrate crystals, sometimes called wine diamonds, and they are harmless. Tartaric acid from the grapes crystallises when wine gets cold, forming the same substance as cream of tartar. They aren't glass or sugar, or a fault; they only show that the wine wasn't heavily cold-stabilised. Pour slowly or decant to leave them behind.",
+  },
+  {
+    questions: [
+      "What is the sediment in my wine?",
+      "sludge at the bottom of the bottle",
+      "gritty dark stuff in my last glass",
+      "are the dregs safe to drink",
+      "black flakes floating in red wine",
+      "there is stuff at the bottom of my red wine",
+      "does sediment mean the wine is bad",
+    ],
+    answer:
+      "Sediment is a natural, harmless deposit of tannin, pigment, tartrate crystals and spent yeast. It is common in older reds, Vintage Port and unfiltered wines, and isn't a fault. It does taste gritty and bitter, so stand the bottle upright for a day and decant slowly, or pour it through a fine strainer or coffee filter.",
+  },
+  {
+    questions: [
+      "Why does Riesling smell of petrol?",
+      "gasoline or kerosene aroma",
+      "what is TDN",
+      "diesel smell in white wine",
+    ],
+    answer:
+      "The petrol note comes from TDN, a harmless compound that forms as Riesling ages in the bottle. It is stronger when the grapes had a lot of sun, so Australian examples often show it early. In moderation it is a prized sign of maturity rather than a fault. If you dislike it, choose young Riesling from cool regions.",
+  },
+  {
+    questions: [
+      "Why does my wine taste of green pepper?",
+      "what are pyrazines",
+      "vegetal or herbaceous red",
+      "grassy asparagus smell",
+      "what does green mean in tasting",
+    ],
+    answer:
+      "Green pepper, grass and asparagus aromas come from pyrazines, natural compounds in Sauvignon Blanc, Cabernet Sauvignon, Cabernet Franc, Merlot and Carmenère. They diminish as grapes ripen, so they are stronger in cool regions and years. A touch adds freshness; a lot suggests underripe fruit. To avoid them, choose warmer regions or grapes such as Grenache.",
+  },
+  {
+    questions: [
+      "Why does Sauvignon Blanc smell of cat pee?",
+      "wine smells like a litter box",
+      "what are thiols",
+      "sweaty boxwood aroma",
+    ],
+    answer:
+      "The smell comes from thiols, sulphur compounds released in fermentation that also give Sauvignon Blanc its passion fruit, grapefruit and blackcurrant leaf aromas. At higher concentrations they suggest cat pee or sweat. It is typical of the grape, not a fault. For less of it, try oak-aged white Bordeaux or a riper Californian version.",
+  },
+  {
+    questions: [
+      "What is smoke taint?",
+      "wine tastes like an ashtray",
+      "do wildfires affect wine",
+      "ashy campfire aftertaste",
+    ],
+    answer:
+      "Smoke taint happens when ripening grapes absorb wildfire smoke, leaving an ashy, medicinal aftertaste that can grow with time. It is harmless, and different from the sweet toastiness of oak. It varies greatly between vineyards, and careful producers test their wine and don't release affected lots, so there is no need to avoid a whole vintage.",
+  },
+  {
+    questions: [
+      "Why does my wine taste bitter?",
+      "harsh bitter aftertaste",
+      "how to make a rough red smoother",
+      "wine is too tannic how do I soften it",
+    ],
+    answer:
+      "Bitterness usually comes from tannins in grape skins, seeds and oak, and is strongest in young reds served too cold. Decant the wine for an hour, let it reach 17°C (63°F) and drink it with salty, fatty food such as steak or hard cheese. Sweet or spicy dishes make it worse. Merlot, Grenache and Pinot Noir are gentler.",
+  },
+  {
+    questions: [
+      "Why does my wine taste sour?",
+      "wine is too tart or sharp",
+      "how to fix an acidic wine in the glass",
+      "makes me pucker like lemon",
+    ],
+    answer:
+      "If it smells clean and fruity, it is simply high in acidity, as cool-climate wines are. Salty, fatty or lemony food will make it seem much softer, while anything sweet beforehand makes it sharper. A dash of cassis turns a tart white into a Kir. If it smells of vinegar, it has spoiled.",
+  },
+  {
+    questions: [
+      "Why does wine taste metallic?",
+      "tinny taste with fish",
+      "red wine tastes fishy with seafood",
+      "blood or iron flavour",
+    ],
+    answer:
+      "A metallic taste most often comes from food: traces of iron in wine, especially reds, react with fish oils to give a tinny, fishy flavour. Switch to a crisp white or add lemon. Some Syrah has a natural iron note, and brett can taste metallic too. If everything tastes that way, the cause may be you rather than the wine.",
+  },
+  {
+    questions: [
+      "What are the most common wine faults?",
+      "list of wine flaws",
+      "is it faulty or do I just not like it",
+      "difference between a flaw and a fault",
+      "what can go wrong with a bottle of wine",
+    ],
+    answer:
+      "The main faults are cork taint (wet cardboard), oxidation (bruised apple), volatile acidity (vinegar), reduction (rotten egg), brett (barnyard) and heat damage (stewed fruit). A flaw is a mild case that doesn't spoil the wine. If it smells clean but is too dry, sharp or oaky for you, that is style. Faults justify a refund.",
+  },
+  {
+    questions: [
+      "Why does my wine taste of nothing?",
+      "wine is bland and watery",
+      "no smell or flavour",
+      "dull muted wine",
+    ],
+    answer:
+      "It is most often too cold, so let it warm for 15 minutes and swirl it. A young wine may also be closed and need decanting. If it stays lifeless or turns faintly musty, suspect mild cork taint, which mutes fruit before you can smell it. Some inexpensive wines from high-yielding vines are simply neutral.",
+  },
+  {
+    questions: [
+      "Why does my wine smell of banana or bubblegum?",
+      "pear drop aroma",
+      "candy smell in young wine",
+      "what are esters",
+    ],
+    answer:
+      "Those aromas are esters, fruity compounds made by yeast, especially in cool fermentations and carbonic maceration. They are typical of Beaujolais Nouveau and of very young, inexpensive whites and rosés. Nothing has been added, and it isn't a fault. They fade within about a year in bottle, leaving the grape's own flavours.",
+  },
+  {
+    questions: [
+      "Why is there a film on my wine?",
+      "oily sheen on the surface",
+      "white scum floating on top",
+      "wine is slimy or ropey",
+      "foam on red wine",
+    ],
+    answer:
+      "A faint oily sheen usually comes from the glass: detergent, lip balm or food. Brief foam on a young red is normal too. A white skin on wine left open is film yeast, and a slimy texture comes from bacteria. Neither is likely to hurt you, but that wine is spoiled, so pour it away.",
+  },
+  {
+    questions: [
+      "Why has my white wine turned pink?",
+      "pinot grigio looks coppery",
+      "what is pinking",
+      "my rose has turned orange",
+    ],
+    answer:
+      "A faint pink tinge in a young white is called pinking, a harmless reaction to a little oxygen that doesn't affect the taste. Pinot Grigio can be naturally coppery, because its skins are pink. Rosé turning orange is a sign of age, so expect less fruit. Brown, with a nutty smell, means oxidation.",
+  },
+  {
+    questions: [
+      "Will a bad smell blow off?",
+      "wine smells funny when first opened",
+      "what is bottle stink",
+      "smells odd but tastes fine",
+    ],
+    answer:
+      "It depends on the smell. Struck match, egg and general stuffiness usually clear after 10-30 minutes of swirling or decanting. Wet cardboard, vinegar, bruised apple and barnyard won't, and tend to get worse. Check that the glass itself isn't the cause, give the wine half an hour, and return it if it is no better.",
+  },
+  {
+    questions: [
+      "Why does my wine smell of geraniums, sauerkraut or sour milk?",
+      "wine smells cheesy or like vomit",
+      "pickle or yoghurt smell",
+      "lactic spoilage",
+    ],
+    answer:
+      "Those smells come from unwanted lactic acid bacteria. They can produce notes of sauerkraut, sour milk or rancid butter, and a crushed geranium smell when they break down sorbate, a preservative in some sweet and homemade wines. A light creamy note is normal, but anything stronger is a fault. It is harmless and can't be fixed.",
+  },
+  {
+    questions: [
+      "What is ladybird taint?",
+      "wine tastes of rancid peanut butter",
+      "ladybug taint",
+      "wine smells of beetroot or geosmin",
+    ],
+    answer:
+      "Ladybird taint occurs when the beetles are harvested with the grapes and release a defensive chemical that smells of rancid peanut and green pepper. Only a few in a crate are needed. A strong beetroot or wet-soil smell is a different fault, geosmin, from mouldy grapes. Both are harmless and permanent, so return the bottle.",
+  },
+  {
+    questions: [
+      "Why does my wine sting my nose?",
+      "sharp acrid smell that catches the throat",
+      "too much sulphur dioxide",
+      "chemical smell in a young white",
+    ],
+    answer:
+      "A sharp, acrid prickle, like a just-lit match, is usually free sulphur dioxide, most noticeable in newly bottled and sweet whites. It fades with swirling, decanting or a few months in the bottle. A sting with a vinegar or solvent smell is volatile acidity, and a warm burn is simply high alcohol.",
+  },
+  {
+    questions: [
+      "How common are faulty bottles?",
+      "what percentage of wine is corked",
+      "how often is a bottle bad",
+      "can expensive wine be faulty",
+    ],
+    answer:
+      "Roughly 1-3% of bottles under natural cork are noticeably tainted, down from 5% or more around 2000, thanks to better screening. Oxidation and heat damage add a few more, especially among older wines. Price is no protection. People's sensitivity varies enormously, so one guest may notice a fault that others miss.",
+  },
+  {
+    questions: [
+      "Is that mould floating in my wine?",
+      "jelly like blob in the bottle",
+      "can wine grow mould",
+      "stringy stuff in an old open bottle",
+    ],
+    answer:
+      "Probably not, as mould struggles to grow in wine. Dark flakes or crystals in a newly opened bottle are harmless sediment. A jelly-like blob or strands in one that has been open for weeks is a vinegar mother, made by bacteria. It isn't dangerous, but the wine is finished. Discard anything with a furry growth.",
+  },
+  {
+    questions: [
+      "Why is the inside of the bottle stained?",
+      "dark coating stuck to the side of the glass bottle",
+      "crust in an old red",
+      "purple paste on the bottom of the cork",
+    ],
+    answer:
+      "That coating is pigment and tannin that have settled where the bottle lay, common in deeply coloured, lightly filtered reds such as Shiraz and Vintage Port. A paste on the cork means that the bottle was stored neck down. Both are harmless and no sign of a fault. Wipe the neck and decant slowly.",
+  },
+  {
+    questions: [
+      "Why does my wine taste salty?",
+      "is there salt or sodium in wine",
+      "briny flavour",
+      "what does salinity mean",
+    ],
+    answer:
+      "A salty tang is a normal, prized feature of wines such as Manzanilla, Assyrtiko, Albariño and Muscadet. Wine has very little sodium, typically under 10 mg a glass, so the impression comes mostly from acids and yeast compounds, and occasionally from sea spray or salty soil. Supermarket cooking wine, however, really is salted.",
+  },
+  {
+    questions: [
+      "Why does my wine smell smoky or meaty?",
+      "bacon aroma in syrah",
+      "coffee or mocha taste in red wine",
+      "tar tobacco or pencil shavings in a tasting note",
+    ],
+    answer:
+      "Smoke, coffee and mocha usually come from toasted oak barrels, and cedar, tobacco and pencil shavings from oak and age, especially in Cabernet. Bacon and cured meat are natural to Syrah and Mourvèdre, and tar to Nebbiolo. None of these is a fault. Only a lingering taste of cold ash suggests wildfire smoke taint.",
+  },
+];

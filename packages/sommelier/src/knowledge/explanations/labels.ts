@@ -1,0 +1,561 @@
+import type { Explanation } from "./types";
+
+export const LABELS_EXPLANATIONS: Explanation[] = [
+  {
+    questions: [
+      "How do I read a wine label?",
+      "what should I look for on the label",
+      "understanding wine labels",
+      "what does the information on the bottle mean",
+    ],
+    answer:
+      "Look for five things: the producer, the region, the grape, the vintage and the alcohol level. New World labels usually lead with the grape, while European ones name the place and expect you to know its grapes. A more specific origin tends to mean better wine, and higher alcohol a fuller body. Back-label prose is mostly marketing.",
+  },
+  {
+    questions: [
+      "What does vintage mean?",
+      "what is the year on the bottle",
+      "is the date when it was bottled or harvested",
+      "what is a vintage wine",
+      "what does the year on the label tell me",
+    ],
+    answer:
+      "The vintage is the year in which the grapes were harvested, not the year of bottling. It tells you the wine's age and the weather it grew in. Usually at least 85% of the wine must come from that year. It doesn't imply quality, except in Champagne and Port, where vintage bottlings are made mainly in the best years.",
+  },
+  {
+    questions: [
+      "Does the vintage really matter?",
+      "what makes a good or bad year",
+      "why does the same wine vary from year to year",
+      "should I use a vintage chart",
+      "should I avoid off vintages",
+      "is one year really better than another",
+      "how important is the year when buying wine",
+    ],
+    answer:
+      "It matters for fine wine from changeable climates, such as Bordeaux, Burgundy and Piedmont, and very little for everyday bottles. Weather decides ripeness: a good year has no severe frost or hail, a warm summer and a dry harvest. Vintage charts are broad averages. Good producers make good wine in lesser years, often cheaper and ready sooner.",
+  },
+  {
+    questions: [
+      "What does non-vintage mean?",
+      "what is NV",
+      "why is there no year on my bottle",
+      "vintage vs non vintage champagne",
+      "bottle doesn't have a vintage date",
+    ],
+    answer:
+      "Non-vintage (NV) wine is a blend of several years, made to taste the same in every release. Most Champagne, other sparkling wine, Sherry and Port is made this way, and it is ready to drink when sold. Vintage Champagne comes from a single good harvest, ages at least three years before release, costs more and keeps longer.",
+  },
+  {
+    questions: [
+      "What does Reserve mean on a label?",
+      "is reserve wine better",
+      "private reserve or winemaker's selection",
+      "is grand reserve a regulated term",
+      "what is the difference between reserve and regular wine",
+    ],
+    answer:
+      "It depends on the country. In Spain, Italy and Portugal, Reserva or Riserva is legally regulated and means extra ageing or a higher standard. In the United States, Australia and France, Reserve has almost no legal meaning: some wineries keep it for their best wine, while others use it as marketing on their cheapest. Judge by the producer.",
+  },
+  {
+    questions: [
+      "What do Crianza, Reserva and Gran Reserva mean?",
+      "rioja ageing categories",
+      "difference between crianza and reserva",
+      "what is joven or roble",
+    ],
+    answer:
+      "They tell you how long a Spanish wine was aged before release. For red Rioja, Crianza means two years with at least one in oak, Reserva three years with one in oak, and Gran Reserva five years with two in oak. Joven has little or no oak, and Roble a few months. Older categories taste mellower and more savoury.",
+  },
+  {
+    questions: [
+      "What do Riserva, Classico and Superiore mean?",
+      "what is riserva on italian wine",
+      "meaning of superiore",
+      "what does classico mean",
+    ],
+    answer:
+      "On Italian labels, Riserva means longer ageing before release, such as 24 months for Chianti Classico or 62 for Barolo. Classico means that the grapes come from the region's historic heart, usually its best hills. Superiore means slightly higher minimum alcohol and often lower yields. All three are legally defined, with details set by each zone.",
+  },
+  {
+    questions: [
+      "What is an appellation?",
+      "what does AOC or AOP mean",
+      "appellation d'origine controlee",
+      "what is PDO protected designation of origin",
+    ],
+    answer:
+      "An appellation is a legally defined area whose name a wine may use if its grapes grew there. In Europe it also sets rules on grape varieties, yields and winemaking. France's version is AOC or AOP, Italy's DOC and Spain's DO, all forms of the EU's PDO. It guarantees origin and broad style rather than quality.",
+  },
+  {
+    questions: [
+      "What do DOC, DOCG and IGT mean?",
+      "italian wine classification",
+      "difference between DOC and DOCG",
+      "is DOCG better",
+      "paper strip on the neck of italian wine",
+    ],
+    answer:
+      "They are Italy's tiers of origin. DOC wines follow rules on area, grapes and ageing. DOCG is the highest tier, controlled and guaranteed, with stricter rules, a tasting test and a numbered neck seal. IGT is looser and covers wider regions. The tier isn't a sure guide to quality: some of Tuscany's greatest wines are IGT.",
+  },
+  {
+    questions: [
+      "What do IGP and Vin de France mean?",
+      "what is vin de pays",
+      "what is table wine",
+      "french wine classification levels",
+    ],
+    answer:
+      "They are the two tiers below AOC in France. IGP, formerly Vin de Pays, covers broad regions with relaxed rules and often names the grape. Vin de France, formerly table wine, can come from anywhere in the country; most is simple, but some ambitious growers choose it for freedom. In the US, table wine just means still wine up to 14%.",
+  },
+  {
+    questions: [
+      "What is an AVA?",
+      "american viticultural area",
+      "what does napa valley on the label guarantee",
+      "what does california on a label mean",
+    ],
+    answer:
+      "An AVA, or American Viticultural Area, is an officially defined US grape-growing region, such as Napa Valley. At least 85% of the grapes must come from the AVA named. Unlike European appellations, it sets no rules on varieties, yields or methods. A label that says only California can be blended from anywhere in the state.",
+  },
+  {
+    questions: [
+      "What do DO and DOCa mean?",
+      "spanish wine classification",
+      "denominacion de origen",
+      "what is vino de pago or DOQ",
+    ],
+    answer:
+      "DO, Denominación de Origen, is Spain's main category for wines from a defined region made under its rules. DOCa (DOQ in Catalan) is a higher tier held only by Rioja and Priorat. Vino de Pago is for single estates with their own designation, and Vino de la Tierra is a looser regional category, often good value.",
+  },
+  {
+    questions: [
+      "What do Grand Cru and Premier Cru mean?",
+      "what is a cru",
+      "is grand cru better than 1er cru",
+      "burgundy classification levels",
+      "what is a village wine",
+      "difference between premier cru and grand cru",
+    ],
+    answer:
+      "A cru is a vineyard or estate officially ranked for quality. In Burgundy, Grand Cru is the top level, under 2% of production, followed by Premier Cru, village and regional wines. Alsace ranks vineyards too, and Champagne whole villages. Bordeaux ranks estates instead, and in the Médoc Premier Cru, or first growth, is the highest.",
+  },
+  {
+    questions: [
+      "What is the 1855 classification?",
+      "what are the first growths",
+      "what does grand cru classe mean in bordeaux",
+      "what is a classed growth",
+    ],
+    answer:
+      "It is a ranking of Bordeaux estates drawn up for the 1855 Paris exhibition, based on their prices. It sorts 61 red wine châteaux into five growths, with a separate list for Sauternes. The first growths are Lafite, Latour, Margaux, Haut-Brion and, since 1973, Mouton Rothschild. It has barely changed, so some estates now outperform their rank.",
+  },
+  {
+    questions: [
+      "What does Saint-Émilion Grand Cru mean?",
+      "saint emilion classification",
+      "why is this grand cru so cheap",
+      "grand cru vs grand cru classe",
+    ],
+    answer:
+      "Saint-Émilion Grand Cru is an appellation with slightly stricter rules than plain Saint-Émilion, used by hundreds of estates, so it can be inexpensive. The real ranking adds the word Classé: Grand Cru Classé and, above it, Premier Grand Cru Classé. That list is revised about every ten years. Neighbouring Pomerol has no classification at all.",
+  },
+  {
+    questions: [
+      "What are Cru Bourgeois and Bordeaux Supérieur?",
+      "is bordeaux superieur better",
+      "meaning of cru bourgeois",
+      "what is a petit chateau",
+    ],
+    answer:
+      "Cru Bourgeois is a ranking of good Médoc estates below the classed growths, reviewed every five years, and often excellent value. Bordeaux Supérieur is basic Bordeaux made with slightly lower yields, riper grapes and longer ageing. Petit château is an informal term for any modest, unclassified estate. All are best bought in good vintages.",
+  },
+  {
+    questions: [
+      "What is a second wine?",
+      "what does grand vin mean",
+      "second label of a chateau",
+      "is grand vin de bordeaux meaningful",
+    ],
+    answer:
+      "A second wine is made by a top estate from younger vines and lots left out of its main wine, the grand vin. It offers the house style sooner, often at a third of the price; Les Forts de Latour is an example. The phrase Grand Vin de Bordeaux on an ordinary label guarantees nothing about quality.",
+  },
+  {
+    questions: [
+      "What do Kabinett, Spätlese and Auslese mean?",
+      "german pradikat levels",
+      "how to read a german riesling label",
+      "what is trockenbeerenauslese",
+    ],
+    answer:
+      "They rank German wines by the ripeness of the grapes at harvest, not by the sweetness of the wine. Kabinett is lightest, Spätlese (late harvest) riper and Auslese richer still; each is usually somewhat sweet unless the label says trocken, meaning dry. Above them, Beerenauslese, Eiswein and Trockenbeerenauslese are always intensely sweet and rare.",
+  },
+  {
+    questions: [
+      "What do trocken and feinherb mean?",
+      "what is halbtrocken",
+      "german word for dry wine",
+      "trocken on a riesling label",
+    ],
+    answer:
+      "Trocken means dry, with at most 9 grams of sugar a litre. Halbtrocken is half-dry, up to 18 grams, and feinherb is an unofficial term for a similar or slightly sweeter off-dry style. Riesling's high acidity makes all of them taste drier than the figures suggest. With none of these words and under 11% alcohol, expect sweetness.",
+  },
+  {
+    questions: [
+      "What do VDP and Grosses Gewächs mean?",
+      "GG on a german wine",
+      "eagle logo on the capsule",
+      "what is qualitatswein or grosse lage",
+    ],
+    answer:
+      "The VDP is an association of about 200 leading German estates, marked by an eagle on the capsule. It ranks wines by site: Gutswein (estate), Ortswein (village), Erste Lage and Grosse Lage. Grosses Gewächs, or GG, is a dry wine from a top site. Qualitätswein is the broad legal category for wine from one of 13 regions.",
+  },
+  {
+    questions: [
+      "What do Smaragd, Federspiel and DAC mean?",
+      "austrian wine label terms",
+      "wachau categories",
+      "what is steinfeder",
+    ],
+    answer:
+      "They are Austrian terms. In the Wachau, dry whites are graded by weight: Steinfeder is lightest, up to 11.5% alcohol, Federspiel is medium, at 11.5-12.5%, and Smaragd is the richest and longest-lived. DAC marks a wine made in the typical style of its region, such as Grüner Veltliner from the Weinviertel.",
+  },
+  {
+    questions: [
+      "What does estate bottled mean?",
+      "mis en bouteille au chateau",
+      "what is estate grown",
+      "produced and bottled by vs cellared by or vinted by",
+    ],
+    answer:
+      "Estate bottled means that one producer grew the grapes and made and bottled the wine on its own property; the French is mis en bouteille au château or au domaine. In the US, produced by means that the winery fermented at least 75%, while cellared or vinted by suggests bought-in wine. It signals control, without guaranteeing quality.",
+  },
+  {
+    questions: [
+      "What do château, domaine and clos mean?",
+      "difference between chateau and domaine",
+      "what is a bodega quinta tenuta or weingut",
+      "what is a monopole",
+    ],
+    answer:
+      "Château and domaine both mean a wine estate that grows its own grapes; the first is usual in Bordeaux and needs no castle, the second in Burgundy. A clos is a walled vineyard, and a monopole a vineyard with one owner. Bodega, quinta, tenuta and Weingut are the Spanish, Portuguese, Italian and German equivalents. None is a quality rank.",
+  },
+  {
+    questions: [
+      "What is a négociant?",
+      "negociant vs domaine",
+      "what does maison mean on burgundy",
+      "are cooperative wines good",
+    ],
+    answer:
+      "A négociant is a merchant who buys grapes or wine from growers and sells it under its own name, often labelled Maison, whereas a domaine farms its own vines. A cooperative is a winery owned jointly by many growers. Both can be very good: Jadot and Drouhin are négociants, and Produttori del Barbaresco is a cooperative.",
+  },
+  {
+    questions: [
+      "What does old vine mean?",
+      "what is vieilles vignes",
+      "do old vines make better wine",
+      "how old is old vine zinfandel",
+    ],
+    answer:
+      "Old vine, or vieilles vignes, has no legal definition in most countries, though 35 years is a common benchmark and some vines pass 100. Older vines tend to give lower yields of evenly ripe grapes, which can mean more concentrated wine. Because the term is unregulated, trust labels that state a planting date.",
+  },
+  {
+    questions: [
+      "What does single vineyard mean?",
+      "is single vineyard wine better",
+      "what is a lieu dit or climat",
+      "vineyard designate",
+    ],
+    answer:
+      "A single-vineyard wine comes from one named site, at least 95% in the US, and aims to show that place's character. The French call a named plot a lieu-dit or, in Burgundy, a climat. Such wines are scarcer and dearer, but not automatically better: blending several sites often gives a more complete wine.",
+  },
+  {
+    questions: [
+      "What does cuvée mean?",
+      "cuvee on a label",
+      "what is a prestige cuvee",
+      "tete de cuvee",
+    ],
+    answer:
+      "Cuvée means a particular blend or batch of wine, from the French for vat. On most labels it is unregulated and says nothing about quality. In Champagne it also means the first and finest juice from the press, and a prestige cuvée, or tête de cuvée, is a house's top wine, such as Dom Pérignon or Cristal.",
+  },
+  {
+    questions: [
+      "What is the difference between a varietal and a blend?",
+      "are blends worse than single grape wines",
+      "what is a red blend",
+      "why do winemakers blend grapes",
+      "variety vs varietal",
+      "what does it mean when a wine is a blend",
+    ],
+    answer:
+      "A varietal wine is made wholly or mostly from one grape variety and named after it, while a blend combines several. Neither is better. Winemakers blend for balance and consistency, for instance softening firm Cabernet with plump Merlot. Bordeaux, Champagne, Rioja and Port are blends; Burgundy and Barolo come from single grapes.",
+  },
+  {
+    questions: [
+      "Is a wine made only from the grape on the label?",
+      "what percentage must be the named grape",
+      "is my cabernet 100 percent cabernet",
+      "75 percent rule",
+    ],
+    answer:
+      "Not necessarily. A wine named after a grape must contain at least 75% of it in the United States, and 85% in the EU, Australia and New Zealand. Oregon requires 90% for Pinot Noir. The rest can be other varieties, added for balance without being declared. The producer's technical sheet usually gives the exact blend.",
+  },
+  {
+    questions: [
+      "Why don't European labels name the grape?",
+      "why are french wines named after places",
+      "how do I know which grape is in a french or italian wine",
+      "no grape listed on the bottle",
+    ],
+    answer:
+      "European tradition holds that place matters most, and each appellation's rules already fix the grapes. A few keys unlock most labels: red Burgundy is Pinot Noir, white Burgundy and Chablis are Chardonnay, Sancerre is Sauvignon Blanc, Bordeaux is Merlot and Cabernet, Chianti is Sangiovese, Barolo is Nebbiolo and Rioja is mostly Tempranillo.",
+  },
+  {
+    questions: [
+      "What is the difference between Old World and New World wine?",
+      "what does old world mean",
+      "which countries are new world",
+      "european vs american wine style",
+    ],
+    answer:
+      "Old World means Europe and the Near East, where winemaking began; New World means the Americas, Australia, New Zealand and South Africa. Old World wines tend to be lighter, more acidic and earthy, and labelled by region. New World wines tend to be riper, fruitier, higher in alcohol and labelled by grape. The styles now overlap a great deal.",
+  },
+  {
+    questions: [
+      "How much alcohol is in wine?",
+      "what does ABV mean",
+      "typical alcohol percentage",
+      "is 14.5 percent strong",
+      "is red stronger than white",
+      "how strong is wine on average",
+      "what is the alcohol content of wine",
+    ],
+    answer:
+      "Most wine has 11-14.5% alcohol by volume (ABV). Sparkling wines are around 12%, whites 11-13.5% and reds 12.5-15%. Moscato d'Asti has only about 5.5%, while fortified Port and Sherry run from 15 to 22%. Riper grapes from warm climates hold more sugar, which ferments into more alcohol. Labels may be off by 0.5-1.5 points.",
+  },
+  {
+    questions: [
+      "Which wines are highest in alcohol?",
+      "strongest wine",
+      "maximum alcohol wine can reach",
+      "why are wines getting more alcoholic",
+    ],
+    answer:
+      "Fortified wines are the strongest: Port, Madeira and some Sherry reach 18-22%. Among unfortified wines, Amarone, Zinfandel, Barossa Shiraz and Châteauneuf-du-Pape often hit 15-16%, about where yeast dies. Average levels have risen by a point or two since the 1980s, through warmer seasons, later picking and a fashion for ripe flavours.",
+  },
+  {
+    questions: [
+      "What does Villages mean on a French label?",
+      "cotes du rhone vs cotes du rhone villages",
+      "beaujolais villages meaning",
+      "what does cotes mean",
+    ],
+    answer:
+      "Villages marks a step up from the basic regional wine: the grapes come from better-placed communes, with lower yields. You see it in Côtes du Rhône, Beaujolais and Mâcon. A named village is higher again, and the best, the crus, use their own name alone, such as Gigondas or Morgon. Côte or côtes simply means slope.",
+  },
+  {
+    questions: [
+      "What is a Super Tuscan?",
+      "why are super tuscans IGT",
+      "what grapes are in a super tuscan",
+      "super tuscan vs chianti",
+    ],
+    answer:
+      "A Super Tuscan is an ambitious Tuscan red made outside traditional appellation rules, often with Cabernet Sauvignon or Merlot, alone or blended with Sangiovese. Pioneers such as Sassicaia and Tignanello were sold as humble table wine in the 1970s. Most are now labelled Toscana IGT or Bolgheri. They are usually richer and oakier than Chianti.",
+  },
+  {
+    questions: [
+      "What are Meritage and claret?",
+      "what is a bordeaux blend",
+      "why do the british say claret",
+      "what does meritage mean",
+    ],
+    answer:
+      "Both refer to Bordeaux-style blends, made from Cabernet Sauvignon, Merlot and Cabernet Franc, sometimes with Petit Verdot and Malbec. Claret is the traditional British name for red Bordeaux. Meritage, which rhymes with heritage, is a trademarked American term for such a blend in which no single grape exceeds 90%.",
+  },
+  {
+    questions: [
+      "What does GSM mean?",
+      "what is a rhone blend",
+      "grenache syrah mourvedre",
+      "GSM on an australian label",
+    ],
+    answer:
+      "GSM stands for Grenache, Syrah and Mourvèdre, the classic red blend of the southern Rhône, also popular in Australia and California. Grenache brings ripe red fruit and warmth, Syrah adds colour and pepper, and Mourvèdre gives tannin and savoury depth. Côtes du Rhône is the everyday example, and Châteauneuf-du-Pape the grand one.",
+  },
+  {
+    questions: [
+      "What do wine scores mean?",
+      "is 90 points good",
+      "how does the 100 point scale work",
+      "should I trust critic ratings",
+      "who is robert parker",
+      "what do the points on a shelf tag mean",
+      "how are wines rated",
+    ],
+    answer:
+      "On the 100-point scale, popularised by the critic Robert Parker, 85-89 means good, 90-94 outstanding and 95 or more exceptional; little is published below 85. A score is one taster's opinion of quality, not a prediction that you will like it, and shops quote the highest they can find. Read the note, and follow critics who share your taste.",
+  },
+  {
+    questions: [
+      "Do medals on bottles mean anything?",
+      "gold medal sticker",
+      "are wine awards reliable",
+      "are competition winners better",
+    ],
+    answer:
+      "A little. A medal shows that judges found the wine sound in a blind tasting, but producers pay to enter, many competitions reward most entries, and top estates rarely take part. Gold from a major contest, such as the Decanter World Wine Awards, is a fair signal. Bronze means little. Check that it was for this vintage.",
+  },
+  {
+    questions: [
+      "What do tinto, rosso and blanco mean?",
+      "foreign words for red white and rose",
+      "what is rosado or rosato",
+      "what does cosecha annata or millesime mean",
+    ],
+    answer:
+      "They are colours. Red is rouge in French, rosso in Italian, tinto in Spanish and Portuguese, and rot in German. White is blanc, bianco, blanco, branco or weiss, and pink is rosé, rosato or rosado. The vintage appears as millésime or récolte, annata or vendemmia, cosecha, colheita or Jahrgang.",
+  },
+  {
+    questions: [
+      "What do bin numbers and small batch mean?",
+      "what does bin mean on australian wine",
+      "limited release or barrel select",
+      "what is a boutique or cult wine",
+    ],
+    answer:
+      "Mostly branding. A bin was the cellar bay where a wine was stored, and Australian firms such as Penfolds turned the numbers into names; higher isn't better. Small batch, limited release, barrel select and boutique have no legal definition. Cult wine is an informal term for tiny-production bottles with waiting lists and very high prices.",
+  },
+  {
+    questions: [
+      "What do VQA, WO and GI mean?",
+      "canadian VQA label",
+      "wine of origin south africa",
+      "what is a cape blend",
+    ],
+    answer:
+      "They are guarantees of origin. VQA marks wine made entirely from grapes grown in Ontario or British Columbia and tested to set standards. WO, Wine of Origin, certifies South African regions, and a Cape blend is a red that includes Pinotage. GI, Geographical Indication, is used in Australia and New Zealand and requires 85% from the named area.",
+  },
+  {
+    questions: [
+      "What is the difference between Petit Chablis and Chablis?",
+      "chablis levels",
+      "is premier cru chablis worth it",
+      "chablis grand cru vineyards",
+    ],
+    answer:
+      "They are steps on one ladder, all Chardonnay. Petit Chablis comes from higher, cooler ground and is light and simple; Chablis comes from the classic fossil-rich slopes. Premier Cru sites give more depth and age for 5-10 years, often the best value, while the seven Grand Cru plots are the richest and need the most time.",
+  },
+  {
+    questions: [
+      "How do I read a Burgundy label?",
+      "what does bourgogne mean",
+      "why do burgundy villages have hyphenated names",
+      "what is bourgogne rouge",
+    ],
+    answer:
+      "Find the place name, since it gives the rank. Bourgogne is the basic regional wine; a village name such as Meursault is a step up; village plus vineyard and Premier Cru is higher; and a Grand Cru shows the vineyard alone. Villages attached their best vineyard's name to their own, so Gevrey-Chambertin isn't Chambertin. The producer matters most of all.",
+  },
+  {
+    questions: [
+      "What does Gran Selezione mean?",
+      "chianti classico tiers",
+      "annata vs riserva vs gran selezione",
+      "top level of chianti",
+    ],
+    answer:
+      "Gran Selezione is the top tier of Chianti Classico, introduced in 2014. It must come from the estate's own grapes and age for at least 30 months. Below it are Riserva, aged for 24 months, and the standard annata, aged for 12. The annata is freshest and often the best with everyday food.",
+  },
+  {
+    questions: [
+      "What do Portuguese label terms mean?",
+      "what is garrafeira",
+      "what is vinho regional",
+      "reserva on a portuguese or chilean wine",
+    ],
+    answer:
+      "DOC marks a classic Portuguese region, and Vinho Regional a wider area with freer rules. Reserva means a wine of slightly higher alcohol that has passed a tasting panel, and Garrafeira a red aged for at least 30 months, 12 of them in bottle. In Chile, by contrast, Reserva means very little and appears on basic wines.",
+  },
+  {
+    questions: [
+      "How accurate is the alcohol on the label?",
+      "is the stated ABV exact",
+      "alcohol labelling tolerance",
+      "what proof is wine",
+    ],
+    answer:
+      "It is approximate. The EU allows a difference of 0.5 percentage points, Australia 1.5, and the United States 1.5 for wines up to 14% and 1 point above that. So an American wine labelled 12.5% could be anywhere from 11 to 14%. Wine isn't labelled in proof, but US proof is simply double the percentage.",
+  },
+  {
+    questions: [
+      "Why are there two vintages on the shelf?",
+      "shop sent a different year than I ordered",
+      "should I buy the older or newer vintage",
+      "is the new vintage the same wine",
+    ],
+    answer:
+      "Shops move to the next year as stock runs out, so vintages often overlap. For everyday whites and rosés, take the younger; for reds, the older is often readier. Big brands taste much the same each year, but fine wines can differ in both style and value, so you may refuse a substituted vintage.",
+  },
+  {
+    questions: [
+      "What is a wine tech sheet?",
+      "where to find the exact blend or residual sugar",
+      "what do TA and pH mean on a fact sheet",
+      "how to research a wine",
+    ],
+    answer:
+      "A technical sheet is the producer's summary of a wine, usually on its website. It lists the grape blend, oak ageing, alcohol, residual sugar (RS) and acidity. Total acidity (TA) of 5-6 grams a litre is moderate and over 7 is crisp; a lower pH means a sharper wine. It often suggests a drinking window too.",
+  },
+  {
+    questions: [
+      "Does the importer's name matter?",
+      "choosing wine by the back label importer",
+      "what does imported by mean",
+      "what is the three tier system",
+    ],
+    answer:
+      "It can be a useful shortcut: specialist importers choose wines to a consistent taste, so if you like two or three from one, try the others. In the United States, most wine must pass from producer or importer to wholesaler to retailer. That three-tier system is why prices and availability vary so much between states.",
+  },
+  {
+    questions: [
+      "What is a wine product or wine-based drink?",
+      "what is british wine vs english wine",
+      "is flavoured wine real wine",
+      "what is a wine cooler drink",
+    ],
+    answer:
+      "It is wine that has been diluted, sweetened or flavoured, so that it can't legally be sold as plain wine; coolers and many fruit-flavoured bottles are examples. In the UK, British wine is a cheap drink made from imported grape concentrate. It is quite different from English or Welsh wine, made from fresh grapes grown there.",
+  },
+  {
+    questions: [
+      "Why does a label name a region the winery isn't in?",
+      "can grapes come from somewhere else",
+      "wine bottled in a different country",
+      "what does south eastern australia or american mean on a label",
+    ],
+    answer:
+      "The place on the front label is where the grapes grew, and the address on the back is where the wine was bottled. Grapes are often trucked between regions, and much inexpensive wine is shipped in bulk and bottled near its market. Very broad origins, such as South Eastern Australia, signal a blend from many areas.",
+  },
+  {
+    questions: [
+      "Can I trust the description on the back label?",
+      "who writes tasting notes on bottles",
+      "wine doesn't taste like the label says",
+      "what is a shelf talker",
+    ],
+    answer:
+      "Only loosely: back labels and shelf cards are written by the seller, and often reused from year to year. Read them for clues to style. Crisp and zesty mean high acidity, smooth and luscious often mean a little sweetness, and vanilla means oak. Not finding the listed flavours doesn't mean that you are tasting wrongly.",
+  },
+  {
+    questions: [
+      "What is the difference between a grape, a region and a brand?",
+      "is merlot a grape or a type of wine",
+      "how are wines named",
+      "what does varietal mean",
+    ],
+    answer:
+      "Wines are named in three ways. A varietal wine is named after its grape variety, such as Merlot or Chardonnay. Many European wines are named after their region, such as Chianti or Chablis, whose rules decide the grapes. Others carry an invented brand name, such as Opus One, and are usually blends.",
+  },
+];

@@ -1,0 +1,293 @@
+import type { Explanation } from "./types";
+
+export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
+  {
+    questions: [
+      "How long does wine last once opened?",
+      "how many days does an open bottle keep",
+      "how long is red wine good after opening",
+      "how long does opened white wine last in the fridge",
+      "shelf life of open rose",
+      "uncorked a bottle three days ago is it still good",
+      "how long can I keep a bottle after I open it",
+    ],
+    answer:
+      "Most wine keeps for 3-5 days if you reseal it and put it in the fridge, reds included. Sparkling wine lasts 1-3 days with a stopper, delicate or old reds 1-2 days, and sweet wines a week or two. After that, oxygen makes it taste flat, then sour. It doesn't become dangerous, so smell it and take a sip.",
+  },
+  {
+    questions: [
+      "What is the best way to keep an opened bottle?",
+      "how to store leftover wine",
+      "how to keep open wine fresh longer",
+      "can't finish the bottle how do I preserve the rest",
+      "save half a bottle for later",
+      "only drink one glass at a time",
+      "how do I stop an opened bottle from spoiling",
+    ],
+    answer:
+      "Put the cork or cap back straight away and stand the bottle in the fridge, whatever its colour. Cold slows oxidation, giving you 3-5 days. For up to a week, pour what you won't drink into a small bottle or jar, filled to the top so there is little air. An inert gas spray or vacuum pump also helps.",
+  },
+  {
+    questions: [
+      "Should opened red wine go in the fridge?",
+      "do I refrigerate red wine after opening",
+      "open red on the counter or in the fridge",
+      "does wine need refrigerating once opened",
+    ],
+    answer:
+      "Yes, refrigerate opened red wine: cold slows oxidation, so it keeps 3-5 days instead of one or two on the counter. Recork it and stand it upright. Take it out about 30 minutes before drinking, or pour a glass and let that warm up while the bottle goes back in the fridge.",
+  },
+  {
+    questions: [
+      "I left wine open overnight. Is it still good?",
+      "forgot to put the cork back in last night",
+      "bottle sat out uncorked all night",
+      "glass of wine left out on the counter",
+      "wine left without the lid on",
+      "left an open bottle out all night can I still drink it",
+    ],
+    answer:
+      "It is safe to drink, though it may taste flatter from oxidation. Sturdy young reds often survive a night, and some improve; delicate whites, old wines and bubbles fade most. Check for fruit flies, then taste. If it is fine, reseal it and refrigerate it. If it is merely dull, cook with it.",
+  },
+  {
+    questions: [
+      "Is it safe to drink wine that has gone off?",
+      "can old wine make you sick",
+      "bottle has been open for two weeks or a month can I drink it",
+      "can spoiled wine give you food poisoning",
+      "is bad wine dangerous",
+      "will it hurt me if I drank wine that turned",
+    ],
+    answer:
+      "Spoiled wine is unpleasant but very unlikely to make you ill. Its alcohol and acidity stop food-poisoning bacteria from growing, so a bottle that is too old or has been open for weeks just oxidises and turns towards vinegar. Smell it and taste a little. If it is sour or nutty, pour it away; if only dull, cook with it.",
+  },
+  {
+    questions: [
+      "How can I tell if wine has gone bad?",
+      "signs that a wine is spoiled",
+      "how do I know if a bottle is off",
+      "what does bad wine taste or smell like",
+      "has my wine turned",
+      "how do I know if an opened wine is still good",
+    ],
+    answer:
+      "Look, smell, then taste. Spoiled wine looks brown or unexpectedly cloudy and smells of vinegar, nail polish, bruised apple or wet cardboard, with sour, flat flavours and no fruit. Bubbles in a still red are another sign. Before opening, watch for a raised cork, leaks or a low level. A small sip to check won't harm you.",
+  },
+  {
+    questions: [
+      "How long does Champagne last once opened?",
+      "how to keep the bubbles in an open bottle",
+      "save leftover prosecco from going flat",
+      "how to reseal sparkling wine",
+      "recork champagne without a stopper",
+      "how do I stop opened sparkling wine losing its fizz",
+      "can I keep half a bottle of champagne until tomorrow",
+    ],
+    answer:
+      "Opened Champagne keeps its bubbles for 1-3 days in the fridge under a clamp-on sparkling wine stopper; Prosecco fades a little sooner. Cold matters most, since it keeps the gas dissolved. Without a stopper, use cling film and a rubber band. Don't push in an ordinary cork, which can shoot out, and never use a vacuum pump.",
+  },
+  {
+    questions: [
+      "Does a spoon in the bottle keep Champagne fizzy?",
+      "silver spoon trick for sparkling wine",
+      "teaspoon in the neck of prosecco",
+      "fork in champagne bottle myth",
+    ],
+    answer:
+      "No, the spoon trick is a myth: in tests, bottles with a spoon lost their bubbles about as fast as bottles left open. It seems to work because cold wine holds its gas for a day anyway. Use a clamp-on Champagne stopper and keep the bottle in the fridge for up to three days.",
+  },
+  {
+    questions: [
+      "How long does Port last once opened?",
+      "how long does open tawny port keep",
+      "does port go off after opening",
+      "should opened port be refrigerated",
+      "ruby or vintage port open since christmas",
+    ],
+    answer:
+      "It depends on the style: tawny Port keeps for 1-2 months, ruby and filtered LBV for 2-4 weeks, and Vintage Port only 2-3 days, less if it is very old. White Port lasts about three weeks. Wines aged in wood have already met oxygen, so they fade slowly. Reseal the bottle and keep it in the fridge.",
+  },
+  {
+    questions: [
+      "How long does Sherry last once opened?",
+      "does sherry go off",
+      "how long does open fino keep",
+      "should I refrigerate sherry after opening",
+    ],
+    answer:
+      "Fino and Manzanilla keep for up to a week in the fridge, Amontillado for 2-4 weeks, Oloroso and cream Sherry for 1-2 months, and Pedro Ximénez for several months. The darker and sweeter the style, the longer it lasts. Reseal the bottle and store it upright and cold. An older open bottle is safe, only stale.",
+  },
+  {
+    questions: [
+      "How long do Madeira and Marsala last once opened?",
+      "does marsala go bad",
+      "how long does open madeira keep",
+      "should marsala be refrigerated after opening",
+    ],
+    answer:
+      "Opened Madeira keeps for many months, even years, because it has already been heated and oxidised in the making. Marsala is at its best for a month or two and fine for cooking for about six. Reseal both and stand them in a cool, dark cupboard; the fridge extends Marsala's life a little further.",
+  },
+  {
+    questions: [
+      "How long does vermouth last once opened?",
+      "should vermouth be refrigerated",
+      "does vermouth go bad",
+      "old open bottle of vermouth or lillet",
+    ],
+    answer:
+      "Opened vermouth is best within a month and acceptable for two or three, provided it lives in the fridge. It is a fortified wine rather than a spirit, so it oxidises and loses its herbal freshness. Sweet styles outlast dry ones. Buy half bottles if you use it slowly, and cook with what remains.",
+  },
+  {
+    questions: [
+      "How long does dessert wine last once opened?",
+      "how long does open sauternes keep",
+      "opened ice wine in the fridge",
+      "does sweet wine keep longer after opening",
+    ],
+    answer:
+      "Most dessert wines keep for 1-3 weeks, resealed in the fridge. Their high sugar and acidity slow the fading, so Sauternes, Tokaji and ice wine last much longer than dry wine. Fortified ones such as Rutherglen Muscat keep for months. Light, fizzy Moscato is the exception: finish it within two days.",
+  },
+  {
+    questions: [
+      "How long does boxed wine last?",
+      "does box wine expire",
+      "how long does bag in box keep after opening",
+      "can you age boxed or canned wine",
+    ],
+    answer:
+      "Boxed wine stays fresh for about 4-6 weeks after opening, because the bag collapses and keeps air out. Keep it in the fridge. Unopened, it doesn't age: the plastic slowly lets oxygen through, so drink it by the best-before date, within about a year of filling. Cans are also best within a year.",
+  },
+  {
+    questions: [
+      "Do vacuum pumps work?",
+      "is a vacu vin worth it",
+      "does pumping the air out preserve wine",
+      "wine saver pump vs cork",
+    ],
+    answer:
+      "A little: a vacuum pump may buy an extra day or two. It removes only part of the air, the seal leaks slowly, and some tasters think it strips aroma. The fridge does more, so use both. Inert gas or a small, completely full bottle works better. Never pump sparkling wine, as that pulls out the bubbles.",
+  },
+  {
+    questions: [
+      "What is a Coravin, and is it worth it?",
+      "how does a coravin work",
+      "pour wine without removing the cork",
+      "how long does wine last after coravin",
+    ],
+    answer:
+      "A Coravin pushes a thin needle through the cork and replaces the wine you pour with argon gas, so the rest keeps for months. It is worth it if you often want single glasses of expensive bottles; gas costs about £1 or $1 a glass or a little less. It needs natural cork, and the standard model must never be used on sparkling wine.",
+  },
+  {
+    questions: [
+      "Do inert gas sprays preserve wine?",
+      "argon wine preserver",
+      "how to use private preserve spray",
+      "nitrogen gas for open bottles",
+    ],
+    answer:
+      "Yes, a short burst of argon or nitrogen displaces much of the oxygen above the wine and can keep it fresh for one to two weeks. Spray for a second or two, recork immediately and stand the bottle in the fridge. The gas is tasteless and food-safe. Repeat each time you pour a glass.",
+  },
+  {
+    questions: [
+      "Can I freeze leftover wine?",
+      "freezing wine in ice cube trays for cooking",
+      "does frozen wine keep",
+      "can you freeze wine to use later",
+    ],
+    answer:
+      "Yes, freezing is a good way to save wine for cooking. Pour it into an ice cube tray, about two tablespoons a cube, then bag the cubes and use them within three months in sauces and stews. Alcohol keeps them slightly soft. Thawed wine is drinkable too, though it may drop crystals. Never freeze a full glass bottle.",
+  },
+  {
+    questions: [
+      "What can I do with leftover wine?",
+      "uses for old wine",
+      "ideas for wine I don't like",
+      "how to use up flat champagne",
+      "don't want to waste a bad bottle",
+      "how to use up wine left after a party",
+    ],
+    answer:
+      "Cook with it: deglaze a pan, add it to risotto, ragù or stew, or poach pears. You can freeze it in cubes for later, turn it into sangria or mulled wine, or start a jar of vinegar. Flat sparkling wine works like any dry white. Only wine that smells musty or foul needs to go down the sink.",
+  },
+  {
+    questions: [
+      "Why does wine taste better the next day?",
+      "wine improved on day two",
+      "tastes different the second day",
+      "why did it change overnight after opening",
+      "red was nicer the day after opening",
+    ],
+    answer:
+      "Air lets sulphury notes fade and aromas come forward, so a firm young wine often seems softer and fruitier on the second day. That suggests it would benefit from decanting next time, and perhaps from more ageing. Delicate and older wines go the other way, as oxidation strips their fruit. Temperature and food change your impression too.",
+  },
+  {
+    questions: [
+      "The cork won't go back in. What can I use?",
+      "how to recork a bottle",
+      "lost the cork how do I reseal",
+      "threw away the cork cover the bottle",
+    ],
+    answer:
+      "Put the wine-stained end back in, tilting it so that one edge enters first, then twist and press. If it has swollen too much, wrap it in waxed paper or use the other end after wiping it. With no cork at all, use cling film and a rubber band, or pour the wine into a clean screw-top jar. Refrigerate it upright.",
+  },
+  {
+    questions: [
+      "How long can wine stay in a decanter?",
+      "can I leave wine in the decanter overnight",
+      "can I pour decanted wine back into the bottle",
+      "storing port in a decanter",
+    ],
+    answer:
+      "A few hours is fine for most wine, but overnight is usually too long, because the wide surface speeds oxidation. Pour leftovers back into the bottle, recork and refrigerate, and drink them within two days. Only Madeira and tawny Port last for weeks in a stoppered decanter, and none should be stored in lead crystal.",
+  },
+  {
+    questions: [
+      "Should an opened bottle stand upright?",
+      "can I lay an open bottle on its side in the fridge",
+      "recorked bottle leaking in the fridge",
+      "store opened wine vertically or horizontally",
+    ],
+    answer:
+      "Yes, stand it upright. On its side, far more of the wine's surface is exposed to the air in the bottle, so it oxidises faster, and a reinserted cork may leak. If it won't fit in the fridge door, pour the wine into a smaller jar or bottle, which keeps it fresher anyway.",
+  },
+  {
+    questions: [
+      "Does screw-cap wine last longer once opened?",
+      "how long does an open screw top bottle keep",
+      "is a stopper better than the original cork",
+      "do decorative bottle stoppers work",
+    ],
+    answer:
+      "No, it keeps for the same 3-5 days in the fridge. What spoils opened wine is the air already inside the bottle, so the type of closure makes little difference, provided that it seals. A screw cap, the original cork and a rubber stopper all do the job. Loose decorative stoppers only keep out flies.",
+  },
+  {
+    questions: [
+      "Which wines keep longest once opened?",
+      "wine that stays fresh for a week",
+      "best wine for someone who lives alone",
+      "do reds or whites last longer after opening",
+    ],
+    answer:
+      "Madeira keeps for months, tawny Port, Oloroso Sherry and boxed wine for a month or more, and dessert wines for a couple of weeks. Among ordinary bottles, high-acid whites such as Riesling and young, tannic reds hold up best, for five days or so in the fridge. Pinot Noir, old and low-sulphite wines fade fastest.",
+  },
+  {
+    questions: [
+      "Can I keep wine in a plastic bottle or flask?",
+      "putting wine in a thermos or steel water bottle",
+      "store wine in a mason jar",
+      "taking wine camping or hiking",
+    ],
+    answer:
+      "Yes, for a day or two. Stainless steel, glass jars and clean PET drinks bottles don't affect the taste, and a vacuum flask keeps wine cool as well. Fill the container to the top to limit air. Avoid unlined aluminium, copper or pewter, which react with the acid, and don't seal sparkling wine in a flask.",
+  },
+  {
+    questions: [
+      "Can I leave opened white wine out of the fridge?",
+      "recorked white sat on the counter for two days",
+      "forgot to refrigerate opened wine",
+      "how long can open wine sit at room temperature",
+    ],
+    answer:
+      "For a day or so, yes. It stays safe, because wine is too acidic and alcoholic for harmful bacteria, but it oxidises about twice as fast or more in a warm room. Chill it again and taste it. If it has gone darker and tastes of bruised apple, use it for cooking.",
+  },
+];

@@ -1,0 +1,660 @@
+import type { Explanation } from "./types";
+
+export const SERVING_EXPLANATIONS: Explanation[] = [
+  {
+    questions: [
+      "What temperature should wine be served at?",
+      "serving temperature guide",
+      "how cold should different wines be",
+      "ideal drinking temperature for red and white",
+      "what is the right serving temperature for wine",
+      "which wines should be chilled",
+    ],
+    answer:
+      "Serve sparkling wine at 6-8°C (43-46°F), light whites and rosé at 7-10°C (45-50°F), rich whites at 10-13°C (50-55°F), light reds at 12-15°C (54-59°F) and full reds at 16-18°C (60-65°F). An easy rule is to put reds in the fridge 20 minutes before pouring and take whites out 20 minutes before.",
+  },
+  {
+    questions: [
+      "What temperature should red wine be served at?",
+      "should red wine be room temperature",
+      "how warm should cabernet be served",
+      "is my red too warm",
+      "best temperature for drinking red wine",
+      "should red wine be served warm",
+    ],
+    answer:
+      "Serve full-bodied reds at 16-18°C (60-65°F) and light ones at 12-15°C (55-60°F), cooler than most homes. The room temperature rule dates from before central heating. Above 20°C (68°F) red wine tastes soupy and alcoholic, so give it 15-20 minutes in the fridge. Too cold, and its tannins seem harsh.",
+  },
+  {
+    questions: [
+      "How cold should white wine be?",
+      "what temperature to serve white wine",
+      "should rose be served chilled",
+      "serving temperature for chardonnay",
+      "is fridge cold too cold for white",
+      "how chilled should white wine be served",
+    ],
+    answer:
+      "Serve crisp whites and rosé chilled to 7-10°C (45-50°F), and fuller whites such as oaked Chardonnay at 10-13°C (50-55°F). A fridge runs nearer 4°C, which mutes aroma and flavour, so take a good bottle out 15-20 minutes before pouring. Simple, inexpensive wines benefit from being served coldest.",
+  },
+  {
+    questions: [
+      "Can I chill red wine?",
+      "which reds are good served cold",
+      "is it ok to put red wine in the fridge before drinking",
+      "chillable reds for summer",
+      "should red wine ever be chilled",
+      "can you drink red wine cold",
+    ],
+    answer:
+      "Yes, light, fruity reds with low tannin are delicious lightly chilled, at 12-14°C (54-57°F), or about 30-45 minutes in the fridge. Try Beaujolais (Gamay), Pinot Noir, Cinsault, Frappato or Loire Cabernet Franc, and serve Lambrusco colder still. Avoid a deep chill on oaky, tannic reds, because cold makes them bitter.",
+  },
+  {
+    questions: [
+      "How do I chill wine quickly?",
+      "fastest way to cool a bottle",
+      "guests arrive in ten minutes and the white is warm",
+      "forgot to chill the champagne",
+      "does a wet paper towel or salt chill wine faster",
+      "need to get a warm bottle cold in a few minutes",
+    ],
+    answer:
+      "Submerge the bottle in a bucket of ice and water with a few handfuls of salt, and turn it now and then: it will be cold in 10-15 minutes. Water draws heat away much faster than air. The freezer takes 30-40 minutes, so set a timer; a wet towel adds little. For one glass, drop in frozen grapes.",
+  },
+  {
+    questions: [
+      "How long does wine take to chill in the fridge?",
+      "how long to refrigerate white wine before serving",
+      "when should I put the champagne in the fridge",
+      "how long can I put a bottle in the freezer to chill",
+    ],
+    answer:
+      "From room temperature, allow about two and a half hours in the fridge for white or rosé, three to four for sparkling and 20-30 minutes for red. The freezer does a white in 30-40 minutes, but set a timer, because a forgotten bottle can burst. Ice and water is faster still, at around 15 minutes.",
+  },
+  {
+    questions: [
+      "How do I warm up a red that is too cold?",
+      "can I microwave wine",
+      "red wine straight from the fridge",
+      "bring wine to room temperature quickly",
+      "quick way to warm a cold bottle of red",
+    ],
+    answer:
+      "Pour it into glasses and cup the bowls in your hands, or stand the bottle in lukewarm water for five minutes. A decanter rinsed with warm water also works. Left alone, a fridge-cold bottle needs 30-60 minutes. Avoid radiators and microwaves, which heat unevenly and easily overshoot, leaving the wine tasting of alcohol.",
+  },
+  {
+    questions: [
+      "Is it OK to put ice in wine?",
+      "ice cubes in white wine or rose",
+      "is adding ice a faux pas",
+      "keep my glass cold without diluting it",
+    ],
+    answer:
+      "Yes, if you enjoy it; the only drawback is that melting ice dilutes the wine and cold mutes its aroma. It suits simple rosé, whites and spritzers on a hot day better than fine bottles. To avoid watering it down, use frozen grapes or reusable cubes, or pour small glasses from a well-chilled bottle.",
+  },
+  {
+    questions: [
+      "How do I keep wine cool outdoors?",
+      "keeping wine cold at a picnic or the beach",
+      "do insulated wine sleeves work",
+      "should the bottle stay in the ice bucket",
+    ],
+    answer:
+      "Chill it thoroughly first, then use a frozen sleeve, an insulated cooler or a bucket of ice and water, in the shade. An insulated holder keeps a cold bottle cold for an hour or two but won't chill a warm one. Pour small glasses. On hot days reds need ten minutes in the bucket too.",
+  },
+  {
+    questions: [
+      "What temperature should Champagne be served at?",
+      "how cold should sparkling wine be",
+      "how to serve prosecco",
+      "should vintage champagne be less cold",
+    ],
+    answer:
+      "Serve Champagne at 8-10°C (46-50°F), and Prosecco or Cava a little colder, at 6-8°C (43-46°F). That takes three hours in the fridge or 20-30 minutes in ice and water. Vintage bottles show more flavour at 10-12°C. Proper chilling also lowers the pressure, so the cork is safer and less wine foams away.",
+  },
+  {
+    questions: [
+      "What does decanting do?",
+      "why decant wine",
+      "what is a decanter for",
+      "does decanting really make a difference",
+      "what is the point of letting wine breathe",
+      "why do people pour wine into a decanter",
+      "what does it mean to let wine breathe",
+    ],
+    answer:
+      "Decanting does two jobs: it separates an older wine from its sediment, and it exposes a young wine to air. That aeration lets sulphury smells escape and aromas open up, and makes firm tannins seem softer. The difference is clearest in young, full-bodied reds. Most everyday wines don't need it, and any clean jug will do.",
+  },
+  {
+    questions: [
+      "Which wines should be decanted?",
+      "do I need to decant this",
+      "when should I use a decanter",
+      "should all red wine breathe",
+      "is it worth decanting cheap wine or pinot noir",
+      "how do I know if a wine needs to breathe",
+    ],
+    answer:
+      "Decant young, tannic reds such as Cabernet, Bordeaux, Barolo and Syrah to give them air, and older reds and Vintage Port to remove sediment. Any wine that smells of struck match benefits too. Light reds, most whites and everyday bottles rarely need it. Taste first: if it is already fragrant and smooth, just pour.",
+  },
+  {
+    questions: [
+      "How long should wine breathe?",
+      "how long to decant a red",
+      "how far ahead should I open the bottle",
+      "decanting time for young cabernet",
+      "can you decant too long",
+      "how long before dinner or serving should I open red wine",
+    ],
+    answer:
+      "Give most reds about 30 minutes in a decanter, and young, tannic ones such as Cabernet or Barolo one to two hours. Light reds need 15-20 minutes at most. Wines over 20 years old can fade quickly, so serve them straight after decanting. Taste as you go, since you can add air but never take it back.",
+  },
+  {
+    questions: [
+      "How do I decant a wine?",
+      "how to pour wine off its sediment",
+      "decanting with a candle",
+      "steps for using a decanter",
+      "how do I keep sediment out of the glass",
+    ],
+    answer:
+      "Stand the bottle upright for a day, open it gently, and pour in one slow, steady stream with a light under the neck. Stop when you see sediment reach the shoulder, leaving about 2 cm behind. For a young wine with no deposit, just splash it in vigorously, since the aim is air.",
+  },
+  {
+    questions: [
+      "Does just pulling the cork let wine breathe?",
+      "does wine breathe in the bottle",
+      "is opening the bottle early enough",
+      "uncorking an hour before dinner",
+    ],
+    answer:
+      "Hardly at all. The neck exposes only a coin-sized patch of wine to the air, so little changes in an hour or two. To aerate it properly, pour it into a decanter or jug, or into large glasses, and swirl. Pouring out one glass also helps by lowering the level to the wider part of the bottle.",
+  },
+  {
+    questions: [
+      "Do wine aerators work?",
+      "aerator vs decanter",
+      "is a vinturi pourer worth it",
+      "what does aerating wine mean",
+      "is an aerator gadget worth buying",
+      "what does an aerator do",
+    ],
+    answer:
+      "Yes, modestly: an aerator mixes air into wine as you pour, which can open up a young red much as a short decant would. It is handy for single glasses. It won't remove sediment properly or make poor wine good, and it is too rough for old, delicate bottles. Swirling the glass gets you much of the way for free.",
+  },
+  {
+    questions: [
+      "How can I aerate wine without a decanter?",
+      "no decanter what can I use",
+      "can I use a jug or pitcher to decant",
+      "let wine breathe quickly",
+      "I don't have a decanter",
+    ],
+    answer:
+      "Pour it into any clean jug, pitcher or large jar; the shape hardly matters. For faster results, pour it back and forth between two containers a few times. You can also pour out a glass, recork and shake the bottle, or simply swirl in a big glass. Keep the rough methods for young wines without sediment.",
+  },
+  {
+    questions: [
+      "Can I put wine in a blender?",
+      "what is hyperdecanting",
+      "blending wine to aerate it",
+      "milk frother to aerate",
+    ],
+    answer:
+      "You can: hyperdecanting means blitzing wine for about 30 seconds to aerate it. It may make a harsh young red seem softer, but it can also blow off aroma, and blind tests give mixed results. Try it on something inexpensive, keeping one glass back to compare. Never do it to old or sparkling wine.",
+  },
+  {
+    questions: [
+      "What is double decanting?",
+      "decant and pour back in the bottle",
+      "how to decant before taking wine to a restaurant",
+      "double decant method",
+    ],
+    answer:
+      "Double decanting means pouring wine into a jug, rinsing the sediment out of the bottle, and pouring the wine back in. It gives two doses of air and lets you serve from the original bottle. It is ideal for taking a red to a dinner or restaurant. Do it one to three hours ahead, and replace the cork.",
+  },
+  {
+    questions: [
+      "Should white wine or Champagne be decanted?",
+      "can you decant white wine",
+      "does white wine need to breathe",
+      "decanting sparkling wine",
+    ],
+    answer:
+      "Usually not, but some benefit from 15-30 minutes of air: young white Burgundy, dry Riesling, orange wines and any white that smells of struck match. Keep the decanter cool. Rich, young Champagne is sometimes decanted very gently to bring out its flavour, at the cost of some bubbles. Simple, aromatic whites are best straight from the bottle.",
+  },
+  {
+    questions: [
+      "What is the difference between a carafe and a decanter?",
+      "which decanter should I buy",
+      "does decanter shape matter",
+      "what is a carafe",
+    ],
+    answer:
+      "A carafe is a simple serving jug, while a decanter is shaped to manage air, often with a wide base or a stopper. Wide ones suit young reds, and narrow ones protect old wine. For a first purchase, choose plain, lead-free glass of about 1.5 litres that pours and cleans easily. Price makes no difference to the wine.",
+  },
+  {
+    questions: [
+      "How do I clean a decanter?",
+      "red stains inside my decanter",
+      "how to dry a decanter",
+      "decanter cleaning beads",
+    ],
+    answer:
+      "Rinse it with warm water straight after use, which prevents most stains. For dried ones, swirl white vinegar with uncooked rice or steel cleaning beads, or soak it with a denture tablet, then rinse very well. Avoid boiling water and scented soap. Dry it upside down on a stand; a last rinse with distilled water prevents spots.",
+  },
+  {
+    questions: [
+      "Does the shape of the glass matter?",
+      "do I need different glasses for red and white",
+      "do expensive glasses make wine taste better",
+      "why are red wine glasses bigger",
+      "are riedel grape specific glasses worth it",
+      "why are there so many different wine glasses",
+      "difference between red and white wine glasses",
+    ],
+    answer:
+      "Yes, up to a point. A bowl that narrows at the rim concentrates aroma, which is most of flavour. Red wine glasses are bigger to give more air, and white ones smaller to keep the wine cool. Going from a tumbler to a decent tulip shape is a big step; a different glass for each grape adds little. One universal glass is enough.",
+  },
+  {
+    questions: [
+      "Which wine glasses should I buy?",
+      "best all purpose wine glass",
+      "what is a universal glass",
+      "only have room for one set of glasses",
+    ],
+    answer:
+      "Buy one set of clear, thin-rimmed, tulip-shaped universal glasses holding about 450-550 ml (15-19 oz). They suit red, white and sparkling wine alike. Dishwasher-safe, lead-free crystal costs about £8-15 or $10-20 a stem. Get two more than you need to allow for breakages, and check that they fit your cupboard.",
+  },
+  {
+    questions: [
+      "What is the difference between Bordeaux and Burgundy glasses?",
+      "which glass for pinot noir",
+      "what glass for cabernet",
+      "balloon glass vs tall glass",
+    ],
+    answer:
+      "A Bordeaux glass is tall with gently tapering sides and suits full, tannic reds such as Cabernet, Merlot and Syrah. A Burgundy glass has a wider, rounder bowl and a narrower rim, which gathers the delicate aromas of Pinot Noir and Nebbiolo, and flatters rich Chardonnay too. If you buy only one, the Bordeaux shape is more versatile.",
+  },
+  {
+    questions: [
+      "Flute, coupe or wine glass for Champagne?",
+      "best glass for sparkling wine",
+      "why is champagne served in flutes",
+      "can I serve prosecco in normal wine glasses",
+    ],
+    answer:
+      "A tulip or ordinary white wine glass is best, because it keeps the bubbles while leaving room for aroma. A narrow flute preserves fizz longest and looks festive, but shows less scent. The wide coupe loses both bubbles and aroma quickly, so keep it for cocktails. Fill any of them only half to two-thirds.",
+  },
+  {
+    questions: [
+      "Are stemless glasses OK?",
+      "stemless vs stemmed",
+      "why do wine glasses have stems",
+      "can I drink wine from a tumbler mug or plastic cup",
+    ],
+    answer:
+      "Yes, for casual drinking. A stem keeps your hand from warming the wine and smudging the bowl, and makes swirling easier, so it matters most for chilled and fine wines. Stemless glasses are harder to knock over and easier to wash. Straight-sided tumblers, mugs and plastic cups work too, but you will smell much less.",
+  },
+  {
+    questions: [
+      "How should I hold a wine glass?",
+      "hold by the stem or the bowl",
+      "proper way to hold a glass",
+      "why hold the stem",
+    ],
+    answer:
+      "Hold it by the stem, pinched between your thumb and first two fingers near the base. That keeps your hand from warming the wine, keeps fingerprints off the bowl and makes swirling easy. The same goes for red, white and sparkling. Cupping the bowl is useful when a wine has been served too cold.",
+  },
+  {
+    questions: [
+      "How do I wash wine glasses?",
+      "can wine glasses go in the dishwasher",
+      "glasses are cloudy or streaky",
+      "how to polish glasses",
+      "glasses smell musty from the cupboard",
+    ],
+    answer:
+      "Wash them in hot water with a little unscented detergent, rinse well and dry with a lint-free cloth, holding the bowl rather than twisting it against the base. Most modern glasses are fine in a dishwasher. Soak cloudy ones in white vinegar; haze that remains is permanent etching. Store them upright, away from cardboard, to avoid stale smells.",
+  },
+  {
+    questions: [
+      "Is crystal better than glass?",
+      "is lead crystal safe for wine",
+      "crystal vs glass wine glasses",
+      "old lead decanter",
+    ],
+    answer:
+      "Crystal can be made thinner and brighter than ordinary glass, which feels nicer but doesn't change the wine. Most modern crystal is lead-free. Older lead crystal releases a little lead into wine, and much more over time, so use it only occasionally for the length of a meal, and never store drinks in it.",
+  },
+  {
+    questions: [
+      "How much wine should I pour in a glass?",
+      "what is a standard pour",
+      "how full should a wine glass be",
+      "how many ounces in a serving of wine",
+      "how far up should I fill the glass",
+    ],
+    answer:
+      "Pour about 150 ml (5 oz), or to the widest part of the bowl, which is usually a third full. That leaves room to swirl and lets the aroma collect. UK bars serve 125, 175 or 250 ml. A tasting pour is around 50-60 ml (2 oz), and dessert or fortified wine about 75 ml.",
+  },
+  {
+    questions: [
+      "How many glasses are in a bottle?",
+      "servings per bottle of wine",
+      "how many ml or ounces in a standard bottle",
+      "how many flutes from a bottle of champagne",
+      "how many people does one bottle serve",
+    ],
+    answer:
+      "A standard 750 ml (25 oz) bottle holds five 150 ml (5 oz) glasses, or six small 125 ml ones. Large 250 ml pub measures give only three. Champagne pours six flutes, or eight for a toast. For a tasting, count on 12-15 samples a bottle, and about ten servings of Port or dessert wine.",
+  },
+  {
+    questions: [
+      "How do I pour without dripping?",
+      "wine drips down the bottle",
+      "how to pour wine properly",
+      "stop drips on the tablecloth",
+    ],
+    answer:
+      "Give the bottle a quarter twist as you lift it at the end of the pour, which catches the last drop on the lip. Hold it by the body, pour steadily into the centre of the glass without touching the rim, and keep a napkin handy. A rolled foil pouring disc in the neck stops drips entirely.",
+  },
+  {
+    questions: [
+      "In what order should wines be served?",
+      "white before red",
+      "which wine to serve first at dinner",
+      "sequence for tasting several wines",
+      "serve the best bottle first or last",
+      "which wine goes first when serving several",
+    ],
+    answer:
+      "Go from light to full, dry to sweet: sparkling first, then crisp whites, rich whites, rosé, light reds, bold reds, and finally sweet or fortified wines. That stops one wine from overwhelming the next. Young usually comes before old, but pour your best bottle while people are still fresh enough to notice it. The food can override the order.",
+  },
+  {
+    questions: [
+      "How do I use a corkscrew?",
+      "how to open a bottle of wine",
+      "using a waiter's friend",
+      "how does a winged opener work",
+    ],
+    answer:
+      "Cut the foil below the lip, set the tip of the spiral in the centre of the cork and twist until one turn is still showing. With a waiter's friend, rest the first notch on the rim and lift the handle, then switch to the second notch. With a winged model, press both arms down. Ease out the last bit by hand.",
+  },
+  {
+    questions: [
+      "Which corkscrew is best?",
+      "what wine opener should I buy",
+      "easiest opener for weak hands or arthritis",
+      "electric vs lever corkscrew",
+    ],
+    answer:
+      "A double-hinged waiter's friend is the best all-rounder: cheap, compact and reliable. Look for an open spiral rather than a solid screw, which tears corks. With limited hand strength, choose an electric or lever opener. For old, fragile corks, add a two-pronged Ah-So. There is no need to spend more than about £15 or $20 on the basic tool.",
+  },
+  {
+    questions: [
+      "How do I open wine without a corkscrew?",
+      "no opener how to get the cork out",
+      "does the shoe trick work",
+      "open a bottle with a key or screw",
+      "stuck in a hotel with no corkscrew",
+      "I don't have a corkscrew",
+      "ways to remove a cork with household tools",
+    ],
+    answer:
+      "The safest way is to push the cork slowly into the bottle with the handle of a wooden spoon, over a sink. Or drive in a long screw and pull it out with pliers or a claw hammer. A key pushed in at an angle can twist it free. Avoid flames, knives and banging the bottle in a shoe, which can shatter the glass.",
+  },
+  {
+    questions: [
+      "How do I use a two-pronged cork puller?",
+      "what is an ah so",
+      "butler's thief opener",
+      "what is a durand",
+    ],
+    answer:
+      "Slide the longer prong between the cork and the glass, then the shorter one, and rock gently until both are fully down. Then twist and pull slowly. Because an Ah-So grips from the sides, it lifts fragile old corks without piercing them. The Durand adds a spiral, so that a loose cork can't be pushed in.",
+  },
+  {
+    questions: [
+      "How do I open a wax-sealed bottle?",
+      "wax top on wine",
+      "do I need to remove the wax first",
+      "bottle dipped in wax",
+    ],
+    answer:
+      "Ignore the wax and drive the corkscrew straight through it. Pull the cork most of the way, brush off the loose flakes, then finish, so that none falls in. If the wax is very hard and brittle, warm the top under a hot tap for 20 seconds first. Chipping at it with a knife only makes a mess.",
+  },
+  {
+    questions: [
+      "How do I open Champagne safely?",
+      "how to pop a bottle of sparkling wine",
+      "open prosecco without it exploding or spraying",
+      "should the champagne cork pop",
+      "what is the proper way to open a bottle of champagne",
+    ],
+    answer:
+      "Chill it well, point it away from people and keep a thumb on the cork while you loosen the cage. Tilt the bottle to 45 degrees, grip the cork and cage, with a towel if you like, and slowly twist the bottle, not the cork. Resist the pressure so that it leaves with a sigh. Never use a corkscrew.",
+  },
+  {
+    questions: [
+      "How do I pour sparkling wine without it foaming over?",
+      "champagne overflows the glass",
+      "should I tilt the flute",
+      "why did my prosecco gush everywhere",
+    ],
+    answer:
+      "Tilt the glass and pour slowly down its side, in two stages, letting the foam settle in between. That also keeps more bubbles in the wine. Gushing means the bottle was warm or shaken, so chill it for three hours and let it rest. Holding it at 45 degrees for a few seconds after opening helps too.",
+  },
+  {
+    questions: [
+      "How does sabrage work?",
+      "how to saber champagne",
+      "opening a bottle with a sword or knife",
+      "is sabering safe",
+    ],
+    answer:
+      "Sabrage snaps off the top of the neck with a blunt blade slid along the bottle's seam, and the pressure throws cork and glass collar clear. It needs a very cold, fully sparkling bottle. Bottles do shatter, so learn from someone experienced, outdoors, with eye protection and nobody in front. Check for shards, and never drink from the neck.",
+  },
+  {
+    questions: [
+      "How should I serve Port?",
+      "should port be chilled",
+      "what glass for port",
+      "does port need decanting",
+      "how do you drink port",
+    ],
+    answer:
+      "Serve Port in 75 ml pours in a small white wine glass: ruby and Vintage at 16-18°C (61-64°F), tawny lightly chilled at 12-14°C, and white Port cold. Only Vintage, crusted and unfiltered LBV need decanting, to remove sediment. It usually comes after the meal, with cheese, nuts or chocolate.",
+  },
+  {
+    questions: [
+      "How should I serve Sherry?",
+      "should sherry be chilled",
+      "what glass for sherry",
+      "how do you drink fino",
+    ],
+    answer:
+      "Serve Fino and Manzanilla well chilled, at 6-8°C (43-46°F), and Amontillado, Oloroso and Pedro Ximénez cool, at 12-14°C (54-57°F). Use a normal white wine glass rather than a thimble, with a pour of about 75-100 ml. Dry Sherry is best with food, such as olives, almonds and ham. Cream Sherry is good over ice.",
+  },
+  {
+    questions: [
+      "How should I serve dessert wine?",
+      "should sauternes be chilled",
+      "what temperature for ice wine",
+      "how much sweet wine per person",
+    ],
+    answer:
+      "Serve dessert wine chilled, at 8-10°C (46-50°F), or a couple of degrees warmer for old, fine bottles. Pour about 60-75 ml into a white wine glass, so a half bottle serves five or six. Match it with blue cheese or a dessert less sweet than the wine, or let it replace dessert.",
+  },
+  {
+    questions: [
+      "Should I rinse my glass between wines?",
+      "do I need a fresh glass for each wine",
+      "same glass for red and white",
+      "what is priming a glass",
+    ],
+    answer:
+      "There is usually no need: just empty it well, since leftover water dilutes the next wine more than a drop of wine alters it. Change or rinse when going from red back to white, from sweet to dry, or after a faulty bottle. The best rinse is a splash of the next wine, which is called priming or seasoning.",
+  },
+  {
+    questions: [
+      "Which wine accessories are worth having?",
+      "essential wine tools",
+      "what wine gadgets do I need",
+      "basic equipment for a wine drinker",
+    ],
+    answer:
+      "You need only a double-hinged corkscrew, good tulip-shaped glasses, a simple decanter or jug and a clamp-on sparkling wine stopper. A freezer sleeve and a polishing cloth are useful extras, as is an empty screw-cap half bottle for leftovers. All of it costs less than one grand bottle. Spend the rest on wine.",
+  },
+  {
+    questions: [
+      "Why does serving temperature matter?",
+      "how does temperature change the taste of wine",
+      "why is white served cold and red warm",
+      "why chill white but not red",
+      "does wine taste different warm or cold",
+    ],
+    answer:
+      "Cold mutes aroma and sweetness while sharpening acidity and tannin; warmth releases aroma but makes alcohol stand out. Whites rely on freshness and have almost no tannin, so they suit chilling, whereas a cold tannic red tastes bitter. Most people serve whites too cold and reds too warm. A few degrees make an obvious difference.",
+  },
+  {
+    questions: [
+      "How can I tell a wine's temperature without a thermometer?",
+      "do I need a wine thermometer",
+      "what does cellar temperature mean",
+      "how do I know it is chilled enough",
+    ],
+    answer:
+      "Use your hand. A red should feel slightly cool to the touch, a white properly cold but not icy, and sparkling wine cold enough to mist the glass. Cellar temperature means about 12-13°C (55°F). Err on the cold side, because wine warms by a degree every few minutes once it is poured.",
+  },
+  {
+    questions: [
+      "Can I shake a bottle of wine?",
+      "should you shake wine before opening",
+      "I dropped a bottle is the wine ok",
+      "champagne got shaken how long to wait",
+    ],
+    answer:
+      "Shaking does no lasting harm to young still wine, but there is no reason to do it. In an older red it stirs up sediment, which needs a day or more upright to settle. A shaken or dropped sparkling bottle should rest in the fridge for a few hours. Check any dropped bottle for cracks.",
+  },
+  {
+    questions: [
+      "Can I filter wine through a coffee filter?",
+      "strain sediment without waiting",
+      "does straining wine affect the flavour",
+      "no time to stand the bottle up",
+    ],
+    answer:
+      "Yes, an unbleached coffee filter, rinsed first, removes sediment and cork crumbs with little effect on flavour. It is slow and exposes the wine to a lot of air, so pour off the clear part first and filter only the last glass. Clean muslin or a fine tea strainer is quicker and gentler for fragile wine.",
+  },
+  {
+    questions: [
+      "What is a decanting basket?",
+      "wine cradle",
+      "serving a bottle lying on its side",
+      "what are port tongs",
+    ],
+    answer:
+      "A decanting basket, or cradle, holds an old bottle almost horizontal, as it lay in the cellar, so that it can be opened and poured without disturbing the sediment. It is useful when there was no time to stand it up. Port tongs are another old tool: heated, they crack off the neck below a crumbling cork.",
+  },
+  {
+    questions: [
+      "How do I use an electric or lever corkscrew?",
+      "rabbit opener instructions",
+      "cork is stuck in the electric opener",
+      "are air pump openers safe",
+    ],
+    answer:
+      "Remove the foil and hold the opener straight on the bottle. With an electric one, press down until the cork is out, then reverse to eject it. With a lever model, clamp the neck and swing the handle down and up. Hard synthetic corks can jam both. Never use air-pump openers on sparkling, damaged or unusually shaped bottles.",
+  },
+  {
+    questions: [
+      "How do I serve a magnum or larger bottle?",
+      "how to open and pour a large format",
+      "how long to chill a magnum",
+      "decanting a three litre bottle",
+    ],
+    answer:
+      "Allow twice the usual time for everything: stand it upright for two days, and chill a magnum for five hours in the fridge or 40 minutes in ice water. A normal corkscrew works, used slowly. Pour with both hands, or into two decanters. A magnum gives ten glasses, and a three-litre bottle twenty.",
+  },
+  {
+    questions: [
+      "Where do wine glasses go on the table?",
+      "table setting for wine and water glasses",
+      "which glass is mine",
+      "order of glasses at a formal dinner",
+    ],
+    answer:
+      "Glasses go to the right of each plate, above the knives, so yours are always on your right. The water glass stands nearest the centre, with the wine glasses to its right in order of use from the outside in: sparkling or white first, then red. At home, one wine glass and one water glass is plenty.",
+  },
+  {
+    questions: [
+      "Should wine glasses be chilled?",
+      "put glasses in the freezer",
+      "frosted glass for white wine",
+      "are insulated metal wine tumblers ok",
+    ],
+    answer:
+      "No, chill the wine instead. A frozen glass fogs up, can carry freezer smells and makes wine too cold to taste, though a few minutes in the fridge does no harm on a hot day. Insulated steel tumblers hold the temperature well outdoors, but hide the colour and some of the aroma.",
+  },
+  {
+    questions: [
+      "Should glasses be stored upside down?",
+      "how to store wine glasses",
+      "rim up or rim down",
+      "are hanging glass racks good",
+    ],
+    answer:
+      "Store them upright in a closed cupboard. The rim is the most fragile part, and a glass stood upside down traps stale air and shelf smells. Hanging racks are fine, but collect grease in a kitchen. Whichever you choose, sniff an empty glass before pouring and rinse it if it smells of cardboard or wood.",
+  },
+  {
+    questions: [
+      "How should I serve orange or natural wine?",
+      "what temperature for orange wine",
+      "should I shake up the sediment in pet nat",
+      "does natural wine need chilling",
+    ],
+    answer:
+      "Serve orange wine cool rather than cold, at 12-14°C (54-57°F), because a hard chill makes its tannins bitter. Light natural reds suit the same temperature. A short decant clears any initial funk or prickle. The sediment is harmless: stand the bottle up for a clearer glass, or tip it gently for more texture.",
+  },
+  {
+    questions: [
+      "Can I drink wine through a straw?",
+      "does a straw change the taste of wine",
+      "drinking straight from the bottle or can",
+      "lipstick marks on the glass",
+    ],
+    answer:
+      "You can, but you will taste less, because most flavour is aroma and a straw, can or bottle neck keeps your nose away from the wine. It matters little for a spritz and a lot for a fine bottle. To limit lipstick marks, blot your lips first and sip from the same spot on the rim.",
+  },
+  {
+    questions: [
+      "How do I open a screw-cap bottle properly?",
+      "how to present a screw top at the table",
+      "do I need a corkscrew for a twist off",
+      "what is a stelvin closure",
+    ],
+    answer:
+      "Hold the sleeve below the cap in one hand and twist the bottle with the other until the seal cracks, then unscrew the top. No corkscrew is needed, so check for a perforated ring before using one. Stelvin is simply the best-known brand. Keep the cap, as it is the best way to reseal leftovers.",
+  },
+  {
+    questions: [
+      "Does decanting soften tannins?",
+      "does air reduce tannin or alcohol",
+      "why does aerated wine seem smoother",
+      "is breathing the same as ageing",
+    ],
+    answer:
+      "It makes them seem softer, though measurements show little change in the tannins over a few hours. What happens is that sulphury notes and a trace of alcohol evaporate and the fruit becomes more obvious, which shifts the balance. The wine also warms slightly. True softening takes years in the bottle.",
+  },
+  {
+    questions: [
+      "Should I cover a decanter?",
+      "leave the stopper on or off while wine breathes",
+      "can I decant in the fridge",
+      "keep decanted wine cool",
+    ],
+    answer:
+      "Leave it open while a young wine breathes, with a cloth over the top if there are fruit flies, and stopper it once the wine tastes right. Cover old wine straight away. Wine warms quickly in a decanter, so stand it somewhere cool, or in the fridge for ten minutes before serving.",
+  },
+];

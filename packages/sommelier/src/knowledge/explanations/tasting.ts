@@ -1,0 +1,728 @@
+import type { Explanation } from "./types";
+
+export const TASTING_EXPLANATIONS: Explanation[] = [
+  {
+    questions: [
+      "How do I taste wine properly?",
+      "steps of wine tasting",
+      "what are the five s's",
+      "how to taste like a sommelier",
+      "what should I look for when tasting",
+      "what is the right way to taste wine",
+    ],
+    answer:
+      "Look, swirl, smell, sip and think. Check the colour against something white, swirl to release the aromas and take a few short sniffs. Then hold a sip in your mouth for several seconds, noticing sweetness, acidity, tannin, body and flavour. Finally, see how long the taste lasts and decide whether you like it. Two wines side by side teach most.",
+  },
+  {
+    questions: [
+      "Why do people swirl wine?",
+      "what does swirling the glass do",
+      "how to swirl without spilling",
+      "should I swirl champagne",
+      "why spin wine around in the glass",
+    ],
+    answer:
+      "Swirling spreads wine over the glass and mixes in air, which releases more aroma, and smell is most of what we call flavour. To learn, keep the base on the table and draw small circles for a few seconds, with the glass a third full. Go easy with sparkling wine, as swirling drives off the bubbles.",
+  },
+  {
+    questions: [
+      "What are tannins?",
+      "why does red wine make my mouth feel dry",
+      "what does tannic or astringent mean",
+      "furry rough feeling on my teeth and gums",
+      "what does grippy or chewy mean",
+      "what causes the dry puckering feeling from red wine",
+      "what does tannin taste like",
+    ],
+    answer:
+      "Tannins are natural compounds from grape skins, seeds and stems, and from oak barrels, that make your mouth feel dry and rough, like strong black tea. They bind to the proteins in saliva, causing that astringent grip. Reds have most because they ferment with their skins. Tannins give structure, help wine age and soften with time or with rich, salty food.",
+  },
+  {
+    questions: [
+      "Which red wines are low in tannin?",
+      "smooth soft reds that are not drying",
+      "least tannic red",
+      "red wine that is not bitter",
+      "which reds won't dry out my mouth",
+    ],
+    answer:
+      "Gamay (Beaujolais), Pinot Noir, Barbera, Grenache, Cinsault, Frappato and basic Valpolicella are all low in tannin, mostly because their grape skins contain less. Merlot and Zinfandel are fuller but still soft. Look for words such as juicy, supple or unoaked, and avoid young Cabernet Sauvignon, Nebbiolo and Tannat.",
+  },
+  {
+    questions: [
+      "Which wines have the most tannin?",
+      "most tannic grapes",
+      "boldest fullest bodied reds",
+      "heaviest red wine",
+    ],
+    answer:
+      "Sagrantino, Tannat, Nebbiolo, Aglianico, Petite Sirah, Cabernet Sauvignon and Mourvèdre are among the most tannic. For sheer body, add Barossa Shiraz, Amarone and Zinfandel. Colour can mislead: Nebbiolo is pale but ferocious. These wines are best with some age, an hour or two in a decanter, or a fatty cut of meat.",
+  },
+  {
+    questions: [
+      "Does white wine have tannins?",
+      "are there tannins in rose",
+      "tannin free wine",
+      "what is phenolic bitterness in whites",
+    ],
+    answer:
+      "Only a little. White grapes are pressed off their skins before fermentation, so the wine has a small fraction of a red's tannin, and rosé only slightly more. Oak ageing adds a trace, and some grapes, such as Gewürztraminer, leave a gentle phenolic bitterness. Orange wines, fermented on the skins, can be as grippy as light reds.",
+  },
+  {
+    questions: [
+      "What is acidity in wine?",
+      "what does crisp or bright mean",
+      "why does wine make my mouth water",
+      "how to tell acidity from tannin",
+      "what is the pH of wine",
+      "what does it mean when a wine is called acidic",
+    ],
+    answer:
+      "Acidity is the tart, fresh quality that makes your mouth water, like lemon juice; tannin, by contrast, dries it. Wines with plenty are called crisp, bright or zesty. It comes mainly from the grapes' tartaric and malic acids, giving a pH of about 3-4, and is higher in cool climates. It balances sweetness, cuts through fat and helps wine age.",
+  },
+  {
+    questions: [
+      "Which wines are low in acidity?",
+      "least acidic wine",
+      "soft white that is not sharp",
+      "which wines are the most acidic",
+    ],
+    answer:
+      "Viognier, Gewürztraminer, Marsanne and warm-climate Chardonnay are the softest whites, and Grenache, Merlot and Zinfandel the softest reds. Warm regions give lower acidity in general. At the sharp end are Riesling, Sauvignon Blanc, Chablis, Champagne, Barbera and Sangiovese. All wine is acidic, though, and sweetness hides acid without removing it.",
+  },
+  {
+    questions: [
+      "What does body mean?",
+      "what is a full bodied wine",
+      "light vs medium vs full body",
+      "what makes a wine feel heavy",
+      "what does it mean when a wine has body",
+    ],
+    answer:
+      "Body is how heavy and rich a wine feels in your mouth, like the difference between skimmed milk, whole milk and cream. Alcohol is the main factor, along with sugar, tannin and oak. Wines under 12.5%, such as Riesling, tend to be light; those over 13.5%, such as Shiraz or Cabernet, full. It describes weight, not quality.",
+  },
+  {
+    questions: [
+      "What are wine legs?",
+      "streaks running down the glass",
+      "do tears mean good quality",
+      "droplets on the side after swirling",
+      "what are the drips or lines on the inside of the glass",
+    ],
+    answer:
+      "Legs, or tears, are the droplets that run down the glass after swirling, and they say nothing about quality. They form because alcohol evaporates faster than water, changing the surface tension, which is known as the Marangoni effect. Thicker, slower legs suggest more alcohol or sugar. Temperature and how clean the glass is affect them too.",
+  },
+  {
+    questions: [
+      "What is the finish?",
+      "what does length mean",
+      "long finish",
+      "what is aftertaste in wine",
+    ],
+    answer:
+      "The finish is the flavour and feeling that linger after you swallow, and length is how long the pleasant part lasts. Simple wines vanish in a few seconds, while fine ones go on for 20 seconds or more. It is one of the most reliable signs of quality. Lingering bitterness or alcoholic heat doesn't count.",
+  },
+  {
+    questions: [
+      "What does balanced mean?",
+      "what is balance in wine",
+      "what is structure",
+      "what does backbone or well integrated mean",
+    ],
+    answer:
+      "A wine is balanced when its fruit, acidity, tannin, alcohol and sweetness fit together with nothing sticking out. Structure, or backbone, is the framework that acidity and tannin give to the fruit. A structured wine feels firm and may need time or food. Integrated means that a component, usually oak, has blended into the whole.",
+  },
+  {
+    questions: [
+      "What makes a wine good?",
+      "how to judge wine quality",
+      "what does complex mean",
+      "how can I tell a great wine from an average one",
+    ],
+    answer:
+      "Professionals look for four things: balance, length, intensity and complexity. A good wine has nothing sticking out, clear flavours and a taste that lingers; a complex one shows many aromas and keeps changing in the glass. Great wines also taste of where they come from. Quality and preference differ, though, so the best wine for you is one you enjoy.",
+  },
+  {
+    questions: [
+      "What is the difference between aroma and bouquet?",
+      "what is the nose of a wine",
+      "primary secondary and tertiary aromas",
+      "what does tertiary mean",
+    ],
+    answer:
+      "Aroma traditionally means the smells that come from the grape, and bouquet those that develop with age; the nose covers both. Tasters now speak of primary aromas (fruit, flowers, herbs), secondary ones from winemaking (vanilla, butter, bread) and tertiary ones from ageing (leather, mushroom, dried fruit, honey). A mature wine can show all three.",
+  },
+  {
+    questions: [
+      "Are the fruits in tasting notes added to the wine?",
+      "why does wine taste like cherry or blackberry if it is made of grapes",
+      "is there real chocolate or vanilla in it",
+      "where do wine flavours come from",
+      "label says notes of peach are they ingredients",
+      "do they put the flavours listed on the label in the wine",
+      "how can wine smell of other fruits and spices",
+    ],
+    answer:
+      "No, nothing like that is added: the notes are comparisons. Grapes, fermentation and ageing create hundreds of aroma compounds, such as esters, and some are the very same molecules found in cherries, pepper or roses. Oak barrels contribute vanilla, spice and chocolate notes. Drinks with real added flavouring have to say so on the label.",
+  },
+  {
+    questions: [
+      "What does oaky mean?",
+      "what does oak do to wine",
+      "why is wine aged in barrels",
+      "oaked vs unoaked",
+      "why does my wine taste of vanilla or toast",
+      "how does barrel ageing change the flavour",
+    ],
+    answer:
+      "Oaky wine tastes of the barrels it was made in: vanilla, toast, clove, coconut, cedar or smoke. Oak also adds a little tannin and lets in traces of oxygen, which soften the texture. New, small barrels give the most flavour and old ones almost none. Unoaked wines, usually made in steel tanks, taste fresher and more purely of fruit.",
+  },
+  {
+    questions: [
+      "Why is some Chardonnay buttery?",
+      "what makes wine taste like butter or popcorn",
+      "what is diacetyl",
+      "how to find a creamy chardonnay",
+    ],
+    answer:
+      "The buttery taste is diacetyl, a by-product of malolactic fermentation, in which bacteria turn sharp malic acid into softer lactic acid. Oak barrels add vanilla, and stirring the lees adds creaminess. For that style, look for barrel-fermented Chardonnay, especially from California. To avoid it, choose Chablis or a bottle labelled unoaked.",
+  },
+  {
+    questions: [
+      "What is minerality?",
+      "what does mineral or flinty mean",
+      "can you taste the soil or rocks",
+      "wet stone or saline taste",
+    ],
+    answer:
+      "Minerality is a tasting word for impressions of wet stone, chalk, flint or salt, typical of Chablis, Sancerre and Mosel Riesling. You aren't literally tasting the rocks, as soil minerals reach wine in amounts too small to taste. It probably comes from high acidity, restrained fruit and certain sulphur compounds. Tasters don't fully agree on its meaning.",
+  },
+  {
+    questions: [
+      "What does earthy mean?",
+      "forest floor in a tasting note",
+      "what does savoury or gamey mean",
+      "wine tastes like dirt leather or mushroom",
+      "what does rustic mean",
+    ],
+    answer:
+      "Earthy describes smells of soil, mushroom, dry leaves or forest floor rather than fruit, and is usually a compliment. Savoury and gamey cover related notes of herbs, olive, leather and meat, and rustic adds a hint of roughness. You find them in Pinot Noir, Nebbiolo, Sangiovese and most mature reds. Damp cardboard, though, signals cork taint.",
+  },
+  {
+    questions: [
+      "What does jammy or fruit-forward mean?",
+      "what is a fruit bomb",
+      "fruit driven wine",
+      "what does ripe or juicy mean",
+    ],
+    answer:
+      "Fruit-forward means that ripe fruit is the first and main thing you taste. Jammy goes further, to the cooked, sweet-seeming berries of very ripe grapes, usually with high alcohol and soft acidity; an extreme case is a fruit bomb. Zinfandel and warm-climate Shiraz are typical. Such wines can still be dry. Juicy implies fruit with fresh acidity.",
+  },
+  {
+    questions: [
+      "What does hot mean in a tasting note?",
+      "wine burns my throat",
+      "tastes too alcoholic or boozy",
+      "warming sensation from wine",
+    ],
+    answer:
+      "Hot means that the alcohol sticks out, giving a burn in the nose or throat. It is most common above 14.5%, and much worse when the wine is warm. Cool the bottle to about 16°C (61°F) with 20 minutes in the fridge, and avoid chilli, which magnifies it. Cooler regions make gentler wines.",
+  },
+  {
+    questions: [
+      "What does flabby mean?",
+      "what does cloying mean",
+      "wine described as flat or fat",
+      "wine lacks acidity",
+    ],
+    answer:
+      "Flabby describes a wine without enough acidity, so that it feels heavy and dull rather than refreshing. In a sweet wine the same problem is called cloying. It usually comes from overripe grapes in a hot climate. Serving it colder helps. Fat is kinder, meaning rich and full but only just fresh enough.",
+  },
+  {
+    questions: [
+      "What does smooth mean?",
+      "what is mouthfeel or texture",
+      "silky velvety or supple wine",
+      "what does round or plush mean",
+    ],
+    answer:
+      "Smooth means that a wine has no rough edges: soft tannins, moderate acidity and often a touch of sweetness. It describes texture, or mouthfeel, rather than flavour. Silky suggests light and fine, as in Pinot Noir, while velvety, round and plush suggest something richer, such as Merlot or Malbec. Ask for a soft, low-tannin red to get it.",
+  },
+  {
+    questions: [
+      "What do elegant, lean and austere mean?",
+      "what is finesse",
+      "restrained wine",
+      "what does angular or racy mean",
+    ],
+    answer:
+      "All three describe wines that aren't big or obviously fruity. Elegant, or having finesse, is praise for a graceful, balanced wine. Lean means light on fruit and high in acid, and racy is its exciting version. Austere or angular means hard and unyielding, often because the wine is young and needs time, air or food.",
+  },
+  {
+    questions: [
+      "What makes a wine spicy or peppery?",
+      "black pepper in syrah",
+      "what is rotundone",
+      "why does my red taste of mint or eucalyptus",
+    ],
+    answer:
+      "Black pepper comes from rotundone, a compound in the skins of Syrah, Grüner Veltliner and a few other grapes, strongest in cool climates; about one person in five can't smell it. Sweet spices such as clove and cinnamon come from oak. Mint and eucalyptus often come from oil drifting off nearby eucalyptus trees, especially in Australia and Chile.",
+  },
+  {
+    questions: [
+      "What is an aromatic wine?",
+      "what does floral or perfumed mean",
+      "wine that smells of roses or lychee",
+      "what are terpenes",
+    ],
+    answer:
+      "An aromatic wine comes from a grape with a naturally strong scent of flowers and fruit, such as Muscat, Gewürztraminer, Torrontés, Riesling or Viognier. The perfume is largely due to terpenes, the same compounds found in roses and citrus peel. These wines often smell sweet even when dry, and they suit fragrant, spicy food.",
+  },
+  {
+    questions: [
+      "What does funky mean?",
+      "why does natural wine taste like cider or kombucha",
+      "what is glou glou",
+      "what does crushable or quaffable mean",
+    ],
+    answer:
+      "Funky describes wild, sour or farmyard flavours, like cider or kombucha, common in natural wines made with little sulphur. They come from wild yeasts, bacteria and some oxidation, and whether they are charming or faulty is a matter of degree. Glou-glou, crushable and quaffable all mean light, juicy and easy to drink. Ask for a clean style to avoid funk.",
+  },
+  {
+    questions: [
+      "Why does Champagne taste of bread?",
+      "what is autolysis",
+      "brioche or biscuit notes",
+      "what does yeasty mean",
+    ],
+    answer:
+      "The bread, biscuit and brioche flavours come from autolysis: after the second fermentation, spent yeast cells slowly break down inside the bottle. The effect becomes noticeable after about 18 months on these lees and deepens over years, adding creaminess too. Tank-made wines such as Prosecco skip this stage, so they taste of fresh fruit instead.",
+  },
+  {
+    questions: [
+      "What can the colour of a wine tell me?",
+      "does darker wine mean better",
+      "why tilt the glass and look at the rim",
+      "why are some reds pale",
+    ],
+    answer:
+      "Colour hints at grape and age, not quality. Thin-skinned grapes such as Pinot Noir and Nebbiolo make pale reds, while Malbec and Syrah are deep. A purple rim means youth, and brick means maturity. Whites go from pale lemon to gold with oak, sweetness or age. Tilt the glass over something white to see it.",
+  },
+  {
+    questions: [
+      "How can I improve my palate?",
+      "I can't taste the flavours people describe",
+      "all wine tastes the same to me",
+      "how to train my nose to identify aromas",
+      "get better at tasting",
+      "I can't pick out the flavours in tasting notes",
+    ],
+    answer:
+      "Taste two or three wines side by side, because differences are far easier to spot than flavours in isolation. Start broad, asking whether the fruit is citrus or tropical, red or black, and write a few notes. Smell fruit, herbs and spices attentively when you cook. Naming aromas is memory and practice rather than talent, and improves within weeks.",
+  },
+  {
+    questions: [
+      "How do I write a tasting note?",
+      "how to describe wine",
+      "what to put in a wine journal",
+      "how to remember wines I liked",
+    ],
+    answer:
+      "Note what you smell, how it feels and what you thought, in your own words. Two or three flavours, then sweetness, acidity, tannin, body and length, are plenty. Add the food, the company and whether you would buy it again. Rating each bottle as you open it in Corkwell also sharpens your taste profile.",
+  },
+  {
+    questions: [
+      "Why do tasters spit?",
+      "do I have to spit at a tasting",
+      "how to use a spittoon",
+      "is it rude to pour out wine at a tasting",
+    ],
+    answer:
+      "Tasters spit to stay sober and keep their judgement, since six small samples add up to two glasses. You lose almost nothing, as flavour is sensed in the mouth and nose. It is optional and never rude, and neither is tipping the rest into the bucket. Lean close, purse your lips and be firm. You still absorb a little alcohol.",
+  },
+  {
+    questions: [
+      "Why do tasters slurp?",
+      "sucking air through wine",
+      "why swish wine around the mouth",
+      "what is retronasal smell",
+    ],
+    answer:
+      "Drawing a little air through wine releases aromas, which travel up the back of the throat to the nose, where most flavour is perceived. Swishing spreads it over the gums and tongue so that you feel tannin and acidity. Take a small sip, tip your head slightly forward and breathe in gently. It is for tastings more than dinners.",
+  },
+  {
+    questions: [
+      "How do I cleanse my palate?",
+      "what to eat between wines",
+      "what is palate fatigue",
+      "how many wines can I taste in one go",
+    ],
+    answer:
+      "Water and plain bread or unsalted crackers are the best palate cleansers, along with a few minutes' rest. Cheese coats the mouth and flatters wine, so save it for later. Most people tire after six to ten wines, sooner with tannic reds. Spitting helps a great deal. Sniffing coffee beans doesn't reset your nose; fresh air does.",
+  },
+  {
+    questions: [
+      "How does blind tasting work?",
+      "how do sommeliers guess a wine",
+      "identify a wine without seeing the label",
+      "tips for guessing the grape",
+    ],
+    answer:
+      "Blind tasting is deduction. Tasters assess colour, aroma, acidity, tannin, alcohol and oak, then match the pattern to grapes and regions they know. Ripe fruit and high alcohol suggest a warm climate; pale colour with fierce tannin suggests Nebbiolo. Even experts often miss. Its real value is judging a wine without being swayed by label or price.",
+  },
+  {
+    questions: [
+      "What are vertical and horizontal tastings?",
+      "what is a wine flight",
+      "what is a vertical",
+      "tasting the same wine from different years",
+    ],
+    answer:
+      "A vertical tasting compares several vintages of the same wine, showing the effects of weather and age. A horizontal compares different producers from the same vintage and region, showing site and style. A flight is any set of small pours served side by side, usually three to six. Verticals normally run from youngest to oldest.",
+  },
+  {
+    questions: [
+      "What is a supertaster?",
+      "why do people taste wine differently",
+      "is taste in wine genetic or subjective",
+      "is the tongue map real",
+    ],
+    answer:
+      "A supertaster is someone, about one person in four, who experiences bitterness, tannin and alcohol burn unusually strongly. It doesn't make them a better judge, and many prefer softer or sweeter wines. Genes, saliva and experience all differ, so people really do taste the same wine differently. The tongue map is a myth: all areas sense all tastes.",
+  },
+  {
+    questions: [
+      "What are the attack and mid-palate?",
+      "what does on the palate mean",
+      "what is a hollow wine",
+      "front and back palate",
+    ],
+    answer:
+      "The palate is simply how a wine tastes and feels in the mouth. The attack is the first impression, the mid-palate is what develops as you hold it, and the finish is what remains after swallowing. A wine that starts and ends well but has little flavour in between is called hollow.",
+  },
+  {
+    questions: [
+      "What does it mean when a wine opens up?",
+      "wine changes in the glass",
+      "why does the second glass taste better",
+      "wine needs time in the glass",
+    ],
+    answer:
+      "Opening up means that a wine becomes more fragrant and seems softer after some time in the air. Sulphury notes disperse, the wine warms and more aroma evaporates. Your mouth also adjusts to the acidity after the first sip, so never judge on that alone. Young, concentrated wines change most, typically over 20-60 minutes.",
+  },
+  {
+    questions: [
+      "What is typicity?",
+      "what does varietal character mean",
+      "textbook example of a grape",
+      "what does sense of place mean",
+    ],
+    answer:
+      "Typicity is how clearly a wine shows the expected character of its grape and origin: a Chablis that tastes like Chablis. Judges and appellation panels value it, and typical wines are the best ones to learn from. It isn't the same as quality, since an unusual wine can be excellent and a typical one dull.",
+  },
+  {
+    questions: [
+      "What is the difference between red fruit and black fruit?",
+      "what does stone fruit mean in a tasting note",
+      "what is cassis flavour",
+      "dark fruit vs red fruit",
+    ],
+    answer:
+      "They are families of flavour. Red fruit means strawberry, raspberry and red cherry, typical of lighter reds such as Pinot Noir. Black fruit means blackberry, plum and blackcurrant (cassis), typical of Cabernet and Syrah. Whites run from citrus and apple through stone fruit (peach, apricot) to tropical. Moving along either scale usually signals riper grapes.",
+  },
+  {
+    questions: [
+      "Why did the wine taste better on holiday?",
+      "wine was better at the winery than at home",
+      "same wine tastes different in a restaurant",
+      "does mood or music change wine",
+    ],
+    answer:
+      "Mostly because setting, mood, food and company really do change how we perceive flavour. Tasting rooms and restaurants also serve wine at the right temperature in good glasses. The wine itself travels well unless it got hot on the way. Let it rest for a week, and serve it with the kind of food you had there.",
+  },
+  {
+    questions: [
+      "What does dry mean?",
+      "dry vs sweet wine",
+      "what makes a wine dry",
+      "how can a liquid be dry",
+      "what is a dry wine",
+      "what is the opposite of dry",
+    ],
+    answer:
+      "Dry simply means not sweet: the yeast has turned nearly all the grape sugar into alcohol, leaving under about 4 grams of residual sugar a litre. Most red and white table wines are dry. It is different from the mouth-drying feel of tannin, and a dry wine can still smell and taste very fruity.",
+  },
+  {
+    questions: [
+      "What is residual sugar?",
+      "what does RS mean",
+      "where does sweetness in wine come from",
+      "is sugar added to make wine sweet",
+      "why are some wines sweet and others dry",
+    ],
+    answer:
+      "Residual sugar is the natural grape sugar left after fermentation, measured in grams per litre. Dry wines have under about 4, off-dry ones up to 12 or so, medium ones up to 45, and dessert wines often over 100. Winemakers keep it by stopping the fermentation early or blending in grape juice, rather than by adding table sugar.",
+  },
+  {
+    questions: [
+      "What does off-dry mean?",
+      "what is semi sweet or medium dry",
+      "slightly sweet wine",
+      "what does demi sec moelleux or amabile mean",
+    ],
+    answer:
+      "Off-dry means slightly sweet, typically 5-18 grams of sugar a litre, often balanced by fresh acidity. On labels, look for halbtrocken or feinherb in German, demi-sec or tendre in French, and abboccato in Italian. Moelleux, lieblich and amabile are sweeter, and doux, dolce or dulce fully sweet. Off-dry whites are excellent with spicy food.",
+  },
+  {
+    questions: [
+      "What is the difference between fruity and sweet?",
+      "why does a dry wine taste sweet",
+      "can wine be fruity and dry",
+      "smells sweet but is dry",
+    ],
+    answer:
+      "Sweetness is sugar, sensed on the tongue, while fruitiness is aroma, sensed by the nose. Ripe fruit, vanilla from oak and high alcohol can all make a dry wine seem sweet. To check, hold your nose as you sip: real sugar remains, while fruitiness disappears. Some mass-market dry reds do contain 10 grams a litre or more.",
+  },
+  {
+    questions: [
+      "How can I tell if a wine is sweet from the label?",
+      "how to know if a riesling is dry or sweet before buying",
+      "is this bottle dry",
+      "does low alcohol mean sweet",
+    ],
+    answer:
+      "Check the alcohol: a table wine under about 11% usually has some sweetness, while one at 12.5% or more is usually dry. Trocken, sec, secco and brut mean dry; late harvest, doux, dolce and demi-sec mean sweeter. Many Rieslings show a sweetness scale on the back label. Dessert and fortified wines are exceptions to the alcohol rule.",
+  },
+  {
+    questions: [
+      "Which red wines are sweet?",
+      "is there a sweet red",
+      "sweetest red wine",
+      "is merlot or pinot noir sweet",
+    ],
+    answer:
+      "Truly sweet reds include Brachetto d'Acqui, Lambrusco labelled dolce or amabile, Recioto della Valpolicella, Banyuls and Port. Merlot, Pinot Noir, Cabernet and Malbec are nearly always dry, however fruity. For something in between, try Primitivo, Zinfandel, an appassimento red or a Californian red blend, which often keep a little sugar.",
+  },
+  {
+    questions: [
+      "Which white wines are driest, and which sweetest?",
+      "white wines from dry to sweet",
+      "wine sweetness chart",
+      "what is the driest wine",
+      "which whites are sweet",
+    ],
+    answer:
+      "The driest whites include Muscadet, Chablis, Assyrtiko, Albariño and Sancerre, followed by most Sauvignon Blanc, Pinot Grigio and Chardonnay. Gewürztraminer, Vouvray and German Kabinett Riesling are often off-dry. Moscato is sweet, and Sauternes, Tokaji and ice wine are sweetest of all. Riesling and Chenin Blanc span the whole range, so check the label.",
+  },
+  {
+    questions: [
+      "Which red wines are lightest?",
+      "reds from light to full bodied",
+      "what is a light bodied red",
+      "examples of medium bodied reds",
+    ],
+    answer:
+      "The lightest reds are Gamay (Beaujolais), Schiava, Frappato, Cinsault and Pinot Noir. In the middle sit Grenache, Barbera, Sangiovese, Cabernet Franc, Tempranillo and Merlot. Malbec, Syrah, Cabernet Sauvignon and Petite Sirah are the fullest. Climate shifts each of them, so use the alcohol as a check: 13% or less usually means lighter.",
+  },
+  {
+    questions: [
+      "What do big, bold and concentrated mean?",
+      "what is a bold red",
+      "what does opulent or rich mean",
+      "what is intensity or depth",
+    ],
+    answer:
+      "Big and bold describe wines with a lot of everything: ripe fruit, alcohol, body and often oak and tannin, such as Napa Cabernet or Barossa Shiraz. Rich and opulent add a sense of softness. Concentration, or intensity, is the strength of flavour alone, so a light Riesling can be very concentrated. Depth means that there are several layers.",
+  },
+  {
+    questions: [
+      "What are ripe, fine or green tannins?",
+      "what does fine grained or dusty tannin mean",
+      "what are resolved tannins",
+      "soft vs firm tannins",
+    ],
+    answer:
+      "These words describe the texture of tannin rather than the amount. Ripe or fine-grained tannins feel like velvet or cocoa powder, firm ones give a definite grip, and green ones, from underripe grapes, are rough and bitter. Resolved means softened by age. Run your tongue over your gums after a sip to judge them.",
+  },
+  {
+    questions: [
+      "Why do people smell wine before drinking it?",
+      "how to sniff wine",
+      "why stick your nose in the glass",
+      "how much of taste is smell",
+    ],
+    answer:
+      "Because most of flavour is smell: the tongue senses only sweet, sour, salty, bitter and savoury, while the nose picks up hundreds of aromas. A sniff also reveals faults before you drink. Swirl, put your nose just inside the rim and take two or three short sniffs, pausing in between, as the nose tires quickly.",
+  },
+  {
+    questions: [
+      "What is the wine aroma wheel?",
+      "are aroma kits worth it",
+      "le nez du vin",
+      "make my own aroma training set",
+    ],
+    answer:
+      "The aroma wheel, devised by Ann Noble at UC Davis in the 1980s, sorts smells from general to specific, such as fruity, then berry, then blackberry, to help you find words. Aroma kits are fun but costly. You can learn as much by putting pepper, vanilla, lemon peel or jam into small glasses of neutral wine and smelling them blind.",
+  },
+  {
+    questions: [
+      "What does creamy mean in a wine?",
+      "what is an oily or waxy white",
+      "what does unctuous or viscous mean",
+      "what does textural mean",
+    ],
+    answer:
+      "Creamy describes a smooth, rounded texture, which usually comes from malolactic fermentation and ageing on the lees, as in Chardonnay and Champagne. Oily and waxy describe the natural weight of grapes such as Viognier, Semillon and Marsanne. Unctuous or viscous wines are thick with sugar or alcohol. Textural just means that the feel is a main attraction.",
+  },
+  {
+    questions: [
+      "What does garrigue mean?",
+      "what is sous bois",
+      "what does brambly mean",
+      "herbal notes in southern french reds",
+    ],
+    answer:
+      "Garrigue is the wild scrub of southern France, so the word describes aromas of thyme, rosemary, lavender and juniper in Rhône and Languedoc reds. Sous-bois is French for undergrowth, the leafy, mushroomy scent of mature Pinot Noir. Brambly suggests wild blackberries with a hint of leaf, typical of Zinfandel. All are compliments.",
+  },
+  {
+    questions: [
+      "What do crunchy, tension and energy mean?",
+      "what is a nervy or linear wine",
+      "what does precise or focused mean",
+      "what does lifted or fresh mean",
+    ],
+    answer:
+      "They are all ways of praising freshness. Crunchy suggests just-ripe red fruit, like cranberry, with lively acidity. Tension, energy and nervy describe acidity pulling against ripeness. Linear, precise and focused mean that the flavours are clear and direct rather than broad, and lifted means that the aroma leaps from the glass.",
+  },
+  {
+    questions: [
+      "What does approachable mean?",
+      "what is an easy drinking wine",
+      "what does entry level mean",
+      "what is plonk or jug wine",
+    ],
+    answer:
+      "Approachable, or easy-drinking, means enjoyable right now, with soft tannins and obvious fruit; said of a fine wine, it means that you needn't wait. Entry-level is a producer's cheapest bottling, often a good way to try a great estate. Plonk is British slang for cheap, ordinary wine, and jug wine is its American equivalent.",
+  },
+  {
+    questions: [
+      "What does foxy mean?",
+      "wine tastes like grape jelly",
+      "why doesn't wine taste like grapes",
+      "concord grape flavour",
+    ],
+    answer:
+      "Foxy describes the musky, grape-jelly flavour of native American grapes such as Concord and Niagara, which is also the taste of purple grape juice and sweets. Most wine comes from a different species, and fermentation transforms its flavours, so it rarely tastes of grapes. Muscat is the one classic variety that really does.",
+  },
+  {
+    questions: [
+      "Why does my wine taste of honey, nuts or raisins?",
+      "what does honeyed mean",
+      "what does raisiny mean",
+      "dried fruit flavour in a red",
+    ],
+    answer:
+      "Honey and nut flavours develop with bottle age in whites, and also come from noble rot or deliberate contact with air. Raisin and fig notes come from very ripe or dried grapes, as in Amarone, or from maturity. They are welcome in those styles. In a young wine that should be fresh, they point to oxidation or heat damage.",
+  },
+  {
+    questions: [
+      "Is dry the same as tannic?",
+      "dry wine vs drying mouthfeel",
+      "why do some dry reds feel drier than others",
+      "what is the driest red wine",
+    ],
+    answer:
+      "No. Dry means that a wine has no noticeable sugar, while tannic means that it leaves your mouth feeling rough and parched. Nearly all reds are equally dry in sugar, so the ones that seem driest, such as Nebbiolo, Sangiovese and Cabernet Sauvignon, are simply the most tannic. To avoid that feeling, ask for low tannin rather than sweet.",
+  },
+  {
+    questions: [
+      "Does smoking or perfume affect tasting?",
+      "can I wear cologne to a tasting",
+      "scented candles and wine",
+      "best time of day to taste",
+      "does taste change with age",
+    ],
+    answer:
+      "Yes. Perfume, scented candles, cooking smells and smoke all mask a wine's aromas, for everyone in the room, and smoking dulls your own sense of smell. Professionals like to taste in late morning, when they are alert and slightly hungry. Smell fades gradually with age, though experience makes up for much of it.",
+  },
+  {
+    questions: [
+      "Why does wine taste different on a plane?",
+      "best wine to order on a flight",
+      "does altitude affect taste",
+      "airline wine tastes thin",
+    ],
+    answer:
+      "Very dry cabin air, low pressure and engine noise dull your sense of smell and sweetness, so wine seems thinner, sharper and more tannic. Ripe, fruity, aromatic wines hold up best, such as Malbec, Shiraz, New World Pinot Noir or Sauvignon Blanc. Avoid austere young Bordeaux, and drink plenty of water.",
+  },
+  {
+    questions: [
+      "What does QPR mean?",
+      "wine slang and abbreviations",
+      "what is a cellar defender or daily drinker",
+      "what is pop and pour or a unicorn wine",
+    ],
+    answer:
+      "QPR is quality-to-price ratio, forum shorthand for good value. A daily drinker or cellar defender is an inexpensive bottle that keeps you away from wines that need more time. Pop and pour, or PnP, means served without decanting, WOTN is wine of the night, a somm is a sommelier, and a unicorn is an extremely rare bottle.",
+  },
+  {
+    questions: [
+      "How can I tell if a wine is oaked before buying?",
+      "how to avoid oaky wine",
+      "which wines are unoaked",
+      "is all red wine aged in oak",
+    ],
+    answer:
+      "Read the back label: vanilla, toast, spice, creamy, barrel, barrique or Reserva signal oak, while crisp, zesty, unoaked or stainless steel signal none. Riesling, Pinot Grigio, Albariño, most Sauvignon Blanc and basic Chablis are unoaked. Many reds are too, including most Beaujolais, Valpolicella, Dolcetto and simple Côtes du Rhône.",
+  },
+  {
+    questions: [
+      "Which white wines are full-bodied?",
+      "whites from light to rich",
+      "white wine for a red wine drinker",
+      "heaviest white wine",
+    ],
+    answer:
+      "Oaked Chardonnay, Viognier, white Rhône blends, Alsace Pinot Gris and traditional white Rioja are the fullest, and the likeliest to win over a red wine drinker. Chenin Blanc, Soave and Grüner Veltliner sit in the middle. Vinho Verde, Muscadet, Pinot Grigio and Mosel Riesling are the lightest. Serve the rich ones less cold.",
+  },
+  {
+    questions: [
+      "How should I rate wines myself?",
+      "make my own scoring system",
+      "how to score wine out of five",
+      "what is the 20 point scale",
+    ],
+    answer:
+      "Rate your own enjoyment, and keep the scale simple and consistent: the bottom for a wine you wouldn't finish, the middle for one you would happily drink, and the top for one you would go out of your way to buy again. Score before looking at price or reviews. On the British critics' 20-point scale, 16 is good and 18 superb.",
+  },
+  {
+    questions: [
+      "Why does the same grape taste so different from bottle to bottle?",
+      "I liked one chardonnay but not another",
+      "why do two cabernets from different producers differ",
+      "what affects the taste of a wine",
+    ],
+    answer:
+      "The grape is only the starting point. Climate sets ripeness, the vineyard and the year affect concentration, and the winemaker chooses when to pick, how much oak to use and whether to leave sugar. Age changes it again. When you like a bottle, note its region, alcohol level and oak, which predict your taste better than the grape alone.",
+  },
+  {
+    questions: [
+      "What does clean mean in a tasting note?",
+      "what is a neutral wine",
+      "what does simple or one dimensional mean",
+      "what does thin mean",
+    ],
+    answer:
+      "Clean means free of faults and odd smells. Neutral describes wines with little aroma, such as basic Pinot Grigio or Muscadet, which can be a virtue with delicate food. Simple, or one-dimensional, means pleasant but with only a flavour or two. Thin is a criticism: the wine is watery, without enough fruit for its acidity.",
+  },
+  {
+    questions: [
+      "What do chalky, steely and flinty textures mean?",
+      "what does graphite mean",
+      "what is an inky wine",
+      "what does dusty mean",
+    ],
+    answer:
+      "They are comparisons, not ingredients. Chalky and dusty describe a fine, powdery feel, from tannin or acidity. Steely means a firm, high-acid, unoaked white, such as Chablis. Graphite is the pencil-lead scent of good Cabernet and Priorat, and inky describes a red so dark and dense that you can't see through it.",
+  },
+];

@@ -1,0 +1,543 @@
+import type { Explanation } from "./types";
+
+export const WINEMAKING_EXPLANATIONS: Explanation[] = [
+  {
+    questions: [
+      "How is wine made?",
+      "steps of the winemaking process",
+      "how do grapes become wine",
+      "what is wine made of",
+      "what is vinification",
+      "how are grapes turned into wine",
+    ],
+    answer:
+      "Wine is made by fermenting grape juice: yeast turns the sugar into alcohol and carbon dioxide. Ripe grapes are picked and crushed; whites are pressed first, while reds ferment with their skins for colour and tannin. After one to three weeks the new wine is matured in tank or barrel for months or years, then clarified and bottled.",
+  },
+  {
+    questions: [
+      "What is fermentation?",
+      "where does the alcohol in wine come from",
+      "what does yeast do",
+      "how long does fermentation take",
+      "how does grape juice become alcoholic",
+    ],
+    answer:
+      "Fermentation is the process in which yeast consumes grape sugar and produces alcohol, carbon dioxide, heat and many flavour compounds. About 17 grams of sugar a litre gives 1% alcohol. It takes one to two weeks for reds and often longer for cool-fermented whites. If it runs to the end the wine is dry; stopped early, it stays sweet.",
+  },
+  {
+    questions: [
+      "What is the difference between red and white wine?",
+      "why is red wine red",
+      "where does wine get its colour",
+      "how are red and white made differently",
+      "what makes red wine different from white",
+    ],
+    answer:
+      "Red wine is fermented with the skins of dark grapes, and white wine from juice alone. Nearly all grape juice is clear, so the skins supply the colour, through pigments called anthocyanins, along with tannin. That makes reds fuller and more drying, with berry flavours, while whites rely on acidity and taste of citrus, orchard or tropical fruit.",
+  },
+  {
+    questions: [
+      "Can white wine be made from red grapes?",
+      "white pinot noir",
+      "is white wine only from green grapes",
+      "what is a teinturier grape",
+    ],
+    answer:
+      "Yes. The colour is in the skins and the juice is clear, so pressing red grapes gently and removing the skins at once gives white wine. Much Champagne is made this way from Pinot Noir, and called blanc de noirs. The exceptions are a few red-fleshed teinturier grapes, such as Alicante Bouschet and Saperavi.",
+  },
+  {
+    questions: [
+      "How is rosé made?",
+      "is rose just red and white mixed",
+      "why is rose pink",
+      "what is saignee",
+      "what is rose wine",
+      "how does rose get its pink colour",
+    ],
+    answer:
+      "Rosé is made from red grapes whose juice stays in contact with the skins only briefly, from a couple of hours to a day or two, before fermenting like a white. In the saignée method, pink juice is bled off a tank of red. Blending red and white wine is uncommon for still rosé, but normal in Champagne.",
+  },
+  {
+    questions: [
+      "Is darker rosé sweeter?",
+      "is pale rose better",
+      "is all rose sweet",
+      "how to pick a dry rose",
+    ],
+    answer:
+      "No, colour reflects the grape and the time on the skins, not sugar or quality. Deep pink Tavel is bone dry, while some pale blush wines are sweet. Most European rosé, especially from Provence, is dry; White Zinfandel, pink Moscato and Rosé d'Anjou are sweeter. Alcohol of 12% or more usually means dry.",
+  },
+  {
+    questions: [
+      "What is orange wine?",
+      "is orange wine made from oranges",
+      "what is skin contact white",
+      "amber wine",
+    ],
+    answer:
+      "Orange wine is made from white grapes fermented with their skins, like a red, for days to months. No oranges are involved. The skin contact gives an amber colour, some tannin and flavours of dried apricot, tea and nuts. The method is thousands of years old in Georgia. Serve it cool, at about 13°C (55°F), with boldly flavoured food.",
+  },
+  {
+    questions: [
+      "What is malolactic fermentation?",
+      "what does malo or MLF mean",
+      "malic to lactic acid",
+      "why block malolactic conversion",
+    ],
+    answer:
+      "Malolactic fermentation is a step in which bacteria convert sharp malic acid, as in green apples, into softer lactic acid, as in milk. It makes wine rounder and creamier and can add a buttery note. Nearly all reds and much Chardonnay go through it. It is usually blocked in Riesling and Sauvignon Blanc to keep them crisp.",
+  },
+  {
+    questions: [
+      "What are lees?",
+      "what does sur lie mean",
+      "what is batonnage",
+      "lees ageing and stirring",
+    ],
+    answer:
+      "Lees are the spent yeast cells that settle after fermentation. Leaving wine on them, sur lie in French, adds a creamy texture and bready flavour and protects it from oxygen. Stirring them up, called bâtonnage, increases the effect. Muscadet, white Burgundy and Champagne all owe much of their character to lees.",
+  },
+  {
+    questions: [
+      "What is carbonic maceration?",
+      "how is beaujolais made so fruity",
+      "semi carbonic",
+      "fermentation inside the berry",
+    ],
+    answer:
+      "Carbonic maceration means sealing whole, uncrushed grapes in a tank of carbon dioxide, so that fermentation starts inside each berry. It extracts bright colour but little tannin, giving juicy reds that smell of cherry, banana and bubblegum. It is the signature of Beaujolais and many natural wines. Drink them young and lightly chilled.",
+  },
+  {
+    questions: [
+      "What is whole-cluster fermentation?",
+      "whole bunch pinot noir",
+      "why leave the stems in",
+      "what is destemming",
+    ],
+    answer:
+      "Whole-cluster fermentation uses entire bunches, stems included, instead of destemming the grapes first. Ripe stems add floral, herbal and spicy aromas and a fresh, firm texture, while lightening the colour; unripe ones taste green. It is most common with Pinot Noir, Syrah and Gamay, and winemakers often use only a proportion, such as 30%.",
+  },
+  {
+    questions: [
+      "What is maceration?",
+      "what is a cold soak",
+      "punch down vs pump over",
+      "what does extraction or over extracted mean",
+    ],
+    answer:
+      "Maceration is the time that juice spends with the grape skins, drawing out colour, flavour and tannin, typically one to four weeks for reds. A cold soak does this before fermentation. Because skins float, winemakers punch them down or pump juice over them. Too much working gives an over-extracted wine: dark, bitter and drying.",
+  },
+  {
+    questions: [
+      "What are fining and filtering?",
+      "what does unfiltered or unfined mean",
+      "is unfiltered wine better",
+      "how is wine clarified",
+      "what does it mean if a wine is unfiltered",
+    ],
+    answer:
+      "Both make wine clear and stable. Fining adds a substance such as bentonite clay, egg white or pea protein, which binds to particles and is then removed; filtering strains out yeast and bacteria. Some producers skip both, believing that they strip texture. Unfiltered wine may be hazy or throw sediment, and is neither better nor worse in itself.",
+  },
+  {
+    questions: [
+      "What is the difference between French and American oak?",
+      "does the type of oak matter",
+      "why does rioja taste of coconut or dill",
+      "hungarian or slavonian oak",
+    ],
+    answer:
+      "French oak gives subtle spice, cedar and toast with fine tannins, while American oak gives bolder, sweeter vanilla, coconut and dill. French barrels cost about twice as much, because the wood must be split rather than sawn. American oak is traditional for Rioja and Zinfandel. Large Slavonian oak casks, common in Italy, add very little flavour.",
+  },
+  {
+    questions: [
+      "What do new oak and neutral oak mean?",
+      "what does 30 percent new oak mean",
+      "how many times can a barrel be used",
+      "what is barrel toast",
+    ],
+    answer:
+      "New oak means barrels in their first use, which give the most flavour; after three or four fills they are neutral and only soften the wine. So 30% new oak means that three barrels in ten were new. Toast is how much the inside was heated over fire: light gives spice and wood, heavy gives coffee and smoke.",
+  },
+  {
+    questions: [
+      "Are oak chips cheating?",
+      "oak staves vs barrels",
+      "how does cheap wine get oak flavour",
+      "oak alternatives",
+    ],
+    answer:
+      "No, they are a legal and inexpensive way to add oak flavour, by steeping toasted chips or staves in a tank. A new barrel adds a few pounds or dollars to each bottle, and chips only pennies. The result can taste more obvious and less integrated. If a label says oaked but never mentions barrels, alternatives were probably used.",
+  },
+  {
+    questions: [
+      "How many bottles are in a barrel?",
+      "how big is a wine barrel",
+      "what is a barrique",
+      "what is a foudre or botte",
+    ],
+    answer:
+      "A standard Bordeaux barrel, or barrique, holds 225 litres (59 US gallons), which is 300 bottles or 25 cases. A Burgundy barrel holds 228 litres, a hogshead about 300 and a puncheon 500. Foudres and botti are casks of thousands of litres. The bigger the vessel, the less oak flavour it gives.",
+  },
+  {
+    questions: [
+      "Why use steel, concrete or clay?",
+      "stainless steel vs oak barrel",
+      "what is a concrete egg",
+      "what is amphora or qvevri wine",
+    ],
+    answer:
+      "Each vessel shapes wine differently. Stainless steel is airtight and easy to cool, so it keeps fruit crisp and pure. Concrete and clay hold a steady temperature and admit a little oxygen, softening texture as oak does but without vanilla flavour. A qvevri is a large Georgian clay jar buried in the ground, a type used for 8,000 years.",
+  },
+  {
+    questions: [
+      "What does barrel fermented mean?",
+      "barrel fermented vs barrel aged",
+      "what is elevage",
+      "how long does wine stay in barrel",
+    ],
+    answer:
+      "Barrel fermented means that the juice turned into wine inside oak, rather than being moved there afterwards. Surprisingly, it gives subtler oak flavour and a creamier texture, and it is used mostly for fine whites. The maturing period before bottling is called élevage: typically 6-12 months for oaked whites and 12-24 for serious reds.",
+  },
+  {
+    questions: [
+      "What is bourbon barrel-aged wine?",
+      "wine aged in whiskey barrels",
+      "does bourbon barrel wine contain bourbon",
+      "spirit barrel cabernet",
+    ],
+    answer:
+      "It is wine, usually a ripe Cabernet or Zinfandel, finished for a few months in charred barrels that once held whiskey. They add strong caramel, vanilla and smoke flavours. No spirit is added, but these wines tend to be rich, slightly sweet and around 15% alcohol. They suit barbecue and aren't meant for ageing.",
+  },
+  {
+    questions: [
+      "What is wild yeast fermentation?",
+      "native or indigenous yeast",
+      "wild ferment on a label",
+      "spontaneous vs cultured yeast",
+    ],
+    answer:
+      "A wild, or native, fermentation relies on the yeasts already on the grapes and in the winery, instead of a selected commercial strain. It is slower and less predictable, but several species take part, which can add texture and savoury complexity. Cultured yeast gives clean, reliable results. Excellent wine is made both ways.",
+  },
+  {
+    questions: [
+      "What is chaptalisation?",
+      "do winemakers add sugar",
+      "adding sugar before fermentation",
+      "what is acidification",
+    ],
+    answer:
+      "Chaptalisation is adding sugar to grape juice before or during fermentation to raise the alcohol, not to sweeten the wine, since the yeast consumes it all. It is allowed within limits in cool regions such as Burgundy, and banned in California, Italy and Australia. Warm regions make the opposite correction, acidification, by adding tartaric acid.",
+  },
+  {
+    questions: [
+      "What is appassimento?",
+      "wine from dried grapes",
+      "how is amarone made",
+      "what is passito or straw wine",
+    ],
+    answer:
+      "Appassimento is the Italian method of drying harvested grapes for weeks or months, so that they lose 30-40% of their weight and their sugar and flavour concentrate. Fermented to dryness, they give powerful Amarone, at 15-16% alcohol. With sugar left in, they give sweet passito or straw wines, such as Recioto and Vin Santo.",
+  },
+  {
+    questions: [
+      "What are must, free-run juice and pomace?",
+      "what is press wine",
+      "what happens to grape skins after pressing",
+      "crushing vs pressing",
+    ],
+    answer:
+      "Must is crushed grapes or juice before fermentation. Crushing only splits the berries, while pressing squeezes the liquid from the skins. Free-run drains off without pressure and is the most delicate; press wine is darker and more tannic, and some is often blended back. The leftover skins and seeds, called pomace, are composted or distilled into grappa.",
+  },
+  {
+    questions: [
+      "What is racking?",
+      "why is wine moved between barrels",
+      "what is topping up",
+      "what is the angel's share",
+    ],
+    answer:
+      "Racking is moving wine off its sediment into a clean vessel, which clarifies it and gives it a little air. It happens two to four times for a typical red. Barrels also lose 2-5% a year to evaporation, known as the angel's share, so they are topped up regularly to keep oxygen and vinegar bacteria out.",
+  },
+  {
+    questions: [
+      "What is micro-oxygenation?",
+      "what is reverse osmosis in wine",
+      "what is cold stabilisation",
+      "is wine pasteurised",
+    ],
+    answer:
+      "Micro-oxygenation bubbles tiny doses of oxygen through a tank to soften tannins, mimicking a barrel. It is one of several routine cellar techniques: reverse osmosis removes some alcohol or water, and cold stabilisation chills wine so that crystals form before bottling rather than after. Very little wine is pasteurised, as alcohol, acidity and filtering keep it stable.",
+  },
+  {
+    questions: [
+      "How many grapes go into a bottle?",
+      "how much wine does one vine make",
+      "pounds of grapes per bottle",
+      "bottles per acre or ton",
+    ],
+    answer:
+      "A bottle takes about 1.2 kg (2.6 lb) of grapes, which is roughly 600-800 berries, or five to ten bunches. One vine gives from one to five bottles or so, depending on how it is grown. A tonne of grapes makes around 750-800 bottles, and a hectare of quality vineyard about 5,000-8,000.",
+  },
+  {
+    questions: [
+      "How long does it take to make wine?",
+      "time from harvest to bottle",
+      "how soon is wine released",
+      "when does the new vintage come out",
+    ],
+    answer:
+      "Fermentation takes only one to three weeks, but most wine needs months to settle and mature. Fresh whites and rosés go on sale four to six months after harvest, and oaked reds after 18-30 months. Beaujolais Nouveau is out in about two months, while Brunello and Rioja Gran Reserva must wait five years.",
+  },
+  {
+    questions: [
+      "Do people still tread grapes by foot?",
+      "is grape stomping hygienic",
+      "what is a lagar",
+      "crushing grapes with feet",
+    ],
+    answer:
+      "Yes, a few do, most famously for top Port, which is trodden in shallow granite tanks called lagares. Feet extract colour quickly without breaking the bitter seeds. It is hygienic enough, as treaders wash first, and the alcohol and acidity kill human germs. Nearly all other wine is crushed by machine.",
+  },
+  {
+    questions: [
+      "What is a field blend?",
+      "what is co fermentation",
+      "why add viognier to syrah",
+      "what is gemischter satz",
+    ],
+    answer:
+      "A field blend comes from different grape varieties grown mixed in one vineyard, then picked and fermented together. It survives in the Douro, in old Californian plots and in Vienna's Gemischter Satz. Co-fermentation is the wider term: in Côte-Rôtie, a little white Viognier is fermented with Syrah to lift its perfume and stabilise its colour.",
+  },
+  {
+    questions: [
+      "What is an oxidative style?",
+      "deliberately oxidised wine",
+      "what is vin jaune",
+      "what does sous voile or rancio mean",
+    ],
+    answer:
+      "An oxidative wine is deliberately exposed to air as it matures, trading fresh fruit for flavours of nuts, dried fruit and spice, called rancio when intense. Oloroso Sherry, tawny Port and Madeira are examples. The Jura's vin jaune ages for over six years, mostly under a veil of yeast, sous voile. All keep well once opened.",
+  },
+  {
+    questions: [
+      "What does a winemaker do?",
+      "what is a vintner or vigneron",
+      "what is oenology",
+      "difference between a winery and a vineyard",
+    ],
+    answer:
+      "A winemaker decides when to pick and how to ferment, mature and blend the wine. Oenology is the science of that work, and viticulture the science of growing grapes. A vigneron does both, and a vintner makes or sells wine. The vineyard is where the grapes grow, and the winery is the building where they become wine.",
+  },
+  {
+    questions: [
+      "Can wine be made from other fruit?",
+      "what is fruit wine",
+      "why is wine made from grapes",
+      "is mead sake or cider a wine",
+    ],
+    answer:
+      "Yes, plums, berries and many other fruits ferment into wine, though the label must name the fruit. Grapes dominate because they naturally have the right sugar, acid and tannin, whereas other fruit needs added sugar. Mead is made from honey and cider from apples. Sake, often called rice wine, is brewed from grain, more like beer.",
+  },
+  {
+    questions: [
+      "How are brandy and grappa related to wine?",
+      "is cognac made from wine",
+      "what is distilled wine",
+      "what is grappa or marc",
+    ],
+    answer:
+      "Brandy is wine that has been distilled to about 40% alcohol; Cognac and Armagnac are oak-aged French examples. Grappa and marc are distilled from the skins left after pressing. Unlike wine, they don't improve in the bottle and keep for years once opened. Store them upright, as strong spirit attacks cork.",
+  },
+  {
+    questions: [
+      "How is alcohol-free wine made?",
+      "is non alcoholic wine just grape juice",
+      "what is dealcoholised wine",
+      "is zero alcohol wine any good",
+      "does alcohol free wine contain alcohol",
+    ],
+    answer:
+      "It starts as real wine, and the alcohol is then removed by vacuum distillation, spinning cones or reverse osmosis. Up to 0.5% may remain unless it says 0.0%. Losing alcohol takes away body and aroma, so sugar is often added. Sparkling versions and Riesling are the most convincing. Refrigerate it once open, and drink it within three days.",
+  },
+  {
+    questions: [
+      "How is red wine made?",
+      "red winemaking steps",
+      "why ferment with the skins",
+      "what is the cap in fermentation",
+    ],
+    answer:
+      "Dark grapes are crushed and fermented together with their skins, at about 25-30°C, for one to three weeks. The skins float up as a cap, which is mixed back in to extract colour and tannin. The wine is then pressed, softened by malolactic fermentation and matured in tank or barrel for a few months to two years.",
+  },
+  {
+    questions: [
+      "How is white wine made?",
+      "white winemaking steps",
+      "why is white fermented cold",
+      "what is whole bunch pressing",
+    ],
+    answer:
+      "The grapes are pressed straight away, and the juice is settled and fermented without skins. A cool fermentation, at 12-18°C in steel, preserves fresh fruit aromas, while richer styles ferment in barrels and rest on their lees. Pressing whole bunches gives especially delicate juice. Most whites are filtered and bottled within six to twelve months.",
+  },
+  {
+    questions: [
+      "How do winemakers stop fermentation?",
+      "how is sugar left in wine",
+      "what is sussreserve",
+      "why doesn't sweet wine keep fermenting",
+    ],
+    answer:
+      "They chill the tank to near freezing, add sulphur dioxide and filter out the yeast, leaving some grape sugar unfermented. Adding spirit does the same job in Port. In very sweet juice, the yeast gives up by itself. Another way is to ferment dry and then blend in sterile grape juice, called Süssreserve in Germany.",
+  },
+  {
+    questions: [
+      "Is water added to wine?",
+      "what percentage of wine is water",
+      "do wineries dilute wine",
+      "what is in a glass of wine chemically",
+    ],
+    answer:
+      "Normally not. Wine is about 85% water, but it all comes from the grapes; the rest is 12-14% alcohol, with small amounts of glycerol, acids, sugar, tannin and aroma compounds. California and Australia allow limited water to be added to very sugary juice so that it can ferment fully. The EU forbids dilution.",
+  },
+  {
+    questions: [
+      "What is the difference between wine and grape juice?",
+      "will grape juice turn into wine by itself",
+      "is wine just old grape juice",
+      "wine vs beer what is the difference",
+    ],
+    answer:
+      "Wine is grape juice whose sugar has been fermented into alcohol by yeast. Fresh-pressed juice will start fermenting by itself, but shop juice is pasteurised and simply spoils once open. It is usually made from different grapes, too. Beer differs in being brewed from grain, whose starch must first be turned into sugar.",
+  },
+  {
+    questions: [
+      "How do big brands taste the same every year?",
+      "how is mass produced wine made",
+      "commercial vs small producer wine",
+      "is small production better",
+    ],
+    answer:
+      "They blend wine from many vineyards and regions to a target style, and adjust acidity, sweetness, tannin and oak to match. That gives reliability, at the cost of individuality. Small producers show more of a particular place and season, for better or worse. Size alone doesn't decide quality: Dom Pérignon is made by the million.",
+  },
+  {
+    questions: [
+      "What is reductive winemaking?",
+      "protective vs oxidative handling",
+      "why do some chardonnays smell of gunflint on purpose",
+      "inert gas in the winery",
+    ],
+    answer:
+      "Reductive winemaking keeps oxygen away from the juice and wine, using steel tanks, cold, inert gas and sulphur, to preserve fresh fruit aromas. New Zealand Sauvignon Blanc is the classic result. Taken further, on the lees, it gives the struck-match or gunflint note that many fine Chardonnay producers seek deliberately.",
+  },
+  {
+    questions: [
+      "Why is oak used for barrels?",
+      "can other woods be used for wine",
+      "chestnut or acacia barrels",
+      "what is a cooper",
+      "how much does a barrel cost",
+    ],
+    answer:
+      "Oak is strong, bends without breaking, holds liquid and has flavours that suit wine. Chestnut is more porous and tannic, and acacia is sometimes used for whites. A barrel maker, or cooper, seasons the wood outdoors for two or three years before shaping it over fire. A new French barrel costs around €900-1,200.",
+  },
+  {
+    questions: [
+      "What is retsina?",
+      "wine that tastes of pine",
+      "what is blue wine",
+      "what is ginger or tonic wine",
+    ],
+    answer:
+      "Retsina is a Greek white or rosé flavoured with pine resin during fermentation, an echo of the resin that sealed ancient jars. Good modern versions are subtle and excellent with meze. Other flavoured oddities include blue wine, a sweetened white coloured with dye, and ginger and tonic wines, which are sweet, fortified drinks.",
+  },
+  {
+    questions: [
+      "What does declassified wine mean?",
+      "why would a producer skip a vintage",
+      "what happens to wine that isn't good enough",
+      "what is a cleanskin or shiner",
+    ],
+    answer:
+      "Declassified wine is sold under a humbler name than it is entitled to, because the vines are young, the year was weak or there is too much of it. Barolo may become Langhe Nebbiolo, for instance, and can be a bargain. Surplus is also sold in bulk, or as unlabelled bottles called cleanskins or shiners.",
+  },
+  {
+    questions: [
+      "What is a garage or urban winery?",
+      "what is a garagiste",
+      "what is custom crush",
+      "do all wineries grow their own grapes",
+    ],
+    answer:
+      "They are wineries without grand estates. Many producers buy grapes from growers, and an urban winery trucks them into town. Garagiste began as a nickname for tiny Bordeaux producers of rich, costly reds in the 1990s. At a custom crush facility, anyone can rent equipment and staff to make wine under their own label.",
+  },
+  {
+    questions: [
+      "What is a barrel tasting?",
+      "what is a barrel sample",
+      "why do critics give score ranges",
+      "tasting unfinished wine",
+    ],
+    answer:
+      "A barrel tasting samples wine that is still maturing, drawn out with a tube called a thief. It is often cloudy, tannic and oaky, and may not be the final blend, which is why critics give a range such as 92-94. Look for concentration and balance rather than charm, and expect the bottled wine to differ.",
+  },
+  {
+    questions: [
+      "What is glycerol?",
+      "what makes wine thick or syrupy",
+      "what is dry extract",
+      "viscosity in wine",
+    ],
+    answer:
+      "Glycerol is a slightly sweet by-product of fermentation, present at about 5-10 grams a litre, and far more in wines made with noble rot. It is often credited for a rich texture, but at normal levels alcohol and sugar matter more. Dry extract is everything that would be left if the wine evaporated, and adds to its sense of substance.",
+  },
+  {
+    questions: [
+      "Which acids are in wine?",
+      "tartaric malic and lactic acid",
+      "is there citric acid in wine",
+      "do winemakers add acid",
+    ],
+    answer:
+      "Mainly tartaric acid, which is characteristic of grapes, and malic, the acid of green apples. Softer lactic acid replaces malic in most reds, and there are traces of citric, succinic and acetic. Grapes lose acid as they ripen, so winemakers in hot regions often add tartaric to keep the wine fresh and stable.",
+  },
+  {
+    questions: [
+      "What are polyphenols and anthocyanins?",
+      "what are phenolics",
+      "pigments in grape skins",
+      "why are some reds more purple than others",
+    ],
+    answer:
+      "Polyphenols, or phenolics, are a family of compounds from grape skins, seeds and stems that give wine colour, bitterness and grip. Tannins are one kind, and anthocyanins, the red and purple pigments, are another. Thick-skinned grapes and long maceration give more. High-acid wines look redder, and low-acid ones more purple or blue.",
+  },
+  {
+    questions: [
+      "Does wine keep fermenting in the bottle?",
+      "is wine alive",
+      "what is secondary fermentation",
+      "is wine a probiotic",
+    ],
+    answer:
+      "Not normally. Still wine is bottled after fermentation has finished, and most is filtered, so it has few living microbes; the changes that come with age are chemical. Secondary fermentation refers either to the deliberate one that makes sparkling wine or to malolactic conversion. If it happens by accident in the bottle, it is a fault.",
+  },
+  {
+    questions: [
+      "How do winemakers decide on a blend?",
+      "when are wines blended",
+      "can wines from different years or regions be blended",
+      "what does petit verdot add",
+    ],
+    answer:
+      "They usually ferment each grape and plot separately, then taste trial blends a few months after harvest, adjusting by a few percent at a time. Each part has a job: in Bordeaux, Cabernet gives structure, Merlot flesh and Petit Verdot colour and spice. Most rules also allow up to 15% from another vintage.",
+  },
+  {
+    questions: [
+      "What is piquette?",
+      "wine made from leftover grape skins",
+      "what is federweisser or sturm",
+      "what is vino novello",
+    ],
+    answer:
+      "Piquette is a light, often fizzy drink of about 5-8% alcohol, made by adding water to pressed grape skins and fermenting them again. It was traditionally given to vineyard workers. Other harvest-time drinks include Federweisser or Sturm, which is sweet juice that is still fermenting, and vino novello, Italy's answer to Beaujolais Nouveau.",
+  },
+];

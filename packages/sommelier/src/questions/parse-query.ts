@@ -1,0 +1,65 @@
+import { tokenizeText } from "@corkwell/domain/text";
+import {
+  COLOUR_GROUPS,
+  GENERIC_WORDS,
+  RELATED_WORD_GROUPS,
+} from "../knowledge/explanations/search-vocabulary";
+import { correctSpelling } from "./correct-spelling";
+import { getExplanationIndex } from "./explanation-index";
+import { convertWordsToTerms, extractTerms } from "./search-terms";
+
+export interface QueryTerm {
+  term: string;
+  weight: number;
+  relatedTerms: string[];
+}
+
+/** Bounds the search time. The last terms are kept, since a question follows its background. */
+const MAX_TERM_COUNT = 40;
+const SHORT_QUERY_TERM_COUNT = 7;
+const GENERIC_TERM_FACTOR = 0.55;
+/** Keeps one rare word from outweighing the rest of a question. */
+const DOCUMENT_COUNT_SMOOTHING = 6;
+
+const genericTerms = new Set(GENERIC_WORDS.flatMap(extractTerms));
+const relatedTermGroups = RELATED_WORD_GROUPS.map((group) => group.flatMap(extractTerms));
+const colourTermGroups = COLOUR_GROUPS.map((group) => group.flatMap(extractTerms));
+
+export function isGenericTerm(term: string): boolean {
+  return genericTerms.has(term);
+}
+
+/** Returns the smoothed inverse document frequency of `term`, reduced for generic words. */
+export function getTermWeight(term: string): number {
+  const { entries, documentCounts } = getExplanationIndex();
+  const documentCount = (documentCounts.get(term) ?? 0) + DOCUMENT_COUNT_SMOOTHING;
+  const weight = Math.log(1 + entries.length / documentCount);
+  return isGenericTerm(term) ? weight * GENERIC_TERM_FACTOR : weight;
+}
+
+function findRelatedTerms(term: string): string[] {
+  const siblingTerms = relatedTermGroups.filter((group) => group.includes(term)).flat();
+  const colourTerms = colourTermGroups
+    .filter((group) => group.includes(term))
+    .flatMap((group) => group.slice(0, 1));
+  return [...siblingTerms, ...colourTerms].filter((relatedTerm) => relatedTerm !== term);
+}
+
+function correctUnknownWord(word: string): string {
+  const { documentCounts, dictionary } = getExplanationIndex();
+  const isKnown = convertWordsToTerms([word]).every((term) => documentCounts.has(term));
+  return isKnown ? word : correctSpelling(word, dictionary);
+}
+
+/** Returns the distinct weighted search terms of `text`, with typos corrected. */
+export function parseQuery(text: string): QueryTerm[] {
+  const terms = convertWordsToTerms(tokenizeText(text).map(correctUnknownWord));
+  // In a long message, a word that no phrasing uses is more likely background than subject.
+  const backgroundFactor = Math.min(1, SHORT_QUERY_TERM_COUNT / terms.length) ** 2;
+  return [...new Set(terms.slice(-MAX_TERM_COUNT))].map((term) => ({
+    term,
+    weight:
+      getTermWeight(term) * (getExplanationIndex().phrasingTerms.has(term) ? 1 : backgroundFactor),
+    relatedTerms: findRelatedTerms(term),
+  }));
+}
