@@ -30,13 +30,13 @@ function createFoods(role: FoodRole, entries: readonly FoodEntry[], country?: st
 }
 
 export const DISHES: readonly Food[] = [
-  ...createFoods("dish", FRENCH_DISHES, "France"),
-  ...createFoods("dish", ITALIAN_DISHES, "Italy"),
-  ...createFoods("dish", SPANISH_DISHES, "Spain"),
-  ...createFoods("dish", PORTUGUESE_DISHES, "Portugal"),
-  ...createFoods("dish", BRITISH_DISHES, "United Kingdom"),
+  ...createFoods("dish", FRENCH_DISHES, "FR"),
+  ...createFoods("dish", ITALIAN_DISHES, "IT"),
+  ...createFoods("dish", SPANISH_DISHES, "ES"),
+  ...createFoods("dish", PORTUGUESE_DISHES, "PT"),
+  ...createFoods("dish", BRITISH_DISHES, "GB"),
   ...createFoods("dish", CENTRAL_EUROPEAN_DISHES),
-  ...createFoods("dish", GREEK_DISHES, "Greece"),
+  ...createFoods("dish", GREEK_DISHES, "GR"),
   ...createFoods("dish", MIDDLE_EASTERN_DISHES),
   ...createFoods("dish", AFRICAN_DISHES),
   ...createFoods("dish", SOUTH_ASIAN_DISHES),
@@ -44,9 +44,9 @@ export const DISHES: readonly Food[] = [
   ...createFoods("dish", JAPANESE_DISHES),
   ...createFoods("dish", KOREAN_DISHES),
   ...createFoods("dish", SOUTHEAST_ASIAN_DISHES),
-  ...createFoods("dish", NORTH_AMERICAN_DISHES, "United States"),
+  ...createFoods("dish", NORTH_AMERICAN_DISHES, "US"),
   ...createFoods("dish", LATIN_AMERICAN_DISHES),
-  ...createFoods("dish", OCEANIAN_DISHES, "Australia"),
+  ...createFoods("dish", OCEANIAN_DISHES, "AU"),
 ];
 
 /** The parts from which an unlisted dish is resolved, and which modify a listed one. */

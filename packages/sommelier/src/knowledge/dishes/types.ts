@@ -44,7 +44,7 @@ export interface FoodEntry {
   classics: readonly ClassicWineId[];
   /** The name of the wine region that the dish comes from. */
   region?: string;
-  /** English name of the wine-producing country that the dish comes from. */
+  /** ISO 3166 alpha-2 code of the wine-producing country that the dish comes from. */
   country?: string;
 }
 

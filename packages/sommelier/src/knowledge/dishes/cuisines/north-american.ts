@@ -332,7 +332,7 @@ export const NORTH_AMERICAN_DISHES: readonly FoodEntry[] = [
     classics: ["albarino", "dry-riesling", "dry-rose", "dry-sparkling"],
   },
   {
-    names: ["po' boy", "po boy"],
+    names: ["po' boy"],
     base: "shellfish",
     weight: 3,
     traits: ["fried"],

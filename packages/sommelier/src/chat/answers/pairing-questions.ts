@@ -1,0 +1,109 @@
+import { resolveDish } from "../../pairing/resolve-dish";
+import { MIN_SUITABLE_SCORE, scorePairing } from "../../pairing/score-pairing";
+import { hasStyle, type Dish, type Pairing } from "../../pairing/types";
+import { createPattern } from "../parsing/patterns";
+import {
+  describeClassics,
+  describeDrawback,
+  joinClauses,
+} from "../recommendations/recommendation-wording";
+import { buildRequest } from "../recommendations/request";
+import { resolveRequest } from "../recommendations/score-request";
+import type { Reply, Turn } from "../types";
+import { createTopicCards, type WineTopic } from "../wine-topics";
+import { describeRating, describeWindowCaveat, joinSentences } from "../wording";
+import { findTopics } from "./find-topics";
+import { describeTaste } from "./wine-descriptions";
+
+const MIN_GOOD_SCORE = 68;
+const MIN_FAVOURITE_TASTE_SCORE = 75;
+const REASON_PATTERN = createPattern(
+  "why( did you| do you)?( (pick|choose|recommend|suggest))?|how come|explain (that|the choice)|(?<=why .*)(work|match|choice)",
+);
+const PAIRING_CHECK_PATTERN = createPattern(
+  "(?<=^|, |and |but )(does|do|would|will|is|are|can|could|should)(?= .* with )",
+);
+const PAIRING_VERB_PATTERN = createPattern(
+  "go|work|pair|match|good|ok|okay|fine|alright|drink|serve|open|have",
+);
+
+function describeVerdict({ label }: WineTopic, dish: Dish, pairing: Pairing): string {
+  if (pairing.score < MIN_SUITABLE_SCORE) {
+    return joinSentences(
+      `I would not serve ${label} with ${dish.name}: ${pairing.drawback ?? "neither does much for the other"}.`,
+      describeClassics(dish),
+    );
+  }
+  const isGood = pairing.score >= MIN_GOOD_SCORE;
+  const quality = pairing.isClassic ? "classic" : "good";
+  return joinSentences(
+    isGood
+      ? `${label} is a ${quality} match for ${dish.name}.`
+      : `${label} works with ${dish.name}, though it is not the ideal match.`,
+    joinClauses(pairing.reasons),
+    joinClauses(pairing.reasons.slice(2)),
+    describeDrawback(pairing),
+    !isGood && describeClassics(dish),
+  );
+}
+
+/** Answers "why that one?" and "why not the Barolo?" from the rules that fired. */
+export function explainRecommendation(turn: Turn): Reply | null {
+  const { message, state, context } = turn;
+  if (!state.request || !REASON_PATTERN.test(message.template)) return null;
+  const { candidateLists, unexplainedWords } = findTopics(turn, [REASON_PATTERN]);
+  const topic = candidateLists[0]?.[0];
+  if (!topic || !hasStyle(topic.identity) || unexplainedWords.length > 0) return null;
+
+  const { identity, cellarWine } = topic;
+  const { dish, occasion, formality } = resolveRequest(state.request);
+  const text = joinSentences(
+    dish ? describeVerdict(topic, dish, scorePairing(dish, identity)) : describeTaste(topic),
+    !dish &&
+      occasion?.styles.includes(identity.style.quizStyle) &&
+      `That style suits ${occasion.label}.`,
+    context.scoreTaste(identity) >= MIN_FAVOURITE_TASTE_SCORE && "It is also close to your taste.",
+    cellarWine && describeRating(cellarWine, context),
+    cellarWine && describeWindowCaveat(cellarWine, context),
+    cellarWine &&
+      formality === "casual" &&
+      "I left your prized and too-young bottles for another day.",
+  );
+  return {
+    kind: "answer",
+    paragraphs: [{ text, ...createTopicCards([topic]) }],
+    suggestions: ["How do I serve it?", "What does it taste like?", "Something else"],
+    stateChanges: { focusedWine: topic.reference },
+  };
+}
+
+/** Answers "does Malbec go with oysters?". */
+export function checkPairing(turn: Turn): Reply | null {
+  const { message, state, context } = turn;
+  if (
+    ![PAIRING_CHECK_PATTERN, PAIRING_VERB_PATTERN].every((pattern) =>
+      pattern.test(message.template),
+    )
+  )
+    return null;
+  if (/\b(anything|something|what|which)\b/.test(message.text)) return null;
+  const dish = resolveDish(message.foodNames);
+  if (!dish) return null;
+  const { candidateLists, unexplainedWords } = findTopics(turn, [PAIRING_VERB_PATTERN]);
+  const topic = candidateLists.length === 1 ? candidateLists[0]?.[0] : undefined;
+  if (!topic || !hasStyle(topic.identity) || unexplainedWords.length > 0) return null;
+  return {
+    kind: "answer",
+    paragraphs: [
+      {
+        text: describeVerdict(topic, dish, scorePairing(dish, topic.identity)),
+        ...createTopicCards([topic]),
+      },
+    ],
+    suggestions: [`What should I open with ${dish.name}?`, "How do I serve it?"],
+    stateChanges: {
+      focusedWine: topic.reference,
+      request: { ...buildRequest(message, state, context), wishes: [] },
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { takeDistinct } from "../../pairing/take-distinct";
+import { hasStyle, type StyledIdentity } from "../../pairing/types";
+import { CATALOG_ENTRIES } from "../catalog-entries";
+import { formatPurchase } from "../recommendations/recommendation-wording";
+import { CHEAPER_PATTERN, INEXPENSIVE_PATTERN } from "../recommendations/request";
+import type { CellarWine, Paragraph, Turn } from "../types";
+import { matchesCriteria } from "../wine-criteria";
+import type { WineTopic } from "../wine-topics";
+import { formatBoldName, joinSentences } from "../wording";
+
+const STRUCTURE_LEVELS = ["body", "acidity", "tannin", "oak", "intensity"] as const;
+const MAX_CELLAR_DISTANCE = 4;
+const PURCHASE_COUNT = 3;
+
+type Candidate = Pick<CellarWine, "identity" | "wineKey" | "priceEur">;
+
+function hasSameGrape(left: StyledIdentity, right: StyledIdentity): boolean {
+  return left.grapes.length > 0 && left.grapes[0] === right.grapes[0];
+}
+
+function measureDistance(left: StyledIdentity, right: StyledIdentity): number {
+  const structureDistance = STRUCTURE_LEVELS.reduce(
+    (sum, level) => sum + Math.abs(left.style[level] - right.style[level]),
+    0,
+  );
+  const missingFlavourCount = left.style.flavours.filter(
+    (flavour) => !right.style.flavours.includes(flavour),
+  ).length;
+  return (
+    structureDistance +
+    2 * Math.abs(left.sweetness - right.sweetness) +
+    missingFlavourCount +
+    (hasSameGrape(left, right) ? 0 : 2)
+  );
+}
+
+/** Names the closest wines in the catalog, and the closest in the cellar if one is near. */
+export function describeSimilarWines(topic: WineTopic, { message, context }: Turn): Paragraph[] {
+  const { identity, reference, label } = topic;
+  if (!hasStyle(identity)) return [];
+  const priceEur = topic.priceEur ?? identity.style.priceBandEur[0];
+  const rankCandidates = <Wine extends Candidate>(
+    wines: readonly Wine[],
+  ): { wine: Wine; distance: number }[] =>
+    wines
+      .flatMap((wine) => {
+        const isTopic =
+          "subject" in reference
+            ? matchesCriteria(wine.identity, reference.subject)
+            : wine.wineKey === topic.wineKey;
+        if (isTopic || !hasStyle(wine.identity) || wine.identity.colour !== identity.colour)
+          return [];
+        const priceDistance = Math.abs(Math.log2(wine.priceEur / priceEur));
+        return { wine, distance: measureDistance(identity, wine.identity) + priceDistance };
+      })
+      .sort((left, right) => left.distance - right.distance);
+
+  const isCheaper = CHEAPER_PATTERN.test(message.text) || INEXPENSIVE_PATTERN.test(message.text);
+  const maxEur = message.budget?.maxEur ?? (isCheaper ? priceEur : Infinity);
+  const entries = rankCandidates(
+    CATALOG_ENTRIES.filter(({ wine }) => wine.priceBandEur.max <= maxEur),
+  ).map(({ wine }) => wine);
+  const paragraphs: Paragraph[] = takeDistinct(
+    entries,
+    (entry) => entry.identity.style,
+    PURCHASE_COUNT,
+  ).map((entry, index) => ({
+    text: joinSentences(
+      `${index === 0 ? `If you like ${label}, try` : "Or"} the ${formatPurchase(entry, context)}.`,
+      entry.wine.description,
+    ),
+    winesToBuy: [
+      {
+        wine: entry.wine,
+        reason: hasSameGrape(identity, entry.identity) ? "Same grape" : "Similar style",
+      },
+    ],
+  }));
+
+  const [closest] = rankCandidates(context.cellar);
+  if (closest && closest.distance <= MAX_CELLAR_DISTANCE) {
+    const { wine } = closest;
+    paragraphs.push({
+      text: `The closest in your own cellar is the ${formatBoldName(wine.bottle)}.`,
+      bottles: [{ wine }],
+    });
+  }
+  return paragraphs;
+}

@@ -1,0 +1,110 @@
+import { findFoodMentions, getFood } from "../../pairing/food-lookup";
+import { findProducerMentions } from "../../wine/mentions";
+import type { WineCriterion } from "../types";
+import { findCriterionMentions } from "./criterion-mentions";
+import { createPattern, createWordSet } from "./patterns";
+
+interface Span {
+  start: number;
+  end: number;
+}
+export type ClauseMention = Span &
+  ({ type: "food"; name: string } | { type: "wine"; criterion: WineCriterion });
+
+const NEGATION_AT_END = new RegExp(
+  `${
+    createPattern(
+      "no|not|non|never|nothing|without|neither|except|avoid\\w*|skip|minus|less|too|hates?|dislikes?|loathes?",
+      "(anything|everything) but|instead of|(other|rather) than|apart from|allergic|(bored|sick|tired) of|gone off",
+    ).source
+  }$`,
+);
+/** Words that may stand between a negation and what it negates: "does not really like". */
+const NEGATION_SCOPE_WORDS = createWordSet(
+  "or nor and a an any the very so that really much more overly anything something wine wines",
+  "like want fancy drink do eat having have stand keen on into fan of to in mood for huge",
+);
+const WINE_NOUNS = createWordSet("wine wines bottle bottles one ones");
+const INDEFINITE_PRONOUNS = createWordSet("something anything nothing");
+const RECIPE_NOUNS = createWordSet(
+  "sauce jus reduction glaze dressing marinade gravy vinegar braised poached",
+);
+
+function selectLongestSpans<Item extends Span>(candidates: readonly Item[]): Item[] {
+  const selected: Item[] = [];
+  const getLength = ({ start, end }: Span): number => end - start;
+  for (const candidate of candidates.toSorted(
+    (left, right) => getLength(right) - getLength(left),
+  )) {
+    const isOverlapping = selected.some(
+      ({ start, end }) => start < candidate.end && candidate.start < end,
+    );
+    if (!isOverlapping) selected.push(candidate);
+  }
+  return selected.sort((left, right) => left.start - right.start);
+}
+
+/**
+ * Finds the foods and wine criteria of one clause. Many words can be either: compare "Italian
+ * food" with "an Italian red", "red cabbage" with "a red", and "Oyster Bay" with "oysters".
+ */
+export function findClauseMentions(tokens: readonly string[]): ClauseMention[] {
+  const wines = findCriterionMentions(tokens).map(
+    ({ start, end, value }) => ({ type: "wine", start, end, criterion: value }) as const,
+  );
+  const producers = findProducerMentions(tokens.join(" ")).filter(
+    ({ start, end }) => end - start > 1,
+  );
+  const isWineAdjective = ({ start, end }: Span, name: string): boolean => {
+    const { base, role } = getFood(name);
+    if (base !== undefined) return false;
+    if (role === "cuisine" && INDEFINITE_PRONOUNS.has(tokens[start - 1] ?? "")) {
+      return wines.some((wine) => wine.start === start);
+    }
+    return WINE_NOUNS.has(tokens[end] ?? "") || finalWineStarts.has(end);
+  };
+  const foodMentions = findFoodMentions(tokens).filter(
+    (food) =>
+      !producers.some(
+        ({ start, end }) =>
+          start <= food.start && food.end <= end && end - start > food.end - food.start,
+      ),
+  );
+  const finalWineStarts = new Set(
+    wines
+      .filter(
+        (wine) => !foodMentions.some(({ start }) => start === wine.start || start === wine.end),
+      )
+      .map(({ start }) => start),
+  );
+  const foods = foodMentions
+    .filter((mention) => !isWineAdjective(mention, mention.value))
+    .map(({ start, end, value }) => ({ type: "food", start, end, name: value }) as const);
+
+  const mentions = selectLongestSpans<ClauseMention>([...foods, ...wines]);
+  const foodStarts = mentions.filter(({ type }) => type === "food").map(({ start }) => start);
+  const dishStart = tokens.lastIndexOf("with", foodStarts[0] ?? 0);
+  const isPartOfRecipe = ({ start, end }: Span): boolean =>
+    foodStarts.length > 0 &&
+    (foodStarts.includes(end) ||
+      RECIPE_NOUNS.has(tokens[end] ?? "") ||
+      tokens[start - 1] === "in" ||
+      (dishStart >= 0 && dishStart < start && start < (foodStarts[0] ?? 0)));
+  return mentions.filter((mention) => mention.type === "food" || !isPartOfRecipe(mention));
+}
+
+/** A negation reaches across a list of the same type: "no reds or rosés". */
+export function isNegated(
+  tokens: readonly string[],
+  mentions: readonly ClauseMention[],
+  mention: ClauseMention,
+): boolean {
+  for (let end = mention.start; end > 0; end -= 1) {
+    if (NEGATION_AT_END.test(tokens.slice(Math.max(0, end - 2), end).join(" "))) return true;
+    const isListItem = mentions.some(
+      (other) => other.type === mention.type && other.start < end && end <= other.end,
+    );
+    if (!isListItem && !NEGATION_SCOPE_WORDS.has(tokens[end - 1] ?? "")) return false;
+  }
+  return false;
+}

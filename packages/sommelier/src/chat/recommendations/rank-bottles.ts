@@ -1,0 +1,93 @@
+import { isDrinkSoon } from "@corkwell/domain/cellar-filter";
+import { getWindowStatus, type WindowStatus } from "@corkwell/domain/window-status";
+import { hasOwnWindow } from "../cellar-wine";
+import type { CellarWine, ChatContext } from "../types";
+import {
+  matchWine,
+  selectBestMatches,
+  type ResolvedRequest,
+  type WineMatch,
+} from "./score-request";
+
+const PRIZED_PRICE_EUR = 50;
+const EVERYDAY_PRICE_EUR = 20;
+const WINDOW_POINTS: Record<WindowStatus, number> = {
+  ready: 0,
+  unknown: 0,
+  past: -6,
+  too_young: -14,
+};
+/** A window estimated from the style is less certain than one that the user saved. */
+const ESTIMATED_WINDOW_WEIGHT = 0.4;
+const DRINK_SOON_POINTS = 1.5;
+const POINTS_PER_RATING_STAR = 4;
+const NEUTRAL_RATING = 3.5;
+/** Points for each doubling of the price above an everyday bottle's. */
+const POINTS_PER_PRICE_DOUBLING = { casual: -3, neutral: -0.75, special: 3 };
+const BELOW_BUDGET_POINTS = -15;
+
+export interface BottleMatch extends WineMatch {
+  wine: CellarWine;
+  wineKey: string;
+}
+
+export interface BottleRanking {
+  matches: BottleMatch[];
+  /** True if a suitable bottle was left out for being too prized or too young for the occasion. */
+  hasReservedBottle: boolean;
+}
+
+function isReserved(
+  { priceEur, window }: CellarWine,
+  request: ResolvedRequest,
+  currentYear: number,
+): boolean {
+  if (request.formality !== "casual") return false;
+  const isPrized = priceEur >= PRIZED_PRICE_EUR && !request.budget?.minEur;
+  return isPrized || getWindowStatus(window, currentYear) === "too_young";
+}
+
+function scoreBottle(
+  wine: CellarWine,
+  { formality, budget }: ResolvedRequest,
+  context: ChatContext,
+): number {
+  const { window, priceEur } = wine;
+  const windowPoints = isDrinkSoon(window, context.currentYear)
+    ? DRINK_SOON_POINTS
+    : WINDOW_POINTS[getWindowStatus(window, context.currentYear)];
+  const rating = context.ratingsByWineKey.get(wine.wineKey)?.score ?? NEUTRAL_RATING;
+  const priceDoublings = Math.min(3, Math.max(-1, Math.log2(priceEur / EVERYDAY_PRICE_EUR)));
+  return (
+    windowPoints * (hasOwnWindow(wine.bottle) ? 1 : ESTIMATED_WINDOW_WEIGHT) +
+    (rating - NEUTRAL_RATING) * POINTS_PER_RATING_STAR +
+    priceDoublings * POINTS_PER_PRICE_DOUBLING[formality] +
+    (priceEur < (budget?.minEur ?? 0) ? BELOW_BUDGET_POINTS : 0)
+  );
+}
+
+/** Considers every bottle in stock. Bottles with the same identity share one pairing score. */
+export function rankBottles(request: ResolvedRequest, context: ChatContext): BottleRanking {
+  const matchesByIdentity = new Map<string, WineMatch | null>();
+  const rejectedWineKeys = new Set(request.rejectedWineKeys);
+  const maxEur = request.budget?.maxEur ?? Infinity;
+  const matches: BottleMatch[] = [];
+  let hasReservedBottle = false;
+
+  for (const wine of context.cellar) {
+    const { wineKey, identityKey } = wine;
+    if (wine.priceEur > maxEur || rejectedWineKeys.has(wineKey)) continue;
+    if (!matchesByIdentity.has(identityKey)) {
+      matchesByIdentity.set(identityKey, matchWine(wine.identity, request, context));
+    }
+    const match = matchesByIdentity.get(identityKey);
+    if (!match) continue;
+    if (isReserved(wine, request, context.currentYear)) {
+      hasReservedBottle = true;
+      continue;
+    }
+    const score = match.score + scoreBottle(wine, request, context);
+    matches.push({ identity: match.identity, pairing: match.pairing, score, wine, wineKey });
+  }
+  return { matches: selectBestMatches(matches), hasReservedBottle };
+}

@@ -1,0 +1,180 @@
+import { convertPriceBand, formatMoney, formatPriceBand } from "@corkwell/domain/money";
+import type { WineColour } from "@corkwell/domain/wine";
+import { CLASSIC_WINES } from "../../knowledge/dishes/classic-wines";
+import type { Dish, Pairing } from "../../pairing/types";
+import type { ChatContext, Paragraph } from "../types";
+import { formatWishes } from "../wine-criteria";
+import {
+  describeRating,
+  describeServing,
+  describeWindowCaveat,
+  formatBoldName,
+  formatCount,
+  formatList,
+  formatLocation,
+  joinSentences,
+} from "../wording";
+import type { BottleMatch } from "./rank-bottles";
+import type { CatalogMatch } from "./rank-catalog";
+import type { ResolvedRequest, WineMatch } from "./score-request";
+
+const GUESTS_PER_BOTTLE = 2;
+const COLOUR_NOUNS: Record<WineColour, string> = {
+  red: "a red",
+  white: "a white",
+  rose: "a rosé",
+  sparkling: "bubbles",
+  dessert: "a dessert wine",
+  fortified: "something fortified",
+};
+
+export function joinClauses(clauses: readonly string[]): string | null {
+  return clauses.length === 0 ? null : `${clauses.slice(0, 2).join(", and ")}.`;
+}
+
+export function describeClassics({ classics }: Dish): string | null {
+  const names = classics.slice(0, 4).map(({ id }) => CLASSIC_WINES[id].name);
+  return names.length < 2 ? null : `The classic matches are ${formatList(names)}.`;
+}
+
+export function describeDrawback(pairing: Pairing | null): string | null {
+  return pairing?.drawback && !pairing.isClassic ? `The catch: ${pairing.drawback}.` : null;
+}
+
+/** Leaves out the reasons that were given for `earlierMatches`. */
+function describeReasons(
+  { pairing, identity }: WineMatch,
+  earlierMatches: readonly WineMatch[],
+): string {
+  const givenReasons = earlierMatches.flatMap((match) => match.pairing?.reasons.slice(0, 2) ?? []);
+  const reasons = pairing?.reasons.filter((reason) => !givenReasons.includes(reason)) ?? [];
+  const reasonCount = earlierMatches.length === 0 ? 2 : 1;
+  return (
+    joinClauses(reasons.slice(0, reasonCount)) ??
+    `Expect ${formatList(identity.style.aromas.slice(0, 3))}.`
+  );
+}
+
+/** Returns an opening such as "with the roast lamb, ", or "". */
+function formatPurpose({ dish, occasion }: ResolvedRequest): string {
+  if (dish) return `with ${dish.name}, `;
+  return occasion ? `for ${occasion.label}, ` : "";
+}
+
+function describeBottleCount({ guestCount }: ResolvedRequest, quantity = Infinity): string | null {
+  const bottleCount = Math.ceil((guestCount ?? 0) / GUESTS_PER_BOTTLE);
+  if (bottleCount < 2) return null;
+  const shortfall = quantity < bottleCount ? `; you have ${quantity} of this one` : "";
+  return `For ${guestCount} people, allow ${formatCount(bottleCount, "bottle")}${shortfall}.`;
+}
+
+function createBottleCards({ wine, score }: BottleMatch): Paragraph["bottles"] {
+  return [{ wine, matchScore: Math.min(99, Math.max(1, Math.round(score))) }];
+}
+
+function describeFirstBottle(
+  match: BottleMatch,
+  request: ResolvedRequest,
+  context: ChatContext,
+): Paragraph[] {
+  const { wine, identity, pairing } = match;
+  const location = formatLocation(wine, context);
+  const choiceText = joinSentences(
+    `${formatPurpose(request)}open the ${formatBoldName(wine.bottle)}.`,
+    pairing ? describeReasons(match, []) : identity.style.description,
+    describeDrawback(pairing),
+    describeRating(wine, context),
+    describeWindowCaveat(wine, context),
+  );
+  const servingText = joinSentences(
+    location && `You will find it in ${location}.`,
+    describeServing(identity.style, wine.bottle.vintage, context),
+    describeBottleCount(request, wine.bottle.quantity),
+  );
+  return [{ text: choiceText }, { text: servingText, bottles: createBottleCards(match) }];
+}
+
+function introduceAlternative(
+  { identity }: WineMatch,
+  earlierMatches: readonly WineMatch[],
+): string {
+  const { colour } = identity.style;
+  const colours = new Set(earlierMatches.map((match) => match.identity.style.colour));
+  if (colours.has(colour)) return earlierMatches.length === 1 ? "Next best is the" : "Or try the";
+  return colours.size === 1
+    ? `If you would rather have ${COLOUR_NOUNS[colour]}, try the`
+    : `For ${COLOUR_NOUNS[colour]}, there is the`;
+}
+
+export function describeBottles(
+  matches: readonly BottleMatch[],
+  request: ResolvedRequest,
+  context: ChatContext,
+): Paragraph[] {
+  return matches.flatMap((match, index) => {
+    if (index === 0) return describeFirstBottle(match, request, context);
+    const earlierMatches = matches.slice(0, index);
+    const text = joinSentences(
+      `${introduceAlternative(match, earlierMatches)} ${formatBoldName(match.wine.bottle)}.`,
+      describeReasons(match, earlierMatches),
+      describeWindowCaveat(match.wine, context),
+    );
+    return { text, bottles: createBottleCards(match) };
+  });
+}
+
+export function createPurchaseCards({
+  wine,
+  identity,
+  pairing,
+}: CatalogMatch): Paragraph["winesToBuy"] {
+  return [{ wine, reason: pairing?.isClassic ? "A classic match" : identity.style.name }];
+}
+
+export function formatPurchase(
+  { wine }: Pick<CatalogMatch, "wine">,
+  { currency }: ChatContext,
+): string {
+  return `${formatBoldName(wine)}, usually ${formatPriceBand(wine.priceBandEur, currency)}`;
+}
+
+export function describePurchases(
+  matches: readonly CatalogMatch[],
+  request: ResolvedRequest,
+  context: ChatContext,
+): Paragraph[] {
+  return matches.map((match, index) => {
+    const purchase = formatPurchase(match, context);
+    const text =
+      index === 0
+        ? joinSentences(
+            `${formatPurpose(request)}buy the ${purchase}.`,
+            match.wine.description,
+            match.pairing && describeReasons(match, []),
+            describeDrawback(match.pairing),
+            request.occasionId !== "gift" && describeServing(match.identity.style, null, context),
+            describeBottleCount(request),
+          )
+        : joinSentences(
+            `${introduceAlternative(match, matches.slice(0, index))} ${purchase}.`,
+            match.wine.description,
+          );
+    return { text, winesToBuy: createPurchaseCards(match) };
+  });
+}
+
+/** Returns a noun phrase such as "red wine under €20 that suits oysters". */
+export function formatRequest(
+  { wishes, budget, dish }: ResolvedRequest,
+  context: ChatContext,
+): string {
+  const limit =
+    budget?.maxEur && convertPriceBand({ min: 0, max: budget.maxEur }, context.currency);
+  return [
+    formatWishes(wishes),
+    limit && `under ${formatMoney(limit.max, limit.currency)}`,
+    dish ? `that suits ${dish.name}` : "that fits",
+  ]
+    .filter(Boolean)
+    .join(" ");
+}

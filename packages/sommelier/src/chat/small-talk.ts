@@ -1,0 +1,39 @@
+import type { Reply, Turn } from "./types";
+
+export const STARTER_PROMPTS = [
+  "What should I open tonight?",
+  "What goes with roast chicken?",
+  "What should I drink soon?",
+];
+
+const SMALL_TALK: readonly { pattern: RegExp; text: string; suggestions: string[] }[] = [
+  {
+    pattern:
+      /^(hi|hello|hey|hiya|good (morning|afternoon|evening))( there| sommelier)?( , how are you)?$/,
+    text: "Hello. Tell me what you are eating or planning, and I will find you a bottle.",
+    suggestions: STARTER_PROMPTS,
+  },
+  {
+    pattern:
+      /^(help( me)?|what (can|do) you do|what can i ask( you)?|who are you|how does this work)$/,
+    text: "I can choose a bottle from your cellar for a dish or an occasion, suggest wines to buy within a budget, and answer questions about your bottles or about wine in general.",
+    suggestions: STARTER_PROMPTS,
+  },
+  {
+    pattern:
+      /^((ok|okay|great|perfect|lovely|cool|brilliant|sounds good|thanks|thank you|thx|ta|cheers|bye|so much|a lot|,)( |$))+$/,
+    text: "My pleasure. Enjoy it.",
+    suggestions: [],
+  },
+];
+
+/** Small talk is a clarification, so it costs no turn. */
+export function answerSmallTalk({ message }: Turn): Reply | null {
+  const entry = SMALL_TALK.find(({ pattern }) => pattern.test(message.text));
+  if (!entry || message.budget) return null;
+  return {
+    kind: "clarification",
+    paragraphs: [{ text: entry.text }],
+    suggestions: entry.suggestions,
+  };
+}

@@ -1,0 +1,100 @@
+import { DISHES } from "../knowledge/dishes";
+import { isFromWineRegion } from "./pairing-rules";
+import { resolveDish } from "./resolve-dish";
+import { MIN_SUITABLE_SCORE, scorePairing } from "./score-pairing";
+import { takeDistinct } from "./take-distinct";
+import type { Dish, StyledIdentity } from "./types";
+
+/** Foods that most readers know. Regional dishes are suggested only with their own wines. */
+const FAMILIAR_FOOD_NAMES = [
+  "steak",
+  "roast beef",
+  "beef stew",
+  "braised short ribs",
+  "burger",
+  "roast lamb",
+  "lamb chops",
+  "lamb tagine",
+  "moussaka",
+  "venison",
+  "duck breast",
+  "duck confit",
+  "Peking duck",
+  "roast chicken",
+  "chicken pie",
+  "fried chicken",
+  "pork belly",
+  "roast pork",
+  "barbecue ribs",
+  "sausages",
+  "schnitzel",
+  "charcuterie",
+  "jamón ibérico",
+  "prosciutto",
+  "foie gras",
+  "grilled salmon",
+  "seared tuna",
+  "sea bass",
+  "halibut",
+  "fish and chips",
+  "grilled sardines",
+  "smoked salmon",
+  "sushi",
+  "ceviche",
+  "oysters",
+  "scallops",
+  "lobster",
+  "garlic prawns",
+  "mussels",
+  "paella",
+  "salade niçoise",
+  "Greek salad",
+  "asparagus",
+  "ratatouille",
+  "mushroom risotto",
+  "pumpkin risotto",
+  "pizza",
+  "lasagne",
+  "pesto pasta",
+  "quiche",
+  "Thai green curry",
+  "chicken korma",
+  "pad thai",
+  "dim sum",
+  "tacos",
+  "mezze",
+  "goulash",
+  "goat's cheese",
+  "Comté",
+  "Manchego",
+  "Munster",
+  "Stilton",
+  "Roquefort",
+  "cheese fondue",
+  "almonds",
+  "olives",
+  "tarte Tatin",
+  "crème brûlée",
+  "lemon tart",
+  "chocolate cake",
+  "pecan pie",
+  "pavlova",
+  "biscotti",
+  "sticky toffee pudding",
+];
+
+const CANDIDATE_DISHES: readonly Dish[] = [
+  ...FAMILIAR_FOOD_NAMES,
+  ...DISHES.filter(({ region }) => region).map(({ names }) => names[0]),
+].flatMap((name) => resolveDish([[name]]) ?? []);
+
+/** Returns the names of up to `count` foods that suit `wine`, each with a different base. */
+export function suggestDishes(wine: StyledIdentity, count = 4): string[] {
+  const rankedDishes = CANDIDATE_DISHES.filter(
+    (dish) => FAMILIAR_FOOD_NAMES.includes(dish.name) || isFromWineRegion(dish, wine),
+  )
+    .map((dish) => ({ dish, score: scorePairing(dish, wine).score }))
+    .filter(({ score }) => score >= MIN_SUITABLE_SCORE)
+    .sort((left, right) => right.score - left.score);
+  return takeDistinct(rankedDishes, ({ dish }) => dish.base, count).map(({ dish }) => dish.name);
+}
