@@ -3,6 +3,8 @@ export interface TextLine {
   text: string;
   /** Mean probability of the characters, from 0 to 1. */
   confidence: number;
+  /** The probability of each character of `text`. */
+  characterConfidences: number[];
   /** Offset of the line's centre from the image's centre; positive is right. */
   centerX: number;
   /** Offset of the line's centre from the image's centre; positive is down. */

@@ -11,7 +11,6 @@ import {
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { FocusedStatusBar } from "@/components/ui/FocusedStatusBar";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
@@ -86,7 +85,6 @@ export function LabelCamera({
 
   return (
     <ThemeScope palette="dark" className="flex-1">
-      <FocusedStatusBar style="light" />
       <Screen
         scroll={false}
         offlineMessage={null}

@@ -1,7 +1,6 @@
-export interface LineReading {
-  text: string;
-  confidence: number;
-}
+import type { TextLine } from "@corkwell/sommelier/label/text-line";
+
+export type LineReading = Pick<TextLine, "text" | "confidence" | "characterConfidences">;
 
 /** The recognizer's classes are the CTC blank, the dictionary's characters, then the space. */
 export interface Alphabet {
@@ -46,11 +45,21 @@ export function decodeLine(probabilities: Float32Array, alphabet: Alphabet): Lin
         separator = "";
       }
     }
-    if ((probabilities[offset + alphabet.classCount - 1] ?? 0) > SPACE_THRESHOLD) separator = " ";
+    if (
+      (probabilities[offset + alphabet.classCount - 1] ?? 0) > SPACE_THRESHOLD &&
+      characters.length > 0
+    )
+      separator = " ";
     previousClassIndex = best.classIndex;
   }
 
   const text = characters.map(({ character }) => character).join("");
   const probabilitySum = characters.reduce((sum, { probability }) => sum + probability, 0);
-  return { text: text.trim(), confidence: probabilitySum / Math.max(characters.length, 1) };
+  return {
+    text,
+    confidence: probabilitySum / Math.max(characters.length, 1),
+    characterConfidences: characters.flatMap(({ character, probability }) =>
+      Array.from(character, () => probability),
+    ),
+  };
 }

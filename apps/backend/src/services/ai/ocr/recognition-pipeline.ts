@@ -137,11 +137,10 @@ function isMostlyUnreliable(readings: BandReading[]): boolean {
   );
 }
 
-function toTextLine({ text, confidence, band }: BandReading, raster: Raster): TextLine {
+function toTextLine({ band, ...reading }: BandReading, raster: Raster): TextLine {
   const longerSide = Math.max(raster.width, raster.height);
   return {
-    text,
-    confidence,
+    ...reading,
     centerX: (band.center.x - raster.width / 2) / longerSide,
     centerY: (band.center.y - raster.height / 2) / longerSide,
     width: band.length / longerSide,

@@ -1,0 +1,209 @@
+import { tokenizeText } from "@corkwell/domain/text";
+import type { WineColour, WineDescription } from "@corkwell/domain/wine";
+import { distance } from "fastest-levenshtein";
+import { NAME_PARTICLES } from "../knowledge/label-wording";
+import type { WineTerm } from "../knowledge/types";
+import { isMethodColour } from "../wine/infer-colour";
+import { findGrape, findProducer, findRegion } from "../wine/lookup";
+import { removeProducerTitles } from "../wine/producer-names";
+import { isNamingTerm } from "./compose-name";
+import { compactText, overlapsSpan, type Span } from "./label-text";
+import { parseTypedText } from "./parse-label";
+import type { LabelReading } from "./read-label";
+import { areRegionsRelated } from "./read-region";
+import { CONFIDENCE, sumBy } from "./scoring";
+import { hasKind, type LabelToken } from "./tokenize-label";
+
+/** "unconfirmed": only one side states the attribute. "absent": neither side does. */
+export type Agreement = "same" | "absent" | "unconfirmed" | "different";
+
+export type BottleComparison = Record<
+  "producer" | "cuvee" | "vintage" | "region" | "grapes" | "terms" | "colour",
+  Agreement
+>;
+
+export interface LabelEvidence extends LabelReading {
+  /** Where the label has each of the cellar's words. */
+  spansByWord: ReadonlyMap<string, readonly Span[]>;
+  /** Null unless the label leaves no doubt. */
+  colour: WineColour | null;
+}
+
+const MIN_RESEMBLANCE_LENGTH = 6;
+const ERRORS_PER_UNCERTAINTY = 4;
+const MAX_ERROR_RATE = 0.45;
+
+/** Returns the words by which a bottle is recognized, without particles, initials or a vintage. */
+export function listIdentifyingWords(text: string): string[] {
+  return tokenizeText(text).filter(
+    (word) => word.length > 1 && !/^((19|20)\d\d|nv)$/.test(word) && !NAME_PARTICLES.includes(word),
+  );
+}
+
+/** Returns the share of the characters of `words` that the label has. */
+function measureCoverage(words: string[], { spansByWord }: LabelEvidence): number {
+  return sumBy(words, (word) => (spansByWord.has(word) ? word.length : 0)) / words.join("").length;
+}
+
+function isSpanExplained(span: Span, bottle: WineDescription, label: LabelEvidence): boolean {
+  return listIdentifyingWords(`${bottle.producer} ${bottle.name} ${bottle.region}`).some((word) =>
+    label.spansByWord.get(word)?.some((wordSpan) => overlapsSpan(wordSpan, span)),
+  );
+}
+
+/** Script is read too badly for word matching, but a doubtful line still resembles its text. */
+function resemblesDoubtfulLine(text: string, { lines }: LabelEvidence): boolean {
+  const key = compactText(text);
+  return lines.some((line) => {
+    const lineKey = compactText(line.text);
+    const errorRate = distance(key, lineKey) / Math.max(key.length, lineKey.length);
+    return (
+      key.length >= MIN_RESEMBLANCE_LENGTH &&
+      errorRate <= Math.min(ERRORS_PER_UNCERTAINTY * (1 - line.confidence), MAX_ERROR_RATE)
+    );
+  });
+}
+
+function compareProducer(bottle: WineDescription, label: LabelEvidence): Agreement {
+  const { producer } = label;
+  if (producer?.knownProducer && producer.knownProducer === findProducer(bottle.producer ?? ""))
+    return "same";
+  const coverage = measureCoverage(
+    listIdentifyingWords(removeProducerTitles(bottle.producer ?? "")),
+    label,
+  );
+  const printedWords = label.tokens.filter(
+    (token) =>
+      producer && token.kind === "word" && token.text.length > 3 && overlapsSpan(token, producer),
+  );
+  const explainedCount = printedWords.filter((token) =>
+    isSpanExplained(token, bottle, label),
+  ).length;
+  const isClear = producer !== null && producer.confidence >= CONFIDENCE.likely;
+
+  // "Château Latour" is contained in "Château Latour-Martillac" without being that producer.
+  if (explainedCount > 0 && explainedCount < printedWords.length && isClear) return "unconfirmed";
+  if (coverage >= 0.8 || resemblesDoubtfulLine(removeProducerTitles(bottle.producer ?? ""), label))
+    return "same";
+  if (explainedCount > 0 && explainedCount === printedWords.length && !(coverage > 0))
+    return "same";
+  if (coverage >= 0.4) return "unconfirmed";
+  return isClear && bottle.producer ? "different" : "absent";
+}
+
+function compareCuvee(
+  bottle: WineDescription,
+  nameTokens: LabelToken[],
+  label: LabelEvidence,
+): Agreement {
+  const words = nameTokens
+    .filter((token) => hasKind(token, "word", "number", "cuvee"))
+    .flatMap(({ text }) => listIdentifyingWords(text));
+  const hasOtherCuvee = label.cuvee !== null && !isSpanExplained(label.cuvee, bottle, label);
+  if (words.length === 0) return hasOtherCuvee ? "unconfirmed" : "absent";
+  if (
+    measureCoverage(words, label) >= 0.8 &&
+    words.every((word) => /\D/.test(word) || label.spansByWord.has(word))
+  )
+    return "same";
+  if ([bottle.name, words.join("")].some((text) => resemblesDoubtfulLine(text, label)))
+    return "same";
+  return hasOtherCuvee ? "different" : "unconfirmed";
+}
+
+function compareVintage({ vintage }: WineDescription, label: LabelEvidence): Agreement {
+  if (!vintage && !label.vintage) return "absent";
+  if (!vintage || !label.vintage) return "unconfirmed";
+  return vintage === label.vintage.value ? "same" : "different";
+}
+
+function compareRegion(
+  bottle: WineDescription,
+  nameTokens: LabelToken[],
+  label: LabelEvidence,
+): Agreement {
+  const namedRegion = nameTokens.find(({ region }) => region && !region.isAmbiguousName)?.region;
+  const region = namedRegion ?? findRegion(bottle.region ?? "");
+  if (!region || !label.region) return namedRegion ? "unconfirmed" : "absent";
+  const isPrinted = label.tokens.some((token) => token.region === region);
+  if (!isPrinted && !areRegionsRelated(region, label.region.value)) return "different";
+  // A producer's "Bourgogne" is not its "Meursault", although one region contains the other.
+  return namedRegion &&
+    namedRegion !== label.region.value &&
+    findRegion(bottle.region ?? "") !== label.region.value
+    ? "unconfirmed"
+    : "same";
+}
+
+function compareGrapes(
+  bottle: WineDescription,
+  nameTokens: LabelToken[],
+  { grapeTokens }: LabelEvidence,
+): Agreement {
+  const namedGrapes = nameTokens.flatMap(({ grape }) => grape ?? []);
+  const grapes = [
+    ...namedGrapes,
+    ...(bottle.grapes ?? []).flatMap((name) => findGrape(name) ?? []),
+  ];
+  if (grapeTokens.length === 0) return namedGrapes.length > 0 ? "unconfirmed" : "absent";
+  if (grapes.length === 0) return "absent";
+  const sharedCount = grapeTokens.filter(({ grape }) => grape && grapes.includes(grape)).length;
+  if (sharedCount === 0) return "different";
+  return sharedCount >= Math.max(grapeTokens.length, namedGrapes.length) ? "same" : "unconfirmed";
+}
+
+function compareTerms(
+  bottle: WineDescription,
+  nameTokens: LabelToken[],
+  label: LabelEvidence,
+): Agreement {
+  const listTerms = (tokens: LabelToken[]): WineTerm[] =>
+    tokens.flatMap(({ term }) => (term && isNamingTerm(term) ? term : []));
+  const bottleTerms = listTerms(nameTokens);
+  const impliedTerms = listTerms(parseTypedText(bottle.region ?? ""));
+  // People leave "Brut" out of a name, and state "Rosé" as the colour.
+  const isImplied = (term: WineTerm): boolean =>
+    term.name === "Brut" ||
+    (term.colour === "rose" && bottle.colour === "rose") ||
+    impliedTerms.includes(term);
+  const lacksPrintedTerm = listTerms(label.termTokens).some(
+    (term) => !bottleTerms.includes(term) && !isImplied(term),
+  );
+  const hasUnprintedTerm = nameTokens.some(
+    ({ term, text }) =>
+      term &&
+      isNamingTerm(term) &&
+      !isImplied(term) &&
+      !label.tokens.some((token) => token.term === term) &&
+      (lacksPrintedTerm || measureCoverage(listIdentifyingWords(text), label) < 1),
+  );
+  if (lacksPrintedTerm && hasUnprintedTerm) return "different";
+  if (lacksPrintedTerm || (hasUnprintedTerm && !resemblesDoubtfulLine(bottle.name, label)))
+    return "unconfirmed";
+  return bottleTerms.length > 0 ? "same" : "absent";
+}
+
+/** People file Sauternes as white and Port as red, so only sparkling differs from a still colour. */
+function compareColour({ colour }: WineDescription, label: LabelEvidence): Agreement {
+  if (!colour || !label.colour) return "absent";
+  if (colour === label.colour) return "same";
+  const colours = [colour, label.colour];
+  if (colours.includes("sparkling")) return "unconfirmed";
+  return colours.some(isMethodColour) ? "absent" : "different";
+}
+
+export function compareBottle(bottle: WineDescription, label: LabelEvidence): BottleComparison {
+  const producerWords = tokenizeText(bottle.producer ?? "");
+  const nameTokens = parseTypedText(bottle.name).filter(
+    ({ text }) => !tokenizeText(text).every((word) => producerWords.includes(word)),
+  );
+  return {
+    producer: compareProducer(bottle, label),
+    cuvee: compareCuvee(bottle, nameTokens, label),
+    vintage: compareVintage(bottle, label),
+    region: compareRegion(bottle, nameTokens, label),
+    grapes: compareGrapes(bottle, nameTokens, label),
+    terms: compareTerms(bottle, nameTokens, label),
+    colour: compareColour(bottle, label),
+  };
+}
