@@ -9,8 +9,9 @@ import {
   type FuzzyMatch,
   type FuzzyPattern,
 } from "./fuzzy-search";
-import { compactText, overlapsSpan, type LabelCharacter } from "./label-text";
+import { compactText, listSearchKeys, overlapsSpan, type LabelCharacter } from "./label-text";
 import type { NamePhrase } from "./name-phrases";
+import { areRegionsRelated } from "./read-region";
 import { hasKind, type LabelToken } from "./tokenize-label";
 
 interface ProducerPattern extends FuzzyPattern {

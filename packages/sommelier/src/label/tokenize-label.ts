@@ -30,7 +30,13 @@ import {
   type FuzzyMatch,
   type FuzzyPattern,
 } from "./fuzzy-search";
-import { compactText, overlapsSpan, type LabelCharacter, type Span } from "./label-text";
+import {
+  compactText,
+  listSearchKeys,
+  overlapsSpan,
+  type LabelCharacter,
+  type Span,
+} from "./label-text";
 import type { LabelLine } from "./layout";
 import { rankBy } from "./scoring";
 
