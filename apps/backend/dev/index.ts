@@ -7,12 +7,14 @@ import { parseConfig } from "../src/config";
 import type { App } from "../src/http/openapi";
 import { exitWithError } from "../src/exit";
 import { runBackend } from "../src/lifecycle";
+import { createLabelService } from "../src/services/ai/label-service";
 import { systemClock } from "../src/services/clock";
 import { createServices } from "../src/services/services";
 import { ensureDatabase, getDevDatabaseUrl } from "./databases";
 import { createFakeReceiptVerifier } from "./fake-receipt-verifier";
 import { seedDemoData } from "./seeds";
 import { startSmtpSink, type SmtpSink } from "./smtp-sink";
+import { createSourceTextRecognizer } from "./source-text-recognizer";
 import { unlimitedRateLimiter } from "./unlimited-rate-limiter";
 
 /** Adds the mailbox route, and CORS for the browser preview. */
@@ -46,6 +48,7 @@ async function main(): Promise<void> {
     SMTP_URL: smtpSink.url,
   });
   const services = await createServices(config, {
+    labels: createLabelService(createSourceTextRecognizer()),
     rateLimiter: unlimitedRateLimiter,
     receipts: createFakeReceiptVerifier(systemClock),
   });

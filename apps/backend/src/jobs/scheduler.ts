@@ -3,10 +3,18 @@ import type { Services } from "../services/services";
 import { AUTH_JOBS } from "./auth.jobs";
 import { MEDIA_JOBS } from "./media.jobs";
 import { DAILY_PICK_JOBS } from "./daily-picks.jobs";
+import { TASTE_JOBS } from "./taste.jobs";
 import { TASTING_JOBS } from "./tastings.jobs";
 import { MEMBERSHIP_JOBS } from "./membership.jobs";
 
-const JOBS = [...AUTH_JOBS, ...MEDIA_JOBS, ...DAILY_PICK_JOBS, ...TASTING_JOBS, ...MEMBERSHIP_JOBS];
+const JOBS = [
+  ...AUTH_JOBS,
+  ...MEDIA_JOBS,
+  ...DAILY_PICK_JOBS,
+  ...TASTE_JOBS,
+  ...TASTING_JOBS,
+  ...MEMBERSHIP_JOBS,
+];
 
 /** Schedules every job. Each run is claimed by one of the processes that share the database. */
 export async function startScheduler(services: Services): Promise<PgBoss> {
