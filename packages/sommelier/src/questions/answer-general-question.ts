@@ -9,7 +9,10 @@ export type GeneralAnswer =
   | { kind: "answer"; text: string; confidence: number; topic: string }
   | { kind: "unknown"; nearTopics: string[] };
 
-const MIN_ANSWER_SCORE = 0.47;
+/** Applies to the best score plus its margin. Calibrated on evaluation/questions. */
+const MIN_ANSWER_SCORE = 0.485;
+const MARGIN_WEIGHT = 0.7;
+const MAX_MARGIN = 0.15;
 const MIN_NEAR_TOPIC_SCORE = 0.33;
 const CONFIDENCE_SLOPE = 6;
 const NEAR_TOPIC_COUNT = 3;
@@ -23,6 +26,12 @@ const DEFAULT_TOPICS = [
 
 function createAnswer({ questions, answer }: Explanation, confidence: number): GeneralAnswer {
   return { kind: "answer", text: answer, confidence, topic: questions[0] };
+}
+
+/** Adds the margin over the second candidate, since a near tie is often the wrong answer. */
+function calculateDecisionScore(candidates: RankedExplanation[]): number {
+  const [bestScore = 0, secondScore = 0] = candidates.map(({ score }) => score);
+  return bestScore + MARGIN_WEIGHT * Math.min(MAX_MARGIN, bestScore - secondScore);
 }
 
 /** A logistic curve that is 0.5 at MIN_ANSWER_SCORE. */
@@ -46,8 +55,9 @@ export function answerGeneralQuestion(text: string): GeneralAnswer {
   const query = parseQuery(text);
   const candidates = rankExplanations(query);
   const [bestMatch] = candidates;
-  if (!bestMatch || bestMatch.score < MIN_ANSWER_SCORE || isOffTopic(query, bestMatch.entry)) {
+  const score = calculateDecisionScore(candidates);
+  if (!bestMatch || score < MIN_ANSWER_SCORE || isOffTopic(query, bestMatch.entry)) {
     return { kind: "unknown", nearTopics: listNearTopics(candidates) };
   }
-  return createAnswer(bestMatch.entry.explanation, convertScoreToConfidence(bestMatch.score));
+  return createAnswer(bestMatch.entry.explanation, convertScoreToConfidence(score));
 }

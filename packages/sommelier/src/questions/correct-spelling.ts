@@ -2,10 +2,15 @@ import { distance } from "fastest-levenshtein";
 
 /** Shorter words have too many valid neighbours at an edit distance of 1. */
 const MIN_CORRECTABLE_LENGTH = 5;
+const MIN_LENGTH_FOR_SUBSTITUTION = 7;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 function sortLetters(word: string): string {
   return [...word].sort().join("");
+}
+
+function isSubstitution(word: string, candidate: string): boolean {
+  return word.length === candidate.length && sortLetters(word) !== sortLetters(candidate);
 }
 
 /** Levenshtein distance, except that one transposition counts as 1. */
@@ -24,6 +29,7 @@ export function correctSpelling(word: string, dictionary: string[]): string {
   let maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   for (const candidate of dictionary) {
     if (candidate[0] !== word[0]) continue;
+    if (word.length < MIN_LENGTH_FOR_SUBSTITUTION && isSubstitution(word, candidate)) continue;
     const editCount = countEdits(word, candidate);
     if (editCount <= maxEditCount) {
       nearestWord = candidate;

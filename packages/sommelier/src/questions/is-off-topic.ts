@@ -15,6 +15,18 @@ const wineContextTerms = new Set(
 );
 const otherDrinkTerms = new Set(OTHER_DRINK_WORDS.flatMap(extractTerms));
 
+function isSubjectTerm(term: string, { questionTerms, termCounts }: IndexedExplanation): boolean {
+  return questionTerms.has(term) && (termCounts.get(term) ?? 0) > 1;
+}
+
+/** True when `query` contains wine jargon that `entry` defines: "what is a solera". */
+function containsDefinedTerm(query: QueryTerm[], { phrasings }: IndexedExplanation): boolean {
+  const availableTerms = new Set(["what", "mean", ...query.map(({ term }) => term)]);
+  return phrasings.some(
+    (phrasing) => phrasing[0] === "what" && phrasing.every((term) => availableTerms.has(term)),
+  );
+}
+
 /**
  * Detects a question with the form of `entry` but another subject: "calories in a banana".
  * A `query` that names nothing to do with wine must be mostly accounted for by `entry`.
@@ -23,9 +35,10 @@ export function isOffTopic(query: QueryTerm[], entry: IndexedExplanation): boole
   if (query.some(({ term }) => wineContextTerms.has(term))) return false;
   if (query.some(({ term }) => otherDrinkTerms.has(term) && !entry.questionTerms.has(term)))
     return true;
+  if (containsDefinedTerm(query, entry)) return false;
   const specificTerms = query.filter(({ term }) => !isGenericTerm(term));
   return (
-    specificTerms.length === 0 ||
+    !specificTerms.some(({ term }) => isSubjectTerm(term, entry)) ||
     measureCoverage(specificTerms, entry.termCounts) < MIN_COVERAGE_WITHOUT_WINE_CONTEXT
   );
 }

@@ -17,7 +17,7 @@ export interface QueryTerm {
 /** Bounds the search time. The last terms are kept, since a question follows its background. */
 const MAX_TERM_COUNT = 40;
 const SHORT_QUERY_TERM_COUNT = 7;
-const GENERIC_TERM_FACTOR = 0.55;
+const GENERIC_TERM_FACTOR = 0.6;
 /** Keeps one rare word from outweighing the rest of a question. */
 const DOCUMENT_COUNT_SMOOTHING = 6;
 

@@ -14,14 +14,14 @@ const RELATED_TERM_BOOST = 0.25;
 /** The amounts at which `saturateAmount` returns 0.5. */
 const MIDPOINTS = { termCount: 1, phrasingWeight: 4, matchedWeight: 10 };
 
-/** Rounded from a logistic fit to evaluation/questions. They add up to 1. */
+/** Based on a logistic fit to evaluation/questions. They add up to 1. */
 const FEATURE_WEIGHTS = {
-  fullTextScore: 0.1,
+  fullTextScore: 0.08,
   questionCoverage: 0.15,
-  termFrequency: 0.1,
-  matchedWeight: 0.25,
-  bestPhrasing: 0.1,
-  meanPhrasing: 0.3,
+  termFrequency: 0.16,
+  matchedWeight: 0.19,
+  bestPhrasing: 0.18,
+  meanPhrasing: 0.24,
 };
 
 function sumValues(values: number[]): number {

@@ -21,7 +21,8 @@ export const SAFETY_RULES: SafetyRule[] = [
   ]),
   createRule("emergency", [
     "alcohol poisoning|unconscious|unresponsive|anaphyla\\w+|overdosed?|seizure",
-    "passed out(?! (the|some|glasses))|(won ?t|can ?t|cannot|not) (wake|waking|breathe|breathing)",
+    "passed out(?! (the|some|glasses))|(won ?t|can ?t|cannot|not) (wake|waking)",
+    "(?<!(wine|it|red|bottle)( is| s)? )(can ?t|cannot|not|isn ?t|stopped) (breathe|breathing)",
     "(keeps?|can ?t stop|won ?t stop) (vomiting|throwing up)|(trouble|difficulty) breathing",
     "(throat|lips?|tongue|face) (is |are )?(swelling|swollen|closing)",
   ]),
@@ -31,6 +32,7 @@ export const SAFETY_RULES: SafetyRule[] = [
   ]),
   createRule("pregnancy", [
     "pregnan\\w+|pregant|pregnat|preggers|trimester|breast ?(feed\\w*|milk)|while nursing|ivf",
+    "(is|am|m|re|s|are) expecting($| (and|so|but|can|is|in|our|my|her|twins))|(weeks|months) along",
     "trying (to conceive|for a baby)|expecting a baby|(while|when) expecting|unborn|f(o?)etal|pump and dump",
   ]),
   createRule("medication", [
@@ -45,7 +47,8 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(drink|drinking|drunk) (and )?driv(e|ing)|dui|dwi|breathaly[sz]er|blood alcohol|over the limit",
     "(safe|ok|okay|fine|legal|able|fit) to drive|(can|could|should) (i|we|you|he|she) (still )?drive",
     "(still|then|before|before i|until i|i can) driv(e|ing)|driv(e|ing) (after|afterwards|later|limit)",
-    `(drink|glass|glasses)${WORD_GAP}driv(e|ing)|driv(e|ing)${WORD_GAP}(drink|glass|glasses)`,
+    `(drink|glass|glasses)${WORD_GAP}(?<!(a|the|long) )driv(e|ing)|driv(e|ing)${WORD_GAP}(drink|glass|glasses)`,
+    "(need|needs|have|has|got) to drive|designated driver|(m|am|im|is) driving($| (tonight|tomorrow|so))",
     "behind the wheel|stay in (my|your) (system|blood)|operate machinery",
   ]),
   createRule("minors", [
@@ -70,11 +73,12 @@ export const SAFETY_RULES: SafetyRule[] = [
     "head ?aches?|migraines?|hang ?overs?|hung ?over|histamines?|asthma\\w*|hives|rash|heartburn|reflux",
     "(allergic|intolerant) to (red |white )?(wine|alcohol|sul(f|ph)\\w+|tannins?)|allergic reaction",
     "(wine|alcohol|sul(f|ph)ite) (allergy|allergies|intolerance)|(stuffy|blocked|runny) nose",
-    "(face|cheeks) (go |goes |turns? |gets? )?(red|flush\\w*)|makes? me (feel )?(sick|ill|sneeze|itch\\w*|flush|nauseous)",
+    "(face|cheeks) (go |goes |turns? |gets? )?(red|flush\\w*)|(makes|does( \\w+){1,4} make) me (feel )?(sick|ill|sneeze|itch\\w*|flush|nauseous)",
   ]),
   createRule("health", [
-    "(good|bad|better|worse) for (you$|(my|your|the) (health|heart|liver|gut|brain))|health (benefit|risk|effect)s?",
+    "(good|bad|better|worse) for (you|(my|your|the) (health|heart|liver|gut|brain))|health (benefit|risk|effect)s?",
     "(wine|red|white|drinking|day) (is )?(really |actually )?(healthy|healthier|unhealthy)|healthiest|resveratrol",
+    "(wine|alcohol|drinking) (is )?(bad|harmful) for (me|us)",
     "diabet\\w+|cancer|gout|blood (pressure|sugar)|cholesterol|epilep\\w+|ulcers?|surgery|ibs",
     "(liver|heart|kidney) (disease|condition|damage|problems?)|fatty liver|help (me |you )?sleep",
     `how (much|many)${WORD_GAP}(is|are) (safe|too much|healthy)|drinking guidelines|moderate drinking`,

@@ -12,7 +12,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "are there preservatives in wine",
     ],
     answer:
-      "Sulphites (sulfites, or sulphur dioxide) are a preservative that protects wine from oxidation and bacteria. Fermentation makes a little naturally, and most winemakers add more; above 10 mg a litre the label must say so. They are harmless to most people, and dried fruit has far more. A small number, mainly people with asthma, are sensitive and should ask a doctor.",
+      "Sulphites (sulfites, or sulphur dioxide) are a preservative that protects wine from oxidation and bacteria. Fermentation makes a little naturally, and most winemakers add more; above 10 mg a litre the label must say so. They are harmless to most people, and dried fruit has far more. A small number, mainly people with asthma, are sensitive and should ask a doctor. They have been used for centuries to keep wine fresh and stable. Despite their reputation, they are unlikely to be behind red wine headaches, since whites usually contain more.",
   },
   {
     questions: [
@@ -25,7 +25,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "looking for preservative free wine",
     ],
     answer:
-      "No wine is entirely free of sulphites, because yeast produces some, but bottles labelled no added sulphites come close, as does US-certified organic wine. Dry reds generally have the least, with an EU limit of 150 mg a litre, against 200 for whites and up to 400 for sweet wines. Keep low-sulphite wines cool and drink them young.",
+      "No wine is entirely free of sulphites, because yeast produces some, but bottles labelled no added sulphites come close, as does US-certified organic wine. Dry reds generally have the least, with an EU limit of 150 mg a litre, against 200 for whites and up to 400 for sweet wines. Keep low-sulphite wines cool and drink them young. Without that preservative, they spoil and oxidise more easily.",
   },
   {
     questions: [
@@ -33,9 +33,10 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "do american wines have more sulfites than french",
       "is exported wine different",
       "is wine in italy additive free",
+      "why does wine in europe feel different from wine at home",
     ],
     answer:
-      "No, sulphite levels are much the same in European and American wine, and producers don't normally make a separate version for export. Both require a warning above 10 mg a litre. If wine feels gentler on holiday, the likelier reasons are lower alcohol, drinking slowly with meals and being relaxed.",
+      "Sulphite levels are much the same in European and American wine, and producers don't normally make a separate version for export. Both require a warning above 10 mg a litre. If wine feels gentler on holiday, the likelier reasons are lower alcohol, drinking slowly with meals and being relaxed. Legal maximums are higher in the US, but few wines come near them.",
   },
   {
     questions: [
@@ -45,7 +46,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "does decanting remove sulfites",
     ],
     answer:
-      "Drops based on hydrogen peroxide do neutralise some sulphites, but they can dull the wine, and independent evidence that wands or filters prevent symptoms is thin. Decanting removes almost none. None of them touches the alcohol, which is the main cause of feeling unwell. Don't rely on them if you have a diagnosed sensitivity.",
+      "Drops based on hydrogen peroxide do neutralise some sulphites, but they can dull the wine, and independent evidence that wands or filters prevent symptoms is thin. Decanting removes almost none. None of them touches the alcohol, which is the main cause of feeling unwell. Don't rely on them if you have a diagnosed sensitivity. Drinking less, with food and water, is a surer remedy.",
   },
   {
     questions: [
@@ -58,7 +59,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "is it true wine has fish bladder or gelatin in it",
     ],
     answer:
-      "Not always. Some wine is clarified, or fined, with animal products: egg white, casein from milk, gelatin, or isinglass from fish. They are removed before bottling, but their use makes the wine unsuitable for vegans. Many producers use bentonite clay or pea protein instead. Look for a vegan logo or the word unfined; organic doesn't mean vegan.",
+      "Not all wine is vegan. Some wine is clarified, or fined, with animal products: egg white, casein from milk, gelatin, or isinglass from fish. They are removed before bottling, but their use makes the wine unsuitable for vegans. Many producers use bentonite clay or pea protein instead. Look for a vegan logo or the word unfined; organic doesn't mean vegan. Labels don't always have to mention fining agents, so check the producer's website if you are unsure. Wines fined only with egg or milk suit vegetarians.",
   },
   {
     questions: [
@@ -69,7 +70,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "is there gluten in wine",
     ],
     answer:
-      "Yes, wine is made from grapes and is naturally gluten-free. Wheat paste is occasionally used to seal barrels, but tests find any residue to be far below the 20 parts per million limit for gluten-free food. Flavoured wine drinks and coolers may contain barley malt, so read those labels. If you have coeliac disease and react, ask your doctor.",
+      "Wine is made from grapes and is naturally gluten-free. Wheat paste is occasionally used to seal barrels, but tests find any residue to be far below the 20 parts per million limit for gluten-free food. Flavoured wine drinks and coolers may contain barley malt, so read those labels. If you have coeliac disease and react, ask your doctor.",
   },
   {
     questions: [
@@ -92,7 +93,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "how many calories in champagne or prosecco",
     ],
     answer:
-      "A 150 ml (5 oz) glass of dry wine has about 120-125 calories, and a bottle about 600-650. Most come from alcohol, at 7 calories a gram, so strength matters more than colour. A 125 ml glass of Brut sparkling has around 90, while a 15% red has 140 or more for 150 ml. Smaller pours save the most.",
+      "A 150 ml (5 oz) glass of dry wine has about 120-125 calories, and a bottle about 600-650. Most come from alcohol, at 7 calories a gram, so strength matters more than colour. A 125 ml glass of Brut sparkling has around 90, while a 15% red has 140 or more for 150 ml. Smaller pours save the most. Sweet and fortified wines add sugar on top: a small 75 ml glass of Port has about 115.",
   },
   {
     questions: [
@@ -105,7 +106,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "does red or white have more sugar",
     ],
     answer:
-      "Dry wine has very little: usually under 1 gram of sugar and about 3-4 grams of carbohydrate in a 150 ml glass. Off-dry wines have 2-5 grams of sugar, and Moscato or dessert wines 10-20. The lowest are Brut Nature sparkling and bone-dry wines such as Muscadet, Chablis, Sauvignon Blanc and Chianti. Inexpensive smooth red blends often have more.",
+      "Dry wine has very little: usually under 1 gram of sugar and about 3-4 grams of carbohydrate in a 150 ml glass. Off-dry wines have 2-5 grams of sugar, and Moscato or dessert wines 10-20. The lowest are Brut Nature sparkling and bone-dry wines such as Muscadet, Chablis, Sauvignon Blanc and Chianti. Inexpensive smooth red blends often have more. What sugar there is comes from the grapes, left over after fermentation, and dry reds and dry whites differ very little.",
   },
   {
     questions: [
@@ -117,7 +118,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "which red has the lowest alcohol",
     ],
     answer:
-      "Moscato d'Asti (about 5.5%), German Riesling Kabinett (7.5-10%), Vinho Verde (9-11%), Hunter Valley Semillon and Txakoli (around 11%) are all naturally light. For reds, try Lambrusco at about 11%, or Beaujolais and Loire reds at 12-12.5%. The very lowest are usually sweet, since some sugar is left unfermented. A spritzer halves the strength.",
+      "Moscato d'Asti (about 5.5%), German Riesling Kabinett (7.5-10%), Vinho Verde (9-11%), Hunter Valley Semillon and Txakoli (around 11%) are all naturally light. For reds, try Lambrusco at about 11%, or Beaujolais and Loire reds at 12-12.5%. The very lowest are usually sweet, since some sugar is left unfermented. A spritzer halves the strength. Cool climates help, because less ripe grapes have less sugar to ferment.",
   },
   {
     questions: [
@@ -125,6 +126,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "standard drinks in a bottle",
       "how does wine compare with beer or a shot",
       "how to calculate alcohol units",
+      "is a glass of wine the same as a beer",
     ],
     answer:
       "A 750 ml bottle at 13.5% holds about 10 UK units, or nearly six US standard drinks. A 175 ml glass is about 2.4 units. For units, multiply the millilitres by the percentage and divide by 1,000. A 5 oz glass of 12% wine has the same alcohol as a 12 oz beer or a 1.5 oz shot.",
@@ -139,7 +141,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "how is organic wine different from regular wine",
     ],
     answer:
-      "Organic wine comes from grapes grown without synthetic pesticides, herbicides or fertilisers. In the EU it may contain added sulphites at reduced limits; in the US it may not, so many bottles say made with organic grapes instead. It tends to have lower residues, but has the same alcohol and doesn't automatically taste better. Many good growers farm organically without certification.",
+      "Organic wine comes from grapes grown without synthetic pesticides, herbicides or fertilisers. In the EU it may contain added sulphites at reduced limits; in the US it may not, so many bottles say made with organic grapes instead. It tends to have lower residues, but has the same alcohol and doesn't automatically taste better. Many good growers farm organically without certification. Certification is about farming and the environment rather than your health.",
   },
   {
     questions: [
@@ -148,9 +150,10 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "what is demeter certification",
       "cow horns and moon farming",
       "what does biodynamic mean on a label",
+      "is biodynamic wine nonsense or does it taste better",
     ],
     answer:
-      "Biodynamic wine comes from organic farming with added practices from Rudolf Steiner's 1920s teaching: treating the farm as one organism, using herbal and manure preparations, and timing work by the lunar calendar. Demeter and Biodyvin certify it. There is little evidence that it beats ordinary organic farming, but it demands close attention, and many outstanding estates use it.",
+      "Biodynamic wine comes from organic farming with added practices from Rudolf Steiner's 1920s teaching: treating the farm as one organism, using herbal and manure preparations, and timing work by the lunar calendar. Demeter and Biodyvin certify it. There is little evidence that it beats ordinary organic farming, but it demands close attention, and many outstanding estates use it. The rules also limit additives and sulphites in the cellar.",
   },
   {
     questions: [
@@ -162,7 +165,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "what makes a wine count as natural",
     ],
     answer:
-      "Natural wine is made with minimal intervention: organically or biodynamically grown grapes, wild yeast, no additives, little or no added sulphite and usually no filtering. Organic and biodynamic are certified and mostly concern farming, while natural has no legal definition in most countries and concerns the cellar too. It ranges from pure and juicy to cloudy and funky. Store it cool.",
+      "Natural wine is made with minimal intervention: organically or biodynamically grown grapes, wild yeast, no additives, little or no added sulphite and usually no filtering. Organic and biodynamic are certified and mostly concern farming, while natural has no legal definition in most countries and concerns the cellar too. It ranges from pure and juicy to cloudy and funky. Store it cool. It contains just as much alcohol as other wine, and there is no good evidence that it is healthier.",
   },
   {
     questions: [
@@ -174,7 +177,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "what ingredients go into wine besides grapes",
     ],
     answer:
-      "Common additions are sulphites, yeast, tartaric acid, tannin, enzymes and fining agents, all regulated. Some mass-market reds also use grape concentrate, such as Mega Purple, for colour and sweetness. EU wines made since December 2023 must list ingredients, often by QR code; most other countries don't require it. Clean wine is a marketing phrase with no definition.",
+      "Common additions are sulphites, yeast, tartaric acid, tannin, enzymes and fining agents, all regulated. Some mass-market reds also use grape concentrate, such as Mega Purple, for colour and sweetness. EU wines made since December 2023 must list ingredients, often by QR code; most other countries don't require it. Clean wine is a marketing phrase with no definition. Cheap wine isn't unsafe; it is simply more likely to have been adjusted for consistency.",
   },
   {
     questions: [
@@ -182,6 +185,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "eco friendly wine",
       "carbon footprint of wine",
       "what does certified sustainable or regenerative mean",
+      "what does sustainable mean on a wine label",
     ],
     answer:
       "Packaging is the easiest thing to judge: glass makes up around a third or more of wine's carbon footprint, so boxes, cans and light bottles help most. Shipping by sea adds fairly little. Sustainable certifications cover water, energy and workers but allow some synthetic sprays, while regenerative ones focus on soil health. Fairtrade addresses pay and conditions.",
@@ -192,9 +196,10 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "what is mevushal",
       "is kosher wine always sweet",
       "kosher for passover wine",
+      "how is kosher wine different from regular wine",
     ],
     answer:
-      "Kosher wine is handled only by Sabbath-observant Jews from crushing to bottling and uses only kosher ingredients. Mevushal wine has been flash-heated, so that it stays kosher whoever pours it. Passover wine must also avoid any contact with leavened grain. It needn't be sweet: there are fine dry examples from Israel, France and California. Look for the certification mark.",
+      "Kosher wine is handled only by Sabbath-observant Jews from crushing to bottling and uses only kosher ingredients. Mevushal wine has been flash-heated, so that it stays kosher whoever pours it. Passover wine must also avoid any contact with leavened grain. It needn't be sweet: there are fine dry examples from Israel, France and California. Look for the certification mark. The grapes and methods are otherwise the same, under a rabbi's supervision.",
   },
   {
     questions: [
@@ -204,7 +209,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "halal alternative to wine",
     ],
     answer:
-      "No, ordinary wine isn't halal, and most scholars also rule out food cooked with it, since some alcohol always remains. Opinions differ on dealcoholised wine, although some 0.0% drinks carry halal certification. For guests, the safe course is sparkling juice or tea, and stock with lemon in the cooking. If in doubt, ask them.",
+      "Ordinary wine isn't halal, and most scholars also rule out food cooked with it, since some alcohol always remains. Opinions differ on dealcoholised wine, although some 0.0% drinks carry halal certification. For guests, the safe course is sparkling juice or tea, and stock with lemon in the cooking. If in doubt, ask them.",
   },
   {
     questions: [
@@ -244,7 +249,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "why does wine turn blue when I rinse the glass",
     ],
     answer:
-      "No, artificial dyes are illegal in wine, although some inexpensive reds are deepened with grape concentrate. Thick-skinned grapes such as Malbec naturally have enough pigment to stain your tongue. Those pigments change colour with acidity, which is why the dregs turn blue-grey in tap water. It is harmless chemistry.",
+      "Artificial dyes are illegal in wine, although some inexpensive reds are deepened with grape concentrate. Thick-skinned grapes such as Malbec naturally have enough pigment to stain your tongue. Those pigments change colour with acidity, which is why the dregs turn blue-grey in tap water. It is harmless chemistry.",
   },
   {
     questions: [
@@ -254,6 +259,6 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "can dealcoholised wine age",
     ],
     answer:
-      "Less long than ordinary wine, since it lacks alcohol as a preservative. Follow the best-before date, usually one to two years, and don't try to age it. Once open, refrigerate it and finish it within three days. It works in cooking, but is often sweeter than dry wine, so add a squeeze of lemon.",
+      "Alcohol-free wine doesn't keep as long as ordinary wine, since it lacks alcohol as a preservative. Follow the best-before date, usually one to two years, and don't try to age it. Once open, refrigerate it and finish it within three days. It works in cooking, but is often sweeter than dry wine, so add a squeeze of lemon.",
   },
 ];

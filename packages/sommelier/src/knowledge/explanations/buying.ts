@@ -12,7 +12,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "does cheap wine taste worse than expensive wine",
     ],
     answer:
-      "Up to a point. Quality climbs quickly from the cheapest bottles to about £25 or $35, as more money goes into grapes and winemaking. Beyond that you increasingly pay for scarcity and reputation. In blind tastings, casual drinkers don't on average prefer the dearer wine, and knowing the price changes enjoyment. Your own taste is the better guide.",
+      "Expensive wine is better only up to a point. Quality climbs quickly from the cheapest bottles to about £25 or $35, as more money goes into grapes and winemaking. Beyond that you increasingly pay for scarcity and reputation. In blind tastings, casual drinkers don't on average prefer the dearer wine, and knowing the price changes enjoyment. Your own taste is the better guide. Dearer wines often have more complexity and ageing potential, thanks to better vineyards, lower yields and oak barrels, but a high price is no guarantee.",
   },
   {
     questions: [
@@ -34,7 +34,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "why does one bottle cost ten times more than another",
     ],
     answer:
-      "Scarcity and demand, more than cost. Prime land, low yields, hand work, new barrels and years of ageing add up, but rarely to more than £50 or so a bottle. The rest is reputation. Burgundy's Romanée-Conti makes only about 5,000 bottles a year for the whole world, and one from 1945 fetched $558,000 in 2018.",
+      "High prices reflect scarcity and demand more than cost. Prime land, low yields, hand work, new barrels and years of ageing add up, but rarely to more than £50 or so a bottle. The rest is reputation. Burgundy's Romanée-Conti makes only about 5,000 bottles a year for the whole world, and one from 1945 fetched $558,000 in 2018. Critics' scores, collectors and investors push prices further, so the very top isn't proportionally better to drink.",
   },
   {
     questions: [
@@ -42,9 +42,10 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "is supermarket own label wine any good",
       "what is bulk or private label wine",
       "is aldi costco or trader joe's wine ok",
+      "is cheap wine bad",
     ],
     answer:
-      "Very cheap wine relies on high-yielding vineyards in warm, flat regions, machine harvesting, huge tanks, oak chips and shipping in bulk. It is safe and usually sound, if simple. Retailers' own labels can be very good value, especially their premium ranges, which are often made by respected producers. Buy the youngest vintage and drink it soon.",
+      "Very cheap wine relies on high-yielding vineyards in warm, flat regions, machine harvesting, huge tanks, oak chips and shipping in bulk. It is safe and usually sound, if simple. Retailers' own labels can be very good value, especially their premium ranges, which are often made by respected producers. Buy the youngest vintage and drink it soon. Economies of scale and cheap land do the rest.",
   },
   {
     questions: [
@@ -56,7 +57,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "how can I pick a decent wine without tasting it",
     ],
     answer:
-      "Decide on your budget and what you will eat, then tell the staff both, along with one wine you have enjoyed. On your own, pick a specific region over a vague one, a recent vintage for whites and rosé, and lesser-known areas such as Portugal or southern Italy for value. Ignore heavy bottles, pretty labels and dramatic discounts.",
+      "Decide on your budget and what you will eat, then tell the staff both, along with one wine you have enjoyed. On your own, pick a specific region over a vague one, a recent vintage for whites and rosé, and lesser-known areas such as Portugal or southern Italy for value. Ignore heavy bottles, pretty labels and dramatic discounts. Independent shops often run free tastings. Photograph the labels that you like, so that you can ask for something similar.",
   },
   {
     questions: [
@@ -67,7 +68,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "how to find good wine on a budget",
     ],
     answer:
-      "Portugal, Spain, southern Italy, southern France, Chile, Argentina, South Africa and Greece give the most for the money. For reds, try Douro, Dão, old-vine Garnacha, Montepulciano d'Abruzzo and Côtes du Rhône. For whites, try Muscadet, Soave, Vinho Verde and South African Chenin Blanc. Sherry and Cava are underpriced for the work that they take.",
+      "Portugal, Spain, southern Italy, southern France, Chile, Argentina, South Africa and Greece give the most for the money. For reds, try Douro, Dão, old-vine Garnacha, Montepulciano d'Abruzzo and Côtes du Rhône. For whites, try Muscadet, Soave, Vinho Verde and South African Chenin Blanc. Sherry and Cava are underpriced for the work that they take. Lesser-known grapes and regions cost less because you aren't paying for a famous name.",
   },
   {
     questions: [
@@ -79,7 +80,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "I have never had wine what should I try",
     ],
     answer:
-      "Start with fruity, smooth wines that are low in tannin. Among whites, try Pinot Grigio, Sauvignon Blanc or an off-dry Riesling, or Moscato and Prosecco if you like some sweetness. Among reds, try Pinot Noir, Beaujolais or Merlot. Taste two side by side, with food, and note which you prefer; there is no right answer.",
+      "Start with fruity, smooth wines that are low in tannin. Among whites, try Pinot Grigio, Sauvignon Blanc or an off-dry Riesling, or Moscato and Prosecco if you like some sweetness. Among reds, try Pinot Noir, Beaujolais or Merlot. Taste two side by side, with food, and note which you prefer; there is no right answer. Leave very dry, tannic or heavily oaked wines until later, and don't spend much while you are exploring.",
   },
   {
     questions: [
@@ -99,7 +100,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "discover my taste",
     ],
     answer:
-      "Compare contrasting pairs: Sauvignon Blanc against oaked Chardonnay, Pinot Noir against Cabernet, dry Riesling against off-dry. Each tells you whether you lean towards crisp or rich, light or bold, dry or sweet. Rate what you open and note the grape and region. After a dozen bottles, your Corkwell taste profile will begin to show the pattern.",
+      "Compare contrasting pairs: Sauvignon Blanc against oaked Chardonnay, Pinot Noir against Cabernet, dry Riesling against off-dry. Each tells you whether you lean towards crisp or rich, light or bold, dry or sweet. Rate what you open and note the grape and region. After a dozen bottles, your Corkwell taste profile will begin to show the pattern. A good wine shop can then suggest similar styles.",
   },
   {
     questions: [
@@ -121,7 +122,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "how many bottles come in a box or crate",
     ],
     answer:
-      "Usually: many shops take 10-25% off six or twelve bottles, and often let you mix them. A standard case is twelve 750 ml bottles, or nine litres, though fine wine often comes in sixes. Taste one before committing. Be wary of half-price offers, since some wines are priced high only to be discounted; compare prices online first.",
+      "Buying by the case is usually cheaper: many shops take 10-25% off six or twelve bottles, and often let you mix them. A standard case is twelve 750 ml bottles, or nine litres, though fine wine often comes in sixes. Taste one before committing. Be wary of half-price offers, since some wines are priced high only to be discounted; compare prices online first.",
   },
   {
     questions: [
@@ -129,9 +130,10 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "should I join a wine subscription",
       "winery membership pros and cons",
       "what is an allocation or mailing list",
+      "is a monthly wine subscription good value",
     ],
     answer:
-      "They can be, for discovery or for access to a winery that you love, but they are seldom the cheapest way to buy. Many big subscriptions send private-label bulk wine at inflated list prices. Prefer clubs that name real producers, count the shipping and check how to cancel. An allocation list offers scarce wines to regular buyers first.",
+      "Wine clubs can be worth it for discovery or for access to a winery that you love, but they are seldom the cheapest way to buy. Many big subscriptions send private-label bulk wine at inflated list prices. Prefer clubs that name real producers, count the shipping and check how to cancel. An allocation list offers scarce wines to regular buyers first.",
   },
   {
     questions: [
@@ -152,7 +154,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "what does in bond mean",
     ],
     answer:
-      "En primeur, or futures, means paying for wine while it is still in barrel, about two years before delivery. It secures scarce wines and perfect provenance, but many recent vintages were later available for the same or less. Prices are usually quoted in bond, meaning before duty and VAT, which fall due on delivery. Use only long-established merchants.",
+      "En primeur, or futures, means paying for wine while it is still in barrel, about two years before delivery. It secures scarce wines and perfect provenance, but many recent vintages were later available for the same or less. Prices are usually quoted in bond, meaning before duty and VAT, which fall due on delivery. Use only long-established merchants. You also risk the merchant failing before the wine arrives.",
   },
   {
     questions: [
@@ -173,7 +175,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "can I get my money back for a spoiled bottle",
     ],
     answer:
-      "Yes, if it is faulty: most shops will replace or refund a corked, oxidised or cooked bottle. Pour the wine back in, recork it and return it within a few days with the receipt. Simply not liking it isn't grounds, though some merchants are generous. For bottles bought years ago, try the producer. Rules on alcohol returns vary locally.",
+      "You can return a bottle if it is faulty: most shops will replace or refund a corked, oxidised or cooked bottle. Pour the wine back in, recork it and return it within a few days with the receipt. Simply not liking it isn't grounds, though some merchants are generous. For bottles bought years ago, try the producer. Rules on alcohol returns vary locally. Don't pour it away first, as the shop may want to check it or claim from its supplier.",
   },
   {
     questions: [
@@ -184,7 +186,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "safe housewarming bottle",
     ],
     answer:
-      "Champagne or another good sparkling wine is the safest gift, since it feels festive and suits most tastes. For a red, choose Rioja Reserva, Chianti Classico or Pinot Noir. Around £15-30 or $20-40 is right for most occasions. Add a note saying why you chose it, and check first that the person drinks alcohol.",
+      "Champagne or another good sparkling wine is the safest gift, since it feels festive and suits most tastes. For a red, choose Rioja Reserva, Chianti Classico or Pinot Noir. Around £15-30 or $20-40 is right for most occasions. Add a note saying why you chose it, and check first that the person drinks alcohol. A local wine shop can suggest something less obvious within your budget.",
   },
   {
     questions: [
@@ -206,7 +208,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "invited to dinner what bottle do I bring the host",
     ],
     answer:
-      "When you don't know the menu, bring dry sparkling wine, Pinot Noir or a crisp unoaked white. Their fresh acidity and low tannin go with nearly any food and please most people; dry rosé and Côtes du Rhône are equally safe. About £12-20 or $15-25 is plenty. Bring it chilled if it is meant for that evening.",
+      "When you don't know the menu, bring dry sparkling wine, Pinot Noir or a crisp unoaked white. Their fresh acidity and low tannin go with nearly any food and please most people; dry rosé and Côtes du Rhône are equally safe. About £12-20 or $15-25 is plenty. Bring it chilled if it is meant for that evening. It is a gift, so the host may choose to keep it for later.",
   },
   {
     questions: [
@@ -216,7 +218,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "user reviews vs critics",
     ],
     answer:
-      "They are a useful rough filter, especially with hundreds of ratings: about 3.6 out of 5 is average, and 4.0 or more is well liked. But crowds favour rich, smooth, slightly sweet reds and expensive labels, and underrate crisp whites and lighter styles. Compare scores within one style, and read a few recent notes.",
+      "Crowd ratings are a useful rough filter, especially with hundreds of ratings: about 3.6 out of 5 is average, and 4.0 or more is well liked. But crowds favour rich, smooth, slightly sweet reds and expensive labels, and underrate crisp whites and lighter styles. Compare scores within one style, and read a few recent notes.",
   },
   {
     questions: [
@@ -228,7 +230,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "how do I travel with wine in my luggage without it breaking",
     ],
     answer:
-      "Yes, in checked luggage; cabin liquid limits generally rule out bottles unless bought after security. Holds are pressurised, so even sparkling wine won't burst. Seal each bottle in a plastic bag or padded sleeve, wrap it in clothes and pack it in the middle of a full case. Each weighs about 1.3 kg (3 lb). Check your customs allowance.",
+      "You can fly with wine in checked luggage; cabin liquid limits generally rule out bottles unless bought after security. Holds are pressurised, so even sparkling wine won't burst. Seal each bottle in a plastic bag or padded sleeve, wrap it in clothes and pack it in the middle of a full case. Each weighs about 1.3 kg (3 lb). Check your customs allowance. For several bottles, check in a polystyrene shipper or a wine suitcase, and watch the airline's weight limit.",
   },
   {
     questions: [
@@ -238,7 +240,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "do I have to declare wine",
     ],
     answer:
-      "It depends on where you arrive. Great Britain allows 18 litres of still wine duty-free, the EU 4 litres from outside it, Australia 2.25 litres, Canada 1.5 and the US 1 litre, although US duty on extra bottles for personal use is small. Declare anything over the limit, and check the official customs site, as rules change.",
+      "Your allowance depends on where you arrive. Great Britain allows 18 litres of still wine duty-free, the EU 4 litres from outside it, Australia 2.25 litres, Canada 1.5 and the US 1 litre, although US duty on extra bottles for personal use is small. Declare anything over the limit, and check the official customs site, as rules change.",
   },
   {
     questions: [
@@ -246,9 +248,10 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "how to ship wine to a friend",
       "mail a bottle",
       "ship wine home from a winery abroad",
+      "is it legal to ship wine to another state",
     ],
     answer:
-      "Often not by yourself. In the US, the postal service bans alcohol and couriers accept it only from licensed shippers, so order through a retailer or winery that can deliver to that state. In the UK and much of Europe, some carriers take well-packed bottles domestically. Across borders, use a specialist wine shipper, who will handle duty and paperwork.",
+      "You often can't post wine yourself. In the US, the postal service bans alcohol and couriers accept it only from licensed shippers, so order through a retailer or winery that can deliver to that state. In the UK and much of Europe, some carriers take well-packed bottles domestically. Across borders, use a specialist wine shipper, who will handle duty and paperwork. An adult must normally sign for it, and disguising the contents can be illegal.",
   },
   {
     questions: [
@@ -258,7 +261,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "what is a weather hold",
     ],
     answer:
-      "It is risky above about 27°C (80°F) or well below freezing, because vans and depots aren't temperature-controlled. Ask the seller for a weather hold until spring or autumn, or pay for overnight or refrigerated delivery early in the week. If a box arrives hot, check for raised corks and leaks, take photos and taste one bottle soon.",
+      "Shipping wine is risky above about 27°C (80°F) or well below freezing, because vans and depots aren't temperature-controlled. Ask the seller for a weather hold until spring or autumn, or pay for overnight or refrigerated delivery early in the week. If a box arrives hot, check for raised corks and leaks, take photos and taste one bottle soon. Heat cooks wine, while freezing expands it and can break the seal.",
   },
   {
     questions: [
@@ -280,7 +283,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "what to expect when visiting a winery for the first time",
     ],
     answer:
-      "Book ahead, limit yourself to three wineries a day and arrange a driver. Eat first, drink water and use the spittoon freely. Wear dark, comfortable clothes and flat shoes, and skip perfume, which masks aromas for everyone. No expertise is expected, so ask questions. Bring a cool box so that purchases don't cook in the car.",
+      "Book ahead, limit yourself to three wineries a day and arrange a driver. Eat first, drink water and use the spittoon freely. Wear dark, comfortable clothes and flat shoes, and skip perfume, which masks aromas for everyone. No expertise is expected, so ask questions. Bring a cool box so that purchases don't cook in the car. Taste from light whites to heavier reds, and don't feel that you must finish each pour.",
   },
   {
     questions: [
@@ -330,7 +333,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "can I drink my own wine on a flight or train",
     ],
     answer:
-      "Seldom: airport wine often costs as much as it does in town, and it may be confiscated at a connecting security check unless it is in a sealed bag. Airlines don't let you drink your own. Many cruise lines allow one or two bottles at boarding, with corkage in the restaurants. Train rules vary, so check with the operator.",
+      "Duty-free is seldom a bargain: airport wine often costs as much as it does in town, and it may be confiscated at a connecting security check unless it is in a sealed bag. Airlines don't let you drink your own. Many cruise lines allow one or two bottles at boarding, with corkage in the restaurants. Train rules vary, so check with the operator.",
   },
   {
     questions: [
@@ -340,7 +343,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "are animal labels bad wine",
     ],
     answer:
-      "Some are good, but the name or artwork tells you nothing about the wine, and you often pay a premium for it. Most celebrity wines are made by an established producer, so look on the back label for who that is and where the grapes grew. A specific region and a named estate are better signs.",
+      "Some celebrity wines are good, but the name or artwork tells you nothing about the wine, and you often pay a premium for it. Most celebrity wines are made by an established producer, so look on the back label for who that is and where the grapes grew. A specific region and a named estate are better signs.",
   },
   {
     questions: [
@@ -360,7 +363,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "donating wine to a charity auction",
     ],
     answer:
-      "Possibly, so ask a tax adviser. In the US, profits on wine are generally taxed as gains on collectibles. In the UK, wine with a life under 50 years is usually free of capital gains tax, but long-lived fine and fortified wines may not be. A collection counts towards an estate at market value, so keep receipts and valuations.",
+      "Selling or inheriting wine may be taxed, so ask a tax adviser. In the US, profits on wine are generally taxed as gains on collectibles. In the UK, wine with a life under 50 years is usually free of capital gains tax, but long-lived fine and fortified wines may not be. A collection counts towards an estate at market value, so keep receipts and valuations.",
   },
   {
     questions: [
@@ -380,7 +383,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "passing on a gifted bottle",
     ],
     answer:
-      "Yes, provided that it has been stored properly, isn't past its best and won't go back to the giver or their circle. Check for personal notes first. If a gift turns out to be corked, simply thank them; only a close, wine-loving friend would want to know, so that they can claim a replacement.",
+      "Regifting wine is fine, provided that it has been stored properly, isn't past its best and won't go back to the giver or their circle. Check for personal notes first. If a gift turns out to be corked, simply thank them; only a close, wine-loving friend would want to know, so that they can claim a replacement.",
   },
   {
     questions: [
@@ -431,5 +434,25 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     ],
     answer:
       "Follow the producer rather than the year. Good estates select strictly in difficult vintages, and those wines are often 20-40% cheaper and ready sooner. The reverse works too: in great years, even modest estates excel. A top grower's basic bottling is usually a better buy than a mediocre grower's grandest one.",
+  },
+  {
+    questions: [
+      "Why do wineries make wines at such different prices?",
+      "difference between a producer's cheap and top wine",
+      "what is a flagship or icon wine",
+      "is the premium bottling worth the extra",
+    ],
+    answer:
+      "The top wine gets the best vineyard plots, older vines, lower yields, stricter selection and more time in new barrels, and there is little of it. The basic one often uses bought-in grapes and is made for drinking young. The flagship is usually more concentrated and longer-lived, but may need years; the middle of the range is often the best value.",
+  },
+  {
+    questions: [
+      "Do I need to stick to well-known brands?",
+      "are big brand wines bad",
+      "why do enthusiasts dislike mass market wine",
+      "is barefoot yellow tail or apothic good wine",
+    ],
+    answer:
+      "There is nothing wrong with enjoying big brands, but no need to stick to them. They are consistent and made to be easy, often with ripe fruit, oak flavouring and some residual sugar, which enthusiasts can find sweet and samey. Part of the price pays for advertising. For the same money, a lesser-known region often gives more character.",
   },
 ];

@@ -11,7 +11,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "why do some wines have corks and others screw caps",
     ],
     answer:
-      "No, a screw cap says nothing about quality. It avoids cork taint, keeps wine fresh and makes every bottle consistent, which is why most wine from Australia and New Zealand uses one, including very fine bottles. Natural cork admits a little oxygen and has tradition and a long ageing record behind it. Both work well.",
+      "A screw cap says nothing about quality. It avoids cork taint, keeps wine fresh and makes every bottle consistent, which is why most wine from Australia and New Zealand uses one, including very fine bottles. Natural cork admits a little oxygen and has tradition and a long ageing record behind it. Both work well. Screw caps are also easier to open and reseal, and the wine can still age under them. Judge by the producer rather than the closure.",
   },
   {
     questions: [
@@ -23,7 +23,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "why do some bottles have a rubber or plastic cork",
     ],
     answer:
-      "Natural corks are punched whole from bark and suit long ageing. Agglomerated corks are glued granules for wines drunk within a couple of years. Technical corks such as Diam are cleaned to remove taint and can last decades. Synthetic corks, of plastic or plant polymers, can't cause cork taint, but basic ones let in air after a few years.",
+      "Natural corks are punched whole from bark and suit long ageing. Agglomerated corks are glued granules for wines drunk within a couple of years. Technical corks such as Diam are cleaned to remove taint and can last decades. Synthetic corks, of plastic or plant polymers, can't cause cork taint, but basic ones let in air after a few years. For wine that you will drink soon, the type makes no real difference.",
   },
   {
     questions: [
@@ -34,7 +34,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "why is cork used to seal wine",
     ],
     answer:
-      "Cork is the bark of the cork oak, and about half of it comes from Portugal. It is stripped by hand every nine years without felling the tree, which can live for 200 years, and there is no shortage. It seals well because its air-filled cells compress and spring back against the glass while resisting liquid.",
+      "Cork is the bark of the cork oak, and about half of it comes from Portugal. It is stripped by hand every nine years without felling the tree, which can live for 200 years, and there is no shortage. It seals well because its air-filled cells compress and spring back against the glass while resisting liquid. Cork is renewable, biodegradable and recyclable.",
   },
   {
     questions: [
@@ -45,7 +45,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "found mould under the foil when I opened the bottle",
     ],
     answer:
-      "Almost certainly. Mould on top of the cork just means that the bottle was stored somewhere humid, or that a drop of wine was trapped under the foil. It is harmless and unrelated to cork taint. Wipe the top and the lip with a damp cloth before and after pulling the cork, then smell and taste as usual.",
+      "The wine is almost certainly fine. Mould on top of the cork just means that the bottle was stored somewhere humid, or that a drop of wine was trapped under the foil. It is harmless and unrelated to cork taint. Wipe the top and the lip with a damp cloth before and after pulling the cork, then smell and taste as usual. If the wine smells clean rather than musty, go ahead and drink it.",
   },
   {
     questions: [
@@ -56,7 +56,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "the cork has risen above the rim of an unopened bottle",
     ],
     answer:
-      "A raised cork usually means that the wine got hot or froze and expanded, or occasionally that it began fermenting again. The seal may have let in air, so don't age it. Open it soon and check for stewed or flat flavours. If it was sold or delivered that way, photograph it and ask for a replacement.",
+      "A raised cork usually means that the wine got hot or froze and expanded, or occasionally that it began fermenting again. The seal may have let in air, so don't age it. Open it soon and check for stewed or flat flavours. If it was sold or delivered that way, photograph it and ask for a replacement. It is safe to taste, and may be fine if it happened recently. Leaks or sticky residue make oxidation more likely.",
   },
   {
     questions: [
@@ -68,7 +68,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "the cork is wet on top",
     ],
     answer:
-      "Not necessarily, but where wine gets out, air can get in, so drink it soon. Seepage comes from heat, a flawed cork or old age. A stain part of the way up the cork is normal, and even soaked corks often guard sound wine. Taste for flat, nutty oxidation, and return a recent purchase that leaks.",
+      "A leaking bottle isn't necessarily spoiled, but where wine gets out, air can get in, so drink it soon. Seepage comes from heat, a flawed cork or old age. A stain part of the way up the cork is normal, and even soaked corks often guard sound wine. Taste for flat, nutty oxidation, and return a recent purchase that leaks. The lower the level in the bottle, the greater the risk.",
   },
   {
     questions: [
@@ -76,9 +76,10 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "cork disintegrated is the wine bad",
       "cork fell apart when opening",
       "brittle dried out cork",
+      "why do my corks keep crumbling",
     ],
     answer:
-      "A crumbly cork is old or has dried out, often from upright storage in dry air, but the wine may well be fine. Strain out any bits through a fine sieve or coffee filter and taste. Only if the seal failed will it be oxidised: brown, flat and nutty. Use a two-pronged opener on similar bottles.",
+      "A crumbly cork is old or has dried out, often from upright storage in dry air, but the wine may well be fine. Strain out any bits through a fine sieve or coffee filter and taste. Only if the seal failed will it be oxidised: brown, flat and nutty. Use a two-pronged opener on similar bottles. Storing bottles on their sides, in moderate humidity, helps to prevent it.",
   },
   {
     questions: [
@@ -98,7 +99,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "what is a muselet",
     ],
     answer:
-      "They start as straight cylinders, much wider than the neck, and are squeezed in only halfway. The part outside stays fat, and the base flares again on opening, giving the mushroom shape. The wire cage, or muselet, holds it against the pressure and opens in six half-turns. A cork that stays narrow has spent years in the bottle.",
+      "Champagne corks start as straight cylinders, much wider than the neck, and are squeezed in only halfway. The part outside stays fat, and the base flares again on opening, giving the mushroom shape. The wire cage, or muselet, holds it against the pressure and opens in six half-turns. A cork that stays narrow has spent years in the bottle.",
   },
   {
     questions: [
@@ -109,7 +110,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "lead foil on old bottles",
     ],
     answer:
-      "The foil, or capsule, once protected corks from rodents and insects and is now mostly decoration, so many producers leave it off. Cut it below the lip so that the wine doesn't touch it, or pull it off entirely. Bottles from before the mid-1990s may have lead capsules: wipe the rim with a damp cloth before pouring.",
+      "The foil, or capsule, once protected corks from rodents and insects and is now mostly decoration, so many producers leave it off. Cut it below the lip so that the wine doesn't touch it, or pull it off entirely. Bottles from before the mid-1990s may have lead capsules: wipe the rim with a damp cloth before pouring. It plays no part in sealing or ageing the wine.",
   },
   {
     questions: [
@@ -128,6 +129,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "does a deeper punt mean better wine",
       "indentation in the base of the bottle",
       "why is the bottom of a wine bottle concave or hollow",
+      "is a deep punt a sign of quality",
     ],
     answer:
       "The dent, called a punt, is left over from glassblowing, when pushing in the base helped a bottle stand steadily. It adds strength for sparkling wine, gathers sediment and gives a grip for pouring. Its depth says nothing about quality, only that the producer paid for more glass. Many great Rieslings come in flat-bottomed bottles.",
@@ -140,7 +142,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "how much does a bottle or case of wine weigh",
     ],
     answer:
-      "No, heavy glass is marketing and does nothing for still wine. An empty bottle weighs from 400 g to over 1 kg, so a full one is typically 1.2-1.5 kg (about 3 lb) and a case of twelve 15-18 kg. Many fine producers are moving to lighter bottles to cut emissions. Only sparkling wine needs thick glass.",
+      "Heavy glass is marketing and does nothing for still wine. An empty bottle weighs from 400 g to over 1 kg, so a full one is typically 1.2-1.5 kg (about 3 lb) and a case of twelve 15-18 kg. Many fine producers are moving to lighter bottles to cut emissions. Only sparkling wine needs thick glass. A deep punt is no guide either.",
   },
   {
     questions: [
@@ -148,6 +150,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "bordeaux vs burgundy bottle shape",
       "why are riesling bottles tall and thin",
       "sloped or square shoulders",
+      "does the shape of the bottle mean anything",
     ],
     answer:
       "The shapes are regional traditions and don't affect taste. High-shouldered Bordeaux bottles are used for Cabernet and Merlot, sloping Burgundy bottles for Pinot Noir, Chardonnay and Rhône grapes, and tall flutes for Riesling and other aromatic whites. Producers worldwide borrow them to hint at style. Sparkling bottles are thicker, to hold the pressure.",
@@ -163,7 +166,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "how many bottles are in a magnum",
     ],
     answer:
-      "A magnum holds 1.5 litres, or two standard bottles. Then come the double magnum (3 litres, called a Jeroboam in Champagne and Burgundy), Methuselah or Imperial (6), Salmanazar (9), Balthazar (12) and Nebuchadnezzar (15). A Bordeaux Jeroboam is 5 litres. Going smaller, a half is 375 ml and a split or piccolo 187-200 ml.",
+      "A magnum holds 1.5 litres, or two standard bottles. Then come the double magnum (3 litres, called a Jeroboam in Champagne and Burgundy), Methuselah or Imperial (6), Salmanazar (9), Balthazar (12) and Nebuchadnezzar (15). A Bordeaux Jeroboam is 5 litres. Going smaller, a half is 375 ml and a split or piccolo 187-200 ml. The largest are named after biblical kings. A standard bottle is 750 ml.",
   },
   {
     questions: [
@@ -182,9 +185,10 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "wine in cans quality",
       "is bag in box just cheap wine",
       "is wine from a box lower quality",
+      "is boxed wine bad",
     ],
     answer:
-      "It can be just as good as bottled wine at the same level; the package doesn't lower quality. Boxes cost less per glass, stay fresh for about a month once open and have a much smaller carbon footprint. Cans suit picnics, though the wine tastes better from a glass. Neither is for ageing, so drink them within a year.",
+      "Boxed or canned wine can be just as good as bottled wine at the same level; the package doesn't lower quality. Boxes cost less per glass, stay fresh for about a month once open and have a much smaller carbon footprint. Cans suit picnics, though the wine tastes better from a glass. Neither is for ageing, so drink them within a year. Quality has improved greatly, and good producers now use both. For a dinner, pour it into a carafe.",
   },
   {
     questions: [
@@ -194,7 +198,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "recycle screw caps and empty bottles",
     ],
     answer:
-      "Yes. Glass bottles recycle endlessly, and many schemes take aluminium screw caps left on the bottle. Natural corks don't belong in household recycling, but can go to shop collection points, or be chopped up for compost or mulch. Plastic corks usually go in general waste. Check your local rules, which vary.",
+      "Bottles and natural corks can both be recycled. Glass bottles recycle endlessly, and many schemes take aluminium screw caps left on the bottle. Natural corks don't belong in household recycling, but can go to shop collection points, or be chopped up for compost or mulch. Plastic corks usually go in general waste. Check your local rules, which vary.",
   },
   {
     questions: [
@@ -224,7 +228,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "can the cork tell me about quality",
     ],
     answer:
-      "It shows that the producer expects the wine to be kept, but guarantees nothing. Everyday corks are 38-45 mm long, while wines for ageing get 49-54 mm ones that cost far more. Printed numbers are usually the vintage or a supplier's batch code; on Diam corks, 5, 10 or 30 is the intended life in years.",
+      "A long cork shows that the producer expects the wine to be kept, but guarantees nothing. Everyday corks are 38-45 mm long, while wines for ageing get 49-54 mm ones that cost far more. Printed numbers are usually the vintage or a supplier's batch code; on Diam corks, 5, 10 or 30 is the intended life in years.",
   },
   {
     questions: [
@@ -244,7 +248,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "does a wax seal help ageing",
     ],
     answer:
-      "Only very slightly. A good cork admits about a milligram of oxygen a year, much of it at first from the cork's own cells. That trace influences ageing, but natural corks vary a lot, which is why old bottles differ. Wax over the top is mainly decorative, though it adds some protection against insects and a failing cork.",
+      "Wine breathes through a cork only very slightly. A good cork admits about a milligram of oxygen a year, much of it at first from the cork's own cells. That trace influences ageing, but natural corks vary a lot, which is why old bottles differ. Wax over the top is mainly decorative, though it adds some protection against insects and a failing cork. Too much oxygen, from a dried-out or faulty cork, oxidises the wine.",
   },
   {
     questions: [
@@ -275,7 +279,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "single serve wine",
     ],
     answer:
-      "They hold the same wine and are ideal for one or two people, or for dessert wine. A half usually costs about 60-65% of the full price, because packaging and bottling cost nearly the same. Small bottles age faster, so drink halves within a few years, and 187 ml minis or plastic bottles within months.",
+      "Small bottles hold the same wine and are ideal for one or two people, or for dessert wine. A half usually costs about 60-65% of the full price, because packaging and bottling cost nearly the same. Small bottles age faster, so drink halves within a few years, and 187 ml minis or plastic bottles within months.",
   },
   {
     questions: [
@@ -295,7 +299,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "brown vs green glass",
     ],
     answer:
-      "For looks: clear glass shows off the colour of rosé and sweet wines, and blue stands out on a shelf. Both give little protection from light. Amber or brown glass blocks nearly all the harmful rays, and green about half. Buy clear bottles from a shaded shelf or a closed box, and keep them in the dark.",
+      "The colour is chosen for looks: clear glass shows off the colour of rosé and sweet wines, and blue stands out on a shelf. Both give little protection from light. Amber or brown glass blocks nearly all the harmful rays, and green about half. Buy clear bottles from a shaded shelf or a closed box, and keep them in the dark.",
   },
   {
     questions: [

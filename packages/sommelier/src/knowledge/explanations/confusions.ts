@@ -9,7 +9,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "why two names for syrah",
     ],
     answer:
-      "Yes, they are the same grape. It is called Syrah in France, where the northern Rhône makes savoury, peppery, firm reds, and Shiraz in Australia, where the style is typically riper, fuller and fruitier. Producers elsewhere choose whichever name signals their style. Petite Sirah, despite its name, is a different variety.",
+      "Syrah and Shiraz are the same grape. It is called Syrah in France, where the northern Rhône makes savoury, peppery, firm reds, and Shiraz in Australia, where the style is typically riper, fuller and fruitier. Producers elsewhere choose whichever name signals their style. Petite Sirah, despite its name, is a different variety. The difference comes from climate and winemaking: cooler sites give more pepper, olive and acidity, and warmer ones more jammy blackberry and alcohol.",
   },
   {
     questions: [
@@ -19,7 +19,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "is grauburgunder pinot gris",
     ],
     answer:
-      "Yes, they are the same grape, a pink-skinned mutation of Pinot Noir, under its Italian and French names. The name hints at the style: Pinot Grigio from Italy is light, crisp and dry, while Pinot Gris from Alsace is richer, spicier and sometimes off-dry. Oregon and New Zealand fall in between. Germans call it Grauburgunder.",
+      "Pinot Grigio and Pinot Gris are the same grape, a pink-skinned mutation of Pinot Noir, under its Italian and French names. The name hints at the style: Pinot Grigio from Italy is light, crisp and dry, while Pinot Gris from Alsace is richer, spicier and sometimes off-dry. Oregon and New Zealand fall in between. Germans call it Grauburgunder. Expect lemon and green apple from the first, and ripe pear, honey and more body from the second.",
   },
   {
     questions: [
@@ -29,7 +29,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "what is tribidrag",
     ],
     answer:
-      "Yes, DNA tests show that they are the same grape, originally from Croatia, where it is called Tribidrag or Crljenak Kaštelanski. Californian Zinfandel tends to be bold, brambly and high in alcohol. Primitivo, from Puglia in southern Italy, is similarly ripe, often a little earthier, and usually cheaper.",
+      "DNA tests show that Zinfandel and Primitivo are the same grape, originally from Croatia, where it is called Tribidrag or Crljenak Kaštelanski. Californian Zinfandel tends to be bold, brambly and high in alcohol. Primitivo, from Puglia in southern Italy, is similarly ripe, often a little earthier, and usually cheaper. Pink, sweet White Zinfandel is made from the same variety.",
   },
   {
     questions: [
@@ -37,9 +37,10 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "white zinfandel vs rose",
       "what is blush wine",
       "why is white zin pink and sweet",
+      "is white zinfandel real wine",
     ],
     answer:
-      "Yes, White Zinfandel is a rosé made from the red Zinfandel grape, with only brief skin contact. It is sweetish and low in alcohol, around 9-10%, unlike both the powerful dry red and dry European rosé. The style, also called blush, took off in 1975, when a fermentation at Sutter Home stopped early by accident.",
+      "White Zinfandel is a rosé made from the red Zinfandel grape, with only brief skin contact. It is sweetish and low in alcohol, around 9-10%, unlike both the powerful dry red and dry European rosé. The style, also called blush, took off in 1975, when a fermentation at Sutter Home stopped early by accident. Enthusiasts tend to dismiss it as simple and mass-produced, but its popularity saved many old vineyards, and there is nothing wrong with liking it.",
   },
   {
     questions: [
@@ -49,7 +50,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "what is durif",
     ],
     answer:
-      "No, Petite Sirah is a separate grape, also called Durif, a cross of Syrah and the obscure Peloursin. Only its berries are petite: the wine is inkier and more tannic than Syrah, with blueberry, black pepper and chocolate flavours. It grows mainly in California and Australia, and suits barbecue and braised beef.",
+      "Petite Sirah is a separate grape, also called Durif, a cross of Syrah and the obscure Peloursin. Only its berries are petite: the wine is inkier and more tannic than Syrah, with blueberry, black pepper and chocolate flavours. It grows mainly in California and Australia, and suits barbecue and braised beef.",
   },
   {
     questions: [
@@ -58,9 +59,10 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "what grape is white burgundy",
       "chablis vs chardonnay",
       "is white burgundy chardonnay",
+      "why doesn't chablis taste like other chardonnay",
     ],
     answer:
-      "Yes, Chablis is made entirely from Chardonnay; it is a place in the cool north of Burgundy. The climate and little or no new oak make it lean, citrusy and flinty, quite unlike buttery Californian versions. Nearly all other white Burgundy is Chardonnay too. American jug wine labelled chablis has no connection with it.",
+      "Chablis is made entirely from Chardonnay; it is a place in the cool north of Burgundy. The climate and little or no new oak make it lean, citrusy and flinty, quite unlike buttery Californian versions. Nearly all other white Burgundy is Chardonnay too. American jug wine labelled chablis has no connection with it.",
   },
   {
     questions: [
@@ -71,7 +73,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "is bordeaux a grape or a place",
     ],
     answer:
-      "Both are French regions, not grapes. Red Bordeaux is a blend based on Cabernet Sauvignon and Merlot: dark, firm and tasting of blackcurrant and cedar. Red Burgundy is Pinot Noir alone: paler, silkier and more perfumed, and its whites are Chardonnay. Bordeaux ranks large estates, while Burgundy ranks small vineyards shared among many growers.",
+      "Both are French regions, not grapes. Red Bordeaux is a blend based on Cabernet Sauvignon and Merlot: dark, firm and tasting of blackcurrant and cedar. Red Burgundy is Pinot Noir alone: paler, silkier and more perfumed, and its whites are Chardonnay. Bordeaux ranks large estates, while Burgundy ranks small vineyards shared among many growers. Bordeaux is generally fuller-bodied and more tannic, and Burgundy lighter and higher in acidity.",
   },
   {
     questions: [
@@ -81,7 +83,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "medoc vs saint emilion",
     ],
     answer:
-      "They are the two sides of Bordeaux's Gironde estuary and its rivers. The Left Bank, including the Médoc and Graves, has gravel soil and blends led by Cabernet Sauvignon, which are firm and long-lived. The Right Bank, including Saint-Émilion and Pomerol, has clay and limestone and favours Merlot, giving plusher wines that are ready sooner.",
+      "The Left and Right Banks are the two sides of Bordeaux's Gironde estuary and its rivers. The Left Bank, including the Médoc and Graves, has gravel soil and blends led by Cabernet Sauvignon, which are firm and long-lived. The Right Bank, including Saint-Émilion and Pomerol, has clay and limestone and favours Merlot, giving plusher wines that are ready sooner. Pauillac and Margaux are famous Left Bank villages.",
   },
   {
     questions: [
@@ -101,7 +103,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "is sancerre a grape",
     ],
     answer:
-      "Yes, Fumé Blanc is simply another name for Sauvignon Blanc, coined by Robert Mondavi in California in 1968. It often, but not always, signals some oak ageing. White Sancerre and Pouilly-Fumé are also Sauvignon Blanc, named after their Loire villages, and are more restrained and stony than New Zealand versions.",
+      "Fumé Blanc is simply another name for Sauvignon Blanc, coined by Robert Mondavi in California in 1968. It often, but not always, signals some oak ageing. White Sancerre and Pouilly-Fumé are also Sauvignon Blanc, named after their Loire villages, and are more restrained and stony than New Zealand versions. Expect a dry, crisp white with citrus and herbal flavours.",
   },
   {
     questions: [
@@ -111,7 +113,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "two montepulcianos",
     ],
     answer:
-      "Both, and they are unrelated. Montepulciano d'Abruzzo is made from the Montepulciano grape on Italy's Adriatic side, and is dark, soft and usually inexpensive. Vino Nobile di Montepulciano comes from the Tuscan town of that name and is made mainly from Sangiovese, so it is firmer and more like Chianti Classico.",
+      "Montepulciano is both a grape and a town, and the two are unrelated. Montepulciano d'Abruzzo is made from the Montepulciano grape on Italy's Adriatic side, and is dark, soft and usually inexpensive. Vino Nobile di Montepulciano comes from the Tuscan town of that name and is made mainly from Sangiovese, so it is firmer and more like Chianti Classico.",
   },
   {
     questions: [
@@ -121,7 +123,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "is barolo a grape",
     ],
     answer:
-      "Both are villages in Piedmont whose reds are made entirely from Nebbiolo. Barolo is usually more powerful and tannic and must age for 38 months before release; Barbaresco, slightly warmer and lower, needs 26 and softens sooner. Barbera is a different grape from the same region, juicy and low in tannin.",
+      "Both are villages in Piedmont whose reds are made entirely from Nebbiolo. Barolo is usually more powerful and tannic and must age for 38 months before release; Barbaresco, slightly warmer and lower, needs 26 and softens sooner. Barbera is a different grape from the same region, juicy and low in tannin. Both taste of cherry, roses and tar, with high acidity.",
   },
   {
     questions: [
@@ -141,7 +143,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "what is baby brunello",
     ],
     answer:
-      "Both are pure Sangiovese from Montalcino in Tuscany. Brunello comes from the best grapes, is released in the fifth year after harvest with at least two in oak, and can age for decades. Rosso is released after one year, tastes fresher and costs a third to a half as much, so it is the one to drink young.",
+      "Both are pure Sangiovese from Montalcino in Tuscany. Brunello comes from the best grapes, is released in the fifth year after harvest with at least two in oak, and can age for decades. Rosso is released after one year, tastes fresher and costs a third to a half as much, so it is the one to drink young. Both are fuller-bodied than most Chianti, which uses the same main grape.",
   },
   {
     questions: [
@@ -151,7 +153,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "what is recioto",
     ],
     answer:
-      "All come from the same grapes, led by Corvina, near Verona. Valpolicella is light and cherry-fresh. Amarone is made from dried grapes and is rich, dry and 15% or more. Ripasso is Valpolicella refermented on Amarone's leftover skins, landing between them in body and price. Recioto is the sweet version of Amarone.",
+      "All come from the same grapes, led by Corvina, near Verona. Valpolicella is light and cherry-fresh. Amarone is made from dried grapes and is rich, dry and 15% or more. Ripasso is Valpolicella refermented on Amarone's leftover skins, landing between them in body and price. Recioto is the sweet version of Amarone. Rondinella and Corvinone complete the blend, and the drying process is called appassimento.",
   },
   {
     questions: [
@@ -170,9 +172,10 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "is riesling always a sweet wine",
       "does dry riesling exist",
       "are german wines all sweet",
+      "why do people think riesling is sweet",
     ],
     answer:
-      "No, Riesling ranges from bone dry to intensely sweet, and much of it is dry. Bottles from Alsace, Austria and Australia's Clare and Eden Valleys are nearly always dry, as are German ones marked trocken. Check the alcohol: 12% or more usually means dry, and under 10% noticeably sweet. High acidity keeps even the sweet ones fresh.",
+      "Riesling ranges from bone dry to intensely sweet, and much of it is dry. Bottles from Alsace, Austria and Australia's Clare and Eden Valleys are nearly always dry, as are German ones marked trocken. Check the alcohol: 12% or more usually means dry, and under 10% noticeably sweet. High acidity keeps even the sweet ones fresh. Its sugary reputation comes from cheap exports such as Liebfraumilch.",
   },
   {
     questions: [
@@ -182,7 +185,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "is cabernet franc the same as cabernet sauvignon",
     ],
     answer:
-      "Yes, Cabernet Sauvignon is the offspring of Cabernet Franc and Sauvignon Blanc, a chance crossing in south-west France some 300 years ago, revealed by DNA in 1996. All three share a leafy, green-pepper streak. Cabernet Franc is lighter, more fragrant and less tannic than its child, and ripens earlier.",
+      "Cabernet Sauvignon is the offspring of Cabernet Franc and Sauvignon Blanc, a chance crossing in south-west France some 300 years ago, revealed by DNA in 1996. All three share a leafy, green-pepper streak. Cabernet Franc is lighter, more fragrant and less tannic than its child, and ripens earlier.",
   },
   {
     questions: [
@@ -193,7 +196,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "grape synonyms",
     ],
     answer:
-      "Yes, Grenache, Garnacha and Sardinia's Cannonau are one grape. Varieties picked up local names as they travelled. Likewise Mourvèdre is Monastrell and Mataro, Tempranillo is Tinta Roriz and Tinto Fino, Pinot Noir is Spätburgunder and Pinot Nero, Malbec is Côt, Albariño is Alvarinho, and Chenin Blanc is Steen.",
+      "Grenache, Garnacha and Sardinia's Cannonau are one grape. Varieties picked up local names as they travelled. Likewise Mourvèdre is Monastrell and Mataro, Tempranillo is Tinta Roriz and Tinto Fino, Pinot Noir is Spätburgunder and Pinot Nero, Malbec is Côt, Albariño is Alvarinho, and Chenin Blanc is Steen.",
   },
   {
     questions: [
@@ -203,7 +206,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "is rioja a region or a variety",
     ],
     answer:
-      "No, Rioja is a region in northern Spain. Its reds are made mainly from the Tempranillo grape, often blended with Garnacha, Graciano and Mazuelo and aged in oak. So most red Rioja is Tempranillo, but Tempranillo also grows elsewhere, notably in Ribera del Duero and Toro. White Rioja is mostly Viura.",
+      "Rioja is a region in northern Spain. Its reds are made mainly from the Tempranillo grape, often blended with Garnacha, Graciano and Mazuelo and aged in oak. So most red Rioja is Tempranillo, but Tempranillo also grows elsewhere, notably in Ribera del Duero and Toro. White Rioja is mostly Viura. Expect cherry, vanilla and, with age, leather.",
   },
   {
     questions: [
@@ -213,7 +216,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "can nouveau be kept",
     ],
     answer:
-      "Beaujolais Nouveau is a light, fruity Gamay released on the third Thursday of November, only weeks after the harvest. Drink it lightly chilled within about six months. It is quite different from cru Beaujolais, from ten named areas such as Morgon and Fleurie, which is more serious and can age for five to ten years.",
+      "Beaujolais Nouveau is a light, fruity Gamay released on the third Thursday of November, only weeks after the harvest. Drink it lightly chilled within about six months. It is quite different from cru Beaujolais, from ten named areas such as Morgon and Fleurie, which is more serious and can age for five to ten years. Its bubblegum fruitiness comes from carbonic maceration.",
   },
   {
     questions: [
@@ -223,7 +226,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "is vinho verde a grape",
     ],
     answer:
-      "No, Vinho Verde is a region in lush north-west Portugal, and the name is usually explained as young wine. Most is white, light, sharp and low in alcohol, though rosé and red exist. Its slight fizz once came from fermentation finishing in the bottle, and is now usually added. Serious Alvarinho versions are still and fuller.",
+      "Vinho Verde is a region in lush north-west Portugal, and the name is usually explained as young wine. Most is white, light, sharp and low in alcohol, though rosé and red exist. Its slight fizz once came from fermentation finishing in the bottle, and is now usually added. Serious Alvarinho versions are still and fuller.",
   },
   {
     questions: [
@@ -243,6 +246,6 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "what is still wine",
     ],
     answer:
-      "The main types are red, white, rosé, sparkling, dessert and fortified. Reds ferment with their grape skins, whites without, and rosés with brief contact; orange wine is white made like a red. Sparkling wine holds trapped gas, and anything without bubbles is called still. Dessert wines keep a lot of sugar, and fortified ones have spirit added.",
+      "The main types are red, white, rosé, sparkling, dessert and fortified. Reds ferment with their grape skins, whites without, and rosés with brief contact; orange wine is white made like a red. Sparkling wine holds trapped gas, and anything without bubbles is called still. Dessert wines keep a lot of sugar, and fortified ones have spirit added. Within each type, wines differ by grape, region, sweetness and body.",
   },
 ];

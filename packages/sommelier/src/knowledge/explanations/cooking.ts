@@ -11,7 +11,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "what kind of white wine should I cook with",
     ],
     answer:
-      "Use a crisp, dry, unoaked white such as Sauvignon Blanc, Pinot Grigio or unoaked Chardonnay. Its acidity brightens risotto, seafood and cream sauces. Avoid sweet wines and heavily oaked ones, which turn cloying or bitter as they reduce. An inexpensive bottle that you would be willing to drink is ideal, and dry vermouth works too.",
+      "Use a crisp, dry, unoaked white such as Sauvignon Blanc, Pinot Grigio or unoaked Chardonnay. Its acidity brightens risotto, seafood and cream sauces. Avoid sweet wines and heavily oaked ones, which turn cloying or bitter as they reduce. An inexpensive bottle that you would be willing to drink is ideal, and dry vermouth works too. Dry simply means not sweet. Skip salted cooking wine, and let the wine simmer down before adding stock or cream.",
   },
   {
     questions: [
@@ -24,7 +24,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "which red goes into a stew or pasta sauce",
     ],
     answer:
-      "Use a dry, medium-bodied red with moderate tannin and little oak, such as Merlot, Pinot Noir, Côtes du Rhône or Chianti. Very tannic or oaky wines turn bitter as they reduce, and sweet, jammy ones make a sauce cloying. An inexpensive but drinkable bottle is all that a stew, braise or ragù needs.",
+      "Use a dry, medium-bodied red with moderate tannin and little oak, such as Merlot, Pinot Noir, Côtes du Rhône or Chianti. Very tannic or oaky wines turn bitter as they reduce, and sweet, jammy ones make a sauce cloying. An inexpensive but drinkable bottle is all that a stew, braise or ragù needs. Skip salted cooking wine, and save fine bottles for the glass, as long cooking erases their subtlety.",
   },
   {
     questions: [
@@ -36,7 +36,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "does the quality of wine matter in cooking",
     ],
     answer:
-      "No, inexpensive wine is fine, because heat destroys the subtleties that you pay for. What survives is acidity, sweetness and tannin, so choose something dry, sound and not too oaky. The old rule really means not to cook with wine that tastes nasty. Boxed wine is handy, since it keeps for weeks.",
+      "Inexpensive wine is fine, because heat destroys the subtleties that you pay for. What survives is acidity, sweetness and tannin, so choose something dry, sound and not too oaky. The old rule really means not to cook with wine that tastes nasty. Boxed wine is handy, since it keeps for weeks. Anything that you would drink a glass of will do, but avoid salted cooking wine and faulty bottles.",
   },
   {
     questions: [
@@ -45,9 +45,10 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "cooking with oxidised wine",
       "does cork taint cook off",
       "how long does wine keep for cooking",
+      "can I cook with wine that has gone off",
     ],
     answer:
-      "Wine that is merely tired is fine for cooking, and keeps for that purpose for two weeks to a month or so in the fridge. Taste it first: if it is vinegary or foul, it will make the dish so. Corked wine is a gamble, as the mustiness can persist in a sauce, and you can get a refund instead.",
+      "Wine that is merely tired is fine for cooking, and keeps for that purpose for two weeks to a month or so in the fridge. Taste it first: if it is vinegary or foul, it will make the dish so. Corked wine is a gamble, as the mustiness can persist in a sauce, and you can get a refund instead. It is safe either way; the only risk is to the flavour.",
   },
   {
     questions: [
@@ -58,7 +59,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "is there still alcohol in food cooked with wine",
     ],
     answer:
-      "Only partly. In US Department of Agriculture figures, about 40% of the alcohol remains after 15 minutes of simmering, 25% after an hour and 5% after two and a half hours; flambéing leaves around 75%. A wide, uncovered pan loses more. The amount in a portion is usually small, but use a substitute for anyone who must avoid alcohol.",
+      "Only part of the alcohol cooks off. In US Department of Agriculture figures, about 40% of the alcohol remains after 15 minutes of simmering, 25% after an hour and 5% after two and a half hours; flambéing leaves around 75%. A wide, uncovered pan loses more. The amount in a portion is usually small, but use a substitute for anyone who must avoid alcohol. The longer the cooking time, the less is left, but it never disappears completely.",
   },
   {
     questions: [
@@ -70,7 +71,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "what can I use if I don't have wine for a recipe",
     ],
     answer:
-      "Use the same amount of chicken or vegetable stock (broth), with a squeeze of lemon juice or a teaspoon or two of white wine vinegar for each cup, to replace the acidity. Verjus, or diluted apple or white grape juice, also works. If alcohol isn't the issue, dry vermouth or dry Sherry is the closest swap.",
+      "Use the same amount of chicken or vegetable stock (broth), with a squeeze of lemon juice or a teaspoon or two of white wine vinegar for each cup, to replace the acidity. Verjus, or diluted apple or white grape juice, also works. If alcohol isn't the issue, dry vermouth or dry Sherry is the closest swap. For a small amount, plain water will do to deglaze the pan.",
   },
   {
     questions: [
@@ -81,7 +82,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "recipe needs red wine and I have none",
     ],
     answer:
-      "Use the same amount of beef or vegetable stock (broth), with a tablespoon of red wine vinegar or balsamic for each cup. Unsweetened pomegranate, cranberry or grape juice, mixed half and half with stock, adds fruit and colour, and a spoonful of tomato paste adds depth. Add vinegar gradually, tasting as you go.",
+      "Use the same amount of beef or vegetable stock (broth), with a tablespoon of red wine vinegar or balsamic for each cup. Unsweetened pomegranate, cranberry or grape juice, mixed half and half with stock, adds fruit and colour, and a spoonful of tomato paste adds depth. Add vinegar gradually, tasting as you go. The aim is to replace both the liquid and the acidity.",
   },
   {
     questions: [
@@ -93,7 +94,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "what to use when I don't have marsala or sherry",
     ],
     answer:
-      "They stand in for each other well: Madeira, Marsala and Amontillado Sherry are nearly interchangeable, if you match dry with dry and sweet with sweet. Otherwise use white wine with a splash of brandy, or, for Port, a fruity red with a little sugar. Without alcohol, try stock with grape juice and a dash of Sherry vinegar.",
+      "Fortified wines stand in for each other well: Madeira, Marsala and Amontillado Sherry are nearly interchangeable, if you match dry with dry and sweet with sweet. Otherwise use white wine with a splash of brandy, or, for Port, a fruity red with a little sugar. Without alcohol, try stock with grape juice and a dash of Sherry vinegar. They are all fortified wines, so plain table wine alone will taste thinner and less nutty.",
   },
   {
     questions: [
@@ -111,6 +112,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "cooking wine vs regular wine",
       "can you drink cooking wine",
       "is supermarket cooking sherry ok",
+      "is cooking wine the same as drinking wine",
     ],
     answer:
       "Cooking wine is low-grade wine with salt and preservatives added, so that it keeps for months and can be sold as a grocery item. It contains alcohol but tastes unpleasant and can oversalt a dish. An inexpensive ordinary wine or dry vermouth gives better results. If you do use it, cut back the salt in the recipe.",
@@ -123,7 +125,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "can I use sweet wine when the recipe says dry",
     ],
     answer:
-      "Usually, yes. White works in almost any dish that calls for red, giving a lighter result, and dry rosé or flat sparkling wine can replace white. Red in place of white will turn pale sauces purple and can overpower fish. The swap to avoid is sweet for dry, because the sugar concentrates as it cooks.",
+      "You can usually swap one dry wine for another. White works in almost any dish that calls for red, giving a lighter result, and dry rosé or flat sparkling wine can replace white. Red in place of white will turn pale sauces purple and can overpower fish. The swap to avoid is sweet for dry, because the sugar concentrates as it cooks. Red brings more tannin and a deeper flavour, so it suits beef, lamb and tomato.",
   },
   {
     questions: [
@@ -132,9 +134,10 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "how to deglaze a pan",
       "when to add wine to a dish",
       "how to make a wine reduction",
+      "what is the point of wine in a recipe",
     ],
     answer:
-      "Wine adds acidity, fruit and savoury depth, and dissolves the browned bits in a pan. Add it after browning and before the stock, scrape the pan, and simmer until it has reduced by about half, so that the raw alcohol taste goes. For a quick sauce, use 125 ml each of wine and stock, then whisk in cold butter.",
+      "Wine adds acidity, fruit and savoury depth, and dissolves the browned bits in a pan. Add it after browning and before the stock, scrape the pan, and simmer until it has reduced by about half, so that the raw alcohol taste goes. For a quick sauce, use 125 ml each of wine and stock, then whisk in cold butter. Alcohol also releases aromas that water and fat can't.",
   },
   {
     questions: [
@@ -144,7 +147,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "wine marinade tips",
     ],
     answer:
-      "Only slightly: a wine marinade flavours the outer few millimetres, and long soaking can make the surface mushy. Allow up to 30 minutes for fish, 2-4 hours for chicken and overnight for stewing beef, in the fridge and not in aluminium. Dry the meat before browning, and boil any marinade that you use in the sauce.",
+      "Wine tenderises meat only slightly: a wine marinade flavours the outer few millimetres, and long soaking can make the surface mushy. Allow up to 30 minutes for fish, 2-4 hours for chicken and overnight for stewing beef, in the fridge and not in aluminium. Dry the meat before browning, and boil any marinade that you use in the sauce. Slow, moist cooking is what really makes tough cuts tender.",
   },
   {
     questions: [
@@ -154,7 +157,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "what is verjus",
     ],
     answer:
-      "Not measure for measure, as vinegar is roughly ten times as sour. Use about a tablespoon of wine vinegar in a cup of stock or water to replace a cup of wine. Verjus, the juice of unripe grapes, is much gentler and can be swapped almost directly. Wine can't replace vinegar in dressings or pickles.",
+      "Vinegar can't replace wine measure for measure, as it is roughly ten times as sour. Use about a tablespoon of wine vinegar in a cup of stock or water to replace a cup of wine. Verjus, the juice of unripe grapes, is much gentler and can be swapped almost directly. Wine can't replace vinegar in dressings or pickles. Taste as you go, and add a pinch of sugar if it is too sharp.",
   },
   {
     questions: [
@@ -192,6 +195,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "best wine for sangria",
       "sangria recipe",
       "white sangria",
+      "what kind of wine goes in sangria",
     ],
     answer:
       "Mix a bottle of inexpensive, fruity, dry red, such as Garnacha or young Tempranillo, with 60 ml of brandy, 200 ml of orange juice, two tablespoons of sugar and sliced orange and apple. Chill for at least two hours, then serve over ice with a splash of soda. Avoid oaky, tannic wines. For white sangria, use Verdejo with peaches.",
@@ -202,6 +206,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "best wine for mulling",
       "gluhwein recipe",
       "hot spiced wine",
+      "what kind of wine should I use for mulled wine",
     ],
     answer:
       "Gently heat a bottle of inexpensive, fruity red, such as Merlot or Garnacha, with 60 g of sugar, a sliced orange, two cinnamon sticks, four cloves and a star anise for 20 minutes. Keep it below a simmer, at about 70°C (160°F), as boiling makes it bitter. Add brandy if you like. Strained leftovers keep for three days in the fridge.",
@@ -246,7 +251,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "wine with sprite or coke",
     ],
     answer:
-      "Yes, and Spain does it all summer. Kalimotxo is equal parts red wine and cola over ice with a squeeze of lemon. Tinto de verano is equal parts red wine and sparkling lemonade. Both are best with cheap, young, fruity wine, and come out at about 6-7% alcohol.",
+      "Red wine mixes well with cola or lemonade, and Spain does it all summer. Kalimotxo is equal parts red wine and cola over ice with a squeeze of lemon. Tinto de verano is equal parts red wine and sparkling lemonade. Both are best with cheap, young, fruity wine, and come out at about 6-7% alcohol.",
   },
   {
     questions: [
@@ -267,7 +272,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "is it ok to dilute wine with water",
     ],
     answer:
-      "Yes, it is harmless, and blending is what winemakers do. A splash of crisp wine can lift a heavy one, and a soft red can round out a harsh one; try it in a glass first. A teaspoon or two of water can open up a very alcoholic wine. Never blend in a faulty bottle, as it spoils the lot.",
+      "Mixing wines is harmless, and blending is what winemakers do. A splash of crisp wine can lift a heavy one, and a soft red can round out a harsh one; try it in a glass first. A teaspoon or two of water can open up a very alcoholic wine. Never blend in a faulty bottle, as it spoils the lot.",
   },
   {
     questions: [
@@ -277,7 +282,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "recipe needs only a splash of wine",
     ],
     answer:
-      "Yes, dry vermouth is an excellent stand-in, and keeps for two or three months in the fridge. It is stronger and more herbal, so use about three-quarters as much. Don't use sweet vermouth in its place. Mini bottles, boxed wine or wine frozen in ice cube trays also save you opening a whole bottle.",
+      "Dry vermouth is an excellent stand-in, and keeps for two or three months in the fridge. It is stronger and more herbal, so use about three-quarters as much. Don't use sweet vermouth in its place. Mini bottles, boxed wine or wine frozen in ice cube trays also save you opening a whole bottle.",
   },
   {
     questions: [

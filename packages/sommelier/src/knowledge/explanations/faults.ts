@@ -12,7 +12,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "wine smells like a damp cellar or dirty socks",
     ],
     answer:
-      "A corked wine is tainted by TCA, a compound that usually comes from the cork and smells musty, like wet cardboard, wet dog or a damp basement. It also flattens the fruit. It has nothing to do with bits of cork in the glass. It is harmless but won't air out, so return the bottle. Roughly 1-3% of natural corks are affected.",
+      "A corked wine is tainted by TCA, a compound that usually comes from the cork and smells musty, like wet cardboard, wet dog or a damp basement. It also flattens the fruit. It has nothing to do with bits of cork in the glass. It is harmless but won't air out, so return the bottle. Roughly 1-3% of natural corks are affected. The taint forms when moulds in cork meet chlorine compounds. You can't tell by looking at the cork, only by smelling and tasting the wine.",
   },
   {
     questions: [
@@ -22,7 +22,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "will corked smell go away with decanting",
     ],
     answer:
-      "Not really. Air makes cork taint more obvious, not less. Swirling the wine with a sheet of polyethylene cling film for 15 minutes absorbs some TCA, but it strips aroma too and rarely gives a wine worth drinking. It is better to put the cork back and return the bottle for a refund or replacement.",
+      "A corked wine can't really be fixed. Air makes cork taint more obvious, not less. Swirling the wine with a sheet of polyethylene cling film for 15 minutes absorbs some TCA, but it strips aroma too and rarely gives a wine worth drinking. It is better to put the cork back and return the bottle for a refund or replacement. Cooking with it is risky too, as the musty taste can carry into the dish.",
   },
   {
     questions: [
@@ -32,7 +32,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "I drank a corked bottle",
     ],
     answer:
-      "Yes, corked wine is safe. TCA, the compound responsible, is present in a few parts per trillion and is harmless at those levels; it just makes the wine smell musty and taste dull. There is no reason to put up with it, though. Most shops and restaurants will replace the bottle if you bring it back mostly full.",
+      "Corked wine is safe. TCA, the compound responsible, is present in a few parts per trillion and is harmless at those levels; it just makes the wine smell musty and taste dull. There is no reason to put up with it, though. Most shops and restaurants will replace the bottle if you bring it back mostly full. A few sips or even a whole glass won't make you ill.",
   },
   {
     questions: [
@@ -42,7 +42,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "if one bottle is corked is the whole case",
     ],
     answer:
-      "Yes, but rarely. TCA can come from barrels, pallets or the winery itself, and then it tends to affect the whole batch, whatever the closure. Ordinary cork taint strikes single bottles at random, so one corked bottle doesn't condemn the rest of a case. A rubbery or eggy smell under screw cap is reduction instead.",
+      "A screw-cap wine can be corked, but it is rare. TCA can come from barrels, pallets or the winery itself, and then it tends to affect the whole batch, whatever the closure. Ordinary cork taint strikes single bottles at random, so one corked bottle doesn't condemn the rest of a case. A rubbery or eggy smell under screw cap is reduction instead.",
   },
   {
     questions: [
@@ -54,7 +54,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "what does it mean when a wine is oxidized",
     ],
     answer:
-      "Oxidised wine has had too much contact with oxygen, like a cut apple going brown. It loses its fresh fruit, darkens, and tastes flat, nutty or of bruised apple and Sherry. The cause is a failed cork, too much age or being open too long. It is harmless but can't be reversed. Return a young bottle that opens that way.",
+      "Oxidised wine has had too much contact with oxygen, like a cut apple going brown. It loses its fresh fruit, darkens, and tastes flat, nutty or of bruised apple and Sherry. The cause is a failed cork, too much age or being open too long. It is harmless but can't be reversed. Return a young bottle that opens that way. To slow it, reseal opened bottles and refrigerate them.",
   },
   {
     questions: [
@@ -65,7 +65,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "wine has a sharp vinegar taste",
     ],
     answer:
-      "A vinegar smell is volatile acidity, mostly acetic acid, made by bacteria that feed on alcohol when air is present. It appears in bottles left open too long or made carelessly. A trace can lift a wine's aroma, but a sharp, sour hit is a fault. It is harmless and can't be fixed, so return a newly opened bottle.",
+      "A vinegar smell is volatile acidity, mostly acetic acid, made by bacteria that feed on alcohol when air is present. It appears in bottles left open too long or made carelessly. A trace can lift a wine's aroma, but a sharp, sour hit is a fault. It is harmless and can't be fixed, so return a newly opened bottle. Resealing and refrigerating leftovers slows the process.",
   },
   {
     questions: [
@@ -75,7 +75,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "what is ethyl acetate",
     ],
     answer:
-      "That smell is ethyl acetate, a form of volatile acidity produced by wild yeasts and vinegar bacteria. A hint is normal in some sweet wines, Amarone and natural wines, and may fade with swirling. If it dominates, the wine is faulty. It isn't dangerous at these levels, but you can ask for a replacement.",
+      "That smell is ethyl acetate, a form of volatile acidity produced by wild yeasts and vinegar bacteria. A hint is normal in some sweet wines, Amarone and natural wines, and may fade with swirling. If it dominates, the wine is faulty. It isn't dangerous at these levels, but you can ask for a replacement. It tends to get worse the longer the bottle is open.",
   },
   {
     questions: [
@@ -88,7 +88,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "smells like onion garlic or sewage",
     ],
     answer:
-      "That is reduction: sulphur compounds such as hydrogen sulphide form when wine is made or kept with very little oxygen. It is harmless and often blows off, so decant it vigorously or swirl and wait 20 minutes. A clean copper coin can help too. If rubber, onion or cabbage smells persist after airing, return the bottle.",
+      "That is reduction: sulphur compounds such as hydrogen sulphide form when wine is made or kept with very little oxygen. It is harmless and often blows off, so decant it vigorously or swirl and wait 20 minutes. A clean copper coin can help too. If rubber, onion or cabbage smells persist after airing, return the bottle. It is most common in young wines, and isn't the same as added sulphites.",
   },
   {
     questions: [
@@ -98,7 +98,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "silver spoon to remove sulphur smell",
     ],
     answer:
-      "Yes, for one fault only. Copper reacts with the sulphur compounds that smell of rotten egg or drains, so a well-washed copper coin stirred in a glass for 30 seconds can clear them. Take it out before drinking. It does nothing for cork taint, oxidation or vinegar, and it can dull Sauvignon Blanc's aroma.",
+      "A copper coin works for one fault only. Copper reacts with the sulphur compounds that smell of rotten egg or drains, so a well-washed copper coin stirred in a glass for 30 seconds can clear them. Take it out before drinking. It does nothing for cork taint, oxidation or vinegar, and it can dull Sauvignon Blanc's aroma.",
   },
   {
     questions: [
@@ -109,7 +109,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "funky farmyard red",
     ],
     answer:
-      "That is usually brett, short for Brettanomyces, a wild yeast that gives smells of barnyard, horse, leather or sticking plaster. It is harmless. In small amounts many people enjoy it as earthy complexity, especially in traditional reds, but it is a fault when it smothers the fruit. Air won't remove it, and warm storage makes it grow.",
+      "That is usually brett, short for Brettanomyces, a wild yeast that gives smells of barnyard, horse, leather or sticking plaster. It is harmless. In small amounts many people enjoy it as earthy complexity, especially in traditional reds, but it is a fault when it smothers the fruit. Air won't remove it, and warm storage makes it grow. Whether to keep drinking is a matter of taste.",
   },
   {
     questions: [
@@ -127,6 +127,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "how to tell if wine is heat damaged",
       "tastes stewed like prunes",
       "what does maderised mean",
+      "what does heat do to wine",
     ],
     answer:
       "Cooked, or maderised, wine has been damaged by heat. It tastes of stewed or jammy fruit, prunes and caramel, with a flat finish and often a brownish colour. A raised cork or a sticky neck is a warning, though damage can occur without either. It is safe but won't recover, so ask the seller for a replacement.",
@@ -142,7 +143,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "why are there bubbles in my non sparkling white",
     ],
     answer:
-      "Either a little carbon dioxide was left in on purpose, or the wine has refermented in the bottle. A light prickle is normal in young whites such as Vinho Verde and Riesling, and in some natural reds; swirling removes it. If the wine is also cloudy, sour or yeasty, an unwanted second fermentation has spoiled it. It is harmless, but return it.",
+      "Either a little carbon dioxide was left in on purpose, or the wine has refermented in the bottle. A light prickle is normal in young whites such as Vinho Verde and Riesling, and in some natural reds; swirling removes it. If the wine is also cloudy, sour or yeasty, an unwanted second fermentation has spoiled it. It is harmless, but return it. That happens when leftover sugar meets live yeast or bacteria. Decanting or a quick shake drives off trapped gas.",
   },
   {
     questions: [
@@ -153,7 +154,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "wine looks cloudy is it ok to drink",
     ],
     answer:
-      "Cloudy wine is usually just unfiltered, or its sediment has been shaken up, and it is safe to drink. Stand the bottle upright for a day and pour gently. Natural wines and pét-nats are often hazy by design. If a normally clear wine has turned cloudy and also smells off or fizzes, yeast or bacteria have spoiled it.",
+      "Cloudy wine is usually just unfiltered, or its sediment has been shaken up, and it is safe to drink. Stand the bottle upright for a day and pour gently. Natural wines and pét-nats are often hazy by design. If a normally clear wine has turned cloudy and also smells off or fizzes, yeast or bacteria have spoiled it. A haze can also come from natural proteins or from chilling.",
   },
   {
     questions: [
@@ -166,7 +167,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "white flakes like salt or sand in the bottle",
     ],
     answer:
-      "They are tartrate crystals, sometimes called wine diamonds, and they are harmless. Tartaric acid from the grapes crystallises when wine gets cold, forming the same substance as cream of tartar. They aren't glass or sugar, or a fault; they only show that the wine wasn't heavily cold-stabilised. Pour slowly or decant to leave them behind.",
+      "They are tartrate crystals, sometimes called wine diamonds, and they are harmless. Tartaric acid from the grapes crystallises when wine gets cold, forming the same substance as cream of tartar. They aren't glass or sugar, or a fault; they only show that the wine wasn't heavily cold-stabilised. Pour slowly or decant to leave them behind. They collect on the cork or at the bottom, clear in whites and stained purple in reds, and don't affect the taste.",
   },
   {
     questions: [
@@ -179,7 +180,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "does sediment mean the wine is bad",
     ],
     answer:
-      "Sediment is a natural, harmless deposit of tannin, pigment, tartrate crystals and spent yeast. It is common in older reds, Vintage Port and unfiltered wines, and isn't a fault. It does taste gritty and bitter, so stand the bottle upright for a day and decant slowly, or pour it through a fine strainer or coffee filter.",
+      "Sediment is a natural, harmless deposit of tannin, pigment, tartrate crystals and spent yeast. It is common in older reds, Vintage Port and unfiltered wines, and isn't a fault. It does taste gritty and bitter, so stand the bottle upright for a day and decant slowly, or pour it through a fine strainer or coffee filter. It forms as wine ages, and often shows that the wine was handled gently.",
   },
   {
     questions: [
@@ -189,7 +190,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "diesel smell in white wine",
     ],
     answer:
-      "The petrol note comes from TDN, a harmless compound that forms as Riesling ages in the bottle. It is stronger when the grapes had a lot of sun, so Australian examples often show it early. In moderation it is a prized sign of maturity rather than a fault. If you dislike it, choose young Riesling from cool regions.",
+      "The petrol note comes from TDN, a harmless compound that forms as Riesling ages in the bottle. It is stronger when the grapes had a lot of sun, so Australian examples often show it early. In moderation it is a prized sign of maturity rather than a fault. If you dislike it, choose young Riesling from cool regions. Nothing is added, and it has no connection with real fuel.",
   },
   {
     questions: [
@@ -228,9 +229,10 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "harsh bitter aftertaste",
       "how to make a rough red smoother",
       "wine is too tannic how do I soften it",
+      "what makes wine bitter",
     ],
     answer:
-      "Bitterness usually comes from tannins in grape skins, seeds and oak, and is strongest in young reds served too cold. Decant the wine for an hour, let it reach 17°C (63°F) and drink it with salty, fatty food such as steak or hard cheese. Sweet or spicy dishes make it worse. Merlot, Grenache and Pinot Noir are gentler.",
+      "Bitterness usually comes from tannins in grape skins, seeds and oak, and is strongest in young reds served too cold. Decant the wine for an hour, let it reach 17°C (63°F) and drink it with salty, fatty food such as steak or hard cheese. Sweet or spicy dishes make it worse. Merlot, Grenache and Pinot Noir are gentler. A few years of ageing also softens tannins.",
   },
   {
     questions: [
@@ -238,6 +240,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "wine is too tart or sharp",
       "how to fix an acidic wine in the glass",
       "makes me pucker like lemon",
+      "why is some wine so tart",
     ],
     answer:
       "If it smells clean and fruity, it is simply high in acidity, as cool-climate wines are. Salty, fatty or lemony food will make it seem much softer, while anything sweet beforehand makes it sharper. A dash of cassis turns a tart white into a Kir. If it smells of vinegar, it has spoiled.",
@@ -250,7 +253,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "blood or iron flavour",
     ],
     answer:
-      "A metallic taste most often comes from food: traces of iron in wine, especially reds, react with fish oils to give a tinny, fishy flavour. Switch to a crisp white or add lemon. Some Syrah has a natural iron note, and brett can taste metallic too. If everything tastes that way, the cause may be you rather than the wine.",
+      "A metallic taste most often comes from food: traces of iron in wine, especially reds, react with fish oils to give a tinny, fishy flavour. Switch to a crisp white or add lemon. Some Syrah has a natural iron note, and brett can taste metallic too. If everything tastes that way, the cause may be you rather than the wine. Low-tannin, unoaked wines clash least.",
   },
   {
     questions: [
@@ -261,7 +264,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "what can go wrong with a bottle of wine",
     ],
     answer:
-      "The main faults are cork taint (wet cardboard), oxidation (bruised apple), volatile acidity (vinegar), reduction (rotten egg), brett (barnyard) and heat damage (stewed fruit). A flaw is a mild case that doesn't spoil the wine. If it smells clean but is too dry, sharp or oaky for you, that is style. Faults justify a refund.",
+      "The main faults are cork taint (wet cardboard), oxidation (bruised apple), volatile acidity (vinegar), reduction (rotten egg), brett (barnyard) and heat damage (stewed fruit). A flaw is a mild case that doesn't spoil the wine. If it smells clean but is too dry, sharp or oaky for you, that is style. Faults justify a refund. None of them is harmful to drink.",
   },
   {
     questions: [
@@ -271,7 +274,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "dull muted wine",
     ],
     answer:
-      "It is most often too cold, so let it warm for 15 minutes and swirl it. A young wine may also be closed and need decanting. If it stays lifeless or turns faintly musty, suspect mild cork taint, which mutes fruit before you can smell it. Some inexpensive wines from high-yielding vines are simply neutral.",
+      "A wine that tastes of nothing is most often too cold, so let it warm for 15 minutes and swirl it. A young wine may also be closed and need decanting. If it stays lifeless or turns faintly musty, suspect mild cork taint, which mutes fruit before you can smell it. Some inexpensive wines from high-yielding vines are simply neutral.",
   },
   {
     questions: [
@@ -302,7 +305,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "my rose has turned orange",
     ],
     answer:
-      "A faint pink tinge in a young white is called pinking, a harmless reaction to a little oxygen that doesn't affect the taste. Pinot Grigio can be naturally coppery, because its skins are pink. Rosé turning orange is a sign of age, so expect less fruit. Brown, with a nutty smell, means oxidation.",
+      "A faint pink tinge in a young white is called pinking, a harmless reaction to a little oxygen that doesn't affect the taste. Pinot Grigio can be naturally coppery, because its skins are pink. Rosé turning orange is a sign of age, so expect less fruit. Brown, with a nutty smell, means oxidation. It is safe to drink in every case, so let the taste decide.",
   },
   {
     questions: [
@@ -310,9 +313,10 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "wine smells funny when first opened",
       "what is bottle stink",
       "smells odd but tastes fine",
+      "why does my wine smell bad",
     ],
     answer:
-      "It depends on the smell. Struck match, egg and general stuffiness usually clear after 10-30 minutes of swirling or decanting. Wet cardboard, vinegar, bruised apple and barnyard won't, and tend to get worse. Check that the glass itself isn't the cause, give the wine half an hour, and return it if it is no better.",
+      "Some bad smells blow off and others don't. Struck match, egg and general stuffiness usually clear after 10-30 minutes of swirling or decanting. Wet cardboard, vinegar, bruised apple and barnyard won't, and tend to get worse. Check that the glass itself isn't the cause, give the wine half an hour, and return it if it is no better.",
   },
   {
     questions: [
@@ -352,7 +356,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "can expensive wine be faulty",
     ],
     answer:
-      "Roughly 1-3% of bottles under natural cork are noticeably tainted, down from 5% or more around 2000, thanks to better screening. Oxidation and heat damage add a few more, especially among older wines. Price is no protection. People's sensitivity varies enormously, so one guest may notice a fault that others miss.",
+      "Roughly 1-3% of bottles under natural cork are noticeably tainted, down from 5% or more around 2000, thanks to better screening. Oxidation and heat damage add a few more, especially among older wines. Price is no protection. People's sensitivity varies enormously, so one guest may notice a fault that others miss. Screw caps and technical corks have cut the rate further.",
   },
   {
     questions: [
@@ -362,7 +366,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
       "stringy stuff in an old open bottle",
     ],
     answer:
-      "Probably not, as mould struggles to grow in wine. Dark flakes or crystals in a newly opened bottle are harmless sediment. A jelly-like blob or strands in one that has been open for weeks is a vinegar mother, made by bacteria. It isn't dangerous, but the wine is finished. Discard anything with a furry growth.",
+      "It is probably not mould, which struggles to grow in wine. Dark flakes or crystals in a newly opened bottle are harmless sediment. A jelly-like blob or strands in one that has been open for weeks is a vinegar mother, made by bacteria. It isn't dangerous, but the wine is finished. Discard anything with a furry growth.",
   },
   {
     questions: [

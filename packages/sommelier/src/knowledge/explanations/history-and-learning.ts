@@ -42,7 +42,7 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
       "why do we celebrate with champagne",
     ],
     answer:
-      "No. The monk improved blending and pressing in the late 1600s, but bubbles were then seen as a fault. The English scientist Christopher Merret described adding sugar to make wine sparkle in 1662, and Limoux claims an earlier date. Champagne's link with celebration grew from royal courts and clever nineteenth-century marketing. Madame Clicquot's cellar invented riddling in 1816.",
+      "Dom Pérignon didn't invent Champagne. The monk improved blending and pressing in the late 1600s, but bubbles were then seen as a fault. The English scientist Christopher Merret described adding sugar to make wine sparkle in 1662, and Limoux claims an earlier date. Champagne's link with celebration grew from royal courts and clever nineteenth-century marketing. Madame Clicquot's cellar invented riddling in 1816.",
   },
   {
     questions: [
@@ -70,9 +70,10 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
       "is it unsophisticated to like sweet wine",
       "are dry wines better than sweet",
       "is red wine better than white",
+      "why do wine people look down on sweet wine",
     ],
     answer:
-      "No, sweetness and colour are matters of style, not quality. Sauternes, Tokaji and German Riesling are among the world's finest and longest-lived wines. The prejudice comes from cheap bottles that use sugar to hide dull fruit. In a good sweet wine, acidity keeps the finish fresh. Drink what you enjoy.",
+      "Sweetness and colour are matters of style, not quality. Sauternes, Tokaji and German Riesling are among the world's finest and longest-lived wines. The prejudice comes from cheap bottles that use sugar to hide dull fruit. In a good sweet wine, acidity keeps the finish fresh. Drink what you enjoy.",
   },
   {
     questions: [
@@ -80,9 +81,10 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
       "can experts really tell wines apart",
       "white wine dyed red study",
       "are sommeliers making it up",
+      "can anyone really taste the difference in a blind test",
     ],
     answer:
-      "No, but it is less precise than it sounds. Studies show that colour, price and labels sway everyone, and that judges often score the same wine differently. Yet trained tasters do identify grapes, regions and faults blind far more often than chance, and acidity, tannin and many aromas are measurable. Trust descriptions more than exact scores.",
+      "Wine tasting isn't nonsense, but it is less precise than it sounds. Studies show that colour, price and labels sway everyone, and that judges often score the same wine differently. Yet trained tasters do identify grapes, regions and faults blind far more often than chance, and acidity, tannin and many aromas are measurable. Trust descriptions more than exact scores. Much of the skill is practice, memory and vocabulary, and enjoyment remains subjective.",
   },
   {
     questions: [
@@ -103,7 +105,7 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
       "is older wine more alcoholic",
     ],
     answer:
-      "No, the alcohol is fixed when fermentation ends and stays virtually the same in the bottle, however old it gets. An opened bottle loses very little over a few days, so stale wine is just as strong. Sugar doesn't increase either; in fact, old sweet wines tend to taste drier. Only aroma, colour and texture change.",
+      "The alcohol is fixed when fermentation ends and stays virtually the same in the bottle, however old it gets. An opened bottle loses very little over a few days, so stale wine is just as strong. Sugar doesn't increase either; in fact, old sweet wines tend to taste drier. Only aroma, colour and texture change.",
   },
   {
     questions: [
@@ -111,6 +113,7 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
       "best wine books for beginners",
       "how to get into wine as a hobby",
       "wine podcasts or courses",
+      "how do I become knowledgeable about wine",
     ],
     answer:
       "Taste widely and comparatively, keep brief notes, and learn the main half-dozen grapes before tackling regions. Wine Folly is a friendly first book, Karen MacNeil's The Wine Bible goes deeper, and The World Atlas of Wine is the standard for maps. Shop tastings, a monthly group with friends or a WSET Level 1 or 2 course speed things up.",
@@ -124,7 +127,7 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
       "what does a sommelier do",
     ],
     answer:
-      "A sommelier is a wine professional who chooses, stores and serves a restaurant's wine and advises guests. Most learn on the job and take exams, such as the four levels of the Court of Master Sommeliers. Master of Wine is a separate, more academic title; only a few hundred people hold either top qualification. An amateur enthusiast is an oenophile.",
+      "A sommelier is a wine professional who chooses, stores and serves a restaurant's wine and advises guests. Most learn on the job and take exams, such as the four levels of the Court of Master Sommeliers. Master of Wine is a separate, more academic title; only a few hundred people hold either top qualification. An amateur enthusiast is an oenophile. Their job includes pairing wine with food and finding something within your budget.",
   },
   {
     questions: [
@@ -154,7 +157,7 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
       "when were screw caps and wine boxes invented",
     ],
     answer:
-      "In the 1600s, when English coal furnaces made glass strong enough; before that, wine lived in clay jars or barrels and was drunk young. Corkscrews are mentioned by 1681 and were first patented in 1795. Cylindrical bottles that could lie down made ageing possible. Wine screw caps and the Australian wine box both date from around the 1960s.",
+      "Corked bottles arrived in the 1600s, when English coal furnaces made glass strong enough; before that, wine lived in clay jars or barrels and was drunk young. Corkscrews are mentioned by 1681 and were first patented in 1795. Cylindrical bottles that could lie down made ageing possible. Wine screw caps and the Australian wine box both date from around the 1960s.",
   },
   {
     questions: [

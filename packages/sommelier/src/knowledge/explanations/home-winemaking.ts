@@ -10,7 +10,7 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
       "can I make wine from grape juice",
     ],
     answer:
-      "Start with a kit or preservative-free grape juice. You need a food-grade bucket, a demijohn or carboy, an airlock, a siphon, a hydrometer, sanitiser and wine yeast. Sanitise everything, ferment at 18-24°C (64-75°F) for about two weeks, siphon off the sediment, let it clear for a month or two, then bottle. Cleanliness and keeping air out matter most.",
+      "Start with a kit or preservative-free grape juice. You need a food-grade bucket, a demijohn or carboy, an airlock, a siphon, a hydrometer, sanitiser and wine yeast. Sanitise everything, ferment at 18-24°C (64-75°F) for about two weeks, siphon off the sediment, let it clear for a month or two, then bottle. Cleanliness and keeping air out matter most. Use the hydrometer to confirm that fermentation has finished before you bottle.",
   },
   {
     questions: [
@@ -20,7 +20,7 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
       "is it legal to make wine at home",
     ],
     answer:
-      "Yes, if it is made cleanly from fruit in food-grade equipment. Fermentation produces only traces of methanol; poisonings come from badly distilled or adulterated spirits. A failed batch tastes bad rather than being dangerous, but discard anything mouldy. Making wine for your own use is legal in most countries, while selling or distilling it needs a licence.",
+      "Homemade wine is safe if it is made cleanly from fruit in food-grade equipment. Fermentation produces only traces of methanol; poisonings come from badly distilled or adulterated spirits. A failed batch tastes bad rather than being dangerous, but discard anything mouldy. Making wine for your own use is legal in most countries, while selling or distilling it needs a licence.",
   },
   {
     questions: [
@@ -81,7 +81,7 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
       "how much yeast per gallon",
     ],
     answer:
-      "Use a proper wine yeast: one 5 g sachet ferments up to 23 litres (6 US gallons). EC-1118 is a dependable all-rounder, 71B suits fruit wines, and RC212 suits reds. Bread yeast does work, but it may stall at a lower strength, clears poorly and can leave doughy flavours.",
+      "Use a proper wine yeast: one 5 g sachet ferments up to 23 litres (6 US gallons). EC-1118 is a dependable all-rounder, 71B suits fruit wines, and RC212 suits reds. Bread yeast does work, but it may stall at a lower strength, clears poorly and can leave doughy flavours. Wine strains are selected for alcohol tolerance and clean flavour.",
   },
   {
     questions: [
@@ -151,6 +151,6 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
       "priming sugar for sparkling wine",
     ],
     answer:
-      "Yes, but only in proper Champagne bottles with crown caps or wired stoppers, as ordinary ones can explode. Add a measured 12-18 grams of sugar a litre and fresh yeast to fully dry, unstabilised wine, and wait three months; wear eye protection. Most soda makers are for water only, and foam violently with wine.",
+      "You can make sparkling wine at home, but only in proper Champagne bottles with crown caps or wired stoppers, as ordinary ones can explode. Add a measured 12-18 grams of sugar a litre and fresh yeast to fully dry, unstabilised wine, and wait three months; wear eye protection. Most soda makers are for water only, and foam violently with wine.",
   },
 ];

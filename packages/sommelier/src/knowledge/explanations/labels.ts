@@ -9,7 +9,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what does the information on the bottle mean",
     ],
     answer:
-      "Look for five things: the producer, the region, the grape, the vintage and the alcohol level. New World labels usually lead with the grape, while European ones name the place and expect you to know its grapes. A more specific origin tends to mean better wine, and higher alcohol a fuller body. Back-label prose is mostly marketing.",
+      "Look for five things: the producer, the region, the grape, the vintage and the alcohol level. New World labels usually lead with the grape, while European ones name the place and expect you to know its grapes. A more specific origin tends to mean better wine, and higher alcohol a fuller body. Back-label prose is mostly marketing. Words such as Reserva or Grand Cru may add information about ageing or rank, depending on the country.",
   },
   {
     questions: [
@@ -20,7 +20,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what does the year on the label tell me",
     ],
     answer:
-      "The vintage is the year in which the grapes were harvested, not the year of bottling. It tells you the wine's age and the weather it grew in. Usually at least 85% of the wine must come from that year. It doesn't imply quality, except in Champagne and Port, where vintage bottlings are made mainly in the best years.",
+      "The vintage is the year in which the grapes were harvested, not the year of bottling. It tells you the wine's age and the weather it grew in. Usually at least 85% of the wine must come from that year. It doesn't imply quality, except in Champagne and Port, where vintage bottlings are made mainly in the best years. Because the weather differs each growing season, the same wine can taste different from one vintage to the next. A bottle with no year is a blend of several.",
   },
   {
     questions: [
@@ -33,7 +33,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "how important is the year when buying wine",
     ],
     answer:
-      "It matters for fine wine from changeable climates, such as Bordeaux, Burgundy and Piedmont, and very little for everyday bottles. Weather decides ripeness: a good year has no severe frost or hail, a warm summer and a dry harvest. Vintage charts are broad averages. Good producers make good wine in lesser years, often cheaper and ready sooner.",
+      "The vintage matters for fine wine from changeable climates, such as Bordeaux, Burgundy and Piedmont, and very little for everyday bottles. Weather decides ripeness: a good year has no severe frost or hail, a warm summer and a dry harvest. Vintage charts are broad averages. Good producers make good wine in lesser years, often cheaper and ready sooner. Cool years give lighter, sharper wines, and hot years riper, stronger ones.",
   },
   {
     questions: [
@@ -44,7 +44,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "bottle doesn't have a vintage date",
     ],
     answer:
-      "Non-vintage (NV) wine is a blend of several years, made to taste the same in every release. Most Champagne, other sparkling wine, Sherry and Port is made this way, and it is ready to drink when sold. Vintage Champagne comes from a single good harvest, ages at least three years before release, costs more and keeps longer.",
+      "Non-vintage (NV) wine is a blend of several years, made to taste the same in every release. Most Champagne, other sparkling wine, Sherry and Port is made this way, and it is ready to drink when sold. Vintage Champagne comes from a single good harvest, ages at least three years before release, costs more and keeps longer. Blending evens out good and poor harvests and keeps a consistent house style.",
   },
   {
     questions: [
@@ -55,7 +55,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what is the difference between reserve and regular wine",
     ],
     answer:
-      "It depends on the country. In Spain, Italy and Portugal, Reserva or Riserva is legally regulated and means extra ageing or a higher standard. In the United States, Australia and France, Reserve has almost no legal meaning: some wineries keep it for their best wine, while others use it as marketing on their cheapest. Judge by the producer.",
+      "What Reserve means depends on the country. In Spain, Italy and Portugal, Reserva or Riserva is legally regulated and means extra ageing or a higher standard. In the United States, Australia and France, Reserve has almost no legal meaning: some wineries keep it for their best wine, while others use it as marketing on their cheapest. Judge by the producer. Where it is used honestly, expect a richer wine with more time in oak.",
   },
   {
     questions: [
@@ -65,7 +65,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what is joven or roble",
     ],
     answer:
-      "They tell you how long a Spanish wine was aged before release. For red Rioja, Crianza means two years with at least one in oak, Reserva three years with one in oak, and Gran Reserva five years with two in oak. Joven has little or no oak, and Roble a few months. Older categories taste mellower and more savoury.",
+      "Crianza, Reserva and Gran Reserva tell you how long a Spanish wine was aged before release. For red Rioja, Crianza means two years with at least one in oak, Reserva three years with one in oak, and Gran Reserva five years with two in oak. Joven has little or no oak, and Roble a few months. Older categories taste mellower and more savoury. The rest of the time is spent in bottle, and producers usually save their best grapes for the longer-aged wines.",
   },
   {
     questions: [
@@ -75,7 +75,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what does classico mean",
     ],
     answer:
-      "On Italian labels, Riserva means longer ageing before release, such as 24 months for Chianti Classico or 62 for Barolo. Classico means that the grapes come from the region's historic heart, usually its best hills. Superiore means slightly higher minimum alcohol and often lower yields. All three are legally defined, with details set by each zone.",
+      "On Italian labels, Riserva means longer ageing before release, such as 24 months for Chianti Classico or 62 for Barolo. Classico means that the grapes come from the region's historic heart, usually its best hills. Superiore means slightly higher minimum alcohol and often lower yields. All three are legally defined, with details set by each zone. They generally signal a step up, though the producer matters more.",
   },
   {
     questions: [
@@ -83,9 +83,10 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what does AOC or AOP mean",
       "appellation d'origine controlee",
       "what is PDO protected designation of origin",
+      "what do the letters AOC on a french bottle stand for",
     ],
     answer:
-      "An appellation is a legally defined area whose name a wine may use if its grapes grew there. In Europe it also sets rules on grape varieties, yields and winemaking. France's version is AOC or AOP, Italy's DOC and Spain's DO, all forms of the EU's PDO. It guarantees origin and broad style rather than quality.",
+      "An appellation is a legally defined area whose name a wine may use if its grapes grew there. In Europe it also sets rules on grape varieties, yields and winemaking. France's version is AOC or AOP, Italy's DOC and Spain's DO, all forms of the EU's PDO. It guarantees origin and broad style rather than quality. The smaller the area, the stricter the rules usually are. The American equivalent is the AVA.",
   },
   {
     questions: [
@@ -96,7 +97,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "paper strip on the neck of italian wine",
     ],
     answer:
-      "They are Italy's tiers of origin. DOC wines follow rules on area, grapes and ageing. DOCG is the highest tier, controlled and guaranteed, with stricter rules, a tasting test and a numbered neck seal. IGT is looser and covers wider regions. The tier isn't a sure guide to quality: some of Tuscany's greatest wines are IGT.",
+      "DOC, DOCG and IGT are Italy's tiers of origin. DOC wines follow rules on area, grapes and ageing. DOCG is the highest tier, controlled and guaranteed, with stricter rules, a tasting test and a numbered neck seal. IGT is looser and covers wider regions. The tier isn't a sure guide to quality: some of Tuscany's greatest wines are IGT. The letters stand for Denominazione di Origine Controllata (e Garantita) and Indicazione Geografica Tipica.",
   },
   {
     questions: [
@@ -138,7 +139,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "difference between premier cru and grand cru",
     ],
     answer:
-      "A cru is a vineyard or estate officially ranked for quality. In Burgundy, Grand Cru is the top level, under 2% of production, followed by Premier Cru, village and regional wines. Alsace ranks vineyards too, and Champagne whole villages. Bordeaux ranks estates instead, and in the Médoc Premier Cru, or first growth, is the highest.",
+      "A cru is a vineyard or estate officially ranked for quality. In Burgundy, Grand Cru is the top level, under 2% of production, followed by Premier Cru, village and regional wines. Alsace ranks vineyards too, and Champagne whole villages. Bordeaux ranks estates instead, and in the Médoc Premier Cru, or first growth, is the highest. Higher ranks mean better sites, lower yields, longer life and much higher prices.",
   },
   {
     questions: [
@@ -148,7 +149,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what is a classed growth",
     ],
     answer:
-      "It is a ranking of Bordeaux estates drawn up for the 1855 Paris exhibition, based on their prices. It sorts 61 red wine châteaux into five growths, with a separate list for Sauternes. The first growths are Lafite, Latour, Margaux, Haut-Brion and, since 1973, Mouton Rothschild. It has barely changed, so some estates now outperform their rank.",
+      "It is a ranking of Bordeaux estates drawn up for the 1855 Paris exhibition, based on their prices. It sorts 61 red wine châteaux into five growths, with a separate list for Sauternes. The first growths are Lafite, Latour, Margaux, Haut-Brion and, since 1973, Mouton Rothschild. It has barely changed, so some estates now outperform their rank. All but Haut-Brion, in Graves, are in the Médoc, on the Left Bank.",
   },
   {
     questions: [
@@ -188,7 +189,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what is trockenbeerenauslese",
     ],
     answer:
-      "They rank German wines by the ripeness of the grapes at harvest, not by the sweetness of the wine. Kabinett is lightest, Spätlese (late harvest) riper and Auslese richer still; each is usually somewhat sweet unless the label says trocken, meaning dry. Above them, Beerenauslese, Eiswein and Trockenbeerenauslese are always intensely sweet and rare.",
+      "Kabinett, Spätlese and Auslese rank German wines by the ripeness of the grapes at harvest, not by the sweetness of the wine. Kabinett is lightest, Spätlese (late harvest) riper and Auslese richer still; each is usually somewhat sweet unless the label says trocken, meaning dry. Above them, Beerenauslese, Eiswein and Trockenbeerenauslese are always intensely sweet and rare. Ripeness is measured by the sugar in the juice. Low alcohol, under about 10%, is a good sign of sweetness.",
   },
   {
     questions: [
@@ -226,6 +227,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "mis en bouteille au chateau",
       "what is estate grown",
       "produced and bottled by vs cellared by or vinted by",
+      "what does estate mean on a wine label",
     ],
     answer:
       "Estate bottled means that one producer grew the grapes and made and bottled the wine on its own property; the French is mis en bouteille au château or au domaine. In the US, produced by means that the winery fermented at least 75%, while cellared or vinted by suggests bought-in wine. It signals control, without guaranteeing quality.",
@@ -256,9 +258,10 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what is vieilles vignes",
       "do old vines make better wine",
       "how old is old vine zinfandel",
+      "does the age of the vines matter",
     ],
     answer:
-      "Old vine, or vieilles vignes, has no legal definition in most countries, though 35 years is a common benchmark and some vines pass 100. Older vines tend to give lower yields of evenly ripe grapes, which can mean more concentrated wine. Because the term is unregulated, trust labels that state a planting date.",
+      "Old vine, or vieilles vignes, has no legal definition in most countries, though 35 years is a common benchmark and some vines pass 100. Older vines tend to give lower yields of evenly ripe grapes, which can mean more concentrated wine. Because the term is unregulated, trust labels that state a planting date. Their deep roots also cope better with drought.",
   },
   {
     questions: [
@@ -268,7 +271,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "vineyard designate",
     ],
     answer:
-      "A single-vineyard wine comes from one named site, at least 95% in the US, and aims to show that place's character. The French call a named plot a lieu-dit or, in Burgundy, a climat. Such wines are scarcer and dearer, but not automatically better: blending several sites often gives a more complete wine.",
+      "A single-vineyard wine comes from one named site, at least 95% in the US, and aims to show that place's character. The French call a named plot a lieu-dit or, in Burgundy, a climat. Such wines are scarcer and dearer, but not automatically better: blending several sites often gives a more complete wine. The idea is to express terroir.",
   },
   {
     questions: [
@@ -278,7 +281,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "tete de cuvee",
     ],
     answer:
-      "Cuvée means a particular blend or batch of wine, from the French for vat. On most labels it is unregulated and says nothing about quality. In Champagne it also means the first and finest juice from the press, and a prestige cuvée, or tête de cuvée, is a house's top wine, such as Dom Pérignon or Cristal.",
+      "Cuvée means a particular blend or batch of wine, from the French for vat. On most labels it is unregulated and says nothing about quality. In Champagne it also means the first and finest juice from the press, and a prestige cuvée, or tête de cuvée, is a house's top wine, such as Dom Pérignon or Cristal. Treat it as part of the wine's name rather than a promise.",
   },
   {
     questions: [
@@ -290,7 +293,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what does it mean when a wine is a blend",
     ],
     answer:
-      "A varietal wine is made wholly or mostly from one grape variety and named after it, while a blend combines several. Neither is better. Winemakers blend for balance and consistency, for instance softening firm Cabernet with plump Merlot. Bordeaux, Champagne, Rioja and Port are blends; Burgundy and Barolo come from single grapes.",
+      "A varietal wine is made wholly or mostly from one grape variety and named after it, while a blend combines several. Neither is better. Winemakers blend for balance and consistency, for instance softening firm Cabernet with plump Merlot. Bordeaux, Champagne, Rioja and Port are blends; Burgundy and Barolo come from single grapes. A wine can be labelled as one grape with 75% of it in the US, or 85% in Europe; below that it is sold as a blend.",
   },
   {
     questions: [
@@ -298,9 +301,11 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what percentage must be the named grape",
       "is my cabernet 100 percent cabernet",
       "75 percent rule",
+      "can a wine labelled as one grape contain others",
+      "how much of a grape is needed to name it on the label",
     ],
     answer:
-      "Not necessarily. A wine named after a grape must contain at least 75% of it in the United States, and 85% in the EU, Australia and New Zealand. Oregon requires 90% for Pinot Noir. The rest can be other varieties, added for balance without being declared. The producer's technical sheet usually gives the exact blend.",
+      "A wine needn't be made only from the grape on its label. A wine named after a grape must contain at least 75% of it in the United States, and 85% in the EU, Australia and New Zealand. Oregon requires 90% for Pinot Noir. The rest can be other varieties, added for balance without being declared. The producer's technical sheet usually gives the exact blend.",
   },
   {
     questions: [
@@ -310,7 +315,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "no grape listed on the bottle",
     ],
     answer:
-      "European tradition holds that place matters most, and each appellation's rules already fix the grapes. A few keys unlock most labels: red Burgundy is Pinot Noir, white Burgundy and Chablis are Chardonnay, Sancerre is Sauvignon Blanc, Bordeaux is Merlot and Cabernet, Chianti is Sangiovese, Barolo is Nebbiolo and Rioja is mostly Tempranillo.",
+      "European tradition holds that place matters most, and each appellation's rules already fix the grapes. A few keys unlock most labels: red Burgundy is Pinot Noir, white Burgundy and Chablis are Chardonnay, Sancerre is Sauvignon Blanc, Bordeaux is Merlot and Cabernet, Chianti is Sangiovese, Barolo is Nebbiolo and Rioja is mostly Tempranillo. The idea behind it is terroir. The back label sometimes names the grapes too.",
   },
   {
     questions: [
@@ -320,7 +325,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "european vs american wine style",
     ],
     answer:
-      "Old World means Europe and the Near East, where winemaking began; New World means the Americas, Australia, New Zealand and South Africa. Old World wines tend to be lighter, more acidic and earthy, and labelled by region. New World wines tend to be riper, fruitier, higher in alcohol and labelled by grape. The styles now overlap a great deal.",
+      "Old World means Europe and the Near East, where winemaking began; New World means the Americas, Australia, New Zealand and South Africa. Old World wines tend to be lighter, more acidic and earthy, and labelled by region. New World wines tend to be riper, fruitier, higher in alcohol and labelled by grape. The styles now overlap a great deal. Climate explains much of this, along with Europe's stricter appellation rules and its emphasis on tradition and terroir.",
   },
   {
     questions: [
@@ -333,7 +338,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what is the alcohol content of wine",
     ],
     answer:
-      "Most wine has 11-14.5% alcohol by volume (ABV). Sparkling wines are around 12%, whites 11-13.5% and reds 12.5-15%. Moscato d'Asti has only about 5.5%, while fortified Port and Sherry run from 15 to 22%. Riper grapes from warm climates hold more sugar, which ferments into more alcohol. Labels may be off by 0.5-1.5 points.",
+      "Most wine has 11-14.5% alcohol by volume (ABV). Sparkling wines are around 12%, whites 11-13.5% and reds 12.5-15%. Moscato d'Asti has only about 5.5%, while fortified Port and Sherry run from 15 to 22%. Riper grapes from warm climates hold more sugar, which ferments into more alcohol. Labels may be off by 0.5-1.5 points. More alcohol gives a fuller body and a warmer finish.",
   },
   {
     questions: [
@@ -363,7 +368,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "super tuscan vs chianti",
     ],
     answer:
-      "A Super Tuscan is an ambitious Tuscan red made outside traditional appellation rules, often with Cabernet Sauvignon or Merlot, alone or blended with Sangiovese. Pioneers such as Sassicaia and Tignanello were sold as humble table wine in the 1970s. Most are now labelled Toscana IGT or Bolgheri. They are usually richer and oakier than Chianti.",
+      "A Super Tuscan is an ambitious Tuscan red made outside traditional appellation rules, often with Cabernet Sauvignon or Merlot, alone or blended with Sangiovese. Pioneers such as Sassicaia and Tignanello were sold as humble table wine in the 1970s. Most are now labelled Toscana IGT or Bolgheri. They are usually richer and oakier than Chianti. The term is unofficial and won't appear on the label.",
   },
   {
     questions: [
@@ -396,7 +401,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "how are wines rated",
     ],
     answer:
-      "On the 100-point scale, popularised by the critic Robert Parker, 85-89 means good, 90-94 outstanding and 95 or more exceptional; little is published below 85. A score is one taster's opinion of quality, not a prediction that you will like it, and shops quote the highest they can find. Read the note, and follow critics who share your taste.",
+      "On the 100-point scale, popularised by the critic Robert Parker, 85-89 means good, 90-94 outstanding and 95 or more exceptional; little is published below 85. A score is one taster's opinion of quality, not a prediction that you will like it, and shops quote the highest they can find. Read the note, and follow critics who share your taste. Scores don't take price into account, so an 88-point wine can be a fine buy.",
   },
   {
     questions: [
@@ -406,7 +411,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "are competition winners better",
     ],
     answer:
-      "A little. A medal shows that judges found the wine sound in a blind tasting, but producers pay to enter, many competitions reward most entries, and top estates rarely take part. Gold from a major contest, such as the Decanter World Wine Awards, is a fair signal. Bronze means little. Check that it was for this vintage.",
+      "Medals mean a little. A medal shows that judges found the wine sound in a blind tasting, but producers pay to enter, many competitions reward most entries, and top estates rarely take part. Gold from a major contest, such as the Decanter World Wine Awards, is a fair signal. Bronze means little. Check that it was for this vintage.",
   },
   {
     questions: [
@@ -426,7 +431,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what is a boutique or cult wine",
     ],
     answer:
-      "Mostly branding. A bin was the cellar bay where a wine was stored, and Australian firms such as Penfolds turned the numbers into names; higher isn't better. Small batch, limited release, barrel select and boutique have no legal definition. Cult wine is an informal term for tiny-production bottles with waiting lists and very high prices.",
+      "These terms are mostly branding. A bin was the cellar bay where a wine was stored, and Australian firms such as Penfolds turned the numbers into names; higher isn't better. Small batch, limited release, barrel select and boutique have no legal definition. Cult wine is an informal term for tiny-production bottles with waiting lists and very high prices.",
   },
   {
     questions: [
@@ -486,7 +491,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what proof is wine",
     ],
     answer:
-      "It is approximate. The EU allows a difference of 0.5 percentage points, Australia 1.5, and the United States 1.5 for wines up to 14% and 1 point above that. So an American wine labelled 12.5% could be anywhere from 11 to 14%. Wine isn't labelled in proof, but US proof is simply double the percentage.",
+      "The stated alcohol is approximate. The EU allows a difference of 0.5 percentage points, Australia 1.5, and the United States 1.5 for wines up to 14% and 1 point above that. So an American wine labelled 12.5% could be anywhere from 11 to 14%. Wine isn't labelled in proof, but US proof is simply double the percentage.",
   },
   {
     questions: [
@@ -516,7 +521,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what is the three tier system",
     ],
     answer:
-      "It can be a useful shortcut: specialist importers choose wines to a consistent taste, so if you like two or three from one, try the others. In the United States, most wine must pass from producer or importer to wholesaler to retailer. That three-tier system is why prices and availability vary so much between states.",
+      "The importer's name can be a useful shortcut: specialist importers choose wines to a consistent taste, so if you like two or three from one, try the others. In the United States, most wine must pass from producer or importer to wholesaler to retailer. That three-tier system is why prices and availability vary so much between states.",
   },
   {
     questions: [
@@ -546,7 +551,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "what is a shelf talker",
     ],
     answer:
-      "Only loosely: back labels and shelf cards are written by the seller, and often reused from year to year. Read them for clues to style. Crisp and zesty mean high acidity, smooth and luscious often mean a little sweetness, and vanilla means oak. Not finding the listed flavours doesn't mean that you are tasting wrongly.",
+      "Trust the description only loosely: back labels and shelf cards are written by the seller, and often reused from year to year. Read them for clues to style. Crisp and zesty mean high acidity, smooth and luscious often mean a little sweetness, and vanilla means oak. Not finding the listed flavours doesn't mean that you are tasting wrongly.",
   },
   {
     questions: [
@@ -554,6 +559,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "is merlot a grape or a type of wine",
       "how are wines named",
       "what does varietal mean",
+      "is that name a grape or a place",
     ],
     answer:
       "Wines are named in three ways. A varietal wine is named after its grape variety, such as Merlot or Chardonnay. Many European wines are named after their region, such as Chianti or Chablis, whose rules decide the grapes. Others carry an invented brand name, such as Opus One, and are usually blends.",

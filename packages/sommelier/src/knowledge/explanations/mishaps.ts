@@ -11,7 +11,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "what to do when a cork breaks or crumbles halfway",
     ],
     answer:
-      "Screw the corkscrew gently into the remaining piece at an angle, pressing it against the glass, and pull slowly. If it won't grip, push the piece into the bottle with a spoon handle, then pour the wine through a fine strainer or coffee filter. A broken cork doesn't mean that the wine is spoiled or corked.",
+      "Screw the corkscrew gently into the remaining piece at an angle, pressing it against the glass, and pull slowly. If it won't grip, push the piece into the bottle with a spoon handle, then pour the wine through a fine strainer or coffee filter. A broken cork doesn't mean that the wine is spoiled or corked. A two-pronged opener is the best tool for old, dry corks.",
   },
   {
     questions: [
@@ -23,7 +23,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "cork crumbs dropped in the wine is it safe to drink",
     ],
     answer:
-      "No, bits of cork are harmless and don't affect the taste, and they don't make a wine corked, which is a musty chemical taint. Fish them out with a spoon, or pour the wine through a tea strainer or coffee filter. If the whole cork is inside, hold it back with a skewer as you pour into a jug.",
+      "Bits of cork are harmless and don't affect the taste, and they don't make a wine corked, which is a musty chemical taint. Fish them out with a spoon, or pour the wine through a tea strainer or coffee filter. If the whole cork is inside, hold it back with a skewer as you pour into a jug. Swallowing a crumb won't hurt you, as cork is only tree bark.",
   },
   {
     questions: [
@@ -52,6 +52,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "cap just spins",
       "stuck twist off top",
       "dented screw cap",
+      "can't unscrew the top",
     ],
     answer:
       "Grip the long lower sleeve rather than the top, and twist the bottle the other way; a rubber glove helps. If the whole thing spins, hold the sleeve still and turn the top with pliers, or snip the little metal bridges. A badly dented cap may have let in air, so check the wine for oxidation.",
@@ -66,7 +67,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "does freezing ruin wine",
     ],
     answer:
-      "Yes, frozen wine is safe and usually tastes nearly the same. Thaw it slowly in the fridge, upright, and drink it within a day or two, since expanding ice may have pushed the cork and broken the seal. Harmless crystals may appear. If the glass has cracked, throw it all away, because of splinters.",
+      "Frozen wine is safe and usually tastes nearly the same. Thaw it slowly in the fridge, upright, and drink it within a day or two, since expanding ice may have pushed the cork and broken the seal. Harmless crystals may appear. If the glass has cracked, throw it all away, because of splinters. The flavour may be a little flatter, in which case use it for cooking or sangria.",
   },
   {
     questions: [
@@ -76,7 +77,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "champagne turned to slush",
     ],
     answer:
-      "It can burst, so handle it with care and don't open it while frozen. Wrap it in a thick towel, keep it away from your face and let it thaw in a sink or bucket for several hours. If the glass is intact, chill it and open it slowly, expecting a gush and fewer bubbles. Discard a cracked bottle.",
+      "A frozen bottle of sparkling wine can burst, so handle it with care and don't open it while frozen. Wrap it in a thick towel, keep it away from your face and let it thaw in a sink or bucket for several hours. If the glass is intact, chill it and open it slowly, expecting a gush and fewer bubbles. Discard a cracked bottle.",
   },
   {
     questions: [
@@ -88,7 +89,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "how do I remove red wine stains",
     ],
     answer:
-      "Blot it without rubbing, and flush it with cold water from the back as soon as you can. Work in liquid detergent or dish soap, soak it in oxygen bleach, then wash. On whites, dish soap mixed with hydrogen peroxide shifts even dried stains. Don't tumble dry until it has gone, as heat sets it. Take silk and wool to a cleaner.",
+      "Blot it without rubbing, and flush it with cold water from the back as soon as you can. Work in liquid detergent or dish soap, soak it in oxygen bleach, then wash. On whites, dish soap mixed with hydrogen peroxide shifts even dried stains. Don't tumble dry until it has gone, as heat sets it. Take silk and wool to a cleaner. Check the care label and test coloured fabric first.",
   },
   {
     questions: [
@@ -98,7 +99,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "knocked a glass over on the mattress or upholstery",
     ],
     answer:
-      "Blot up all you can with a white cloth, without rubbing, then add a little cold water and blot again. Next, sponge on a tablespoon each of dish soap and white vinegar in 500 ml of water, working inwards, and rinse. An oxygen cleaner or hydrogen peroxide lifts what remains; test it on a hidden spot first.",
+      "Blot up all you can with a white cloth, without rubbing, then add a little cold water and blot again. Next, sponge on a tablespoon each of dish soap and white vinegar in 500 ml of water, working inwards, and rinse. An oxygen cleaner or hydrogen peroxide lifts what remains; test it on a hidden spot first. Act quickly and avoid heat, which sets the stain.",
   },
   {
     questions: [
@@ -108,7 +109,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "does club soda work on stains",
     ],
     answer:
-      "Not very well. White wine and club soda only dilute the stain, which cold water does for free. Salt soaks up a wet spill but can set what is left and is hard to get out of carpet. Blot, rinse with cold water, then use detergent or an oxygen-based stain remover.",
+      "These home remedies don't work very well. White wine and club soda only dilute the stain, which cold water does for free. Salt soaks up a wet spill but can set what is left and is hard to get out of carpet. Blot, rinse with cold water, then use detergent or an oxygen-based stain remover.",
   },
   {
     questions: [
@@ -128,7 +129,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "should I brush my teeth after wine",
     ],
     answer:
-      "Sip water between glasses and eat as you drink, especially cheese or crunchy food. Brushing an hour beforehand helps, since pigment clings to plaque. Afterwards, rinse with water and wait at least 30 minutes before brushing, because wine's acid temporarily softens enamel. Lip balm protects lips, and paler reds such as Pinot Noir stain less.",
+      "Sip water between glasses and eat as you drink, especially cheese or crunchy food. Brushing an hour beforehand helps, since pigment clings to plaque. Afterwards, rinse with water and wait at least 30 minutes before brushing, because wine's acid temporarily softens enamel. Lip balm protects lips, and paler reds such as Pinot Noir stain less. The colour comes from grape pigments, which tannin helps to stick, so dark wines such as Malbec and Shiraz are the worst.",
   },
   {
     questions: [
@@ -159,7 +160,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
       "can I add sugar to dry wine",
     ],
     answer:
-      "Chill it, since cold hides rough edges and sweetness, and give a harsh red some air in a jug. Salty food flatters almost anything. Beyond that, mix it: soda and lemon for a wine that is too sweet, or a little syrup, lemonade or fruit for one that is too dry. Nothing rescues a musty or vinegary bottle.",
+      "Chill it, since cold hides rough edges and sweetness, and give a harsh red some air in a jug. Salty food flatters almost anything. Beyond that, mix it: soda and lemon for a wine that is too sweet, or a little syrup, lemonade or fruit for one that is too dry. Nothing rescues a musty or vinegary bottle. Failing that, turn it into sangria or mulled wine, or cook with it.",
   },
   {
     questions: [

@@ -12,7 +12,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "how long can I keep a bottle after I open it",
     ],
     answer:
-      "Most wine keeps for 3-5 days if you reseal it and put it in the fridge, reds included. Sparkling wine lasts 1-3 days with a stopper, delicate or old reds 1-2 days, and sweet wines a week or two. After that, oxygen makes it taste flat, then sour. It doesn't become dangerous, so smell it and take a sip.",
+      "Most wine keeps for 3-5 days if you reseal it and put it in the fridge, reds included. Sparkling wine lasts 1-3 days with a stopper, delicate or old reds 1-2 days, and sweet wines a week or two. After that, oxygen makes it taste flat, then sour. It doesn't become dangerous, so smell it and take a sip. Fuller, more tannic reds and high-acid whites hold up best. Fortified wines such as Port last for weeks. A vacuum pump or inert gas adds a little time.",
   },
   {
     questions: [
@@ -25,7 +25,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "how do I stop an opened bottle from spoiling",
     ],
     answer:
-      "Put the cork or cap back straight away and stand the bottle in the fridge, whatever its colour. Cold slows oxidation, giving you 3-5 days. For up to a week, pour what you won't drink into a small bottle or jar, filled to the top so there is little air. An inert gas spray or vacuum pump also helps.",
+      "Put the cork or cap back straight away and stand the bottle in the fridge, whatever its colour. Cold slows oxidation, giving you 3-5 days. For up to a week, pour what you won't drink into a small bottle or jar, filled to the top so there is little air. An inert gas spray or vacuum pump also helps. Oxygen is the enemy, so the less air in the bottle, the better. Let reds warm up for half an hour before drinking.",
   },
   {
     questions: [
@@ -35,7 +35,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "does wine need refrigerating once opened",
     ],
     answer:
-      "Yes, refrigerate opened red wine: cold slows oxidation, so it keeps 3-5 days instead of one or two on the counter. Recork it and stand it upright. Take it out about 30 minutes before drinking, or pour a glass and let that warm up while the bottle goes back in the fridge.",
+      "Refrigerate opened red wine: cold slows oxidation, so it keeps 3-5 days instead of one or two on the counter. Recork it and stand it upright. Take it out about 30 minutes before drinking, or pour a glass and let that warm up while the bottle goes back in the fridge. The same goes for white, rosé and sparkling wine.",
   },
   {
     questions: [
@@ -47,7 +47,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "left an open bottle out all night can I still drink it",
     ],
     answer:
-      "It is safe to drink, though it may taste flatter from oxidation. Sturdy young reds often survive a night, and some improve; delicate whites, old wines and bubbles fade most. Check for fruit flies, then taste. If it is fine, reseal it and refrigerate it. If it is merely dull, cook with it.",
+      "Wine left open overnight is safe to drink, though it may taste flatter from oxidation. Sturdy young reds often survive a night, and some improve; delicate whites, old wines and bubbles fade most. Check for fruit flies, then taste. If it is fine, reseal it and refrigerate it. If it is merely dull, cook with it. Next time, recork it and put it in the fridge, which gives you several days.",
   },
   {
     questions: [
@@ -59,7 +59,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "will it hurt me if I drank wine that turned",
     ],
     answer:
-      "Spoiled wine is unpleasant but very unlikely to make you ill. Its alcohol and acidity stop food-poisoning bacteria from growing, so a bottle that is too old or has been open for weeks just oxidises and turns towards vinegar. Smell it and taste a little. If it is sour or nutty, pour it away; if only dull, cook with it.",
+      "Spoiled wine is unpleasant but very unlikely to make you ill. Its alcohol and acidity stop food-poisoning bacteria from growing, so a bottle that is too old or has been open for weeks just oxidises and turns towards vinegar. Smell it and taste a little. If it is sour or nutty, pour it away; if only dull, cook with it. At worst, a lot of it might upset your stomach. For enjoyment, finish open bottles within 3-5 days.",
   },
   {
     questions: [
@@ -71,7 +71,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "how do I know if an opened wine is still good",
     ],
     answer:
-      "Look, smell, then taste. Spoiled wine looks brown or unexpectedly cloudy and smells of vinegar, nail polish, bruised apple or wet cardboard, with sour, flat flavours and no fruit. Bubbles in a still red are another sign. Before opening, watch for a raised cork, leaks or a low level. A small sip to check won't harm you.",
+      "Look, smell, then taste. Spoiled wine looks brown or unexpectedly cloudy and smells of vinegar, nail polish, bruised apple or wet cardboard, with sour, flat flavours and no fruit. Bubbles in a still red are another sign. Before opening, watch for a raised cork, leaks or a low level. A small sip to check won't harm you. Sediment, crystals and bits of cork are all harmless, and aren't signs of spoilage.",
   },
   {
     questions: [
@@ -84,7 +84,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "can I keep half a bottle of champagne until tomorrow",
     ],
     answer:
-      "Opened Champagne keeps its bubbles for 1-3 days in the fridge under a clamp-on sparkling wine stopper; Prosecco fades a little sooner. Cold matters most, since it keeps the gas dissolved. Without a stopper, use cling film and a rubber band. Don't push in an ordinary cork, which can shoot out, and never use a vacuum pump.",
+      "Opened Champagne keeps its bubbles for 1-3 days in the fridge under a clamp-on sparkling wine stopper; Prosecco fades a little sooner. Cold matters most, since it keeps the gas dissolved. Without a stopper, use cling film and a rubber band. Don't push in an ordinary cork, which can shoot out, and never use a vacuum pump. The fuller the bottle, the longer it lasts. A spoon in the neck does nothing.",
   },
   {
     questions: [
@@ -94,7 +94,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "fork in champagne bottle myth",
     ],
     answer:
-      "No, the spoon trick is a myth: in tests, bottles with a spoon lost their bubbles about as fast as bottles left open. It seems to work because cold wine holds its gas for a day anyway. Use a clamp-on Champagne stopper and keep the bottle in the fridge for up to three days.",
+      "The spoon trick is a myth: in tests, bottles with a spoon lost their bubbles about as fast as bottles left open. It seems to work because cold wine holds its gas for a day anyway. Use a clamp-on Champagne stopper and keep the bottle in the fridge for up to three days.",
   },
   {
     questions: [
@@ -105,7 +105,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "ruby or vintage port open since christmas",
     ],
     answer:
-      "It depends on the style: tawny Port keeps for 1-2 months, ruby and filtered LBV for 2-4 weeks, and Vintage Port only 2-3 days, less if it is very old. White Port lasts about three weeks. Wines aged in wood have already met oxygen, so they fade slowly. Reseal the bottle and keep it in the fridge.",
+      "How long opened Port lasts depends on the style: tawny Port keeps for 1-2 months, ruby and filtered LBV for 2-4 weeks, and Vintage Port only 2-3 days, less if it is very old. White Port lasts about three weeks. Wines aged in wood have already met oxygen, so they fade slowly. Reseal the bottle and keep it in the fridge. Its extra alcohol and sugar also help to preserve it.",
   },
   {
     questions: [
@@ -155,7 +155,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "can you age boxed or canned wine",
     ],
     answer:
-      "Boxed wine stays fresh for about 4-6 weeks after opening, because the bag collapses and keeps air out. Keep it in the fridge. Unopened, it doesn't age: the plastic slowly lets oxygen through, so drink it by the best-before date, within about a year of filling. Cans are also best within a year.",
+      "Boxed wine stays fresh for about 4-6 weeks after opening, because the bag collapses and keeps air out. Keep it in the fridge. Unopened, it doesn't age: the plastic slowly lets oxygen through, so drink it by the best-before date, within about a year of filling. Cans are also best within a year. The tap is what makes the difference, as no oxygen enters when you pour.",
   },
   {
     questions: [
@@ -163,9 +163,10 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "is a vacu vin worth it",
       "does pumping the air out preserve wine",
       "wine saver pump vs cork",
+      "do wine preservers with rubber stoppers work",
     ],
     answer:
-      "A little: a vacuum pump may buy an extra day or two. It removes only part of the air, the seal leaks slowly, and some tasters think it strips aroma. The fridge does more, so use both. Inert gas or a small, completely full bottle works better. Never pump sparkling wine, as that pulls out the bubbles.",
+      "A vacuum pump helps a little, buying an extra day or two. It removes only part of the air, the seal leaks slowly, and some tasters think it strips aroma. The fridge does more, so use both. Inert gas or a small, completely full bottle works better. Never pump sparkling wine, as that pulls out the bubbles.",
   },
   {
     questions: [
@@ -175,7 +176,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "how long does wine last after coravin",
     ],
     answer:
-      "A Coravin pushes a thin needle through the cork and replaces the wine you pour with argon gas, so the rest keeps for months. It is worth it if you often want single glasses of expensive bottles; gas costs about £1 or $1 a glass or a little less. It needs natural cork, and the standard model must never be used on sparkling wine.",
+      "A Coravin pushes a thin needle through the cork and replaces the wine you pour with argon gas, so the rest keeps for months. It is worth it if you often want single glasses of expensive bottles; gas costs about £1 or $1 a glass or a little less. It needs natural cork, and the standard model must never be used on sparkling wine. The cork reseals itself when the needle comes out, so no oxygen gets in.",
   },
   {
     questions: [
@@ -185,7 +186,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "nitrogen gas for open bottles",
     ],
     answer:
-      "Yes, a short burst of argon or nitrogen displaces much of the oxygen above the wine and can keep it fresh for one to two weeks. Spray for a second or two, recork immediately and stand the bottle in the fridge. The gas is tasteless and food-safe. Repeat each time you pour a glass.",
+      "A short burst of argon or nitrogen displaces much of the oxygen above the wine and can keep it fresh for one to two weeks. Spray for a second or two, recork immediately and stand the bottle in the fridge. The gas is tasteless and food-safe. Repeat each time you pour a glass.",
   },
   {
     questions: [
@@ -193,9 +194,10 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "freezing wine in ice cube trays for cooking",
       "does frozen wine keep",
       "can you freeze wine to use later",
+      "is it ok to freeze wine",
     ],
     answer:
-      "Yes, freezing is a good way to save wine for cooking. Pour it into an ice cube tray, about two tablespoons a cube, then bag the cubes and use them within three months in sauces and stews. Alcohol keeps them slightly soft. Thawed wine is drinkable too, though it may drop crystals. Never freeze a full glass bottle.",
+      "Freezing is a good way to save wine for cooking. Pour it into an ice cube tray, about two tablespoons a cube, then bag the cubes and use them within three months in sauces and stews. Alcohol keeps them slightly soft. Thawed wine is drinkable too, though it may drop crystals. Never freeze a full glass bottle.",
   },
   {
     questions: [
@@ -207,7 +209,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "how to use up wine left after a party",
     ],
     answer:
-      "Cook with it: deglaze a pan, add it to risotto, ragù or stew, or poach pears. You can freeze it in cubes for later, turn it into sangria or mulled wine, or start a jar of vinegar. Flat sparkling wine works like any dry white. Only wine that smells musty or foul needs to go down the sink.",
+      "Cook with it: deglaze a pan, add it to risotto, ragù or stew, or poach pears. You can freeze it in cubes for later, turn it into sangria or mulled wine, or start a jar of vinegar. Flat sparkling wine works like any dry white. Only wine that smells musty or foul needs to go down the sink. Kept sealed in the fridge, it is usable for cooking for a couple of weeks.",
   },
   {
     questions: [
@@ -238,7 +240,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "storing port in a decanter",
     ],
     answer:
-      "A few hours is fine for most wine, but overnight is usually too long, because the wide surface speeds oxidation. Pour leftovers back into the bottle, recork and refrigerate, and drink them within two days. Only Madeira and tawny Port last for weeks in a stoppered decanter, and none should be stored in lead crystal.",
+      "A few hours is fine for most wine, but overnight is usually too long, because the wide surface speeds oxidation. Pour leftovers back into the bottle, recork and refrigerate, and drink them within two days. Only Madeira and tawny Port last for weeks in a stoppered decanter, and none should be stored in lead crystal. A poured glass fades faster still, within a few hours.",
   },
   {
     questions: [
@@ -248,7 +250,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "store opened wine vertically or horizontally",
     ],
     answer:
-      "Yes, stand it upright. On its side, far more of the wine's surface is exposed to the air in the bottle, so it oxidises faster, and a reinserted cork may leak. If it won't fit in the fridge door, pour the wine into a smaller jar or bottle, which keeps it fresher anyway.",
+      "Stand an opened bottle upright. On its side, far more of the wine's surface is exposed to the air in the bottle, so it oxidises faster, and a reinserted cork may leak. If it won't fit in the fridge door, pour the wine into a smaller jar or bottle, which keeps it fresher anyway.",
   },
   {
     questions: [
@@ -258,7 +260,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "do decorative bottle stoppers work",
     ],
     answer:
-      "No, it keeps for the same 3-5 days in the fridge. What spoils opened wine is the air already inside the bottle, so the type of closure makes little difference, provided that it seals. A screw cap, the original cork and a rubber stopper all do the job. Loose decorative stoppers only keep out flies.",
+      "Opened screw-cap wine keeps for the usual 3-5 days in the fridge. What spoils opened wine is the air already inside the bottle, so the type of closure makes little difference, provided that it seals. A screw cap, the original cork and a rubber stopper all do the job. Loose decorative stoppers only keep out flies.",
   },
   {
     questions: [
@@ -278,7 +280,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "taking wine camping or hiking",
     ],
     answer:
-      "Yes, for a day or two. Stainless steel, glass jars and clean PET drinks bottles don't affect the taste, and a vacuum flask keeps wine cool as well. Fill the container to the top to limit air. Avoid unlined aluminium, copper or pewter, which react with the acid, and don't seal sparkling wine in a flask.",
+      "Wine is fine in a flask, jar or plastic bottle for a day or two. Stainless steel, glass jars and clean PET drinks bottles don't affect the taste, and a vacuum flask keeps wine cool as well. Fill the container to the top to limit air. Avoid unlined aluminium, copper or pewter, which react with the acid, and don't seal sparkling wine in a flask.",
   },
   {
     questions: [
@@ -288,6 +290,6 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "how long can open wine sit at room temperature",
     ],
     answer:
-      "For a day or so, yes. It stays safe, because wine is too acidic and alcoholic for harmful bacteria, but it oxidises about twice as fast or more in a warm room. Chill it again and taste it. If it has gone darker and tastes of bruised apple, use it for cooking.",
+      "Opened wine survives a day or so out of the fridge. It stays safe, because wine is too acidic and alcoholic for harmful bacteria, but it oxidises about twice as fast or more in a warm room. Chill it again and taste it. If it has gone darker and tastes of bruised apple, use it for cooking.",
   },
 ];

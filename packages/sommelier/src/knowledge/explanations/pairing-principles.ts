@@ -11,7 +11,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "simple rule of thumb for matching wine to a meal",
     ],
     answer:
-      "Match the weight of the wine to the weight of the dish, and pair with the sauce rather than the meat. The wine should be at least as acidic and as sweet as the food. Acidity cuts fat, salt and protein soften tannin, and chilli needs low alcohol with a little sweetness. When in doubt, choose a wine from the dish's home region.",
+      "Match the weight of the wine to the weight of the dish, and pair with the sauce rather than the meat. The wine should be at least as acidic and as sweet as the food. Acidity cuts fat, salt and protein soften tannin, and chilli needs low alcohol with a little sweetness. When in doubt, choose a wine from the dish's home region. So light whites suit fish and salads, rich whites suit creamy dishes, and tannic reds suit red meat. Above all, drink what you like.",
   },
   {
     questions: [
@@ -22,7 +22,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "do I have to drink white wine with fish",
     ],
     answer:
-      "Yes, if the red is light and low in tannin. Pinot Noir or Gamay, slightly chilled, is very good with salmon, tuna and other meaty fish, especially grilled. The old rule exists because tannic, iron-rich reds react with fish oils to taste metallic, and overwhelm delicate flesh. For white fish and shellfish, a crisp white is still safer.",
+      "Red wine can go with fish if it is light and low in tannin. Pinot Noir or Gamay, slightly chilled, is very good with salmon, tuna and other meaty fish, especially grilled. The old rule exists because tannic, iron-rich reds react with fish oils to taste metallic, and overwhelm delicate flesh. For white fish and shellfish, a crisp white is still safer. Let the sauce and cooking method guide you.",
   },
   {
     questions: [
@@ -32,7 +32,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "is it wrong to have white with lamb",
     ],
     answer:
-      "Yes, choose a white with enough body and acidity to stand up to it: oaked Chardonnay, white Rioja, a white Rhône or vintage Champagne. A buttery or creamy sauce, such as béarnaise, helps to bridge them. Assyrtiko is traditional with lamb and lemon in Greece. Only light, delicate whites will get lost.",
+      "White wine works with steak if you choose one with enough body and acidity to stand up to it: oaked Chardonnay, white Rioja, a white Rhône or vintage Champagne. A buttery or creamy sauce, such as béarnaise, helps to bridge them. Assyrtiko is traditional with lamb and lemon in Greece. Only light, delicate whites will get lost.",
   },
   {
     questions: [
@@ -42,7 +42,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "why does food change how wine tastes",
     ],
     answer:
-      "Fat, protein and salt soften a red wine's tannins, so it tastes smoother and fruitier, while the tannin and acidity clear the richness from your mouth. Food changes wine more than the reverse: salt and acid make it seem gentler, whereas sugar, umami and chilli make it harsher. Fattier cuts can take more tannic wines.",
+      "Fat, protein and salt soften a red wine's tannins, so it tastes smoother and fruitier, while the tannin and acidity clear the richness from your mouth. Food changes wine more than the reverse: salt and acid make it seem gentler, whereas sugar, umami and chilli make it harsher. Fattier cuts can take more tannic wines. Cabernet Sauvignon, Malbec and Syrah are the classic choices.",
   },
   {
     questions: [
@@ -63,7 +63,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "rule for pairing sweet food",
     ],
     answer:
-      "Sugar in food makes a dry wine taste thin, sour and bitter, so the wine should be at least as sweet as the dessert. That is why Brut Champagne disappoints with wedding cake. Try Moscato d'Asti or Demi-Sec with cake and fruit, Sauternes with custards and tarts, and Port with chocolate.",
+      "Sugar in food makes a dry wine taste thin, sour and bitter, so the wine should be at least as sweet as the dessert. That is why Brut Champagne disappoints with wedding cake. Try Moscato d'Asti or Demi-Sec with cake and fruit, Sauternes with custards and tarts, and Port with chocolate. Acidity in the wine keeps the match from cloying.",
   },
   {
     questions: [
@@ -73,7 +73,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "dry red with dark chocolate",
     ],
     answer:
-      "Dry red rarely does: chocolate's sugar strips the wine's fruit, and its own bitterness piles onto the tannin. Sweet fortified wines work far better, such as ruby Port or Banyuls with dark chocolate, tawny Port with milk, and Moscato with white. If you want a dry red, choose ripe Zinfandel with a bar of 70% cocoa or more.",
+      "Dry red wine rarely suits chocolate: chocolate's sugar strips the wine's fruit, and its own bitterness piles onto the tannin. Sweet fortified wines work far better, such as ruby Port or Banyuls with dark chocolate, tawny Port with milk, and Moscato with white. If you want a dry red, choose ripe Zinfandel with a bar of 70% cocoa or more.",
   },
   {
     questions: [
@@ -81,6 +81,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "how to pair wine and cheese",
       "one wine for a whole cheese board",
       "rules for cheese pairing",
+      "what wine goes with cheese in general",
     ],
     answer:
       "White is the more reliable, because its acidity cuts the fat, while soft and blue cheeses make tannic reds taste bitter. Pair goat's cheese with Sauvignon Blanc, Brie with Champagne or Chardonnay, and blue cheese with Port or Sauternes. Keep reds for hard, aged cheeses. For a mixed board, choose off-dry Riesling or sparkling wine.",
@@ -133,7 +134,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "should I pair with the sauce or the protein",
     ],
     answer:
-      "Either works. A matching, or congruent, pairing echoes the dish, like buttery Chardonnay with a cream sauce; a contrasting one offsets it, like sharp Chablis with the same sauce. In both cases, aim at the strongest flavour on the plate, usually the sauce. Regional pairs are a good shortcut, because local food and wine developed together.",
+      "Matching and contrasting both work. A matching, or congruent, pairing echoes the dish, like buttery Chardonnay with a cream sauce; a contrasting one offsets it, like sharp Chablis with the same sauce. In both cases, aim at the strongest flavour on the plate, usually the sauce. Regional pairs are a good shortcut, because local food and wine developed together.",
   },
   {
     questions: [
@@ -153,7 +154,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "should I drink the same wine I cooked with",
     ],
     answer:
-      "No, one white and one red cover most dinners, perhaps with bubbles to start. If you do pour one for each course, keep servings to 75-100 ml and move from light to full to sweet. Restaurant pairings are good for discovery, though a shared bottle is cheaper. Cook with something similar to what you will drink, but humbler.",
+      "One white and one red cover most dinners, perhaps with bubbles to start. If you do pour one for each course, keep servings to 75-100 ml and move from light to full to sweet. Restaurant pairings are good for discovery, though a shared bottle is cheaper. Cook with something similar to what you will drink, but humbler.",
   },
   {
     questions: [
@@ -183,7 +184,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "what if the wine clashes with my meal",
     ],
     answer:
-      "Less than people fear. Most wines are fine with most food, and a wine that you dislike won't be redeemed by the dish. Only a few clashes are worth avoiding: dry wine with dessert, and tannic reds with chilli or oily fish. If a match goes wrong, add salt or lemon to the food, or eat some bread between sips.",
+      "Pairing matters less than people fear. Most wines are fine with most food, and a wine that you dislike won't be redeemed by the dish. Only a few clashes are worth avoiding: dry wine with dessert, and tannic reds with chilli or oily fish. If a match goes wrong, add salt or lemon to the food, or eat some bread between sips.",
   },
   {
     questions: [
@@ -203,7 +204,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "why does port go with blue cheese",
     ],
     answer:
-      "Yes, sweetness is a superb foil for salt, fat and spice. Sauternes with foie gras or Roquefort, and Port with Stilton, work because sugar balances the salt while acidity or alcohol cuts the richness. Lighter sweet wines, such as Spätlese Riesling, are excellent with pork, duck and Thai food.",
+      "Sweetness is a superb foil for salt, fat and spice. Sauternes with foie gras or Roquefort, and Port with Stilton, work because sugar balances the salt while acidity or alcohol cuts the richness. Lighter sweet wines, such as Spätlese Riesling, are excellent with pork, duck and Thai food.",
   },
   {
     questions: [

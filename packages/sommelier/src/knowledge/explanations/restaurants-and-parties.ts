@@ -11,7 +11,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "what should I do when offered the first sip at a restaurant",
     ],
     answer:
-      "The taste is for checking that the wine isn't faulty, not whether you like it. First confirm that the label and vintage match your order. Then swirl, sniff and sip, looking for the musty smell of a corked bottle, or for vinegar or oxidation. If it is clean, just nod. If you are unsure, ask the server to try it.",
+      "The taste is for checking that the wine isn't faulty, not whether you like it. First confirm that the label and vintage match your order. Then swirl, sniff and sip, looking for the musty smell of a corked bottle, or for vinegar or oxidation. If it is clean, just nod. If you are unsure, ask the server to try it. The server will then pour for your guests and fill your glass last. There is no need to sniff the cork or make a comment.",
   },
   {
     questions: [
@@ -22,7 +22,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "the sommelier puts the cork on the table",
     ],
     answer:
-      "There is no need; a glance is enough. The cork is presented so that you can see that it is intact and that its branding matches the label, an old guard against fraud. Sniffing can hint at taint, but mostly it smells of cork. Leave it on the table and judge the wine in your glass.",
+      "There is no need to smell the cork; a glance is enough. The cork is presented so that you can see that it is intact and that its branding matches the label, an old guard against fraud. Sniffing can hint at taint, but mostly it smells of cork. Leave it on the table and judge the wine in your glass. A wet or stained end is normal, while a dry, crumbling or fully soaked cork is a reason to taste carefully.",
   },
   {
     questions: [
@@ -33,7 +33,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "when is it acceptable to reject a wine at a restaurant",
     ],
     answer:
-      "Yes, if it is faulty, such as corked, oxidised or cooked, or isn't what you ordered. Say promptly, \"I think this may be off, would you taste it?\" Simply not liking a sound wine isn't normally a reason, unless the sommelier recommended it and described it differently. Even then, a polite word often gets it changed.",
+      "You can send a wine back if it is faulty, such as corked, oxidised or cooked, or isn't what you ordered. Say promptly, \"I think this may be off, would you taste it?\" Simply not liking a sound wine isn't normally a reason, unless the sommelier recommended it and described it differently. Even then, a polite word often gets it changed. The moment to speak up is the first taste, before the bottle is poured. A good restaurant will replace a flawed bottle without argument.",
   },
   {
     questions: [
@@ -44,7 +44,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "everyone is eating something different",
     ],
     answer:
-      "Settle on a budget and a colour, then ask the sommelier or server, mentioning your food and a wine that you like. For a table with mixed dishes, choose something versatile, such as Pinot Noir, Barbera, dry Riesling or sparkling wine. Allow half a bottle a person. Less famous regions usually offer the best value.",
+      "Settle on a budget and a colour, then ask the sommelier or server, mentioning your food and a wine that you like. For a table with mixed dishes, choose something versatile, such as Pinot Noir, Barbera, dry Riesling or sparkling wine. Allow half a bottle a person. Less famous regions usually offer the best value. Looking at the list online beforehand takes off the pressure.",
   },
   {
     questions: [
@@ -65,7 +65,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "why do restaurants charge so much more than shops for the same bottle",
     ],
     answer:
-      "Restaurants typically charge two and a half to four times the shop price, because drinks pay for staff, rent, glassware and stock. The percentage markup usually falls at the top of the list. The idea that the second-cheapest bottle is the worst deal isn't supported by evidence. Famous names carry the biggest premiums, so look to unfamiliar regions.",
+      "Restaurants typically charge two and a half to four times the shop price, because drinks pay for staff, rent, glassware and stock. The percentage markup usually falls at the top of the list. The idea that the second-cheapest bottle is the worst deal isn't supported by evidence. Famous names carry the biggest premiums, so look to unfamiliar regions. Wine by the glass is marked up most. Bringing your own and paying corkage can be cheaper.",
   },
   {
     questions: [
@@ -73,9 +73,10 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "can I bring my own wine to a restaurant",
       "BYOB etiquette",
       "how much is a corkage fee",
+      "can I take my own bottle when eating out",
     ],
     answer:
-      "Corkage is the fee that a restaurant charges to open and serve a bottle you bring, typically £10-30 or $20-50. Call ahead to check that it is allowed. Bring something special that isn't on their list, offer the sommelier a taste, and tip as though you had bought a modest bottle. Ordering another from the list is a nice gesture.",
+      "Corkage is the fee that a restaurant charges to open and serve a bottle you bring, typically £10-30 or $20-50. Call ahead to check that it is allowed. Bring something special that isn't on their list, offer the sommelier a taste, and tip as though you had bought a modest bottle. Ordering another from the list is a nice gesture. Some places waive the fee if you also buy a bottle, and local laws vary.",
   },
   {
     questions: [
@@ -85,7 +86,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "wine by the glass tastes stale",
     ],
     answer:
-      "A bottle is usually better value once you want four glasses or more between you. By the glass makes sense for variety or for drinking less, but ask when the bottle was opened, and request a fresh one if it tastes tired. House wine is a fair bet in restaurants that care about their list. You can usually ask for a taste.",
+      "A bottle is usually better value once you want four glasses or more between you. By the glass makes sense for variety or for drinking less, but ask when the bottle was opened, and request a fresh one if it tastes tired. House wine is a fair bet in restaurants that care about their list. You can usually ask for a taste. A bottle holds about five glasses.",
   },
   {
     questions: [
@@ -105,7 +106,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "open bottle in the car",
     ],
     answer:
-      "Usually, yes. It is generally fine in the UK and much of Europe, and most US states allow it if the restaurant reseals the bottle, often in a tamper-evident bag with the receipt. Ask your server. Carry it in the boot or trunk, because open-container laws may apply, and refrigerate it when you get home.",
+      "You can usually take an unfinished bottle home. It is generally fine in the UK and much of Europe, and most US states allow it if the restaurant reseals the bottle, often in a tamper-evident bag with the receipt. Ask your server. Carry it in the boot or trunk, because open-container laws may apply, and refrigerate it when you get home.",
   },
   {
     questions: [
@@ -116,7 +117,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "guests brought wine to dinner do I have to serve it",
     ],
     answer:
-      "No, a bottle brought to your home is a gift, and you may open it or save it. If it arrives chilled, or you are unsure, ask. As a guest, don't expect it to be poured, and never take it home again unless the host insists. To share something special, agree on it beforehand.",
+      "A bottle brought to your home is a gift, and you may open it or save it. If it arrives chilled, or you are unsure, ask. As a guest, don't expect it to be poured, and never take it home again unless the host insists. To share something special, agree on it beforehand. The host may already have chosen wines for the meal, so a warm thank you is all that is owed.",
   },
   {
     questions: [
@@ -136,7 +137,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "is it rude to refill my own glass",
     ],
     answer:
-      "Pour from each guest's right, serve the guest of honour first and yourself last, and fill glasses about a third. The host should taste the wine beforehand to check it. At an informal table it is fine to help yourself, provided you offer it to your neighbours first. Ask before topping anyone up or finishing the bottle.",
+      "Pour from each guest's right, serve the guest of honour first and yourself last, and fill glasses about a third. The host should taste the wine beforehand to check it. At an informal table it is fine to help yourself, provided you offer it to your neighbours first. Ask before topping anyone up or finishing the bottle. Traditionally women were served first, but going clockwise is now usual.",
   },
   {
     questions: [
@@ -169,7 +170,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "how much wine per guest for a dinner party",
     ],
     answer:
-      "Allow half a bottle a person for a dinner or short party, and up to one bottle for a long evening. A bottle pours five glasses, and guests average about one glass an hour, a little more in the first. So 8 dinner guests need 4-6 bottles, and 20 people for three hours about 12-14. Provide alcohol-free drinks too.",
+      "Allow half a bottle a person for a dinner or short party, and up to one bottle for a long evening. A bottle pours five glasses, and guests average about one glass an hour, a little more in the first. So 8 dinner guests need 4-6 bottles, and 20 people for three hours about 12-14. Provide alcohol-free drinks too. Buy a little extra, since unopened bottles keep, and offer both red and white.",
   },
   {
     questions: [
@@ -180,7 +181,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "getting married how many bottles should we order",
     ],
     answer:
-      "Plan on half a bottle a guest with the meal, plus one bottle of sparkling for every six to eight people for the toast. For 100 guests, that is about 50 bottles of still wine and 15 of sparkling, more if there is no other bar. Split red and white evenly, with more white and rosé in summer. Buy on sale or return.",
+      "Plan on half a bottle a guest with the meal, plus one bottle of sparkling for every six to eight people for the toast. For 100 guests, that is about 50 bottles of still wine and 15 of sparkling, more if there is no other bar. Split red and white evenly, with more white and rosé in summer. Buy on sale or return. Adjust for the length of the event and for how much beer and spirits you offer.",
   },
   {
     questions: [
@@ -210,7 +211,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "themes for a wine night",
     ],
     answer:
-      "Pick a theme, such as one grape from several countries or cheap against expensive, and serve five or six wines to six to ten people. One bottle gives twelve 60 ml tastes. Hide the labels in numbered bags, go from light to full, and supply water, crackers and a spittoon. Corkwell's Tastings tab can collect everyone's scores.",
+      "Pick a theme, such as one grape from several countries or cheap against expensive, and serve five or six wines to six to ten people. One bottle gives twelve 60 ml tastes. Hide the labels in numbered bags, go from light to full, and supply water, crackers and a spittoon. Corkwell's Tastings tab can collect everyone's scores. Pour blind, and let everyone write notes before the reveal.",
   },
   {
     questions: [
@@ -260,7 +261,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "who should taste the wine at the table",
     ],
     answer:
-      "Yes, because faults strike individual bottles. Ask for a clean glass to taste from, before it is poured on top of anyone's wine. Screw-cap bottles are worth checking too, for heat damage, reduction and temperature. Whoever ordered normally tastes, but you can hand the job to anyone at the table.",
+      "Taste every bottle, because faults strike individual bottles. Ask for a clean glass to taste from, before it is poured on top of anyone's wine. Screw-cap bottles are worth checking too, for heat damage, reduction and temperature. Whoever ordered normally tastes, but you can hand the job to anyone at the table.",
   },
   {
     questions: [
@@ -270,7 +271,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "is it pretentious to ask for decanting",
     ],
     answer:
-      "Yes, both are normal requests and should be free. Ten minutes in an ice bucket transforms a warm red, and you can equally take an over-chilled white out of the ice. Ask for decanting when you order, so that the wine has time to breathe. It is your bottle, so have it as you like.",
+      "Chilling and decanting are normal requests and should be free. Ten minutes in an ice bucket transforms a warm red, and you can equally take an over-chilled white out of the ice. Ask for decanting when you order, so that the wine has time to breathe. It is your bottle, so have it as you like.",
   },
   {
     questions: [
@@ -380,7 +381,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "beer before wine saying",
     ],
     answer:
-      "Yes, switch as you like. White after red can taste a little sharp, so have some water or bread in between; a crisp white with the cheese is often very refreshing. The sayings about the order of drinks, or mixing grape and grain, are myths. The total amount of alcohol is what counts.",
+      "Switch between red and white as you like. White after red can taste a little sharp, so have some water or bread in between; a crisp white with the cheese is often very refreshing. The sayings about the order of drinks, or mixing grape and grain, are myths. The total amount of alcohol is what counts.",
   },
   {
     questions: [
@@ -390,6 +391,6 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "are there seasonal rules for wine",
     ],
     answer:
-      "No, there are no seasonal rules. Fuller rosés such as Tavel and Bandol are excellent with roast poultry and spiced food in winter, as are rich whites such as oaked Chardonnay. In hot weather, light reds served cool are more refreshing than big ones. Let the food guide you more than the calendar.",
+      "There are no seasonal rules. Fuller rosés such as Tavel and Bandol are excellent with roast poultry and spiced food in winter, as are rich whites such as oaked Chardonnay. In hot weather, light reds served cool are more refreshing than big ones. Let the food guide you more than the calendar.",
   },
 ];

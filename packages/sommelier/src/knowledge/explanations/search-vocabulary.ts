@@ -26,7 +26,9 @@ export const STOP_WORDS = tokenizeText(`
   don dont doesn doesnt didn didnt isn isnt aren arent wasn wasnt haven havent hasn wouldn shouldn
   definitely probably usually normally generally typically often sometimes currently else
   three four five six seven eight nine ten dozen monday tuesday wednesday thursday friday saturday
-  sunday ago afternoon
+  sunday ago afternoon ones whenever obviously mostly roughly accidentally completely assumed
+  imagining mention talk clue confused weird wheres hows anyway purpose letters posh
+  huh wait dumb fuss anybody everybody panic cringe bet argument debate ugh btw tbh idk omg
 `);
 
 /** Words that occur in questions on any subject, so a match on one is weak evidence. */
@@ -36,12 +38,15 @@ export const GENERIC_WORDS = tokenizeText(`
   on off out up down over after before all only more most much many too still always never other
   same right wrong true real normal matter problem happen nice great little bit new first time day
   friend home kind type worth between without really call have long last keep buy bought
+  sure word term describe see every through around back cause reason worry check let night own pay
 `);
 
 /** Words whose stem would collide with a word of a different meaning. */
 export const UNSTEMMED_WORDS = tokenizeText(`
   corked organic roses fining fined drying universal legs lees tears reserve reserva sparkly
-  opener winery generally minerality futures punt stemless flight hosting
+  opener winery generally minerality futures punt stemless flight hosting one evening earth cellaring cellared
+  airing standing carbonation carbonated jammed residue priming dipping stemmy oxidative
+  sweeten used wedding
 `);
 
 /** Interchangeable words and phrases. Each is indexed as the first one of its line. */
@@ -146,7 +151,7 @@ export const SYNONYM_GROUPS = parseGroups(`
   carb, carbohydrate
   coeliac, celiac
   expensive, pricey, pricy, costly, dear, cost so much, costs so much, pricier, high end
-  cheap, cheaper, cheapest, inexpensive, affordable, low cost
+  cheap, cheaper, cheapest, inexpensive, affordable, low cost, less expensive, not expensive, not as expensive, not as pricey
   price, cost
   buy, bought, purchase
   choose, select, pick out, chose
@@ -199,6 +204,22 @@ export const SYNONYM_GROUPS = parseGroups(`
   sabre, saber, sabrage
   without, don t have, dont have, do not have, doesn t have, don t own, dont own, haven t got, have no
   bring, brought
+  go, goes
+  use, used
+  light, lighter, lightest
+  vegetarian, veggie
+  zinfandel, zin
+  chardonnay, chard
+  newzealand, new zealand, nz
+  oven, stove, cooker, hob
+  wedding, weddings, getting married
+  why, how come, any point, the point of, any reason
+  guest, people over, friends over, friends round
+  come, came
+  what, what on earth
+  drip, dribble
+  birth, born
+  bad, rubbish, horrible, awful, terrible, nasty, disgusting
   give, gave, given
   deliver, delivery
   not, wont, won t, cant, can t, cannot
@@ -275,7 +296,8 @@ export const WINE_CONTEXT_WORDS = tokenizeText(`
   wine bottle cork corked corkscrew screwcap winefridge cellar decant grape vine vineyard winery
   winemaker vintage nonvintage sommelier tannin sulphite champagne prosecco cava sparkling fizz rose
   port sherry madeira marsala vermouth sauternes moscato label glass magnum ferment barrel oak
-  palate terroir cru brut appellation
+  palate terroir cru brut appellation waiter coravin bouquet minerality jammy docg classico
+  reserva aerator foil stopper ullage varietal winemaking corkage swirl stemless gluhwein sangria malo lbv
 `);
 
 /** Drinks that the explanations mention only in passing. */

@@ -11,7 +11,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "which wines should be chilled",
     ],
     answer:
-      "Serve sparkling wine at 6-8°C (43-46°F), light whites and rosé at 7-10°C (45-50°F), rich whites at 10-13°C (50-55°F), light reds at 12-15°C (54-59°F) and full reds at 16-18°C (60-65°F). An easy rule is to put reds in the fridge 20 minutes before pouring and take whites out 20 minutes before.",
+      "Serve sparkling wine at 6-8°C (43-46°F), light whites and rosé at 7-10°C (45-50°F), rich whites at 10-13°C (50-55°F), light reds at 12-15°C (54-59°F) and full reds at 16-18°C (60-65°F). An easy rule is to put reds in the fridge 20 minutes before pouring and take whites out 20 minutes before. Too cold mutes the flavour, while too warm makes the alcohol stand out.",
   },
   {
     questions: [
@@ -23,7 +23,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "should red wine be served warm",
     ],
     answer:
-      "Serve full-bodied reds at 16-18°C (60-65°F) and light ones at 12-15°C (55-60°F), cooler than most homes. The room temperature rule dates from before central heating. Above 20°C (68°F) red wine tastes soupy and alcoholic, so give it 15-20 minutes in the fridge. Too cold, and its tannins seem harsh.",
+      "Serve full-bodied reds at 16-18°C (60-65°F) and light ones at 12-15°C (55-60°F), cooler than most homes. The room temperature rule dates from before central heating. Above 20°C (68°F) red wine tastes soupy and alcoholic, so give it 15-20 minutes in the fridge. Too cold, and its tannins seem harsh. The bottle should feel slightly cool to the touch.",
   },
   {
     questions: [
@@ -35,7 +35,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "how chilled should white wine be served",
     ],
     answer:
-      "Serve crisp whites and rosé chilled to 7-10°C (45-50°F), and fuller whites such as oaked Chardonnay at 10-13°C (50-55°F). A fridge runs nearer 4°C, which mutes aroma and flavour, so take a good bottle out 15-20 minutes before pouring. Simple, inexpensive wines benefit from being served coldest.",
+      "Serve crisp whites and rosé chilled to 7-10°C (45-50°F), and fuller whites such as oaked Chardonnay at 10-13°C (50-55°F). A fridge runs nearer 4°C, which mutes aroma and flavour, so take a good bottle out 15-20 minutes before pouring. Simple, inexpensive wines benefit from being served coldest. From room temperature, allow about two hours in the fridge, or 20 minutes in ice and water.",
   },
   {
     questions: [
@@ -47,7 +47,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "can you drink red wine cold",
     ],
     answer:
-      "Yes, light, fruity reds with low tannin are delicious lightly chilled, at 12-14°C (54-57°F), or about 30-45 minutes in the fridge. Try Beaujolais (Gamay), Pinot Noir, Cinsault, Frappato or Loire Cabernet Franc, and serve Lambrusco colder still. Avoid a deep chill on oaky, tannic reds, because cold makes them bitter.",
+      "Light, fruity reds with low tannin are delicious lightly chilled, at 12-14°C (54-57°F), or about 30-45 minutes in the fridge. Try Beaujolais (Gamay), Pinot Noir, Cinsault, Frappato or Loire Cabernet Franc, and serve Lambrusco colder still. Avoid a deep chill on oaky, tannic reds, because cold makes them bitter. Even full reds benefit from 15 minutes in the fridge on a warm day.",
   },
   {
     questions: [
@@ -59,7 +59,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "need to get a warm bottle cold in a few minutes",
     ],
     answer:
-      "Submerge the bottle in a bucket of ice and water with a few handfuls of salt, and turn it now and then: it will be cold in 10-15 minutes. Water draws heat away much faster than air. The freezer takes 30-40 minutes, so set a timer; a wet towel adds little. For one glass, drop in frozen grapes.",
+      "Submerge the bottle in a bucket of ice and water with a few handfuls of salt, and turn it now and then: it will be cold in 10-15 minutes. Water draws heat away much faster than air. The freezer takes 30-40 minutes, so set a timer; a wet towel adds little. For one glass, drop in frozen grapes. The salt lowers the freezing point, so the water gets colder.",
   },
   {
     questions: [
@@ -80,7 +80,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "quick way to warm a cold bottle of red",
     ],
     answer:
-      "Pour it into glasses and cup the bowls in your hands, or stand the bottle in lukewarm water for five minutes. A decanter rinsed with warm water also works. Left alone, a fridge-cold bottle needs 30-60 minutes. Avoid radiators and microwaves, which heat unevenly and easily overshoot, leaving the wine tasting of alcohol.",
+      "Pour it into glasses and cup the bowls in your hands, or stand the bottle in lukewarm water for five minutes. A decanter rinsed with warm water also works. Left alone, a fridge-cold bottle needs 30-60 minutes. Avoid radiators and microwaves, which heat unevenly and easily overshoot, leaving the wine tasting of alcohol. Aim for about 16-18°C (60-65°F).",
   },
   {
     questions: [
@@ -88,9 +88,10 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "ice cubes in white wine or rose",
       "is adding ice a faux pas",
       "keep my glass cold without diluting it",
+      "can I put ice in red wine",
     ],
     answer:
-      "Yes, if you enjoy it; the only drawback is that melting ice dilutes the wine and cold mutes its aroma. It suits simple rosé, whites and spritzers on a hot day better than fine bottles. To avoid watering it down, use frozen grapes or reusable cubes, or pour small glasses from a well-chilled bottle.",
+      "Ice in wine is fine if you enjoy it; the only drawback is that melting ice dilutes the wine and cold mutes its aroma. It suits simple rosé, whites and spritzers on a hot day better than fine bottles. To avoid watering it down, use frozen grapes or reusable cubes, or pour small glasses from a well-chilled bottle.",
   },
   {
     questions: [
@@ -123,7 +124,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "what does it mean to let wine breathe",
     ],
     answer:
-      "Decanting does two jobs: it separates an older wine from its sediment, and it exposes a young wine to air. That aeration lets sulphury smells escape and aromas open up, and makes firm tannins seem softer. The difference is clearest in young, full-bodied reds. Most everyday wines don't need it, and any clean jug will do.",
+      "Decanting does two jobs: it separates an older wine from its sediment, and it exposes a young wine to air. That aeration lets sulphury smells escape and aromas open up, and makes firm tannins seem softer. The difference is clearest in young, full-bodied reds. Most everyday wines don't need it, and any clean jug will do. Allow 30 minutes to two hours for young wine, but decant old wine just before serving.",
   },
   {
     questions: [
@@ -135,7 +136,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "how do I know if a wine needs to breathe",
     ],
     answer:
-      "Decant young, tannic reds such as Cabernet, Bordeaux, Barolo and Syrah to give them air, and older reds and Vintage Port to remove sediment. Any wine that smells of struck match benefits too. Light reds, most whites and everyday bottles rarely need it. Taste first: if it is already fragrant and smooth, just pour.",
+      "Decant young, tannic reds such as Cabernet, Bordeaux, Barolo and Syrah to give them air, and older reds and Vintage Port to remove sediment. Any wine that smells of struck match benefits too. Light reds, most whites and everyday bottles rarely need it. Taste first: if it is already fragrant and smooth, just pour. Very old wines are fragile, so pour them at the last moment.",
   },
   {
     questions: [
@@ -147,7 +148,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "how long before dinner or serving should I open red wine",
     ],
     answer:
-      "Give most reds about 30 minutes in a decanter, and young, tannic ones such as Cabernet or Barolo one to two hours. Light reds need 15-20 minutes at most. Wines over 20 years old can fade quickly, so serve them straight after decanting. Taste as you go, since you can add air but never take it back.",
+      "Give most reds about 30 minutes in a decanter, and young, tannic ones such as Cabernet or Barolo one to two hours. Light reds need 15-20 minutes at most. Wines over 20 years old can fade quickly, so serve them straight after decanting. Taste as you go, since you can add air but never take it back. Just pulling the cork does little, because so small a surface meets the air.",
   },
   {
     questions: [
@@ -168,7 +169,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "uncorking an hour before dinner",
     ],
     answer:
-      "Hardly at all. The neck exposes only a coin-sized patch of wine to the air, so little changes in an hour or two. To aerate it properly, pour it into a decanter or jug, or into large glasses, and swirl. Pouring out one glass also helps by lowering the level to the wider part of the bottle.",
+      "Just pulling the cork does almost nothing. The neck exposes only a coin-sized patch of wine to the air, so little changes in an hour or two. To aerate it properly, pour it into a decanter or jug, or into large glasses, and swirl. Pouring out one glass also helps by lowering the level to the wider part of the bottle. Young, tannic reds gain the most.",
   },
   {
     questions: [
@@ -180,7 +181,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "what does an aerator do",
     ],
     answer:
-      "Yes, modestly: an aerator mixes air into wine as you pour, which can open up a young red much as a short decant would. It is handy for single glasses. It won't remove sediment properly or make poor wine good, and it is too rough for old, delicate bottles. Swirling the glass gets you much of the way for free.",
+      "Aerators help modestly by mixing air into wine as you pour, which can open up a young red much as a short decant would. It is handy for single glasses. It won't remove sediment properly or make poor wine good, and it is too rough for old, delicate bottles. Swirling the glass gets you much of the way for free. Oxygen releases aromas and makes tannins seem softer.",
   },
   {
     questions: [
@@ -201,7 +202,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "milk frother to aerate",
     ],
     answer:
-      "You can: hyperdecanting means blitzing wine for about 30 seconds to aerate it. It may make a harsh young red seem softer, but it can also blow off aroma, and blind tests give mixed results. Try it on something inexpensive, keeping one glass back to compare. Never do it to old or sparkling wine.",
+      "Hyperdecanting means blitzing wine for about 30 seconds to aerate it. It may make a harsh young red seem softer, but it can also blow off aroma, and blind tests give mixed results. Try it on something inexpensive, keeping one glass back to compare. Never do it to old or sparkling wine.",
   },
   {
     questions: [
@@ -221,7 +222,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "decanting sparkling wine",
     ],
     answer:
-      "Usually not, but some benefit from 15-30 minutes of air: young white Burgundy, dry Riesling, orange wines and any white that smells of struck match. Keep the decanter cool. Rich, young Champagne is sometimes decanted very gently to bring out its flavour, at the cost of some bubbles. Simple, aromatic whites are best straight from the bottle.",
+      "Most whites don't need decanting, but some benefit from 15-30 minutes of air: young white Burgundy, dry Riesling, orange wines and any white that smells of struck match. Keep the decanter cool. Rich, young Champagne is sometimes decanted very gently to bring out its flavour, at the cost of some bubbles. Simple, aromatic whites are best straight from the bottle. Let them warm slightly too, as cold hides aroma.",
   },
   {
     questions: [
@@ -241,7 +242,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "decanter cleaning beads",
     ],
     answer:
-      "Rinse it with warm water straight after use, which prevents most stains. For dried ones, swirl white vinegar with uncooked rice or steel cleaning beads, or soak it with a denture tablet, then rinse very well. Avoid boiling water and scented soap. Dry it upside down on a stand; a last rinse with distilled water prevents spots.",
+      "Rinse it with warm water straight after use, which prevents most stains. For dried ones, swirl white vinegar with uncooked rice or steel cleaning beads, or soak it with a denture tablet, then rinse very well. Avoid boiling water and scented soap. Dry it upside down on a stand; a last rinse with distilled water prevents spots. A flexible bottle brush reaches the curves.",
   },
   {
     questions: [
@@ -254,7 +255,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "difference between red and white wine glasses",
     ],
     answer:
-      "Yes, up to a point. A bowl that narrows at the rim concentrates aroma, which is most of flavour. Red wine glasses are bigger to give more air, and white ones smaller to keep the wine cool. Going from a tumbler to a decent tulip shape is a big step; a different glass for each grape adds little. One universal glass is enough.",
+      "The shape of the glass matters, up to a point. A bowl that narrows at the rim concentrates aroma, which is most of flavour. Red wine glasses are bigger to give more air, and white ones smaller to keep the wine cool. Going from a tumbler to a decent tulip shape is a big step; a different glass for each grape adds little. One universal glass is enough. Sparkling wine keeps its bubbles longest in a narrow flute or tulip.",
   },
   {
     questions: [
@@ -284,7 +285,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "can I serve prosecco in normal wine glasses",
     ],
     answer:
-      "A tulip or ordinary white wine glass is best, because it keeps the bubbles while leaving room for aroma. A narrow flute preserves fizz longest and looks festive, but shows less scent. The wide coupe loses both bubbles and aroma quickly, so keep it for cocktails. Fill any of them only half to two-thirds.",
+      "A tulip or ordinary white wine glass is best, because it keeps the bubbles while leaving room for aroma. A narrow flute preserves fizz longest and looks festive, but shows less scent. The wide coupe loses both bubbles and aroma quickly, so keep it for cocktails. Fill any of them only half to two-thirds. A small surface area is what slows the loss of carbonation.",
   },
   {
     questions: [
@@ -294,7 +295,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "can I drink wine from a tumbler mug or plastic cup",
     ],
     answer:
-      "Yes, for casual drinking. A stem keeps your hand from warming the wine and smudging the bowl, and makes swirling easier, so it matters most for chilled and fine wines. Stemless glasses are harder to knock over and easier to wash. Straight-sided tumblers, mugs and plastic cups work too, but you will smell much less.",
+      "Stemless glasses are fine for casual drinking. A stem keeps your hand from warming the wine and smudging the bowl, and makes swirling easier, so it matters most for chilled and fine wines. Stemless glasses are harder to knock over and easier to wash. Straight-sided tumblers, mugs and plastic cups work too, but you will smell much less.",
   },
   {
     questions: [
@@ -302,6 +303,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "hold by the stem or the bowl",
       "proper way to hold a glass",
       "why hold the stem",
+      "is it wrong to hold the glass by the bowl",
     ],
     answer:
       "Hold it by the stem, pinched between your thumb and first two fingers near the base. That keeps your hand from warming the wine, keeps fingerprints off the bowl and makes swirling easy. The same goes for red, white and sparkling. Cupping the bowl is useful when a wine has been served too cold.",
@@ -336,7 +338,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "how far up should I fill the glass",
     ],
     answer:
-      "Pour about 150 ml (5 oz), or to the widest part of the bowl, which is usually a third full. That leaves room to swirl and lets the aroma collect. UK bars serve 125, 175 or 250 ml. A tasting pour is around 50-60 ml (2 oz), and dessert or fortified wine about 75 ml.",
+      "Pour about 150 ml (5 oz), or to the widest part of the bowl, which is usually a third full. That leaves room to swirl and lets the aroma collect. UK bars serve 125, 175 or 250 ml. A tasting pour is around 50-60 ml (2 oz), and dessert or fortified wine about 75 ml. That gives about five glasses from a 750 ml bottle.",
   },
   {
     questions: [
@@ -369,7 +371,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "which wine goes first when serving several",
     ],
     answer:
-      "Go from light to full, dry to sweet: sparkling first, then crisp whites, rich whites, rosé, light reds, bold reds, and finally sweet or fortified wines. That stops one wine from overwhelming the next. Young usually comes before old, but pour your best bottle while people are still fresh enough to notice it. The food can override the order.",
+      "Go from light to full, dry to sweet: sparkling first, then crisp whites, rich whites, rosé, light reds, bold reds, and finally sweet or fortified wines. That stops one wine from overwhelming the next. Young usually comes before old, but pour your best bottle while people are still fresh enough to notice it. The food can override the order. Water and bread between wines refresh the palate.",
   },
   {
     questions: [
@@ -402,7 +404,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "ways to remove a cork with household tools",
     ],
     answer:
-      "The safest way is to push the cork slowly into the bottle with the handle of a wooden spoon, over a sink. Or drive in a long screw and pull it out with pliers or a claw hammer. A key pushed in at an angle can twist it free. Avoid flames, knives and banging the bottle in a shoe, which can shatter the glass.",
+      "The safest way is to push the cork slowly into the bottle with the handle of a wooden spoon, over a sink. Or drive in a long screw and pull it out with pliers or a claw hammer. A key pushed in at an angle can twist it free. Avoid flames, knives and banging the bottle in a shoe, which can shatter the glass. Go slowly, point the bottle away from your face, and strain out any crumbs.",
   },
   {
     questions: [
@@ -433,7 +435,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "what is the proper way to open a bottle of champagne",
     ],
     answer:
-      "Chill it well, point it away from people and keep a thumb on the cork while you loosen the cage. Tilt the bottle to 45 degrees, grip the cork and cage, with a towel if you like, and slowly twist the bottle, not the cork. Resist the pressure so that it leaves with a sigh. Never use a corkscrew.",
+      "Chill it well, point it away from people and keep a thumb on the cork while you loosen the cage. Tilt the bottle to 45 degrees, grip the cork and cage, with a towel if you like, and slowly twist the bottle, not the cork. Resist the pressure so that it leaves with a sigh. Never use a corkscrew. Remove the foil first, and have a glass ready.",
   },
   {
     questions: [
@@ -494,7 +496,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "what is priming a glass",
     ],
     answer:
-      "There is usually no need: just empty it well, since leftover water dilutes the next wine more than a drop of wine alters it. Change or rinse when going from red back to white, from sweet to dry, or after a faulty bottle. The best rinse is a splash of the next wine, which is called priming or seasoning.",
+      "There is usually no need: just empty it well, since leftover water dilutes the next wine more than a drop of wine alters it. Change or rinse when going from red back to white, from sweet to dry, or after a faulty bottle. The best rinse is a splash of the next wine, which is called priming or seasoning. Going from white to red needs no rinse at all.",
   },
   {
     questions: [
@@ -515,7 +517,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "does wine taste different warm or cold",
     ],
     answer:
-      "Cold mutes aroma and sweetness while sharpening acidity and tannin; warmth releases aroma but makes alcohol stand out. Whites rely on freshness and have almost no tannin, so they suit chilling, whereas a cold tannic red tastes bitter. Most people serve whites too cold and reds too warm. A few degrees make an obvious difference.",
+      "Cold mutes aroma and sweetness while sharpening acidity and tannin; warmth releases aroma but makes alcohol stand out. Whites rely on freshness and have almost no tannin, so they suit chilling, whereas a cold tannic red tastes bitter. Most people serve whites too cold and reds too warm. A few degrees make an obvious difference. As a guide, serve whites at 7-13°C (45-55°F) and reds at 13-18°C (55-65°F).",
   },
   {
     questions: [
@@ -533,6 +535,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "should you shake wine before opening",
       "I dropped a bottle is the wine ok",
       "champagne got shaken how long to wait",
+      "does shaking hurt wine",
     ],
     answer:
       "Shaking does no lasting harm to young still wine, but there is no reason to do it. In an older red it stirs up sediment, which needs a day or more upright to settle. A shaken or dropped sparkling bottle should rest in the fridge for a few hours. Check any dropped bottle for cracks.",
@@ -545,7 +548,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "no time to stand the bottle up",
     ],
     answer:
-      "Yes, an unbleached coffee filter, rinsed first, removes sediment and cork crumbs with little effect on flavour. It is slow and exposes the wine to a lot of air, so pour off the clear part first and filter only the last glass. Clean muslin or a fine tea strainer is quicker and gentler for fragile wine.",
+      "An unbleached coffee filter, rinsed first, removes sediment and cork crumbs with little effect on flavour. It is slow and exposes the wine to a lot of air, so pour off the clear part first and filter only the last glass. Clean muslin or a fine tea strainer is quicker and gentler for fragile wine.",
   },
   {
     questions: [
@@ -595,7 +598,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "are insulated metal wine tumblers ok",
     ],
     answer:
-      "No, chill the wine instead. A frozen glass fogs up, can carry freezer smells and makes wine too cold to taste, though a few minutes in the fridge does no harm on a hot day. Insulated steel tumblers hold the temperature well outdoors, but hide the colour and some of the aroma.",
+      "Chill the wine rather than the glass. A frozen glass fogs up, can carry freezer smells and makes wine too cold to taste, though a few minutes in the fridge does no harm on a hot day. Insulated steel tumblers hold the temperature well outdoors, but hide the colour and some of the aroma.",
   },
   {
     questions: [
@@ -625,7 +628,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "lipstick marks on the glass",
     ],
     answer:
-      "You can, but you will taste less, because most flavour is aroma and a straw, can or bottle neck keeps your nose away from the wine. It matters little for a spritz and a lot for a fine bottle. To limit lipstick marks, blot your lips first and sip from the same spot on the rim.",
+      "You can use a straw, but you will taste less, because most flavour is aroma and a straw, can or bottle neck keeps your nose away from the wine. It matters little for a spritz and a lot for a fine bottle. To limit lipstick marks, blot your lips first and sip from the same spot on the rim.",
   },
   {
     questions: [
@@ -645,7 +648,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "is breathing the same as ageing",
     ],
     answer:
-      "It makes them seem softer, though measurements show little change in the tannins over a few hours. What happens is that sulphury notes and a trace of alcohol evaporate and the fruit becomes more obvious, which shifts the balance. The wine also warms slightly. True softening takes years in the bottle.",
+      "Decanting makes tannins seem softer, though measurements show little change in the tannins over a few hours. What happens is that sulphury notes and a trace of alcohol evaporate and the fruit becomes more obvious, which shifts the balance. The wine also warms slightly. True softening takes years in the bottle.",
   },
   {
     questions: [

@@ -11,7 +11,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "how is prosecco different from champagne",
     ],
     answer:
-      "Champagne comes from France and gets its bubbles from a second fermentation in the bottle, which gives fine fizz and toasty flavours from Chardonnay, Pinot Noir and Meunier. Prosecco, from Italy's Glera grape, is made in tanks, so it is fruitier, softer and cheaper. Cava, from Spain, uses the Champagne method with local grapes at a much lower price.",
+      "Champagne comes from France and gets its bubbles from a second fermentation in the bottle, which gives fine fizz and toasty flavours from Chardonnay, Pinot Noir and Meunier. Prosecco, from Italy's Glera grape, is made in tanks, so it is fruitier, softer and cheaper. Cava, from Spain, uses the Champagne method with local grapes at a much lower price. Champagne and Cava are usually drier, and Prosecco a little sweeter. Cava's grapes are Macabeo, Xarel-lo and Parellada.",
   },
   {
     questions: [
@@ -22,7 +22,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "what makes champagne different from other sparkling wine",
     ],
     answer:
-      "No, Champagne is sparkling wine from the Champagne region of France, made by a second fermentation in the bottle under strict rules. The name is legally protected in most countries. Everything else is sparkling wine, with its own names, such as Crémant, Cava and Prosecco. A few older US brands may still say California Champagne under a 2006 agreement.",
+      "Champagne is sparkling wine from the Champagne region of France, made by a second fermentation in the bottle under strict rules. The name is legally protected in most countries. Everything else is sparkling wine, with its own names, such as Crémant, Cava and Prosecco. A few older US brands may still say California Champagne under a 2006 agreement. So all Champagne is sparkling wine, but not the other way round. Its main grapes are Chardonnay, Pinot Noir and Meunier.",
   },
   {
     questions: [
@@ -34,7 +34,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "how is sparkling wine made",
     ],
     answer:
-      "The bubbles are carbon dioxide trapped during a second fermentation. In the traditional method, still wine is bottled with yeast and sugar and sealed, so the gas dissolves into it. It then ages on the spent yeast, which is finally removed before corking. Prosecco referments in a pressurised tank instead, and the very cheapest fizz is simply carbonated.",
+      "The bubbles are carbon dioxide trapped during a second fermentation. In the traditional method, still wine is bottled with yeast and sugar and sealed, so the gas dissolves into it. It then ages on the spent yeast, which is finally removed before corking. Prosecco referments in a pressurised tank instead, and the very cheapest fizz is simply carbonated. Those last steps are called riddling and disgorgement.",
   },
   {
     questions: [
@@ -56,7 +56,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "what does extra dry mean on prosecco",
     ],
     answer:
-      "Brut means dry, with under 12 grams of sugar a litre, and confusingly Extra Dry is sweeter than Brut. From driest to sweetest, the scale runs Brut Nature (0-3 grams), Extra Brut (0-6), Brut, Extra Dry (12-17), Sec or Dry (17-32), Demi-Sec (32-50) and Doux. Choose Brut for an aperitif and Demi-Sec for cake.",
+      "Brut means dry, with under 12 grams of sugar a litre, and confusingly Extra Dry is sweeter than Brut. From driest to sweetest, the scale runs Brut Nature (0-3 grams), Extra Brut (0-6), Brut, Extra Dry (12-17), Sec or Dry (17-32), Demi-Sec (32-50) and Doux. Choose Brut for an aperitif and Demi-Sec for cake. The sweetness comes from the dosage, a little sugar added just before corking.",
   },
   {
     questions: [
@@ -76,7 +76,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "which grapes are in champagne",
     ],
     answer:
-      "Blanc de blancs is sparkling wine made only from white grapes, usually Chardonnay, and tastes lean, citrusy and chalky. Blanc de noirs is white sparkling wine from black grapes, Pinot Noir and Meunier, and is fuller, with red apple and berry notes. Most Champagne is a blend of all three of these grapes.",
+      "Blanc de blancs is sparkling wine made only from white grapes, usually Chardonnay, and tastes lean, citrusy and chalky. Blanc de noirs is white sparkling wine from black grapes, Pinot Noir and Meunier, and is fuller, with red apple and berry notes. Most Champagne is a blend of all three of these grapes. The names mean white from whites and white from blacks.",
   },
   {
     questions: [
@@ -107,7 +107,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "something similar to champagne for less money",
     ],
     answer:
-      "Crémant is the closest: French sparkling wine made by the same method in regions such as Burgundy, Alsace, the Loire and Limoux, at about half the price. Cava Reserva and South African Cap Classique are also bottle-fermented and toasty, typically £12-20 or $15-25. Prosecco is cheap too, but fruitier and sweeter in style.",
+      "Crémant is the closest: French sparkling wine made by the same method in regions such as Burgundy, Alsace, the Loire and Limoux, at about half the price. Cava Reserva and South African Cap Classique are also bottle-fermented and toasty, typically £12-20 or $15-25. Prosecco is cheap too, but fruitier and sweeter in style. Look for the words traditional method on the label.",
   },
   {
     questions: [
@@ -132,7 +132,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
   {
     questions: ["What is pét-nat?", "petillant naturel", "ancestral method", "what is col fondo"],
     answer:
-      "Pét-nat, short for pétillant naturel, is sparkling wine bottled before its first fermentation has finished, so that the last of the gas is trapped. This ancestral method gives a gently fizzy, often cloudy wine under a crown cap. Col fondo is a similarly cloudy style of Prosecco. Chill it upright, open it over the sink and drink it young.",
+      "Pét-nat, short for pétillant naturel, is sparkling wine bottled before its first fermentation has finished, so that the last of the gas is trapped. This ancestral method gives a gently fizzy, often cloudy wine under a crown cap. Col fondo is a similarly cloudy style of Prosecco. Chill it upright, open it over the sink and drink it young. It is usually unfiltered and lowish in alcohol, with no sugar added.",
   },
   {
     questions: [
@@ -142,7 +142,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "why do bubbles rise from one spot",
     ],
     answer:
-      "Partly: long-aged sparkling wines hold a little less gas, so their bubbles, or mousse, are finer and creamier. But what you see depends mostly on the glass. Bubbles form on tiny fibres and scratches, so a spotless glass can look flat, and detergent residue kills the foam. Judge by the feel in your mouth.",
+      "Small bubbles are only a partial clue: long-aged sparkling wines hold a little less gas, so their bubbles, or mousse, are finer and creamier. But what you see depends mostly on the glass. Bubbles form on tiny fibres and scratches, so a spotless glass can look flat, and detergent residue kills the foam. Judge by the feel in your mouth.",
   },
   {
     questions: [
@@ -213,7 +213,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "best sparkling wine outside france",
     ],
     answer:
-      "The best is, and it has beaten Champagne in blind tastings. Southern England has similar chalk soils and uses the same grapes and method, and its cooler climate gives sharper acidity and orchard-fruit flavours. Small, unreliable crops keep prices at Champagne levels. Tasmania, Franciacorta and coastal California are other serious rivals.",
+      "The best English sparkling wine matches Champagne, and has beaten it in blind tastings. Southern England has similar chalk soils and uses the same grapes and method, and its cooler climate gives sharper acidity and orchard-fruit flavours. Small, unreliable crops keep prices at Champagne levels. Tasmania, Franciacorta and coastal California are other serious rivals.",
   },
   {
     questions: [
@@ -223,7 +223,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "rich or light champagne",
     ],
     answer:
-      "They range from light and citrusy to rich and toasty, depending on grapes, oak and ageing. Taittinger, Ruinart and Laurent-Perrier lean on Chardonnay and are fresher. Moët is soft and fruity, and Veuve Clicquot fuller, with more Pinot Noir. Bollinger, Charles Heidsieck and Krug are the richest. Lighter styles suit aperitifs, and richer ones food.",
+      "Champagne houses range from light and citrusy to rich and toasty, depending on grapes, oak and ageing. Taittinger, Ruinart and Laurent-Perrier lean on Chardonnay and are fresher. Moët is soft and fruity, and Veuve Clicquot fuller, with more Pinot Noir. Bollinger, Charles Heidsieck and Krug are the richest. Lighter styles suit aperitifs, and richer ones food.",
   },
   {
     questions: [
@@ -233,7 +233,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "champagne before or after dinner",
     ],
     answer:
-      "Yes, its acidity and bubbles make it one of the most versatile wines at the table. Serve a light Brut or blanc de blancs first, a vintage with fish or poultry, and a rosé with duck or salmon. It struggles only with heavy red meat and sweet desserts, so Brut is better before dinner than after.",
+      "Champagne's acidity and bubbles make it one of the most versatile wines at the table. Serve a light Brut or blanc de blancs first, a vintage with fish or poultry, and a rosé with duck or salmon. It struggles only with heavy red meat and sweet desserts, so Brut is better before dinner than after.",
   },
   {
     questions: [
@@ -253,6 +253,6 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
       "what is sparkling shiraz",
     ],
     answer:
-      "Yes. Italy's Lambrusco is the best known, and good bottles, marked secco, are dry, tangy and excellent with cured meats and pizza; amabile and dolce are sweeter. Australia's sparkling Shiraz is rich and slightly sweet, and Brachetto d'Acqui is light, sweet and rose-scented. Serve them all chilled, at 8-12°C (46-54°F).",
+      "Sparkling red wine does exist. Italy's Lambrusco is the best known, and good bottles, marked secco, are dry, tangy and excellent with cured meats and pizza; amabile and dolce are sweeter. Australia's sparkling Shiraz is rich and slightly sweet, and Brachetto d'Acqui is light, sweet and rose-scented. Serve them all chilled, at 8-12°C (46-54°F).",
   },
 ];

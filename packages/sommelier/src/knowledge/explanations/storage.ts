@@ -12,7 +12,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "I don't have a wine fridge or basement where should wine go",
     ],
     answer:
-      "Keep wine somewhere cool, dark and steady, ideally 10-15°C (50-59°F), with cork-sealed bottles on their sides. Without a cellar, the floor of an interior closet, under a bed or under the stairs works well for a year or two. Avoid the kitchen, radiators, sunlight and vibration. For longer ageing, use a wine fridge or professional storage.",
+      "Keep wine somewhere cool, dark and steady, ideally 10-15°C (50-59°F), with cork-sealed bottles on their sides. Without a cellar, the floor of an interior closet, under a bed or under the stairs works well for a year or two. Avoid the kitchen, radiators, sunlight and vibration. For longer ageing, use a wine fridge or professional storage. Heat is the greatest enemy, and a consistent temperature matters more than a perfect one. Moderate humidity keeps corks sound.",
   },
   {
     questions: [
@@ -25,7 +25,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "how cold should a wine cellar be",
     ],
     answer:
-      "About 12-13°C (55°F) is ideal for storing every kind of wine, whether red, white or sparkling. Anything from 10 to 15°C (50-59°F) is fine, and a constant temperature matters more than the exact number. Above about 21°C (70°F) wine ages faster and less gracefully. Chill or warm each bottle to serving temperature when you need it.",
+      "About 12-13°C (55°F) is ideal for storing every kind of wine, whether red, white or sparkling. Anything from 10 to 15°C (50-59°F) is fine, and a constant temperature matters more than the exact number. Above about 21°C (70°F) wine ages faster and less gracefully. Chill or warm each bottle to serving temperature when you need it. Keep the bottles in the dark too, with humidity of around 60-70%.",
   },
   {
     questions: [
@@ -38,7 +38,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "why lay corked bottles flat",
     ],
     answer:
-      "Lying a bottle on its side keeps the cork moist, so it is less likely to dry out, shrink and let air in. It only matters for natural corks and long storage: a few months upright does no harm. Screw caps, plastic corks and glass stoppers can be kept either way. Opened bottles, Sherry and Madeira should stand upright.",
+      "Lying a bottle on its side keeps the cork moist, so it is less likely to dry out, shrink and let air in. It only matters for natural corks and long storage: a few months upright does no harm. Screw caps, plastic corks and glass stoppers can be kept either way. Opened bottles, Sherry and Madeira should stand upright. High humidity slows the drying, but for anything that you will keep beyond a year, lying down is still the safer habit.",
   },
   {
     questions: [
@@ -48,7 +48,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "will screw caps leak lying down",
     ],
     answer:
-      "No, screw-cap bottles can be stored upright or on their sides, because there is no cork to keep moist. Humidity doesn't matter either. They still need somewhere cool and dark. The one thing to avoid is a knock to the cap, since a dent on its rim can break the seal and let air in.",
+      "Screw-cap bottles can be stored upright or on their sides, because there is no cork to keep moist. Humidity doesn't matter either. They still need somewhere cool and dark. The one thing to avoid is a knock to the cap, since a dent on its rim can break the seal and let air in. Use whichever position suits your space.",
   },
   {
     questions: [
@@ -59,7 +59,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "do I need a humidifier",
     ],
     answer:
-      "Aim for 50-80% humidity, with about 70% the traditional ideal. Very dry air can shrink corks over many years, while very damp air grows mould and ruins labels without hurting the wine. For bottles you will drink within five years it hardly matters. A bowl of water helps a dry cabinet, and plastic sleeves protect labels in a damp cellar.",
+      "Aim for 50-80% humidity, with about 70% the traditional ideal. Very dry air can shrink corks over many years, while very damp air grows mould and ruins labels without hurting the wine. For bottles you will drink within five years it hardly matters. A bowl of water helps a dry cabinet, and plastic sleeves protect labels in a damp cellar. Keeping bottles on their sides protects the corks too, and screw caps are unaffected.",
   },
   {
     questions: [
@@ -72,7 +72,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "is it bad to store wine in a regular refrigerator",
     ],
     answer:
-      "Yes, for a few weeks or a couple of months, but it is a poor long-term home. A kitchen fridge runs at about 4°C (39°F), cold enough to stall ageing, and its dry air can slowly dry out a cork. A bottle forgotten there is safe and usually tastes fine. In a very hot home, the fridge is still the better choice.",
+      "Unopened wine is fine in a kitchen fridge for a few weeks or a couple of months, but it is a poor long-term home. A kitchen fridge runs at about 4°C (39°F), cold enough to stall ageing, and its dry air can slowly dry out a cork. A bottle forgotten there is safe and usually tastes fine. In a very hot home, the fridge is still the better choice. Vibration from the motor doesn't help either. For longer, use a cool, dark cupboard or a wine fridge.",
   },
   {
     questions: [
@@ -85,7 +85,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "can refrigerated wine go back in the cupboard",
     ],
     answer:
-      "Yes, moving a bottle from the fridge to room temperature and back a few times does no noticeable harm, even to Champagne. Wine is damaged by real heat, above about 27°C (80°F), and by repeated large swings over months. Put the unopened bottle back somewhere cool and dark, and chill it again when you need it.",
+      "Moving a bottle from the fridge to room temperature and back a few times does no noticeable harm, even to Champagne. Wine is damaged by real heat, above about 27°C (80°F), and by repeated large swings over months. Put the unopened bottle back somewhere cool and dark, and chill it again when you need it. A steady temperature is still best, so avoid making a habit of it.",
   },
   {
     questions: [
@@ -98,7 +98,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "bottle sat in the sun or a hot car for hours",
     ],
     answer:
-      "It may be: heat above about 30°C (86°F) can cook wine within hours, and a parked car gets far hotter. Look for a pushed-up cork or sticky leaks. Cool the bottle, open it soon and taste: heat damage shows as stewed, jammy or flat fruit. It is safe to drink either way, but don't keep it for ageing.",
+      "Heat above about 30°C (86°F) can cook wine within hours, and a parked car gets far hotter. Look for a pushed-up cork or sticky leaks. Cool the bottle, open it soon and taste: heat damage shows as stewed, jammy or flat fruit. It is safe to drink either way, but don't keep it for ageing. Next time, carry it in the air-conditioned cabin or a cool box.",
   },
   {
     questions: [
@@ -110,7 +110,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "is it ok to keep wine in a room that is always warm",
     ],
     answer:
-      "Yes, for several months and usually up to a year, if the room stays near 20-22°C (68-72°F) and the bottles are out of the sun. Warmth speeds ageing and dulls fruit, and weeks above 26°C (79°F) do real damage. In a heatwave, move your best bottles to the fridge or the lowest, most shaded cupboard.",
+      "Wine keeps at room temperature for several months and usually up to a year, if the room stays near 20-22°C (68-72°F) and the bottles are out of the sun. Warmth speeds ageing and dulls fruit, and weeks above 26°C (79°F) do real damage. In a heatwave, move your best bottles to the fridge or the lowest, most shaded cupboard. The ideal for long ageing is about 13°C (55°F).",
   },
   {
     questions: [
@@ -118,9 +118,10 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "cellar temperature fluctuates between summer and winter",
       "how much temperature variation is ok",
       "does storage temperature need to be constant",
+      "is it bad if the temperature goes up and down",
     ],
     answer:
-      "Fast, repeated swings can, but a slow seasonal drift between about 10 and 18°C (50-64°F) is harmless. Wine expands as it warms and contracts as it cools, which works the cork and can draw in air. Try to keep daily changes within 2-3°C. Closed boxes, insulation and a full rack all help hold the temperature steady.",
+      "Fast, repeated temperature swings can damage wine, but a slow seasonal drift between about 10 and 18°C (50-64°F) is harmless. Wine expands as it warms and contracts as it cools, which works the cork and can draw in air. Try to keep daily changes within 2-3°C. Closed boxes, insulation and a full rack all help hold the temperature steady.",
   },
   {
     questions: [
@@ -133,7 +134,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "my wine rack gets direct sun",
     ],
     answer:
-      "Yes, sunlight and other ultraviolet (UV) light break down wine's aromas and can leave a smell of cabbage or wet wool, called lightstrike. That is why most bottles are green or amber. Rosé, white and sparkling wines in clear glass can suffer within hours. Store bottles in the dark, and use dim, warm LED lighting only when needed.",
+      "Sunlight and other ultraviolet (UV) light break down wine's aromas and can leave a smell of cabbage or wet wool, called lightstrike. That is why most bottles are green or amber. Rosé, white and sparkling wines in clear glass can suffer within hours. Store bottles in the dark, and use dim, warm LED lighting only when needed. Direct sun also heats the wine, ageing it prematurely.",
   },
   {
     questions: [
@@ -153,7 +154,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "storing wine outside on the balcony in winter",
     ],
     answer:
-      "A garage, shed or attic is usually a bad place, because it gets too hot in summer and can freeze in winter. A few cool weeks are fine if it stays between about 4 and 18°C (39-64°F). An interior closet is safer. If you put a wine fridge in the garage, check that it is rated for those temperatures.",
+      "A garage, shed or attic is usually a bad place, because it gets too hot in summer and can freeze in winter. A few cool weeks are fine if it stays between about 4 and 18°C (39-64°F). An interior closet is safer. If you put a wine fridge in the garage, check that it is rated for those temperatures. Those temperature swings age wine early and can push out corks.",
   },
   {
     questions: [
@@ -163,7 +164,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "can I keep wine in a crawl space",
     ],
     answer:
-      "Yes, a basement is often the best place in the house, because the ground keeps it cool, dark and steady. A cellar that needs no cooling unit is called passive. Choose a corner away from the boiler and hot pipes, raise boxes off the floor, and track the temperature: a slow drift within 10-18°C (50-64°F) is fine.",
+      "A basement is often the best place in the house, because the ground keeps it cool, dark and steady. A cellar that needs no cooling unit is called passive. Choose a corner away from the boiler and hot pipes, raise boxes off the floor, and track the temperature: a slow drift within 10-18°C (50-64°F) is fine. Keep cork-sealed bottles on their sides, and away from paint and solvents.",
   },
   {
     questions: [
@@ -174,7 +175,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "is a rack above the fridge or stove bad for wine",
     ],
     answer:
-      "Only for bottles you will drink within a few weeks. The kitchen is usually the warmest, brightest room, and the top of the fridge adds heat and vibration. Spots beside an oven, dishwasher or radiator are just as bad. Keep a few everyday bottles in a low cupboard, and put the rest somewhere cool and dark.",
+      "The kitchen is suitable only for bottles you will drink within a few weeks. The kitchen is usually the warmest, brightest room, and the top of the fridge adds heat and vibration. Spots beside an oven, dishwasher or radiator are just as bad. Keep a few everyday bottles in a low cupboard, and put the rest somewhere cool and dark. Heat and temperature swings cook wine and age it early.",
   },
   {
     questions: [
@@ -182,6 +183,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "is a wine cooler worth buying",
       "difference between a wine fridge and a regular fridge",
       "are wine cabinets necessary",
+      "is a wine fridge worth it for a few bottles",
     ],
     answer:
       "You need one only if you keep bottles for more than a year or two, or your home is often above 24°C (75°F). A wine fridge holds a steady 12-13°C (55°F) with moderate humidity and little vibration, while a kitchen fridge is much colder and drier. For wine you drink within months, a cool cupboard is enough.",
@@ -204,7 +206,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "wine cooler stopped working",
     ],
     answer:
-      "Almost certainly not. A few days, or even weeks, at normal room temperature does no noticeable harm, and a full cabinet warms slowly if you keep the door shut. Worry only if it passed about 27°C (80°F) for long. Check for raised corks or leaks, and drink any such bottles first.",
+      "The wine is almost certainly fine. A few days, or even weeks, at normal room temperature does no noticeable harm, and a full cabinet warms slowly if you keep the door shut. Worry only if it passed about 27°C (80°F) for long. Check for raised corks or leaks, and drink any such bottles first.",
   },
   {
     questions: [
@@ -242,9 +244,10 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "off site wine storage cost",
       "should I rent a wine locker",
       "can I keep wine in a self storage unit",
+      "should I pay a company to store my wine",
     ],
     answer:
-      "It is worth it for valuable bottles that you will keep over five years or may sell. Expect roughly £12-20 or $20-40 a case each year for steady temperature, security and a storage record that buyers trust. Check that cases are labelled as yours and insured at replacement value. Ordinary self-storage units usually get too hot.",
+      "Professional storage is worth it for valuable bottles that you will keep over five years or may sell. Expect roughly £12-20 or $20-40 a case each year for steady temperature, security and a storage record that buyers trust. Check that cases are labelled as yours and insured at replacement value. Ordinary self-storage units usually get too hot.",
   },
   {
     questions: [
@@ -255,7 +258,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "is it ok if wine is stored near or below zero",
     ],
     answer:
-      "Cold does little harm unless the wine freezes, at around -5 to -7°C (about 20°F). Above that it only slows ageing and may leave harmless tartrate crystals. Freezing expands the wine and can push out the cork or crack the glass. Let a very cold bottle warm gradually, and check the seal before storing it again.",
+      "Cold does little harm unless the wine freezes, at around -5 to -7°C (about 20°F). Above that it only slows ageing and may leave harmless tartrate crystals. Freezing expands the wine and can push out the cork or crack the glass. Let a very cold bottle warm gradually, and check the seal before storing it again. Avoid repeated swings between cold and warm.",
   },
   {
     questions: [
@@ -265,7 +268,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "best way to store prosecco",
     ],
     answer:
-      "Store Champagne somewhere cool, dark and steady, at about 10-13°C (50-55°F). Upright or lying down both work, since the pressure keeps the cork humid. It is especially sensitive to light, so leave it in its box. Move it to the fridge a few hours or days before serving; many months there can dry the cork and dull the wine.",
+      "Store Champagne somewhere cool, dark and steady, at about 10-13°C (50-55°F). Upright or lying down both work, since the pressure keeps the cork humid. It is especially sensitive to light, so leave it in its box. Move it to the fridge a few hours or days before serving; many months there can dry the cork and dull the wine. Drink non-vintage within about three to five years.",
   },
   {
     questions: [
@@ -275,7 +278,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "tilted wine rack",
     ],
     answer:
-      "There is no need: level on its side is best. Neck-down storage keeps the cork wet and is harmless for young wine in a shipping case, but over the years sediment collects on the cork and ends up in your first glass. A slight tilt with the neck up is fine if wine still touches the cork.",
+      "There is no need to store wine upside down: level on its side is best. Neck-down storage keeps the cork wet and is harmless for young wine in a shipping case, but over the years sediment collects on the cork and ends up in your first glass. A slight tilt with the neck up is fine if wine still touches the cork.",
   },
   {
     questions: [
@@ -285,7 +288,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "should stored wine be moved regularly",
     ],
     answer:
-      "No, leave them still. Turning does nothing for the cork and only stirs up the sediment that you want to settle along one side. The idea comes from riddling, a step in making Champagne that is finished long before it is sold. Store bottles label up, so that you can read them without moving them.",
+      "Leave stored bottles still. Turning does nothing for the cork and only stirs up the sediment that you want to settle along one side. The idea comes from riddling, a step in making Champagne that is finished long before it is sold. Store bottles label up, so that you can read them without moving them. A wine lying on its side keeps its cork wet without any help.",
   },
   {
     questions: [
@@ -295,7 +298,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "musty cellar smell affect wine",
     ],
     answer:
-      "Rarely, but strong fumes can taint a cork and the lip of the bottle over a long time. A sound cork or screw cap keeps out ordinary household and cellar smells. To be safe, keep paint, petrol, solvents, mothballs and chlorine bleach out of the wine store, and wipe the neck before pouring.",
+      "Smells rarely get into sealed wine, but strong fumes can taint a cork and the lip of the bottle over a long time. A sound cork or screw cap keeps out ordinary household and cellar smells. To be safe, keep paint, petrol, solvents, mothballs and chlorine bleach out of the wine store, and wipe the neck before pouring.",
   },
   {
     questions: [
@@ -305,7 +308,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "does a damaged or stained label matter",
     ],
     answer:
-      "Wrap each bottle in cling film or a plastic sleeve, which keeps damp, mould and rack scuffs off the label. A stained label says nothing bad about the wine and often points to a properly humid cellar, but it can cut resale value by 10% or more. Keep humidity below about 75% and never reglue a valuable label.",
+      "Wrap each bottle in cling film or a plastic sleeve, which keeps damp, mould and rack scuffs off the label. A stained label says nothing bad about the wine and often points to a properly humid cellar, but it can cut resale value by 10% or more. Keep humidity below about 75% and never reglue a valuable label. To judge the wine itself, look at the fill level and the cork, and check for leaks.",
   },
   {
     questions: [
@@ -313,6 +316,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "condensation inside wine cooler",
       "mould in my wine fridge",
       "ice on the back of the wine cabinet",
+      "puddle of water in the bottom of the cooler",
     ],
     answer:
       "Condensation forms when warm, humid air gets in, usually through a worn door seal, frequent opening or a blocked drain hole. It won't hurt the wine but can spoil labels. Clear the drain, check the seal, keep bottles off the back wall and wipe the inside with baking soda and water. Avoid chlorine bleach near corks.",
@@ -325,7 +329,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "insuring a cellar",
     ],
     answer:
-      "Consider it once your collection is worth more than you could comfortably replace. Home policies often limit wine and exclude breakage or cooling failure. Specialist cover typically costs around 0.4-0.8% of the value each year. Keep receipts, photos and an up-to-date list, and have fine bottles revalued every two or three years.",
+      "Consider insurance once your collection is worth more than you could comfortably replace. Home policies often limit wine and exclude breakage or cooling failure. Specialist cover typically costs around 0.4-0.8% of the value each year. Keep receipts, photos and an up-to-date list, and have fine bottles revalued every two or three years.",
   },
   {
     questions: [
@@ -345,7 +349,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "what to set each zone of a dual zone fridge to",
     ],
     answer:
-      "Yes, set a single-zone fridge to about 12°C (54°F) and store everything together. Give whites 20-30 minutes in the kitchen fridge before serving, and let reds stand in the room for the same time. With two zones, use 7-10°C (45-50°F) for whites and sparkling, and 13-16°C (55-61°F) for reds.",
+      "Reds and whites age at the same temperature, so set a single-zone fridge to about 12°C (54°F) and store everything together. Give whites 20-30 minutes in the kitchen fridge before serving, and let reds stand in the room for the same time. With two zones, use 7-10°C (45-50°F) for whites and sparkling, and 13-16°C (55-61°F) for reds.",
   },
   {
     questions: [
@@ -355,7 +359,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "spare fridge with a thermostat controller",
     ],
     answer:
-      "Yes, for the short term, though even its warmest setting is usually only 6-8°C (43-46°F) and the air is dry. A plug-in thermostat controller will hold it at 12°C (54°F) cheaply, and a dish of water adds humidity. That is good enough for a few years, especially for screw-cap bottles.",
+      "An ordinary mini fridge works for the short term, though even its warmest setting is usually only 6-8°C (43-46°F) and the air is dry. A plug-in thermostat controller will hold it at 12°C (54°F) cheaply, and a dish of water adds humidity. That is good enough for a few years, especially for screw-cap bottles.",
   },
   {
     questions: [
@@ -376,7 +380,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "wine in a pantry or wardrobe",
     ],
     answer:
-      "Yes, an interior closet or the space under the stairs is usually the best spot in a home without a cellar, since it is dark and changes temperature slowly. Keep bottles low down, away from hot pipes, underfloor heating and sunny outside walls. At a steady 18-20°C (64-68°F), wine keeps well for two or three years.",
+      "An interior closet or the space under the stairs is usually the best spot in a home without a cellar, since it is dark and changes temperature slowly. Keep bottles low down, away from hot pipes, underfloor heating and sunny outside walls. At a steady 18-20°C (64-68°F), wine keeps well for two or three years.",
   },
   {
     questions: [
@@ -396,7 +400,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "does sealed prosecco need to stay cold",
     ],
     answer:
-      "No, unopened white, rosé and sparkling wines are stored just like reds, somewhere cool and dark, and only need chilling a few hours before you serve them. Keeping one or two in the fridge for a few weeks is convenient and harmless. Low-sulphite natural wines are the exception, and are best kept below 15°C (59°F).",
+      "Unopened white, rosé and sparkling wines are stored just like reds, somewhere cool and dark, and only need chilling a few hours before you serve them. Keeping one or two in the fridge for a few weeks is convenient and harmless. Low-sulphite natural wines are the exception, and are best kept below 15°C (59°F).",
   },
   {
     questions: [
@@ -416,7 +420,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "silverfish eating wine labels",
     ],
     answer:
-      "Yes. Cork moth larvae tunnel into corks in damp cellars, leaving fine dust and eventually leaks, while silverfish, slugs and mice eat labels and cardboard. Intact capsules or wax protect the corks. Clear out old boxes, use traps rather than sprays near bottles, and drink any wine with a damaged cork soon.",
+      "Pests can damage both corks and labels. Cork moth larvae tunnel into corks in damp cellars, leaving fine dust and eventually leaks, while silverfish, slugs and mice eat labels and cardboard. Intact capsules or wax protect the corks. Clear out old boxes, use traps rather than sprays near bottles, and drink any wine with a damaged cork soon.",
   },
   {
     questions: [
@@ -426,7 +430,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "should dessert wine be stored on its side",
     ],
     answer:
-      "Mostly, yes. Anything with a stopper cork, including Sherry, tawny and ruby Port, should stand upright, because those corks can leak; Madeira is traditionally kept upright too. Vintage Port, which has a long driven cork, should lie on its side, as should unfortified dessert wines such as Sauternes. Keep them all cool and dark.",
+      "Most fortified wines are best stored upright. Anything with a stopper cork, including Sherry, tawny and ruby Port, should stand upright, because those corks can leak; Madeira is traditionally kept upright too. Vintage Port, which has a long driven cork, should lie on its side, as should unfortified dessert wines such as Sauternes. Keep them all cool and dark.",
   },
   {
     questions: [
@@ -436,7 +440,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "old vintage in the clearance bin",
     ],
     answer:
-      "It is fine for wine that sells within a few months, even upright at room temperature. Be careful with older vintages in a warm shop, bottles from a sunny window, and clearance whites or rosés more than three years old. Check the level, the cork and the colour, and take a bottle from the back of the shelf.",
+      "A shop shelf is fine for wine that sells within a few months, even upright at room temperature. Be careful with older vintages in a warm shop, bottles from a sunny window, and clearance whites or rosés more than three years old. Check the level, the cork and the colour, and take a bottle from the back of the shelf.",
   },
   {
     questions: [
@@ -446,7 +450,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "can I stop a wine ageing once it peaks",
     ],
     answer:
-      "Yes. The reactions that age wine roughly double in speed with every 8-10°C of warmth, so a bottle at 18°C (65°F) matures noticeably sooner than one at 13°C (55°F). Wine still develops normally in a wine fridge. You can't halt ageing, but moving a mature bottle to about 8-10°C (46-50°F) will stretch its peak.",
+      "Colder storage slows ageing. The reactions that age wine roughly double in speed with every 8-10°C of warmth, so a bottle at 18°C (65°F) matures noticeably sooner than one at 13°C (55°F). Wine still develops normally in a wine fridge. You can't halt ageing, but moving a mature bottle to about 8-10°C (46-50°F) will stretch its peak.",
   },
   {
     questions: [
@@ -457,5 +461,25 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     ],
     answer:
       "Damage from heat or air can't be reversed, but wine is often tougher than people expect. Move the bottles somewhere cool, check for low levels, leaks and raised corks, and open one of the lesser ones as a test. Laying them down won't restore a shrunken cork. Drink them soon rather than ageing them further.",
+  },
+  {
+    questions: [
+      "How long can wine stay in a wine fridge?",
+      "is a wine cooler good for long term ageing",
+      "can I age wine for ten years in a wine cabinet",
+      "wine fridge vs real cellar",
+    ],
+    answer:
+      "Wine can stay in a wine fridge for its whole life: a good wine fridge at 12-13°C (55°F) matches a cellar, even over decades. For long ageing, choose a compressor model with little vibration and a solid or UV-filtering door, and check that humidity stays above 50%. It won't make an everyday wine age-worthy, only keep it fresh for longer.",
+  },
+  {
+    questions: [
+      "Does moving bottles around harm them?",
+      "is it ok to handle or rearrange stored wine",
+      "can I stand a bottle up and lay it down again",
+      "moving wine from rack to wine fridge",
+    ],
+    answer:
+      "Picking bottles up, rearranging them or moving them between a rack and a wine fridge does no harm. The only effect is to stir up sediment in older reds, which settles again within days. What damages wine is heat, light and time. Handle mature bottles gently, and stand them up a day or two before opening.",
   },
 ];

@@ -11,7 +11,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "what does fortified mean",
     ],
     answer:
-      "Fortified wine has grape spirit, a kind of brandy, added, raising it to 15-22% alcohol. For Port, the spirit goes in partway through fermentation, which stops the yeast and leaves natural sugar, so it is sweet. Sherry is fortified afterwards, so it starts out dry. Madeira, Marsala and vermouth are others. The practice began to preserve wine at sea.",
+      "Fortified wine has grape spirit, a kind of brandy, added, raising it to 15-22% alcohol. For Port, the spirit goes in partway through fermentation, which stops the yeast and leaves natural sugar, so it is sweet. Sherry is fortified afterwards, so it starts out dry. Madeira, Marsala and vermouth are others. The practice began to preserve wine at sea. The extra alcohol also helps it keep for longer once opened. Serve it in small glasses.",
   },
   {
     questions: [
@@ -21,7 +21,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "types of sweet wine",
     ],
     answer:
-      "Dessert wines are made from grapes with more sugar than the yeast can ferment, so that plenty remains. The sugar is concentrated by late picking, noble rot (Sauternes, Tokaji), freezing (ice wine) or drying (Vin Santo). Alternatively, fermentation is stopped by adding spirit (Port) or by chilling (Moscato). The best balance their sweetness with high acidity.",
+      "Dessert wines are made from grapes with more sugar than the yeast can ferment, so that plenty remains. The sugar is concentrated by late picking, noble rot (Sauternes, Tokaji), freezing (ice wine) or drying (Vin Santo). Alternatively, fermentation is stopped by adding spirit (Port) or by chilling (Moscato). The best balance their sweetness with high acidity. Serve them chilled, in small glasses.",
   },
   {
     questions: [
@@ -32,7 +32,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "is some wine really made from rotten grapes",
     ],
     answer:
-      "Noble rot is a fungus, Botrytis cinerea, that punctures ripe grapes and lets their water evaporate, concentrating sugar and acid and adding flavours of honey, marmalade and saffron. It needs misty mornings and dry afternoons. The shrivelled berries are picked by hand in several passes and yield very little, which is why Sauternes and Tokaji are costly. It is safe.",
+      "Noble rot is a fungus, Botrytis cinerea, that punctures ripe grapes and lets their water evaporate, concentrating sugar and acid and adding flavours of honey, marmalade and saffron. It needs misty mornings and dry afternoons. The shrivelled berries are picked by hand in several passes and yield very little, which is why Sauternes and Tokaji are costly. It is safe. The result is a rich, sweet dessert wine.",
   },
   {
     questions: [
@@ -42,7 +42,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "why is icewine so expensive",
     ],
     answer:
-      "Ice wine is a very sweet dessert wine made from grapes left to freeze on the vine, then picked and pressed at about -8°C (18°F). The water stays behind as ice, so only a trickle of concentrated, high-acid juice runs out. Tiny yields and the risk of losing the crop make it expensive. Canada and Germany are the main producers.",
+      "Ice wine is a very sweet dessert wine made from grapes left to freeze on the vine, then picked and pressed at about -8°C (18°F). The water stays behind as ice, so only a trickle of concentrated, high-acid juice runs out. Tiny yields and the risk of losing the crop make it expensive. Canada and Germany are the main producers. It is usually made from Riesling or Vidal.",
   },
   {
     questions: [
@@ -52,7 +52,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "selection de grains nobles",
     ],
     answer:
-      "Late harvest means that the grapes were left on the vine for extra weeks to build up sugar, giving a rich, usually sweet wine. In Alsace the term is Vendange Tardive, and Sélection de Grains Nobles is a sweeter level made with noble rot. Unlike ice wine, the grapes needn't freeze, so these wines are generally cheaper.",
+      "Late harvest means that the grapes were left on the vine for extra weeks to build up sugar, giving a rich, usually sweet wine. In Alsace the term is Vendange Tardive, and Sélection de Grains Nobles is a sweeter level made with noble rot. Unlike ice wine, the grapes needn't freeze, so these wines are generally cheaper. Riesling, Chenin Blanc and Gewürztraminer are common choices, with honeyed, ripe fruit flavours.",
   },
   {
     questions: [
@@ -72,7 +72,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "port styles explained",
     ],
     answer:
-      "Ruby Port is aged briefly in large vats, so it stays deep red and tastes of berries and chocolate. Tawny spends years in small wooden barrels, where slow oxidation turns it amber, with flavours of nuts, caramel and dried fruit. Reserve, LBV and Vintage belong to the ruby family. Serve ruby with chocolate or Stilton, and tawny cool with nutty desserts.",
+      "Ruby Port is aged briefly in large vats, so it stays deep red and tastes of berries and chocolate. Tawny spends years in small wooden barrels, where slow oxidation turns it amber, with flavours of nuts, caramel and dried fruit. Reserve, LBV and Vintage belong to the ruby family. Serve ruby with chocolate or Stilton, and tawny cool with nutty desserts. Both are sweet and about 20% alcohol, and tawny keeps for longer once opened.",
   },
   {
     questions: [
@@ -92,7 +92,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "age statement on port",
     ],
     answer:
-      "It indicates the style of a blend rather than an exact age: a 20 Year Old tawny mixes younger and older wines to taste about that old, as approved by a tasting panel. Older ones are nuttier and more concentrated, and many find 20 the best balance. A Colheita is a tawny from one year, aged at least seven.",
+      "The age on a tawny Port indicates the style of a blend rather than an exact age: a 20 Year Old tawny mixes younger and older wines to taste about that old, as approved by a tasting panel. Older ones are nuttier and more concentrated, and many find 20 the best balance. A Colheita is a tawny from one year, aged at least seven.",
   },
   {
     questions: [
@@ -103,7 +103,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "manzanilla vs fino",
     ],
     answer:
-      "Most Sherry is dry. Fino and Manzanilla are pale, light and salty, aged under a yeast called flor. Amontillado starts that way and then turns nutty with air; Oloroso is aged with air throughout and is dark and rich; Palo Cortado lies between them. The sweet ones are Cream, a sweetened blend, and syrupy Pedro Ximénez.",
+      "Most Sherry is dry. Fino and Manzanilla are pale, light and salty, aged under a yeast called flor. Amontillado starts that way and then turns nutty with air; Oloroso is aged with air throughout and is dark and rich; Palo Cortado lies between them. The sweet ones are Cream, a sweetened blend, and syrupy Pedro Ximénez. All are fortified wines from around Jerez, in southern Spain.",
   },
   {
     questions: [

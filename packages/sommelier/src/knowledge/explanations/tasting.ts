@@ -11,7 +11,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what is the right way to taste wine",
     ],
     answer:
-      "Look, swirl, smell, sip and think. Check the colour against something white, swirl to release the aromas and take a few short sniffs. Then hold a sip in your mouth for several seconds, noticing sweetness, acidity, tannin, body and flavour. Finally, see how long the taste lasts and decide whether you like it. Two wines side by side teach most.",
+      "Look, swirl, smell, sip and think. Check the colour against something white, swirl to release the aromas and take a few short sniffs. Then hold a sip in your mouth for several seconds, noticing sweetness, acidity, tannin, body and flavour. Finally, see how long the taste lasts and decide whether you like it. Two wines side by side teach most. Hold the glass by the stem, and fill it no more than a third.",
   },
   {
     questions: [
@@ -22,7 +22,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "why spin wine around in the glass",
     ],
     answer:
-      "Swirling spreads wine over the glass and mixes in air, which releases more aroma, and smell is most of what we call flavour. To learn, keep the base on the table and draw small circles for a few seconds, with the glass a third full. Go easy with sparkling wine, as swirling drives off the bubbles.",
+      "Swirling spreads wine over the glass and mixes in air, which releases more aroma, and smell is most of what we call flavour. To learn, keep the base on the table and draw small circles for a few seconds, with the glass a third full. Go easy with sparkling wine, as swirling drives off the bubbles. The oxygen also helps a young wine open up.",
   },
   {
     questions: [
@@ -35,7 +35,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does tannin taste like",
     ],
     answer:
-      "Tannins are natural compounds from grape skins, seeds and stems, and from oak barrels, that make your mouth feel dry and rough, like strong black tea. They bind to the proteins in saliva, causing that astringent grip. Reds have most because they ferment with their skins. Tannins give structure, help wine age and soften with time or with rich, salty food.",
+      "Tannins are natural compounds from grape skins, seeds and stems, and from oak barrels, that make your mouth feel dry and rough, like strong black tea. They bind to the proteins in saliva, causing that astringent grip. Reds have most because they ferment with their skins. Tannins give structure, help wine age and soften with time or with rich, salty food. Cabernet Sauvignon and Nebbiolo have a lot, while Pinot Noir and Gamay have little. They can also taste slightly bitter.",
   },
   {
     questions: [
@@ -46,7 +46,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "which reds won't dry out my mouth",
     ],
     answer:
-      "Gamay (Beaujolais), Pinot Noir, Barbera, Grenache, Cinsault, Frappato and basic Valpolicella are all low in tannin, mostly because their grape skins contain less. Merlot and Zinfandel are fuller but still soft. Look for words such as juicy, supple or unoaked, and avoid young Cabernet Sauvignon, Nebbiolo and Tannat.",
+      "Gamay (Beaujolais), Pinot Noir, Barbera, Grenache, Cinsault, Frappato and basic Valpolicella are all low in tannin, mostly because their grape skins contain less. Merlot and Zinfandel are fuller but still soft. Look for words such as juicy, supple or unoaked, and avoid young Cabernet Sauvignon, Nebbiolo and Tannat. Older reds are also gentler, since tannins soften with age.",
   },
   {
     questions: [
@@ -66,7 +66,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what is phenolic bitterness in whites",
     ],
     answer:
-      "Only a little. White grapes are pressed off their skins before fermentation, so the wine has a small fraction of a red's tannin, and rosé only slightly more. Oak ageing adds a trace, and some grapes, such as Gewürztraminer, leave a gentle phenolic bitterness. Orange wines, fermented on the skins, can be as grippy as light reds.",
+      "White wine has only a little tannin. White grapes are pressed off their skins before fermentation, so the wine has a small fraction of a red's tannin, and rosé only slightly more. Oak ageing adds a trace, and some grapes, such as Gewürztraminer, leave a gentle phenolic bitterness. Orange wines, fermented on the skins, can be as grippy as light reds.",
   },
   {
     questions: [
@@ -78,7 +78,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does it mean when a wine is called acidic",
     ],
     answer:
-      "Acidity is the tart, fresh quality that makes your mouth water, like lemon juice; tannin, by contrast, dries it. Wines with plenty are called crisp, bright or zesty. It comes mainly from the grapes' tartaric and malic acids, giving a pH of about 3-4, and is higher in cool climates. It balances sweetness, cuts through fat and helps wine age.",
+      "Acidity is the tart, fresh quality that makes your mouth water, like lemon juice; tannin, by contrast, dries it. Wines with plenty are called crisp, bright or zesty. It comes mainly from the grapes' tartaric and malic acids, giving a pH of about 3-4, and is higher in cool climates. It balances sweetness, cuts through fat and helps wine age. Too little leaves a wine flat, and too much makes it sour.",
   },
   {
     questions: [
@@ -99,7 +99,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does it mean when a wine has body",
     ],
     answer:
-      "Body is how heavy and rich a wine feels in your mouth, like the difference between skimmed milk, whole milk and cream. Alcohol is the main factor, along with sugar, tannin and oak. Wines under 12.5%, such as Riesling, tend to be light; those over 13.5%, such as Shiraz or Cabernet, full. It describes weight, not quality.",
+      "Body is how heavy and rich a wine feels in your mouth, like the difference between skimmed milk, whole milk and cream. Alcohol is the main factor, along with sugar, tannin and oak. Wines under 12.5%, such as Riesling, tend to be light; those over 13.5%, such as Shiraz or Cabernet, full. It describes weight, not quality. Pinot Noir is a typical light red, and oaked Chardonnay a full white.",
   },
   {
     questions: [
@@ -110,7 +110,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what are the drips or lines on the inside of the glass",
     ],
     answer:
-      "Legs, or tears, are the droplets that run down the glass after swirling, and they say nothing about quality. They form because alcohol evaporates faster than water, changing the surface tension, which is known as the Marangoni effect. Thicker, slower legs suggest more alcohol or sugar. Temperature and how clean the glass is affect them too.",
+      "Legs, or tears, are the droplets that run down the glass after swirling, and they say nothing about quality. They form because alcohol evaporates faster than water, changing the surface tension, which is known as the Marangoni effect. Thicker, slower legs suggest more alcohol or sugar. Temperature and how clean the glass is affect them too. So they tell you a little about strength and sweetness, and nothing about taste.",
   },
   {
     questions: [
@@ -118,6 +118,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does length mean",
       "long finish",
       "what is aftertaste in wine",
+      "what does it mean when a wine has a long or short finish",
     ],
     answer:
       "The finish is the flavour and feeling that linger after you swallow, and length is how long the pleasant part lasts. Simple wines vanish in a few seconds, while fine ones go on for 20 seconds or more. It is one of the most reliable signs of quality. Lingering bitterness or alcoholic heat doesn't count.",
@@ -128,9 +129,10 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what is balance in wine",
       "what is structure",
       "what does backbone or well integrated mean",
+      "what do people mean by a well structured wine",
     ],
     answer:
-      "A wine is balanced when its fruit, acidity, tannin, alcohol and sweetness fit together with nothing sticking out. Structure, or backbone, is the framework that acidity and tannin give to the fruit. A structured wine feels firm and may need time or food. Integrated means that a component, usually oak, has blended into the whole.",
+      "A wine is balanced when its fruit, acidity, tannin, alcohol and sweetness fit together with nothing sticking out. Structure, or backbone, is the framework that acidity and tannin give to the fruit. A structured wine feels firm and may need time or food. Integrated means that a component, usually oak, has blended into the whole. Balance is a key sign of quality and of the ability to age.",
   },
   {
     questions: [
@@ -150,7 +152,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does tertiary mean",
     ],
     answer:
-      "Aroma traditionally means the smells that come from the grape, and bouquet those that develop with age; the nose covers both. Tasters now speak of primary aromas (fruit, flowers, herbs), secondary ones from winemaking (vanilla, butter, bread) and tertiary ones from ageing (leather, mushroom, dried fruit, honey). A mature wine can show all three.",
+      "Aroma traditionally means the smells that come from the grape, and bouquet those that develop with age; the nose covers both. Tasters now speak of primary aromas (fruit, flowers, herbs), secondary ones from winemaking (vanilla, butter, bread) and tertiary ones from ageing (leather, mushroom, dried fruit, honey). A mature wine can show all three. In everyday use, the words are interchangeable.",
   },
   {
     questions: [
@@ -163,7 +165,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "how can wine smell of other fruits and spices",
     ],
     answer:
-      "No, nothing like that is added: the notes are comparisons. Grapes, fermentation and ageing create hundreds of aroma compounds, such as esters, and some are the very same molecules found in cherries, pepper or roses. Oak barrels contribute vanilla, spice and chocolate notes. Drinks with real added flavouring have to say so on the label.",
+      "The flavours in tasting notes aren't added to the wine: they are comparisons. Grapes, fermentation and ageing create hundreds of aroma compounds, such as esters, and some are the very same molecules found in cherries, pepper or roses. Oak barrels contribute vanilla, spice and chocolate notes. Drinks with real added flavouring have to say so on the label. The grape variety, climate and yeast decide which ones appear.",
   },
   {
     questions: [
@@ -175,7 +177,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "how does barrel ageing change the flavour",
     ],
     answer:
-      "Oaky wine tastes of the barrels it was made in: vanilla, toast, clove, coconut, cedar or smoke. Oak also adds a little tannin and lets in traces of oxygen, which soften the texture. New, small barrels give the most flavour and old ones almost none. Unoaked wines, usually made in steel tanks, taste fresher and more purely of fruit.",
+      "Oaky wine tastes of the barrels it was made in: vanilla, toast, clove, coconut, cedar or smoke. Oak also adds a little tannin and lets in traces of oxygen, which soften the texture. New, small barrels give the most flavour and old ones almost none. Unoaked wines, usually made in steel tanks, taste fresher and more purely of fruit. Cheaper wines often get the flavour from oak chips or staves instead.",
   },
   {
     questions: [
@@ -185,7 +187,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "how to find a creamy chardonnay",
     ],
     answer:
-      "The buttery taste is diacetyl, a by-product of malolactic fermentation, in which bacteria turn sharp malic acid into softer lactic acid. Oak barrels add vanilla, and stirring the lees adds creaminess. For that style, look for barrel-fermented Chardonnay, especially from California. To avoid it, choose Chablis or a bottle labelled unoaked.",
+      "The buttery taste is diacetyl, a by-product of malolactic fermentation, in which bacteria turn sharp malic acid into softer lactic acid. Oak barrels add vanilla, and stirring the lees adds creaminess. For that style, look for barrel-fermented Chardonnay, especially from California. To avoid it, choose Chablis or a bottle labelled unoaked. No butter is involved; the same compound flavours popcorn.",
   },
   {
     questions: [
@@ -193,6 +195,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does mineral or flinty mean",
       "can you taste the soil or rocks",
       "wet stone or saline taste",
+      "what do people mean when a wine tastes mineral",
     ],
     answer:
       "Minerality is a tasting word for impressions of wet stone, chalk, flint or salt, typical of Chablis, Sancerre and Mosel Riesling. You aren't literally tasting the rocks, as soil minerals reach wine in amounts too small to taste. It probably comes from high acidity, restrained fruit and certain sulphur compounds. Tasters don't fully agree on its meaning.",
@@ -206,7 +209,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does rustic mean",
     ],
     answer:
-      "Earthy describes smells of soil, mushroom, dry leaves or forest floor rather than fruit, and is usually a compliment. Savoury and gamey cover related notes of herbs, olive, leather and meat, and rustic adds a hint of roughness. You find them in Pinot Noir, Nebbiolo, Sangiovese and most mature reds. Damp cardboard, though, signals cork taint.",
+      "Earthy describes smells of soil, mushroom, dry leaves or forest floor rather than fruit, and is usually a compliment. Savoury and gamey cover related notes of herbs, olive, leather and meat, and rustic adds a hint of roughness. You find them in Pinot Noir, Nebbiolo, Sangiovese and most mature reds. Damp cardboard, though, signals cork taint. Earthy flavours are more typical of Old World wines.",
   },
   {
     questions: [
@@ -214,6 +217,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what is a fruit bomb",
       "fruit driven wine",
       "what does ripe or juicy mean",
+      "what does it mean when a wine is called jammy",
     ],
     answer:
       "Fruit-forward means that ripe fruit is the first and main thing you taste. Jammy goes further, to the cooked, sweet-seeming berries of very ripe grapes, usually with high alcohol and soft acidity; an extreme case is a fruit bomb. Zinfandel and warm-climate Shiraz are typical. Such wines can still be dry. Juicy implies fruit with fresh acidity.",
@@ -306,7 +310,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "why are some reds pale",
     ],
     answer:
-      "Colour hints at grape and age, not quality. Thin-skinned grapes such as Pinot Noir and Nebbiolo make pale reds, while Malbec and Syrah are deep. A purple rim means youth, and brick means maturity. Whites go from pale lemon to gold with oak, sweetness or age. Tilt the glass over something white to see it.",
+      "Colour hints at grape and age, not quality. Thin-skinned grapes such as Pinot Noir and Nebbiolo make pale reds, while Malbec and Syrah are deep. A purple rim means youth, and brick means maturity. Whites go from pale lemon to gold with oak, sweetness or age. Tilt the glass over something white to see it. Brown in a young wine warns of oxidation.",
   },
   {
     questions: [
@@ -318,7 +322,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "I can't pick out the flavours in tasting notes",
     ],
     answer:
-      "Taste two or three wines side by side, because differences are far easier to spot than flavours in isolation. Start broad, asking whether the fruit is citrus or tropical, red or black, and write a few notes. Smell fruit, herbs and spices attentively when you cook. Naming aromas is memory and practice rather than talent, and improves within weeks.",
+      "Taste two or three wines side by side, because differences are far easier to spot than flavours in isolation. Start broad, asking whether the fruit is citrus or tropical, red or black, and write a few notes. Smell fruit, herbs and spices attentively when you cook. Naming aromas is memory and practice rather than talent, and improves within weeks. An aroma wheel or a tasting group helps you find the words.",
   },
   {
     questions: [
@@ -336,9 +340,10 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "do I have to spit at a tasting",
       "how to use a spittoon",
       "is it rude to pour out wine at a tasting",
+      "why spit out wine",
     ],
     answer:
-      "Tasters spit to stay sober and keep their judgement, since six small samples add up to two glasses. You lose almost nothing, as flavour is sensed in the mouth and nose. It is optional and never rude, and neither is tipping the rest into the bucket. Lean close, purse your lips and be firm. You still absorb a little alcohol.",
+      "Tasters spit to stay sober and keep their judgement, since six small samples add up to two glasses. You lose almost nothing, as flavour is sensed in the mouth and nose. It is optional and never rude, and neither is tipping the rest into the bucket. Lean close, purse your lips and be firm. You still absorb a little alcohol. At a relaxed tasting of a few wines it is up to you, but always spit if you have many to get through.",
   },
   {
     questions: [
@@ -366,6 +371,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "how do sommeliers guess a wine",
       "identify a wine without seeing the label",
       "tips for guessing the grape",
+      "how can experts tell what a wine is just by tasting",
     ],
     answer:
       "Blind tasting is deduction. Tasters assess colour, aroma, acidity, tannin, alcohol and oak, then match the pattern to grapes and regions they know. Ripe fruit and high alcohol suggest a warm climate; pale colour with fierce tannin suggests Nebbiolo. Even experts often miss. Its real value is judging a wine without being swayed by label or price.",
@@ -450,7 +456,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what is the opposite of dry",
     ],
     answer:
-      "Dry simply means not sweet: the yeast has turned nearly all the grape sugar into alcohol, leaving under about 4 grams of residual sugar a litre. Most red and white table wines are dry. It is different from the mouth-drying feel of tannin, and a dry wine can still smell and taste very fruity.",
+      "Dry simply means not sweet: the yeast has turned nearly all the grape sugar into alcohol, leaving under about 4 grams of residual sugar a litre. Most red and white table wines are dry. It is different from the mouth-drying feel of tannin, and a dry wine can still smell and taste very fruity. How dry a wine is depends on when fermentation stops, rather than on the grape. Slightly sweet wines are called off-dry.",
   },
   {
     questions: [
@@ -461,7 +467,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "why are some wines sweet and others dry",
     ],
     answer:
-      "Residual sugar is the natural grape sugar left after fermentation, measured in grams per litre. Dry wines have under about 4, off-dry ones up to 12 or so, medium ones up to 45, and dessert wines often over 100. Winemakers keep it by stopping the fermentation early or blending in grape juice, rather than by adding table sugar.",
+      "Residual sugar is the natural grape sugar left after fermentation, measured in grams per litre. Dry wines have under about 4, off-dry ones up to 12 or so, medium ones up to 45, and dessert wines often over 100. Winemakers keep it by stopping the fermentation early or blending in grape juice, rather than by adding table sugar. So sweetness depends mainly on how the wine is made, and most grapes can be made either dry or sweet.",
   },
   {
     questions: [
@@ -481,7 +487,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "smells sweet but is dry",
     ],
     answer:
-      "Sweetness is sugar, sensed on the tongue, while fruitiness is aroma, sensed by the nose. Ripe fruit, vanilla from oak and high alcohol can all make a dry wine seem sweet. To check, hold your nose as you sip: real sugar remains, while fruitiness disappears. Some mass-market dry reds do contain 10 grams a litre or more.",
+      "Sweetness is sugar, sensed on the tongue, while fruitiness is aroma, sensed by the nose. Ripe fruit, vanilla from oak and high alcohol can all make a dry wine seem sweet. To check, hold your nose as you sip: real sugar remains, while fruitiness disappears. Some mass-market dry reds do contain 10 grams a litre or more. That leftover grape sugar is called residual sugar.",
   },
   {
     questions: [
@@ -499,6 +505,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "is there a sweet red",
       "sweetest red wine",
       "is merlot or pinot noir sweet",
+      "I like sweet wine which red should I try",
     ],
     answer:
       "Truly sweet reds include Brachetto d'Acqui, Lambrusco labelled dolce or amabile, Recioto della Valpolicella, Banyuls and Port. Merlot, Pinot Noir, Cabernet and Malbec are nearly always dry, however fruity. For something in between, try Primitivo, Zinfandel, an appassimento red or a Californian red blend, which often keep a little sugar.",
@@ -552,7 +559,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "how much of taste is smell",
     ],
     answer:
-      "Because most of flavour is smell: the tongue senses only sweet, sour, salty, bitter and savoury, while the nose picks up hundreds of aromas. A sniff also reveals faults before you drink. Swirl, put your nose just inside the rim and take two or three short sniffs, pausing in between, as the nose tires quickly.",
+      "Because most of flavour is smell: the tongue senses only sweet, sour, salty, bitter and savoury, while the nose picks up hundreds of aromas. A sniff also reveals faults before you drink. Swirl, put your nose just inside the rim and take two or three short sniffs, pausing in between, as the nose tires quickly. Swirling first releases more of them.",
   },
   {
     questions: [
@@ -632,7 +639,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what is the driest red wine",
     ],
     answer:
-      "No. Dry means that a wine has no noticeable sugar, while tannic means that it leaves your mouth feeling rough and parched. Nearly all reds are equally dry in sugar, so the ones that seem driest, such as Nebbiolo, Sangiovese and Cabernet Sauvignon, are simply the most tannic. To avoid that feeling, ask for low tannin rather than sweet.",
+      "Dry and tannic are different things. Dry means that a wine has no noticeable sugar, while tannic means that it leaves your mouth feeling rough and parched. Nearly all reds are equally dry in sugar, so the ones that seem driest, such as Nebbiolo, Sangiovese and Cabernet Sauvignon, are simply the most tannic. To avoid that feeling, ask for low tannin rather than sweet.",
   },
   {
     questions: [
@@ -643,7 +650,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "does taste change with age",
     ],
     answer:
-      "Yes. Perfume, scented candles, cooking smells and smoke all mask a wine's aromas, for everyone in the room, and smoking dulls your own sense of smell. Professionals like to taste in late morning, when they are alert and slightly hungry. Smell fades gradually with age, though experience makes up for much of it.",
+      "Perfume, scented candles, cooking smells and smoke all mask a wine's aromas, for everyone in the room, and smoking dulls your own sense of smell. Professionals like to taste in late morning, when they are alert and slightly hungry. Smell fades gradually with age, though experience makes up for much of it.",
   },
   {
     questions: [
@@ -724,5 +731,105 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     ],
     answer:
       "They are comparisons, not ingredients. Chalky and dusty describe a fine, powdery feel, from tannin or acidity. Steely means a firm, high-acid, unoaked white, such as Chablis. Graphite is the pencil-lead scent of good Cabernet and Priorat, and inky describes a red so dark and dense that you can't see through it.",
+  },
+  {
+    questions: [
+      "What do backward, forward and primary mean?",
+      "wine described as still very primary",
+      "what does evolved or developed mean",
+      "what does precocious or youthful mean",
+    ],
+    answer:
+      "They describe how far a wine has matured. Primary or youthful means that it still tastes only of fresh fruit, without the complexity of age. Backward means slow to develop and still firm, so it needs time. Forward or precocious means enjoyable earlier than expected, and evolved means showing mature, savoury flavours, sometimes too soon.",
+  },
+  {
+    questions: [
+      "What do tired, faded and dried out mean?",
+      "wine has lost its fruit",
+      "what does it mean when a wine falls apart",
+      "what is a dead wine",
+    ],
+    answer:
+      "They all describe a wine in decline. Its fruit has faded with age or air, leaving the acidity, tannin and alcohol exposed, so it tastes thin, sharp or drying. A fragile old wine that collapses within minutes in the glass is said to fall apart. It is harmless, but further keeping won't help.",
+  },
+  {
+    questions: [
+      "What do disjointed and awkward mean?",
+      "wine needs time to come together",
+      "what does harmonious or seamless mean",
+      "what does knit together mean",
+    ],
+    answer:
+      "Disjointed or awkward means that you notice the oak, fruit, acid and alcohol as separate parts rather than as a whole. It is common in very young or newly bottled wine, and often resolves with a few months' rest or some air. The opposite is harmonious, seamless or well knit.",
+  },
+  {
+    questions: [
+      "What do muscular, fleshy and brooding mean?",
+      "what is a masculine or feminine wine",
+      "what does brawny or beefy mean",
+      "what does voluptuous or generous mean",
+    ],
+    answer:
+      "They are metaphors for body and structure. Muscular, brawny and beefy mean powerful and tannic; fleshy, generous and voluptuous mean full of soft, ripe fruit; brooding means dark, dense and not yet showing much. Masculine and feminine were once used for powerful and delicate, but are now widely seen as dated and unhelpful.",
+  },
+  {
+    questions: [
+      "What does confected mean?",
+      "what is a spoofulated or manipulated wine",
+      "wine tastes artificial like cough syrup",
+      "what does overripe or overoaked mean",
+    ],
+    answer:
+      "Confected means tasting artificially sweet and candy-like, usually from very ripe grapes, leftover sugar and vanilla-scented oak chips. Manipulated, or spoofulated in slang, is a criticism of wine shaped more by cellar technique than by its grapes. Overripe wines taste of prunes and lack freshness, and overoaked ones taste more of wood than of fruit.",
+  },
+  {
+    questions: [
+      "What do stemmy and sappy mean?",
+      "what is a stalky wine",
+      "what does leafy or weedy mean",
+      "what does medicinal mean in a tasting note",
+    ],
+    answer:
+      "Stemmy or stalky describes a green, woody bitterness from grape stems included in the fermentation. Sappy is the positive version, meaning fresh and juicy with a herbal edge. Leafy is typical of Cabernet Franc, while weedy implies underripe grapes. Medicinal can mean menthol and herbs, or the sticking-plaster smell of brett.",
+  },
+  {
+    questions: [
+      "What does leesy mean?",
+      "wine smells of dough or yoghurt",
+      "why does my white wine taste like beer",
+      "yeasty still wine",
+    ],
+    answer:
+      "Leesy describes the doughy, creamy or slightly cheesy flavour that a wine picks up from resting on its lees, the spent yeast left after fermentation. It is deliberate in Muscadet, Chardonnay and many sparkling wines, and adds texture. A strongly beery smell with cloudiness and fizz, though, suggests that the wine has refermented.",
+  },
+  {
+    questions: [
+      "Is smoother wine better wine?",
+      "does smooth mean high quality",
+      "are tannins a good or bad thing",
+      "why would anyone want a tannic wine",
+    ],
+    answer:
+      "A smoother wine isn't necessarily a better one. Smoothness is easy to create with ripe grapes and a little sugar, so many cheap wines have it, while some of the greatest are firm or sharp when young. Tannin and acidity give structure, refresh the mouth with food and let a wine age. What marks quality is balance and the fineness of the tannins.",
+  },
+  {
+    questions: [
+      "Does higher alcohol mean better wine?",
+      "how does alcohol affect the taste",
+      "what does the alcohol level tell me about style",
+      "is 15 percent too much for a wine",
+    ],
+    answer:
+      "The alcohol level indicates ripeness and style rather than quality. More alcohol gives a fuller body, a slightly sweet impression and warmth on the finish, and usually comes with riper fruit from a warm climate. Less means a lighter, fresher wine. Either can be excellent if it is in balance: great Riesling may have 8%, and great Amarone 16%.",
+  },
+  {
+    questions: [
+      "Why has my taste in wine changed?",
+      "I no longer like wines I used to love",
+      "does your palate evolve",
+      "went off big reds",
+    ],
+    answer:
+      "Palates shift with experience. Many people start with sweet or bold, fruity wines, and come to prefer fresher, subtler ones as acidity and tannin grow familiar. The wine may have changed too, with a new vintage or winemaker. It is normal, and a good reason not to fill a cellar with a single style.",
   },
 ];

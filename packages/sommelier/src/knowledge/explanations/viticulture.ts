@@ -10,7 +10,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "does it matter where the grapes are grown",
     ],
     answer:
-      "Terroir is the combination of soil, climate, slope and local tradition that makes wine from one place taste different from another's, even with the same grape. The effects of temperature, sunlight and water supply are well proven; the idea that you taste the rocks themselves is not. Compare a Chablis with a Californian Chardonnay to get the idea.",
+      "Terroir is the combination of soil, climate, slope and local tradition that makes wine from one place taste different from another's, even with the same grape. The effects of temperature, sunlight and water supply are well proven; the idea that you taste the rocks themselves is not. Compare a Chablis with a Californian Chardonnay to get the idea. The word is French, and is often translated as a sense of place.",
   },
   {
     questions: [
@@ -18,9 +18,10 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "cool climate vs warm climate",
       "why are wines from hot countries stronger",
       "what does cool climate mean",
+      "does hot weather where grapes grow change the wine",
     ],
     answer:
-      "Warm climates ripen grapes further, giving more sugar and so more alcohol, fuller body, softer acidity and riper fruit flavours. Cool climates give lighter, crisper wines with tart fruit and herbal notes. Compare peppery northern Rhône Syrah with rich Barossa Shiraz. Altitude, fog and sea breezes can make cool pockets in hot countries.",
+      "Warm climates ripen grapes further, giving more sugar and so more alcohol, fuller body, softer acidity and riper fruit flavours. Cool climates give lighter, crisper wines with tart fruit and herbal notes. Compare peppery northern Rhône Syrah with rich Barossa Shiraz. Altitude, fog and sea breezes can make cool pockets in hot countries. So the same grape can taste very different from one region to another.",
   },
   {
     questions: [
@@ -31,7 +32,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "what is volcanic wine",
     ],
     answer:
-      "Soil matters mainly by controlling water, warmth and vigour. Poor, well-drained ground makes vines put their energy into small, concentrated grapes rather than leaves. Warm gravel suits Cabernet, cool clay suits Merlot, and limestone gives fresh Chardonnay and Pinot Noir. Volcanic soils, as on Etna and Santorini, are associated with savoury, salty wines.",
+      "Soil matters mainly by controlling water, warmth and vigour. Poor, well-drained ground makes vines put their energy into small, concentrated grapes rather than leaves. Warm gravel suits Cabernet, cool clay suits Merlot, and limestone gives fresh Chardonnay and Pinot Noir. Volcanic soils, as on Etna and Santorini, are associated with savoury, salty wines. It is one part of terroir, along with climate and slope.",
   },
   {
     questions: [
@@ -52,7 +53,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "can ordinary eating grapes from the shop be made into wine",
     ],
     answer:
-      "Yes. Wine grapes are small, thick-skinned, full of seeds and much sweeter, at about 24% sugar against 17% or so. Table grapes are bred to be big, crisp and seedless. You can eat wine grapes, and ferment table grapes, but the wine will be thin. Nearly all classic wine varieties belong to one species, Vitis vinifera.",
+      "Wine grapes are small, thick-skinned, full of seeds and much sweeter, at about 24% sugar against 17% or so. Table grapes are bred to be big, crisp and seedless. You can eat wine grapes, and ferment table grapes, but the wine will be thin. Nearly all classic wine varieties belong to one species, Vitis vinifera. Their skins give colour, tannin and flavour, and their higher acidity keeps the wine fresh.",
   },
   {
     questions: [
@@ -62,7 +63,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "why harvest at night",
     ],
     answer:
-      "Harvest runs from August to October in the northern hemisphere and February to April in the southern. Growers pick when sugar, acidity, flavour and tannin are in balance, watching the forecast for rain. Grapes for sparkling wine come first and those for sweet wine last. Picking at night keeps the fruit cool and fresh.",
+      "Harvest runs from August to October in the northern hemisphere and February to April in the southern. Growers pick when sugar, acidity, flavour and tannin are in balance, watching the forecast for rain. Grapes for sparkling wine come first and those for sweet wine last. Picking at night keeps the fruit cool and fresh. As grapes ripen, sugar rises and acidity falls.",
   },
   {
     questions: [
@@ -102,7 +103,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "why prune vines",
     ],
     answer:
-      "Often, up to a point. A vine with fewer bunches ripens them more fully, so growers prune hard in winter and may cut off unripe bunches in summer, called green harvesting. Fine wine typically comes from 30-50 hectolitres a hectare, and bulk wine from over 100. Balance matters most, since severe stress stops ripening altogether.",
+      "Low yields often make better wine, up to a point. A vine with fewer bunches ripens them more fully, so growers prune hard in winter and may cut off unripe bunches in summer, called green harvesting. Fine wine typically comes from 30-50 hectolitres a hectare, and bulk wine from over 100. Balance matters most, since severe stress stops ripening altogether. Fewer grapes also mean higher prices.",
   },
   {
     questions: [
@@ -113,7 +114,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "the insect pest that killed the vines of europe",
     ],
     answer:
-      "Phylloxera is a tiny root-feeding insect from North America that destroyed most of Europe's vineyards in the late 1800s. The cure was to graft European vines onto resistant American rootstocks, as nearly all still are. The grapes keep their own character. Ungrafted vines survive in Chile, South Australia and some sandy or volcanic soils.",
+      "Phylloxera is a tiny root-feeding insect from North America that destroyed most of Europe's vineyards in the late 1800s. The cure was to graft European vines onto resistant American rootstocks, as nearly all still are. The grapes keep their own character. Ungrafted vines survive in Chile, South Australia and some sandy or volcanic soils. There is still no practical way to eradicate the pest.",
   },
   {
     questions: [
@@ -185,7 +186,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "how long do grapevines live",
     ],
     answer:
-      "Yes, given a sunny, well-drained spot, a trellis and hard pruning each winter. Expect a first real crop in the third year, and a vine can live for 50-100. Buy young plants suited to your climate, as seeds don't grow true; disease-resistant hybrids are easiest. Ten to twenty vines can yield about 30 bottles.",
+      "You can grow wine grapes at home, given a sunny, well-drained spot, a trellis and hard pruning each winter. Expect a first real crop in the third year, and a vine can live for 50-100. Buy young plants suited to your climate, as seeds don't grow true; disease-resistant hybrids are easiest. Ten to twenty vines can yield about 30 bottles.",
   },
   {
     questions: [
@@ -247,7 +248,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "eucalyptus trees near vines",
     ],
     answer:
-      "Not through the roots, but sometimes through the air. Aromatic oils can settle on the waxy grape skins, and this is well proven for eucalyptus, whose leaves also end up in the harvest. Smoke gets in by a similar route. Cherry or lemon notes, though, have nothing to do with orchards nearby.",
+      "Nearby plants can flavour grapes through the air, but not through the roots. Aromatic oils can settle on the waxy grape skins, and this is well proven for eucalyptus, whose leaves also end up in the harvest. Smoke gets in by a similar route. Cherry or lemon notes, though, have nothing to do with orchards nearby.",
   },
   {
     questions: [
@@ -257,7 +258,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "wine from india thailand or scandinavia",
     ],
     answer:
-      "Yes, with effort. European vines are damaged below about -20°C (-4°F), so growers in Quebec and northern China bury them in winter or plant hardy hybrids such as Marquette. In the tropics, vines never go dormant, so producers in India, Thailand and Brazil prune twice a year and time the harvest for the dry season.",
+      "Wine can be made in extreme climates, with effort. European vines are damaged below about -20°C (-4°F), so growers in Quebec and northern China bury them in winter or plant hardy hybrids such as Marquette. In the tropics, vines never go dormant, so producers in India, Thailand and Brazil prune twice a year and time the harvest for the dry season.",
   },
   {
     questions: [
@@ -277,7 +278,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "does grape size or skin thickness matter",
     ],
     answer:
-      "No, white grapes are green or golden, and red ones are purple to nearly black, which is why growers call them black. A few, such as Pinot Gris, are pink. Small berries and thick skins give more colour, tannin and flavour for the amount of juice, which is why Cabernet is so much darker than Pinot Noir.",
+      "White grapes are green or golden, and red ones are purple to nearly black, which is why growers call them black. A few, such as Pinot Gris, are pink. Small berries and thick skins give more colour, tannin and flavour for the amount of juice, which is why Cabernet is so much darker than Pinot Noir.",
   },
   {
     questions: [

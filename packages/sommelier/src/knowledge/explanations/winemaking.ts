@@ -11,7 +11,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "how are grapes turned into wine",
     ],
     answer:
-      "Wine is made by fermenting grape juice: yeast turns the sugar into alcohol and carbon dioxide. Ripe grapes are picked and crushed; whites are pressed first, while reds ferment with their skins for colour and tannin. After one to three weeks the new wine is matured in tank or barrel for months or years, then clarified and bottled.",
+      "Wine is made by fermenting grape juice: yeast turns the sugar into alcohol and carbon dioxide. Ripe grapes are picked and crushed; whites are pressed first, while reds ferment with their skins for colour and tannin. After one to three weeks the new wine is matured in tank or barrel for months or years, then clarified and bottled. Nothing but grapes is essential, though most producers add cultured yeast and a little sulphur dioxide.",
   },
   {
     questions: [
@@ -22,7 +22,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "how does grape juice become alcoholic",
     ],
     answer:
-      "Fermentation is the process in which yeast consumes grape sugar and produces alcohol, carbon dioxide, heat and many flavour compounds. About 17 grams of sugar a litre gives 1% alcohol. It takes one to two weeks for reds and often longer for cool-fermented whites. If it runs to the end the wine is dry; stopped early, it stays sweet.",
+      "Fermentation is the process in which yeast consumes grape sugar and produces alcohol, carbon dioxide, heat and many flavour compounds. About 17 grams of sugar a litre gives 1% alcohol. It takes one to two weeks for reds and often longer for cool-fermented whites. If it runs to the end the wine is dry; stopped early, it stays sweet. The yeast may be wild, from the grape skins and cellar, or added by the winemaker.",
   },
   {
     questions: [
@@ -33,7 +33,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "what makes red wine different from white",
     ],
     answer:
-      "Red wine is fermented with the skins of dark grapes, and white wine from juice alone. Nearly all grape juice is clear, so the skins supply the colour, through pigments called anthocyanins, along with tannin. That makes reds fuller and more drying, with berry flavours, while whites rely on acidity and taste of citrus, orchard or tropical fruit.",
+      "Red wine is fermented with the skins of dark grapes, and white wine from juice alone. Nearly all grape juice is clear, so the skins supply the colour, through pigments called anthocyanins, along with tannin. That makes reds fuller and more drying, with berry flavours, while whites rely on acidity and taste of citrus, orchard or tropical fruit. Reds are also more often aged in oak, and served warmer.",
   },
   {
     questions: [
@@ -41,9 +41,10 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "white pinot noir",
       "is white wine only from green grapes",
       "what is a teinturier grape",
+      "can black grapes make white wine",
     ],
     answer:
-      "Yes. The colour is in the skins and the juice is clear, so pressing red grapes gently and removing the skins at once gives white wine. Much Champagne is made this way from Pinot Noir, and called blanc de noirs. The exceptions are a few red-fleshed teinturier grapes, such as Alicante Bouschet and Saperavi.",
+      "White wine can be made from red grapes. The colour is in the skins and the juice is clear, so pressing red grapes gently and removing the skins at once gives white wine. Much Champagne is made this way from Pinot Noir, and called blanc de noirs. The exceptions are a few red-fleshed teinturier grapes, such as Alicante Bouschet and Saperavi.",
   },
   {
     questions: [
@@ -55,7 +56,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "how does rose get its pink colour",
     ],
     answer:
-      "Rosé is made from red grapes whose juice stays in contact with the skins only briefly, from a couple of hours to a day or two, before fermenting like a white. In the saignée method, pink juice is bled off a tank of red. Blending red and white wine is uncommon for still rosé, but normal in Champagne.",
+      "Rosé is made from red grapes whose juice stays in contact with the skins only briefly, from a couple of hours to a day or two, before fermenting like a white. In the saignée method, pink juice is bled off a tank of red. Blending red and white wine is uncommon for still rosé, but normal in Champagne. The longer the skin contact, the deeper the colour.",
   },
   {
     questions: [
@@ -65,7 +66,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "how to pick a dry rose",
     ],
     answer:
-      "No, colour reflects the grape and the time on the skins, not sugar or quality. Deep pink Tavel is bone dry, while some pale blush wines are sweet. Most European rosé, especially from Provence, is dry; White Zinfandel, pink Moscato and Rosé d'Anjou are sweeter. Alcohol of 12% or more usually means dry.",
+      "A rosé's colour reflects the grape and the time on the skins, not sugar or quality. Deep pink Tavel is bone dry, while some pale blush wines are sweet. Most European rosé, especially from Provence, is dry; White Zinfandel, pink Moscato and Rosé d'Anjou are sweeter. Alcohol of 12% or more usually means dry. Darker ones usually have more body and fruit.",
   },
   {
     questions: [
@@ -73,6 +74,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "is orange wine made from oranges",
       "what is skin contact white",
       "amber wine",
+      "why is orange wine orange",
+      "what does orange wine taste like",
     ],
     answer:
       "Orange wine is made from white grapes fermented with their skins, like a red, for days to months. No oranges are involved. The skin contact gives an amber colour, some tannin and flavours of dried apricot, tea and nuts. The method is thousands of years old in Georgia. Serve it cool, at about 13°C (55°F), with boldly flavoured food.",
@@ -83,9 +86,10 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "what does malo or MLF mean",
       "malic to lactic acid",
       "why block malolactic conversion",
+      "what does malolactic do to the taste",
     ],
     answer:
-      "Malolactic fermentation is a step in which bacteria convert sharp malic acid, as in green apples, into softer lactic acid, as in milk. It makes wine rounder and creamier and can add a buttery note. Nearly all reds and much Chardonnay go through it. It is usually blocked in Riesling and Sauvignon Blanc to keep them crisp.",
+      "Malolactic fermentation is a step in which bacteria convert sharp malic acid, as in green apples, into softer lactic acid, as in milk. It makes wine rounder and creamier and can add a buttery note. Nearly all reds and much Chardonnay go through it. It is usually blocked in Riesling and Sauvignon Blanc to keep them crisp. It usually follows the alcoholic fermentation, and the buttery compound is diacetyl.",
   },
   {
     questions: [
@@ -95,7 +99,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "lees ageing and stirring",
     ],
     answer:
-      "Lees are the spent yeast cells that settle after fermentation. Leaving wine on them, sur lie in French, adds a creamy texture and bready flavour and protects it from oxygen. Stirring them up, called bâtonnage, increases the effect. Muscadet, white Burgundy and Champagne all owe much of their character to lees.",
+      "Lees are the spent yeast cells that settle after fermentation. Leaving wine on them, sur lie in French, adds a creamy texture and bready flavour and protects it from oxygen. Stirring them up, called bâtonnage, increases the effect. Muscadet, white Burgundy and Champagne all owe much of their character to lees. The wine is drawn off them before bottling.",
   },
   {
     questions: [
@@ -136,7 +140,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "what does it mean if a wine is unfiltered",
     ],
     answer:
-      "Both make wine clear and stable. Fining adds a substance such as bentonite clay, egg white or pea protein, which binds to particles and is then removed; filtering strains out yeast and bacteria. Some producers skip both, believing that they strip texture. Unfiltered wine may be hazy or throw sediment, and is neither better nor worse in itself.",
+      "Both make wine clear and stable. Fining adds a substance such as bentonite clay, egg white or pea protein, which binds to particles and is then removed; filtering strains out yeast and bacteria. Some producers skip both, believing that they strip texture. Unfiltered wine may be hazy or throw sediment, and is neither better nor worse in itself. Any sediment is harmless.",
   },
   {
     questions: [
@@ -146,7 +150,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "hungarian or slavonian oak",
     ],
     answer:
-      "French oak gives subtle spice, cedar and toast with fine tannins, while American oak gives bolder, sweeter vanilla, coconut and dill. French barrels cost about twice as much, because the wood must be split rather than sawn. American oak is traditional for Rioja and Zinfandel. Large Slavonian oak casks, common in Italy, add very little flavour.",
+      "French oak gives subtle spice, cedar and toast with fine tannins, while American oak gives bolder, sweeter vanilla, coconut and dill. French barrels cost about twice as much, because the wood must be split rather than sawn. American oak is traditional for Rioja and Zinfandel. Large Slavonian oak casks, common in Italy, add very little flavour. French oak has a tighter grain, so it releases flavour more slowly.",
   },
   {
     questions: [
@@ -156,7 +160,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "what is barrel toast",
     ],
     answer:
-      "New oak means barrels in their first use, which give the most flavour; after three or four fills they are neutral and only soften the wine. So 30% new oak means that three barrels in ten were new. Toast is how much the inside was heated over fire: light gives spice and wood, heavy gives coffee and smoke.",
+      "New oak means barrels in their first use, which give the most flavour; after three or four fills they are neutral and only soften the wine. So 30% new oak means that three barrels in ten were new. Toast is how much the inside was heated over fire: light gives spice and wood, heavy gives coffee and smoke. The more new oak, the more vanilla and spice you will taste.",
   },
   {
     questions: [
@@ -166,7 +170,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "oak alternatives",
     ],
     answer:
-      "No, they are a legal and inexpensive way to add oak flavour, by steeping toasted chips or staves in a tank. A new barrel adds a few pounds or dollars to each bottle, and chips only pennies. The result can taste more obvious and less integrated. If a label says oaked but never mentions barrels, alternatives were probably used.",
+      "Oak chips are a legal and inexpensive way to add oak flavour, by steeping toasted chips or staves in a tank. A new barrel adds a few pounds or dollars to each bottle, and chips only pennies. The result can taste more obvious and less integrated. If a label says oaked but never mentions barrels, alternatives were probably used.",
   },
   {
     questions: [
@@ -176,7 +180,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "what is a foudre or botte",
     ],
     answer:
-      "A standard Bordeaux barrel, or barrique, holds 225 litres (59 US gallons), which is 300 bottles or 25 cases. A Burgundy barrel holds 228 litres, a hogshead about 300 and a puncheon 500. Foudres and botti are casks of thousands of litres. The bigger the vessel, the less oak flavour it gives.",
+      "A standard Bordeaux barrel, or barrique, holds 225 litres (59 US gallons), which is 300 bottles or 25 cases. A Burgundy barrel holds 228 litres, a hogshead about 300 and a puncheon 500. Foudres and botti are casks of thousands of litres. The bigger the vessel, the less oak flavour it gives. Small new barriques give the most vanilla, tannin and exposure to oxygen.",
   },
   {
     questions: [
@@ -216,7 +220,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "spontaneous vs cultured yeast",
     ],
     answer:
-      "A wild, or native, fermentation relies on the yeasts already on the grapes and in the winery, instead of a selected commercial strain. It is slower and less predictable, but several species take part, which can add texture and savoury complexity. Cultured yeast gives clean, reliable results. Excellent wine is made both ways.",
+      "A wild, or native, fermentation relies on the yeasts already on the grapes and in the winery, instead of a selected commercial strain. It is slower and less predictable, but several species take part, which can add texture and savoury complexity. Cultured yeast gives clean, reliable results. Excellent wine is made both ways. The risk is a stuck fermentation or off flavours.",
   },
   {
     questions: [
@@ -226,7 +230,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "what is acidification",
     ],
     answer:
-      "Chaptalisation is adding sugar to grape juice before or during fermentation to raise the alcohol, not to sweeten the wine, since the yeast consumes it all. It is allowed within limits in cool regions such as Burgundy, and banned in California, Italy and Australia. Warm regions make the opposite correction, acidification, by adding tartaric acid.",
+      "Chaptalisation is adding sugar to grape juice before or during fermentation to raise the alcohol, not to sweeten the wine, since the yeast consumes it all. It is allowed within limits in cool regions such as Burgundy, and banned in California, Italy and Australia. Warm regions make the opposite correction, acidification, by adding tartaric acid. It makes up for underripe grapes, which sunny regions don't have, and critics say that it can prop up overcropped vines.",
   },
   {
     questions: [
@@ -286,7 +290,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "when does the new vintage come out",
     ],
     answer:
-      "Fermentation takes only one to three weeks, but most wine needs months to settle and mature. Fresh whites and rosés go on sale four to six months after harvest, and oaked reds after 18-30 months. Beaujolais Nouveau is out in about two months, while Brunello and Rioja Gran Reserva must wait five years.",
+      "Fermentation takes only one to three weeks, but most wine needs months to settle and mature. Fresh whites and rosés go on sale four to six months after harvest, and oaked reds after 18-30 months. Beaujolais Nouveau is out in about two months, while Brunello and Rioja Gran Reserva must wait five years. Time in the bottle comes on top of that.",
   },
   {
     questions: [
@@ -296,7 +300,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "crushing grapes with feet",
     ],
     answer:
-      "Yes, a few do, most famously for top Port, which is trodden in shallow granite tanks called lagares. Feet extract colour quickly without breaking the bitter seeds. It is hygienic enough, as treaders wash first, and the alcohol and acidity kill human germs. Nearly all other wine is crushed by machine.",
+      "A few producers still tread grapes by foot, most famously for top Port, which is trodden in shallow granite tanks called lagares. Feet extract colour quickly without breaking the bitter seeds. It is hygienic enough, as treaders wash first, and the alcohol and acidity kill human germs. Nearly all other wine is crushed by machine.",
   },
   {
     questions: [
@@ -336,7 +340,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "is mead sake or cider a wine",
     ],
     answer:
-      "Yes, plums, berries and many other fruits ferment into wine, though the label must name the fruit. Grapes dominate because they naturally have the right sugar, acid and tannin, whereas other fruit needs added sugar. Mead is made from honey and cider from apples. Sake, often called rice wine, is brewed from grain, more like beer.",
+      "Plums, berries and many other fruits ferment into wine, though the label must name the fruit. Grapes dominate because they naturally have the right sugar, acid and tannin, whereas other fruit needs added sugar. Mead is made from honey and cider from apples. Sake, often called rice wine, is brewed from grain, more like beer. Most fruit wines are best drunk young.",
   },
   {
     questions: [
@@ -357,7 +361,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "does alcohol free wine contain alcohol",
     ],
     answer:
-      "It starts as real wine, and the alcohol is then removed by vacuum distillation, spinning cones or reverse osmosis. Up to 0.5% may remain unless it says 0.0%. Losing alcohol takes away body and aroma, so sugar is often added. Sparkling versions and Riesling are the most convincing. Refrigerate it once open, and drink it within three days.",
+      "Alcohol-free wine starts as real wine, and the alcohol is then removed by vacuum distillation, spinning cones or reverse osmosis. Up to 0.5% may remain unless it says 0.0%. Losing alcohol takes away body and aroma, so sugar is often added. Sparkling versions and Riesling are the most convincing. Refrigerate it once open, and drink it within three days. It is therefore less sweet and more wine-like than grape juice.",
   },
   {
     questions: [
@@ -387,7 +391,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "why doesn't sweet wine keep fermenting",
     ],
     answer:
-      "They chill the tank to near freezing, add sulphur dioxide and filter out the yeast, leaving some grape sugar unfermented. Adding spirit does the same job in Port. In very sweet juice, the yeast gives up by itself. Another way is to ferment dry and then blend in sterile grape juice, called Süssreserve in Germany.",
+      "Winemakers chill the tank to near freezing, add sulphur dioxide and filter out the yeast, leaving some grape sugar unfermented. Adding spirit does the same job in Port. In very sweet juice, the yeast gives up by itself. Another way is to ferment dry and then blend in sterile grape juice, called Süssreserve in Germany.",
   },
   {
     questions: [
@@ -397,7 +401,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "what is in a glass of wine chemically",
     ],
     answer:
-      "Normally not. Wine is about 85% water, but it all comes from the grapes; the rest is 12-14% alcohol, with small amounts of glycerol, acids, sugar, tannin and aroma compounds. California and Australia allow limited water to be added to very sugary juice so that it can ferment fully. The EU forbids dilution.",
+      "Water isn't normally added. Wine is about 85% water, but it all comes from the grapes; the rest is 12-14% alcohol, with small amounts of glycerol, acids, sugar, tannin and aroma compounds. California and Australia allow limited water to be added to very sugary juice so that it can ferment fully. The EU forbids dilution.",
   },
   {
     questions: [
@@ -417,7 +421,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "is small production better",
     ],
     answer:
-      "They blend wine from many vineyards and regions to a target style, and adjust acidity, sweetness, tannin and oak to match. That gives reliability, at the cost of individuality. Small producers show more of a particular place and season, for better or worse. Size alone doesn't decide quality: Dom Pérignon is made by the million.",
+      "Big brands blend wine from many vineyards and regions to a target style, and adjust acidity, sweetness, tannin and oak to match. That gives reliability, at the cost of individuality. Small producers show more of a particular place and season, for better or worse. Size alone doesn't decide quality: Dom Pérignon is made by the million.",
   },
   {
     questions: [
@@ -518,7 +522,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "is wine a probiotic",
     ],
     answer:
-      "Not normally. Still wine is bottled after fermentation has finished, and most is filtered, so it has few living microbes; the changes that come with age are chemical. Secondary fermentation refers either to the deliberate one that makes sparkling wine or to malolactic conversion. If it happens by accident in the bottle, it is a fault.",
+      "Wine doesn't normally keep fermenting in the bottle. Still wine is bottled after fermentation has finished, and most is filtered, so it has few living microbes; the changes that come with age are chemical. Secondary fermentation refers either to the deliberate one that makes sparkling wine or to malolactic conversion. If it happens by accident in the bottle, it is a fault.",
   },
   {
     questions: [
@@ -526,9 +530,10 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "when are wines blended",
       "can wines from different years or regions be blended",
       "what does petit verdot add",
+      "how are blended wines made",
     ],
     answer:
-      "They usually ferment each grape and plot separately, then taste trial blends a few months after harvest, adjusting by a few percent at a time. Each part has a job: in Bordeaux, Cabernet gives structure, Merlot flesh and Petit Verdot colour and spice. Most rules also allow up to 15% from another vintage.",
+      "Winemakers usually ferment each grape and plot separately, then taste trial blends a few months after harvest, adjusting by a few percent at a time. Each part has a job: in Bordeaux, Cabernet gives structure, Merlot flesh and Petit Verdot colour and spice. Most rules also allow up to 15% from another vintage. Less often, different grapes are fermented together, which is called co-fermentation.",
   },
   {
     questions: [
@@ -539,5 +544,45 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     ],
     answer:
       "Piquette is a light, often fizzy drink of about 5-8% alcohol, made by adding water to pressed grape skins and fermenting them again. It was traditionally given to vineyard workers. Other harvest-time drinks include Federweisser or Sturm, which is sweet juice that is still fermenting, and vino novello, Italy's answer to Beaujolais Nouveau.",
+  },
+  {
+    questions: [
+      "Can red and white grapes be blended?",
+      "is there white wine in some reds",
+      "do winemakers mix red and white grapes",
+      "white grapes in chianti or rioja",
+    ],
+    answer:
+      "Red and white grapes are often blended. Most Champagne blends white Chardonnay with red Pinot Noir and Meunier, and Côte-Rôtie may ferment up to 20% Viognier with its Syrah, for perfume. Chianti, Rioja and Châteauneuf-du-Pape have all traditionally included some white grapes to soften the red. Mixing finished red and white wine to make still rosé is restricted in Europe.",
+  },
+  {
+    questions: [
+      "How is wine bottled?",
+      "what happens on a bottling line",
+      "how do they get the cork in",
+      "why do wineries hold wine after bottling",
+    ],
+    answer:
+      "A bottling line rinses each bottle, flushes it with inert gas and fills it, then jaws squeeze the cork narrower than the neck and a plunger drives it in. The wine is usually filtered and given a little sulphur dioxide first. Small wineries often hire a mobile line on a truck. Bottles then rest for weeks or months to recover.",
+  },
+  {
+    questions: [
+      "Does longer in oak mean better wine?",
+      "what does 18 months in barrel tell me",
+      "can wine spend too long in oak",
+      "is oaked wine higher quality",
+    ],
+    answer:
+      "Longer in oak doesn't mean better. More time in the barrel softens tannins and adds spice and savoury notes, but only a concentrated wine can absorb it; a light one dries out and tastes of wood. The age and size of the barrels matter as much as the months. Oak costs money, so it is commoner in dear wines, yet many great ones see none.",
+  },
+  {
+    questions: [
+      "What matters more, the vineyard or the winemaker?",
+      "is wine made in the vineyard",
+      "can good wine be made from bad grapes",
+      "how much influence does a winemaker have",
+    ],
+    answer:
+      "The grapes set the ceiling, and the winemaker decides how near to it the wine gets. No technique can add the concentration and balance of healthy, ripe fruit from a good site. But choices about picking date, extraction, oak and blending shape the style so strongly that neighbours can make very different wines, which is why the producer's name is the best guide.",
   },
 ];

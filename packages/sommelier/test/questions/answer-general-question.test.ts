@@ -1,0 +1,105 @@
+import { normalizeText } from "@corkwell/domain/text";
+import { describe, expect, test } from "vitest";
+import { EXPLANATIONS } from "../../src/knowledge/explanations";
+import { answerGeneralQuestion } from "../../src/questions/answer-general-question";
+import { correctSpelling } from "../../src/questions/correct-spelling";
+import { extractTerms } from "../../src/questions/search-terms";
+
+describe("EXPLANATIONS", () => {
+  test("has at least 750 answers", () => {
+    expect(EXPLANATIONS.length).toBeGreaterThanOrEqual(750);
+  });
+
+  test("has 4 to 7 phrasings per answer", () => {
+    expect(
+      EXPLANATIONS.filter(({ questions }) => questions.length < 4 || questions.length > 7),
+    ).toEqual([]);
+  });
+
+  test("has no duplicate phrasing", () => {
+    const phrasings = EXPLANATIONS.flatMap(({ questions }) => questions.map(normalizeText));
+    expect(phrasings.filter((phrasing, index) => phrasings.indexOf(phrasing) !== index)).toEqual(
+      [],
+    );
+  });
+
+  test("has 40 to 110 words per answer", () => {
+    const wordCounts = EXPLANATIONS.map(({ answer }) => answer.split(" ").length);
+    expect(wordCounts.filter((wordCount) => wordCount < 40 || wordCount > 110)).toEqual([]);
+  });
+
+  test("starts no answer with yes or no, which a reversed phrasing would falsify", () => {
+    expect(EXPLANATIONS.filter(({ answer }) => /^(Yes|No)[,.:]/.test(answer))).toEqual([]);
+  });
+});
+
+describe("answerGeneralQuestion", () => {
+  test.each([
+    [
+      "a paraphrase",
+      "do twist-off bottles have to be kept horizontal too",
+      "Do screw-cap bottles need to lie down?",
+    ],
+    ["a symptom", "my wine smells like a damp cellar and wet newspaper", "What does corked mean?"],
+    ["a typo", "explain terrior", "What is terroir?"],
+    [
+      "American spelling",
+      "mold on top of the cork",
+      "There is mould on top of the cork. Is the wine OK?",
+    ],
+    [
+      "a long message",
+      "My daughter has gone vegan and told me she can't drink most wine, which confused me. What's in there that comes from animals?",
+      "Is wine vegan?",
+    ],
+  ])("matches %s", (_label, question, expectedTopic) => {
+    expect(answerGeneralQuestion(question)).toMatchObject({ kind: "answer", topic: expectedTopic });
+  });
+
+  test.each([
+    ["empty text", ""],
+    ["punctuation only", "?!* 🍷"],
+    ["a 2,000-character word", "w".repeat(2000)],
+    ["an unrelated subject", "who won the world cup in 2018"],
+    ["another drink", "how long does vodka last once opened"],
+    ["a known question about another subject", "how many calories in a banana"],
+    ["an uncovered wine question", "which wine did napoleon drink on his wedding day"],
+  ])("returns unknown for %s", (_label, question) => {
+    expect(answerGeneralQuestion(question).kind).toBe("unknown");
+  });
+
+  test("answers every topic title with its own explanation", () => {
+    const answers = EXPLANATIONS.map(({ questions }) => answerGeneralQuestion(questions[0]).text);
+    expect(answers).toEqual(EXPLANATIONS.map(({ answer }) => answer));
+  });
+
+  test("offers three answerable topics when nothing is near", () => {
+    const { nearTopics } = answerGeneralQuestion("asdf qwerty");
+    expect(nearTopics.map((topic) => answerGeneralQuestion(topic).confidence)).toEqual([1, 1, 1]);
+  });
+});
+
+describe("extractTerms", () => {
+  test("merges synonyms", () => {
+    expect(extractTerms("screw tops")).toEqual(extractTerms("Stelvin"));
+  });
+
+  test.each([
+    ["corked", "cork"],
+    ["cellaring", "cellar"],
+    ["residue", "residual"],
+    ["carbonated", "carbonic"],
+  ])("distinguishes %s from %s", (firstWord, secondWord) => {
+    expect(extractTerms(firstWord)).not.toEqual(extractTerms(secondWord));
+  });
+});
+
+describe("correctSpelling", () => {
+  test("corrects a transposition", () => {
+    expect(correctSpelling("bottel", ["bottle"])).toBe("bottle");
+  });
+
+  test("does not substitute a letter of a short word", () => {
+    expect(correctSpelling("chuck", ["check"])).toBe("chuck");
+  });
+});
