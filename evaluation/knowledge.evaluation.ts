@@ -8,7 +8,11 @@ import { GRAPES } from "@corkwell/sommelier/knowledge/grapes/index";
 import { REGIONS } from "@corkwell/sommelier/knowledge/regions/index";
 import { identifyWine } from "@corkwell/sommelier/wine/identify-wine";
 import { findCountry, listNames } from "@corkwell/sommelier/wine/lookup";
-import { createPhraseIndex, findExactMatch, findMentionAt } from "@corkwell/sommelier/wine/phrase-index";
+import {
+  createPhraseIndex,
+  findExactMatch,
+  findMentionAt,
+} from "@corkwell/sommelier/wine/phrase-index";
 
 import { printTable } from "../benchmarks/support/measure";
 import { readReferenceCsv, readReferenceText, type LwinRow } from "./support/reference-data";
@@ -34,7 +38,9 @@ if (!dataDirectory) throw new Error("Missing argument: the directory that contai
 const lwinRows = readReferenceCsv<LwinRow>(dataDirectory, "lwin.csv.gz");
 const euAppellations = readReferenceCsv<EuAppellation>(dataDirectory, "eu-appellations.csv");
 const viticulturalAreas = readReferenceCsv<{ name: string }>(dataDirectory, "us-avas.csv");
-const grapeAliasFile: GrapeAliasFile = JSON.parse(readReferenceText(dataDirectory, "grape-aliases.json"));
+const grapeAliasFile: GrapeAliasFile = JSON.parse(
+  readReferenceText(dataDirectory, "grape-aliases.json"),
+);
 
 function formatPercentage(count: number, totalCount: number): string {
   return `${((100 * count) / totalCount).toFixed(1)}%`;
@@ -67,12 +73,16 @@ function findAbsentRegionNames(country: string): string[] {
   return findAbsentNames(regions.flatMap(listNames), [
     ...euAppellations.filter((row) => row.country === country).map((row) => row.registeredNames),
     ...(country === "US" ? viticulturalAreas.map((area) => area.name) : []),
-    ...lwinRows.filter((row) => findCountry(row.COUNTRY) === country).flatMap((row) => [row.DISPLAY_NAME, row.REGION]),
+    ...lwinRows
+      .filter((row) => findCountry(row.COUNTRY) === country)
+      .flatMap((row) => [row.DISPLAY_NAME, row.REGION]),
   ]);
 }
 
 function summarizeNames(kind: string, namesByEntry: string[][], absentNames: string[]): object {
-  const absentEntries = namesByEntry.filter((names) => names.every((name) => absentNames.includes(name)));
+  const absentEntries = namesByEntry.filter((names) =>
+    names.every((name) => absentNames.includes(name)),
+  );
   if (process.env.SHOW_MISMATCHES === "1") {
     console.log(`\n${kind} without any match: ${absentEntries.map(([name]) => name).join("; ")}`);
     console.log(`\n${kind}, absent spellings: ${absentNames.join("; ")}`);
@@ -104,15 +114,27 @@ function summarizeComparisons(field: string, comparisons: readonly Comparison[])
 }
 
 function evaluateIdentification(): object[] {
-  const results = lwinRows.filter(getExpectedColour).map((row) => ({ row, identity: identifyWine({ name: row.DISPLAY_NAME }) }));
+  const results = lwinRows
+    .filter(getExpectedColour)
+    .map((row) => ({ row, identity: identifyWine({ name: row.DISPLAY_NAME }) }));
   // LWIN has no dessert category, so an inferred "dessert" cannot be scored.
   const colourComparisons = results
     .filter(({ identity }) => identity.colour !== "dessert")
-    .map(({ row, identity }) => ({ actual: identity.colour, expected: getExpectedColour(row), source: identity.styleSource }));
-  const countryComparisons = results.map(({ row, identity }) => ({ actual: identity.country, expected: findCountry(row.COUNTRY) }));
+    .map(({ row, identity }) => ({
+      actual: identity.colour,
+      expected: getExpectedColour(row),
+      source: identity.styleSource,
+    }));
+  const countryComparisons = results.map(({ row, identity }) => ({
+    actual: identity.country,
+    expected: findCountry(row.COUNTRY),
+  }));
   return [
     summarizeComparisons("colour", colourComparisons),
-    summarizeComparisons("colour, style from the producer", colourComparisons.filter(({ source }) => source === "producer")),
+    summarizeComparisons(
+      "colour, style from the producer",
+      colourComparisons.filter(({ source }) => source === "producer"),
+    ),
     summarizeComparisons("country", countryComparisons),
   ];
 }

@@ -58,7 +58,7 @@ const COLOUR_TERMS: readonly WineTerm[] = [
   },
   {
     name: "Qvevri",
-    aliases: ["Kvevri", "Orange", "Amber", "Macération", "Macerato"],
+    aliases: ["Kvevri", "Qvevris", "Orange", "Amber", "Macération", "Macerato"],
     styleId: "orange-wine",
   },
 ];
@@ -112,9 +112,9 @@ const SWEETNESS_TERMS: readonly WineTerm[] = [
 ];
 
 const PRADIKAT_TERMS: readonly WineTerm[] = [
-  { name: "Kabinett", aliases: [], sweetness: 2 },
-  { name: "Spätlese", aliases: [], sweetness: 3, qualityLevel: "premium" },
-  { name: "Auslese", aliases: [], sweetness: 4, qualityLevel: "premium" },
+  { name: "Kabinett", aliases: [], defaultColour: "white", sweetness: 2 },
+  { name: "Spätlese", aliases: [], defaultColour: "white", sweetness: 3, qualityLevel: "premium" },
+  { name: "Auslese", aliases: [], defaultColour: "white", sweetness: 4, qualityLevel: "premium" },
   { name: "Beerenauslese", aliases: [], colour: "dessert", styleId: "beerenauslese" },
   {
     name: "Trockenbeerenauslese",
@@ -130,9 +130,9 @@ const PRADIKAT_TERMS: readonly WineTerm[] = [
   },
   { name: "Grosses Gewächs", aliases: ["GG", "Erstes Gewächs"], sweetness: 1, qualityLevel: "top" },
   { name: "Grosse Lage", aliases: ["Erste Lage"], qualityLevel: "premium" },
-  { name: "Steinfeder", aliases: [], sweetness: 1, qualityLevel: "basic" },
-  { name: "Federspiel", aliases: [], sweetness: 1 },
-  { name: "Smaragd", aliases: [], sweetness: 1, qualityLevel: "premium" },
+  { name: "Steinfeder", aliases: [], defaultColour: "white", sweetness: 1, qualityLevel: "basic" },
+  { name: "Federspiel", aliases: [], defaultColour: "white", sweetness: 1 },
+  { name: "Smaragd", aliases: [], defaultColour: "white", sweetness: 1, qualityLevel: "premium" },
 ];
 
 const QUALITY_TERMS: readonly WineTerm[] = [
@@ -179,8 +179,10 @@ const QUALITY_TERMS: readonly WineTerm[] = [
   },
   { name: "Reserve", aliases: ["Special Reserve", "Private Reserve", "Grande Réserve"] },
   { name: "Superiore", aliases: ["Supérieur", "Superior"] },
+  { name: "Non-Vintage", aliases: ["NV", "N.V."] },
+  { name: "Magnum", aliases: [] },
   { name: "Classico", aliases: [] },
-  { name: "Single Vineyard", aliases: ["Monopole", "Einzellage", "Viñedo Singular"] },
+  { name: "Single Vineyard", aliases: ["Einzellage", "Viñedo Singular"] },
   {
     name: "Barrel Aged",
     aliases: [
@@ -213,6 +215,7 @@ const SPARKLING_TERMS: readonly WineTerm[] = [
   {
     name: "Sparkling",
     aliases: [
+      "Bubbly",
       "Mousseux",
       "Spumante",
       "Espumoso",
@@ -240,7 +243,7 @@ const SPARKLING_TERMS: readonly WineTerm[] = [
     colour: "sparkling",
     sweetness: 1,
   },
-  { name: "Blanc de Blancs", aliases: [], colour: "sparkling" },
+  { name: "Blanc de Blancs", aliases: ["Blanc de Blanc"], colour: "sparkling" },
   { name: "Blanc de Noirs", aliases: [], colour: "sparkling" },
   { name: "Crémant", aliases: [], colour: "sparkling", styleId: "cremant" },
   { name: "Sekt", aliases: ["Winzersekt"], colour: "sparkling", styleId: "sekt" },
@@ -275,6 +278,7 @@ const DESSERT_TERMS: readonly WineTerm[] = [
   {
     name: "Late Harvest",
     aliases: [
+      "Noble Late Harvest",
       "Vendange Tardive",
       "Vendanges Tardives",
       "Vendemmia Tardiva",
@@ -293,7 +297,7 @@ const DESSERT_TERMS: readonly WineTerm[] = [
   },
   {
     name: "Botrytis",
-    aliases: ["Noble Rot", "Botrytised", "Noble Late Harvest", "Muffa Nobile"],
+    aliases: ["Noble Rot", "Botrytised", "Muffa Nobile"],
     colour: "dessert",
   },
   { name: "Aszú", aliases: ["Puttonyos", "Eszencia"], colour: "dessert", styleId: "tokaji-aszu" },

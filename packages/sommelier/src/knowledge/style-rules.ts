@@ -38,7 +38,12 @@ export const STYLE_RULES: readonly StyleRule[] = [
   { styleId: "tawny-port", baseStyleIds: ["ruby-port"], termName: "Years Old" },
   { styleId: "vintage-port", baseStyleIds: ["ruby-port"], requiresVintage: true },
   { styleId: "vintage-port", baseStyleIds: ["ruby-port"], termName: "Vintage" },
-  { styleId: "cream-sherry", baseStyleIds: ["amontillado", "oloroso"], sweetnessRange: [3, 5] },
+  {
+    styleId: "cream-sherry",
+    baseStyleIds: ["sherry", "amontillado", "oloroso"],
+    sweetnessRange: [3, 5],
+  },
+  { styleId: "pedro-ximenez", baseStyleIds: ["sherry"], grapeName: "Pedro Ximénez" },
   { styleId: "dry-madeira", baseStyleIds: ["sweet-madeira"], grapeName: "Verdelho" },
   { styleId: "dry-madeira", baseStyleIds: ["sweet-madeira"], sweetnessRange: [1, 2] },
   { styleId: "fortified-muscat", baseStyleIds: ["fortified"], grapeName: MUSCAT },

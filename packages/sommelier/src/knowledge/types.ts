@@ -144,6 +144,8 @@ export interface WineTerm {
   name: string;
   aliases: readonly string[];
   colour?: WineColour;
+  /** The colour of a wine about which nothing else is known. */
+  defaultColour?: WineColour;
   sweetness?: Level;
   /** Replaces `sweetness` on a sparkling wine, where "sec" is not dry. */
   sparklingSweetness?: Level;

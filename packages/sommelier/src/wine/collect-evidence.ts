@@ -1,4 +1,4 @@
-import type { WineDescription } from "@corkwell/domain/wine";
+import type { WineColour, WineDescription } from "@corkwell/domain/wine";
 import type { Grape, NamedWine, Producer, Region, WineTerm } from "../knowledge/types";
 import { findCountry, findGrape, findProducer, findRegion, isWithinRegion } from "./lookup";
 import { memoizeByText } from "./memoize";
@@ -13,10 +13,14 @@ export interface WineEvidence {
   statedRegion: Region | null;
   /** `statedRegion`, or the region that the named wine or the producer implies. */
   region: Region | null;
+  /** True if `region` is only the home of a producer, and the name is an unknown wine of theirs. */
+  isUnknownCuvee: boolean;
   country: string | null;
   /** The spelling of each stated grape, including grapes that are not in the knowledge. */
   grapeNames: readonly string[];
   grapes: readonly Grape[];
+  /** The spelling of the first grape. The name's spelling is preferred to the field's. */
+  mainGrapeSpelling: string;
   terms: readonly WineTerm[];
   qualifyingTerm: WineTerm | null;
   vintage: number | null;
@@ -66,7 +70,11 @@ function findNamedWine(
   return statedProducer === owner && isCountryConsistent ? namedWine : null;
 }
 
-/** A château is a single estate, so its home region narrows a stated region that contains it. */
+function isSingleEstate(producer: Producer | null): boolean {
+  return producer?.name.startsWith("Château ") ?? false;
+}
+
+/** The origin of a named wine or a single estate narrows a stated region that contains it. */
 function resolveRegion(
   statedRegion: Region | null,
   namedWine: NamedWine | null,
@@ -74,10 +82,23 @@ function resolveRegion(
 ): Region | null {
   const impliedRegion = findRegion(namedWine?.region ?? producer?.region ?? "");
   if (!statedRegion || !impliedRegion) return statedRegion ?? impliedRegion;
-  const isSingleOrigin = namedWine !== null || producer?.name.startsWith("Château ");
+  const isSingleOrigin = namedWine !== null || isSingleEstate(producer);
   return isSingleOrigin && isWithinRegion(impliedRegion, statedRegion.name)
     ? impliedRegion
     : statedRegion;
+}
+
+/** Returns the colour of an appellation that prescribes its grapes and allows no other colour. */
+export function getRequiredColour(region: Region | null): WineColour | null {
+  const colour = region?.colours.length === 1 ? region.defaultColour : null;
+  return colour && region?.wines[colour]?.areGrapesImplied ? colour : null;
+}
+
+/** Omits a grape name that can only be a proper name, such as the white Bosco in "Barolo Bosco". */
+function listPlausibleGrapeNames({ grapeNames }: ParsedWineName, region: Region | null): string[] {
+  const colour = getRequiredColour(region);
+  if (colour !== "red" && colour !== "white") return grapeNames;
+  return grapeNames.filter((name) => findGrape(name)?.colour === colour);
 }
 
 export function collectEvidence(description: WineDescription): WineEvidence {
@@ -101,15 +122,21 @@ export function collectEvidence(description: WineDescription): WineEvidence {
     resolveRegion(statedRegion, namedWine, canUseHomeRegion ? producer : null) ??
     (statedCountry ? null : parsedName.producerRegion);
 
-  const grapeNames = description.grapes?.length ? description.grapes : parsedName.grapeNames;
+  const grapeNames = description.grapes?.length
+    ? description.grapes
+    : listPlausibleGrapeNames(parsedName, statedRegion);
+  const grapes = grapeNames.map(parseGrapeField).filter((grape) => grape !== null);
   return {
     producer: isForeignProducer && !producerName ? null : producer,
     namedWine,
     statedRegion,
     region,
+    isUnknownCuvee: !statedRegion && parsedName.hasUnknownWords && !isSingleEstate(producer),
     country: statedCountry ?? region?.country ?? (producer?.country || null),
     grapeNames,
-    grapes: grapeNames.map(parseGrapeField).filter((grape) => grape !== null),
+    grapes,
+    mainGrapeSpelling:
+      parsedName.grapeNames.find((name) => findGrape(name) === grapes[0]) ?? grapeNames[0] ?? "",
     terms: parsedName.terms,
     qualifyingTerm: parsedName.qualifyingTerm,
     vintage: description.vintage ?? parsedName.vintage,

@@ -13,8 +13,8 @@ import { findProducingRegion, selectStyle } from "./select-style";
 function getStyleColour(evidence: WineEvidence, givenColour: WineColour | null): WineColour | null {
   if (!givenColour) return inferColour(evidence);
   if (givenColour === "sparkling" || givenColour === "fortified") return givenColour;
-  // A default colour is not a statement if the region also makes other colours.
-  const region = evidence.region?.colours.length === 1 ? evidence.region : null;
+  const isRegionConclusive = evidence.region?.colours.length === 1 && !evidence.isUnknownCuvee;
+  const region = isRegionConclusive ? evidence.region : null;
   const statedColour = inferColour({ ...evidence, region });
   return statedColour && isMethodColour(statedColour) ? statedColour : givenColour;
 }

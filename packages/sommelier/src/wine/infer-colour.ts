@@ -1,6 +1,6 @@
 import type { WineColour } from "@corkwell/domain/wine";
 import type { Level, WineTerm } from "../knowledge/types";
-import type { WineEvidence } from "./collect-evidence";
+import { getRequiredColour, type WineEvidence } from "./collect-evidence";
 import { getStyle } from "./lookup";
 
 /** Colours that describe a production method. They outrank red, white and rosé, in this order. */
@@ -39,9 +39,10 @@ function isPlausibleColour(
   { statedRegion, region, grapes: [grape] }: WineEvidence,
 ): boolean {
   if (grape) return grape.colour === (colour === "rose" ? "red" : colour);
-  if (statedRegion?.colours.length === 1) return statedRegion.defaultColour === colour;
-  // The rosé of a sparkling wine house is sparkling.
-  return colour !== "rose" || region?.defaultColour !== "sparkling";
+  if (statedRegion) return (getRequiredColour(statedRegion) ?? colour) === colour;
+  // The rosé of a Champagne house is sparkling, and the white of a Port house is fortified.
+  const homeColour = getRequiredColour(region);
+  return homeColour !== "sparkling" && homeColour !== "fortified";
 }
 
 function findTermColour(evidence: WineEvidence): WineColour | null {
@@ -63,6 +64,14 @@ function findGrapeColour({ region, grapes }: WineEvidence): WineColour | null {
   return hasVarietalColour ? grape.colour : getStyle(grape.styleId).colour;
 }
 
+/** An unknown cuvée can have any colour, unless a term such as "Reserva" marks it as a classic. */
+function findDefaultColour({ region, terms, isUnknownCuvee }: WineEvidence): WineColour | null {
+  const isTypicalWine =
+    !isUnknownCuvee || region?.colours.length === 1 || terms.some((term) => term.qualityLevel);
+  const regionColour = isTypicalWine ? region?.defaultColour : null;
+  return regionColour ?? terms.find((term) => term.defaultColour)?.defaultColour ?? null;
+}
+
 /** "Vouvray Moelleux" is a dessert wine, and "Jurançon Sec" is a white wine. */
 function adjustForSweetness(colour: WineColour, terms: readonly WineTerm[]): WineColour {
   const sweetness = findStatedSweetness(terms, colour);
@@ -72,12 +81,12 @@ function adjustForSweetness(colour: WineColour, terms: readonly WineTerm[]): Win
 
 /** Returns null if `evidence` does not determine the colour, as for "Burgundy" alone. */
 export function inferColour(evidence: WineEvidence): WineColour | null {
-  const { namedWine, region, terms } = evidence;
+  const { namedWine, terms } = evidence;
   const colour =
     findMethodColour(evidence) ??
     findTermColour(evidence) ??
     (namedWine && getStyle(namedWine.styleId).colour) ??
     findGrapeColour(evidence) ??
-    region?.defaultColour;
+    findDefaultColour(evidence);
   return colour ? adjustForSweetness(colour, terms) : null;
 }

@@ -1,6 +1,7 @@
 import { tokenizeText } from "@corkwell/domain/text";
 import { FOUNDING_YEAR_WORDS } from "../knowledge/label-vocabulary";
 import type { NamedWine, Producer, Region, WineTerm } from "../knowledge/types";
+import { listNames } from "./lookup";
 import { createLazyGetter, memoizeByText } from "./memoize";
 import { createPhraseIndex, findMentions, type Mention } from "./phrase-index";
 import { hasProducerTitle } from "./producer-names";
@@ -20,12 +21,14 @@ export interface ParsedWineName {
   /** The last colour term that qualifies a region or grape, as in "Sancerre Rouge". */
   qualifyingTerm: WineTerm | null;
   vintage: number | null;
+  /** True if a word matches no entry. Tokens with digits, such as "75cl", are not words. */
+  hasUnknownWords: boolean;
 }
 
 type VocabularyMention = Mention<VocabularyEntry>;
 
-/** German labels write the vintage as "2019er". */
-const VINTAGE_PATTERN = /^(19|20)\d\d(er)?$/;
+/** Earlier years are usually brand names or solera dates. German labels write "2019er". */
+const VINTAGE_PATTERN = /^(19[3-9]|20\d)\d(er)?$/;
 
 const tokenizeProducer = memoizeByText(tokenizeText);
 const getNonVintageMarkerIndex = createLazyGetter(() =>
@@ -46,14 +49,29 @@ function removeLeadingTokens(tokens: string[], leadingTokens: readonly string[])
   return hasLeadingTokens ? tokens.slice(leadingTokens.length) : tokens;
 }
 
-/** A one-word name that follows an unknown word is part of another name, as in "Oak Ridge". */
-function isSeparateName(
-  { start, end }: VocabularyMention,
-  previousMention: VocabularyMention | undefined,
+function isUnknownWord(
+  index: number,
   tokens: readonly string[],
+  mentions: readonly VocabularyMention[],
 ): boolean {
-  if (end - start > 1 || start === 0 || previousMention?.end === start) return true;
-  return VINTAGE_PATTERN.test(tokens[start - 1] ?? "");
+  const token = tokens[index];
+  if (token === undefined || /\d/.test(token)) return false;
+  return !mentions.some(({ start, end }) => start <= index && index < end);
+}
+
+/**
+ * False for one word of a longer, unknown name: a word that follows an unknown word ("Oak Ridge"),
+ * or a title-free producer name that precedes one ("Henri Example" is not "Clos Henri").
+ */
+function isSeparateName(
+  { value: { producer }, phrase, start, end }: VocabularyMention,
+  tokens: readonly string[],
+  mentions: readonly VocabularyMention[],
+): boolean {
+  if (end - start > 1) return true;
+  if (isUnknownWord(start - 1, tokens, mentions)) return false;
+  const isFullName = !producer || listNames(producer).includes(phrase);
+  return isFullName || !isUnknownWord(end, tokens, mentions);
 }
 
 function isQualifier(
@@ -80,6 +98,7 @@ export function parseWineName(name: string, producerName: string): ParsedWineNam
     terms: [],
     qualifyingTerm: null,
     vintage: findVintage(tokens),
+    hasUnknownWords: tokens.some((_token, index) => isUnknownWord(index, tokens, mentions)),
   };
 
   mentions.forEach((mention, index) => {
@@ -99,7 +118,7 @@ export function parseWineName(name: string, producerName: string): ParsedWineNam
       else parsedName.regions.push(region);
     } else if (country) {
       parsedName.country = country.code;
-    } else if (isSeparateName(mention, mentions[index - 1], tokens)) {
+    } else if (isSeparateName(mention, tokens, mentions)) {
       parsedName.namedWine ??= namedWine ?? null;
       parsedName.producer ??= producer ?? null;
     }

@@ -20,6 +20,9 @@ export interface StyleSelection {
   source: StyleSource;
 }
 
+/** Regional styles that describe a blend, and therefore not a varietal wine of the first grape. */
+const BLEND_STYLE_IDS = new Set(["red", "red-blend", "bordeaux-blend", "gsm-blend"]);
+
 const listStyleRules = memoizeByText((baseStyleId) =>
   STYLE_RULES.filter((rule) => rule.baseStyleIds.includes(baseStyleId)),
 );
@@ -54,11 +57,12 @@ function findRegionStyleId(
 ): string | null {
   const wine = findProducingRegion(region, colour, grape)?.wines[colour];
   if (!wine) return null;
-  return !grape || wine.areGrapesImplied || wine.grapes[0] === grape.name ? wine.styleId : null;
+  if (!grape || wine.areGrapesImplied) return wine.styleId;
+  return wine.grapes[0] === grape.name && !BLEND_STYLE_IDS.has(wine.styleId) ? wine.styleId : null;
 }
 
 function selectBaseStyle(evidence: WineEvidence, colour: WineColour): StyleSelection {
-  const { terms, namedWine, region, statedRegion, country, grapeNames } = evidence;
+  const { terms, namedWine, region, statedRegion, country, mainGrapeSpelling } = evidence;
   const [grape] = evidence.grapes;
   const regionSource = statedRegion ? "region" : "producer";
 
@@ -71,7 +75,7 @@ function selectBaseStyle(evidence: WineEvidence, colour: WineColour): StyleSelec
     return (
       matchColour("grape", region?.grapeStyleIds[name]) ??
       matchColour("grape", getCountryStyleIds(country ?? "")[name]) ??
-      matchColour("grape", findSynonymStyleId(grapeNames[0] ?? "")) ??
+      matchColour("grape", findSynonymStyleId(mainGrapeSpelling)) ??
       matchColour("grape", styleId)
     );
   }

@@ -12,7 +12,6 @@ const DEFAULT_LIMIT = 6;
 
 interface Candidate<Value> {
   value: Value;
-  phrase: string;
   /** The normalized phrase with a leading space, so that every word starts after a space. */
   searchText: string;
 }
@@ -22,7 +21,7 @@ function createCandidates<Value>(
   getPhrases: (value: Value) => readonly string[],
 ): Candidate<Value>[] {
   return values.flatMap((value) =>
-    getPhrases(value).map((phrase) => ({ value, phrase, searchText: createSearchText(phrase) })),
+    getPhrases(value).map((phrase) => ({ value, searchText: createSearchText(phrase) })),
   );
 }
 
@@ -31,22 +30,18 @@ function createSearchText(text: string): string {
   return ` ${normalizeText(text).replace(/\S+(?= )/g, expandAbbreviation)}`;
 }
 
-/** Returns one match per value: phrases that start with `query`, then those with a word that does. */
+/** Ranks phrases that start with `query` before those in which a later word does. */
 function searchCandidates<Value>(
   candidates: readonly Candidate<Value>[],
   query: string,
   limit: number,
-): Candidate<Value>[] {
+): Value[] {
   const searchText = createSearchText(query);
   if (searchText.trim() === "") return [];
   const wordMatches = candidates.filter((candidate) => candidate.searchText.includes(searchText));
   const prefixMatches = wordMatches.filter((match) => match.searchText.startsWith(searchText));
-  const matchesByValue = new Map<Value, Candidate<Value>>();
-  for (const match of [...prefixMatches, ...wordMatches]) {
-    if (matchesByValue.size === limit) break;
-    if (!matchesByValue.has(match.value)) matchesByValue.set(match.value, match);
-  }
-  return [...matchesByValue.values()];
+  const values = [...prefixMatches, ...wordMatches].map((match) => match.value);
+  return [...new Set(values)].slice(0, limit);
 }
 
 const getProducerCandidates = createLazyGetter(() =>
@@ -60,7 +55,7 @@ const getRegionCandidates = createLazyGetter(() => {
   return createCandidates([...describedRegions, ...otherRegions], listNames);
 });
 
-/** Grapes that more regions use come first. */
+/** Primary names precede synonyms, and grapes that more regions use come first. */
 const getGrapeCandidates = createLazyGetter(() => {
   const usageCounts = new Map<string, number>();
   for (const { grapes } of REGIONS.flatMap((region) => Object.values(region.wines))) {
@@ -69,18 +64,22 @@ const getGrapeCandidates = createLazyGetter(() => {
   const rankedGrapes = [...GRAPES].sort(
     (left, right) => (usageCounts.get(right.name) ?? 0) - (usageCounts.get(left.name) ?? 0),
   );
-  return createCandidates(rankedGrapes, listNames);
+  const names = [
+    ...rankedGrapes.map((grape) => grape.name),
+    ...rankedGrapes.flatMap((grape) => grape.synonyms),
+  ];
+  return createCandidates(names, (name) => [name]);
 });
 
 export function suggestProducers(query: string, limit = DEFAULT_LIMIT): Producer[] {
-  return searchCandidates(getProducerCandidates(), query, limit).map(({ value }) => value);
+  return searchCandidates(getProducerCandidates(), query, limit);
 }
 
 export function suggestRegions(query: string, limit = DEFAULT_LIMIT): Region[] {
-  return searchCandidates(getRegionCandidates(), query, limit).map(({ value }) => value);
+  return searchCandidates(getRegionCandidates(), query, limit);
 }
 
 /** Returns the name or synonym that matched, so that "shi" suggests "Shiraz". */
 export function suggestGrapes(query: string, limit = DEFAULT_LIMIT): string[] {
-  return searchCandidates(getGrapeCandidates(), query, limit).map(({ phrase }) => phrase);
+  return searchCandidates(getGrapeCandidates(), query, limit);
 }

@@ -47,6 +47,9 @@ describe("identifyWine with a name only", () => {
     ["Château Cheval Blanc", "red", "right-bank-bordeaux"],
     ["Ch. d'Yquem", "dessert", "sauternes"],
     ["Pavillon Blanc du Château Margaux", "white", "pessac-leognan-white"],
+    ["Stellenbosch Pinotage", "red", "pinotage"],
+    ["California Merlot", "red", "merlot"],
+    ["Barolo Vigna Bosco", "red", "barolo"],
     ["Tignanello", "red", "super-tuscan"],
     ["Red Barn Chardonnay", "white", "chardonnay"],
     ["Château Moulin Blanc Pauillac", "red", "left-bank-bordeaux"],
@@ -68,6 +71,7 @@ describe("identifyWine with a name only", () => {
   it.each([
     ["Riesling Kabinett", 2],
     ["Riesling Spätlese trocken", 1],
+    ["Spätlese trocken", 1],
     ["Prosecco Brut", 1],
     ["Prosecco Extra Dry", 2],
     ["Champagne Demi-Sec", 3],
@@ -161,6 +165,19 @@ describe("identifyWine with given fields", () => {
       style: { id: "barbera" },
       qualityLevel: "standard",
     });
+  });
+
+  it("infers no colour for an unknown cuvée of a producer that makes several colours", () => {
+    expect(identifyWine({ name: "Example", producer: "Muga" })).toMatchObject({
+      colour: null,
+      country: "ES",
+    });
+  });
+
+  it("takes the style from the grape synonym in the name", () => {
+    expect(identifyWine({ name: "Pinot Grigio", grapes: ["Pinot Gris"] }).style?.id).toBe(
+      "pinot-grigio",
+    );
   });
 
   it("ignores a named wine of another producer", () => {

@@ -21,14 +21,14 @@ export const CENTRAL_EUROPE_GRAPES: readonly Grape[] = [
     name: "St. Laurent",
     synonyms: ["Sankt Laurent", "Svatovavřinecké"],
     colour: "red",
-    styleId: "zweigelt",
+    styleId: "juicy-red",
     description: "An Austrian grape that tastes like a darker, wilder Pinot Noir.",
   },
   {
     name: "Dornfelder",
     synonyms: [],
     colour: "red",
-    styleId: "zweigelt",
+    styleId: "juicy-red",
     description: "A German cross that gives deeply coloured, soft, fruity reds.",
   },
   {
@@ -49,7 +49,7 @@ export const CENTRAL_EUROPE_GRAPES: readonly Grape[] = [
     name: "Regent",
     synonyms: [],
     colour: "red",
-    styleId: "zweigelt",
+    styleId: "juicy-red",
     description: "A disease-resistant German grape that makes dark, soft reds.",
   },
   {
@@ -63,7 +63,7 @@ export const CENTRAL_EUROPE_GRAPES: readonly Grape[] = [
     name: "Domina",
     synonyms: [],
     colour: "red",
-    styleId: "zweigelt",
+    styleId: "juicy-red",
     description: "A deeply coloured German cross grown mainly in Franken.",
   },
   {
@@ -84,7 +84,7 @@ export const CENTRAL_EUROPE_GRAPES: readonly Grape[] = [
     name: "Gamaret",
     synonyms: [],
     colour: "red",
-    styleId: "zweigelt",
+    styleId: "juicy-red",
     description: "A dark, spicy Swiss cross of Gamay and Reichensteiner.",
   },
   {
@@ -267,7 +267,7 @@ export const CENTRAL_EUROPE_GRAPES: readonly Grape[] = [
     name: "Neuburger",
     synonyms: [],
     colour: "white",
-    styleId: "pinot-blanc",
+    styleId: "white",
     description: "A mild, nutty Austrian grape.",
   },
   {
@@ -281,14 +281,14 @@ export const CENTRAL_EUROPE_GRAPES: readonly Grape[] = [
     name: "Hárslevelű",
     synonyms: ["Lipovina"],
     colour: "white",
-    styleId: "dry-furmint",
+    styleId: "mineral-white",
     description: "Furmint's softer, linden-scented partner in Tokaj.",
   },
   {
     name: "Juhfark",
     synonyms: [],
     colour: "white",
-    styleId: "dry-furmint",
+    styleId: "mineral-white",
     description: "A sharp, smoky grape from the volcanic hill of Somló.",
   },
   {
@@ -302,14 +302,14 @@ export const CENTRAL_EUROPE_GRAPES: readonly Grape[] = [
     name: "Kéknyelű",
     synonyms: [],
     colour: "white",
-    styleId: "dry-furmint",
+    styleId: "mineral-white",
     description: "A rare, firm grape from Badacsony on Lake Balaton.",
   },
   {
     name: "Pálava",
     synonyms: [],
     colour: "white",
-    styleId: "gewurztraminer",
+    styleId: "aromatic-white",
     description: "A spicy Czech cross of Traminer and Müller-Thurgau.",
   },
   {

@@ -27,7 +27,7 @@ export const EASTERN_EUROPE_GRAPES: readonly Grape[] = [
     name: "Limnio",
     synonyms: [],
     colour: "red",
-    styleId: "agiorgitiko",
+    styleId: "juicy-red",
     description: "An ancient, herbal Greek grape from Lemnos.",
   },
   {
@@ -41,14 +41,14 @@ export const EASTERN_EUROPE_GRAPES: readonly Grape[] = [
     name: "Liatiko",
     synonyms: [],
     colour: "red",
-    styleId: "etna-rosso",
+    styleId: "savoury-red",
     description: "A pale, spicy Cretan grape made dry and sweet.",
   },
   {
     name: "Kotsifali",
     synonyms: [],
     colour: "red",
-    styleId: "agiorgitiko",
+    styleId: "juicy-red",
     description: "A soft, warm Cretan grape, usually blended.",
   },
   {
@@ -83,7 +83,7 @@ export const EASTERN_EUROPE_GRAPES: readonly Grape[] = [
     name: "Areni",
     synonyms: ["Areni Noir"],
     colour: "red",
-    styleId: "mencia",
+    styleId: "fragrant-red",
     description: "Armenia's ancient highland grape, with fresh red fruit and spice.",
   },
   {
@@ -111,7 +111,7 @@ export const EASTERN_EUROPE_GRAPES: readonly Grape[] = [
     name: "Prokupac",
     synonyms: [],
     colour: "red",
-    styleId: "blaufrankisch",
+    styleId: "spicy-red",
     description: "Serbia's old, spicy red grape.",
   },
   {
@@ -146,7 +146,7 @@ export const EASTERN_EUROPE_GRAPES: readonly Grape[] = [
     name: "Fetească Neagră",
     synonyms: [],
     colour: "red",
-    styleId: "blaufrankisch",
+    styleId: "spicy-red",
     description: "The leading native red grape of Romania and Moldova, with plum and spice.",
   },
   {
@@ -160,14 +160,14 @@ export const EASTERN_EUROPE_GRAPES: readonly Grape[] = [
     name: "Öküzgözü",
     synonyms: [],
     colour: "red",
-    styleId: "agiorgitiko",
+    styleId: "juicy-red",
     description: "A juicy Turkish grape whose name means ox eye.",
   },
   {
     name: "Boğazkere",
     synonyms: [],
     colour: "red",
-    styleId: "tannat",
+    styleId: "tannic-red",
     description: "A very tannic Turkish grape, often blended with Öküzgözü.",
   },
   {
@@ -316,7 +316,7 @@ export const EASTERN_EUROPE_GRAPES: readonly Grape[] = [
     name: "Malvazija Istarska",
     synonyms: ["Malvazija", "Malvasia Istriana"],
     colour: "white",
-    styleId: "vermentino",
+    styleId: "mediterranean-white",
     description: "Istria's white grape, with acacia and almond notes.",
   },
   {

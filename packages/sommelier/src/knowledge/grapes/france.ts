@@ -87,7 +87,7 @@ export const FRANCE_GRAPES: readonly Grape[] = [
     name: "Petit Verdot",
     synonyms: [],
     colour: "red",
-    styleId: "bordeaux-blend",
+    styleId: "tannic-red",
     description:
       "A late-ripening Bordeaux grape used in small amounts for colour, tannin and violet scent.",
   },
@@ -142,7 +142,7 @@ export const FRANCE_GRAPES: readonly Grape[] = [
     name: "Counoise",
     synonyms: [],
     colour: "red",
-    styleId: "cotes-du-rhone",
+    styleId: "juicy-red",
     description: "A minor Châteauneuf-du-Pape grape that adds pepper and freshness to blends.",
   },
   {
@@ -170,7 +170,7 @@ export const FRANCE_GRAPES: readonly Grape[] = [
     name: "Marselan",
     synonyms: [],
     colour: "red",
-    styleId: "languedoc-red",
+    styleId: "spicy-red",
     description:
       "A 1961 cross of Cabernet Sauvignon and Grenache, giving supple, dark reds in southern France and China.",
   },
@@ -178,7 +178,7 @@ export const FRANCE_GRAPES: readonly Grape[] = [
     name: "Caladoc",
     synonyms: [],
     colour: "red",
-    styleId: "languedoc-red",
+    styleId: "spicy-red",
     description: "A cross of Grenache and Malbec used in southern reds and rosés.",
   },
   {
@@ -341,6 +341,7 @@ export const FRANCE_GRAPES: readonly Grape[] = [
       "Pinot Grigio",
       "Grauburgunder",
       "Grauer Burgunder",
+      "Tokay Pinot Gris",
       "Ruländer",
       "Szürkebarát",
       "Sivi Pinot",
@@ -349,8 +350,8 @@ export const FRANCE_GRAPES: readonly Grape[] = [
     styleId: "pinot-gris",
     synonymStyleIds: {
       "Pinot Grigio": "pinot-grigio",
-      Grauburgunder: "pinot-blanc",
-      "Grauer Burgunder": "pinot-blanc",
+      Grauburgunder: "dry-pinot-gris",
+      "Grauer Burgunder": "dry-pinot-gris",
     },
     description:
       "A pink-skinned mutation of Pinot Noir. It is light and crisp as Italian Pinot Grigio and rich and spicy in Alsace.",
@@ -580,14 +581,14 @@ export const FRANCE_GRAPES: readonly Grape[] = [
     name: "Romorantin",
     synonyms: [],
     colour: "white",
-    styleId: "loire-chenin",
+    styleId: "mineral-white",
     description: "A rare, high-acid Loire grape grown in Cour-Cheverny.",
   },
   {
     name: "Auxerrois",
     synonyms: ["Auxerrois Blanc"],
     colour: "white",
-    styleId: "pinot-blanc",
+    styleId: "white",
     description: "A soft sibling of Chardonnay, often blended with Pinot Blanc in Alsace.",
   },
   {

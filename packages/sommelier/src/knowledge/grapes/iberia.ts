@@ -23,7 +23,7 @@ export const IBERIA_GRAPES: readonly Grape[] = [
     name: "Graciano",
     synonyms: ["Tintilla de Rota", "Morrastel", "Bovale Sardo"],
     colour: "red",
-    styleId: "tempranillo",
+    styleId: "spicy-red",
     description: "A scented, high-acid grape that adds freshness to Rioja.",
   },
   {
@@ -51,7 +51,7 @@ export const IBERIA_GRAPES: readonly Grape[] = [
     name: "Prieto Picudo",
     synonyms: [],
     colour: "red",
-    styleId: "mencia",
+    styleId: "fragrant-red",
     description: "A dark, tangy grape from around León.",
   },
   {
@@ -86,14 +86,14 @@ export const IBERIA_GRAPES: readonly Grape[] = [
     name: "Maturana Tinta",
     synonyms: [],
     colour: "red",
-    styleId: "tempranillo",
+    styleId: "spicy-red",
     description: "A rare, dark and herbal grape of Rioja.",
   },
   {
     name: "Juan García",
     synonyms: [],
     colour: "red",
-    styleId: "mencia",
+    styleId: "fragrant-red",
     description: "A fresh, light grape of the Arribes canyons.",
   },
   {
@@ -107,21 +107,21 @@ export const IBERIA_GRAPES: readonly Grape[] = [
     name: "Caíño Tinto",
     synonyms: ["Borraçal"],
     colour: "red",
-    styleId: "mencia",
+    styleId: "fragrant-red",
     description: "A tart, aromatic grape of Galicia and the Minho.",
   },
   {
     name: "Brancellao",
     synonyms: ["Alvarelhão"],
     colour: "red",
-    styleId: "mencia",
+    styleId: "fragrant-red",
     description: "A pale, fragrant grape of Galicia and northern Portugal.",
   },
   {
     name: "Hondarrabi Beltza",
     synonyms: [],
     colour: "red",
-    styleId: "loire-cabernet-franc",
+    styleId: "fragrant-red",
     description: "A leafy Basque grape used for red and rosé Txakoli.",
   },
   {
@@ -199,7 +199,7 @@ export const IBERIA_GRAPES: readonly Grape[] = [
     name: "Ramisco",
     synonyms: [],
     colour: "red",
-    styleId: "baga",
+    styleId: "tannic-red",
     description: "A tannic grape grown ungrafted in the sand dunes of Colares.",
   },
   {
@@ -333,7 +333,7 @@ export const IBERIA_GRAPES: readonly Grape[] = [
     name: "Encruzado",
     synonyms: [],
     colour: "white",
-    styleId: "godello",
+    styleId: "mineral-white",
     description: "The best white grape of the Dão, textured and good with oak.",
   },
   {

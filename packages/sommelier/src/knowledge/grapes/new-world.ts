@@ -22,7 +22,7 @@ export const NEW_WORLD_GRAPES: readonly Grape[] = [
     name: "Bonarda",
     synonyms: ["Douce Noire", "Charbono"],
     colour: "red",
-    styleId: "merlot",
+    styleId: "juicy-red",
     description: "Argentina's second red grape, soft and fruity, and originally from Savoie.",
   },
   {

@@ -16,7 +16,6 @@ export const AFRICA_REGIONS: readonly RegionGroup[] = [
           rose: { styleId: "rose", oneOf: ["Pinotage", "Cinsault"] },
           sparkling: { styleId: "traditional-sparkling", grapes: ["Chardonnay", "Pinot Noir"] },
         },
-        grapeStyleIds: { Pinotage: "pinotage" },
         description:
           "Nearly all South African wine comes from this province, and the name covers blends from across it.",
         subregions: [

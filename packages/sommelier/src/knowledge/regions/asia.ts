@@ -17,6 +17,13 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
           { name: "Kindzmarauli", wines: { red: { styleId: "sweet-red", grapes: ["Saperavi"] } } },
           { name: "Akhasheni", wines: { red: { styleId: "sweet-red", grapes: ["Saperavi"] } } },
           {
+            name: "Alazani Valley",
+            wines: {
+              red: { styleId: "sweet-red", grapes: ["Saperavi"] },
+              white: { styleId: "off-dry-white", grapes: ["Rkatsiteli"] },
+            },
+          },
+          {
             name: "Tsinandali",
             wines: { white: { styleId: "crisp-white", grapes: ["Rkatsiteli", "Mtsvane"] } },
           },
@@ -49,7 +56,7 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
         name: "Vayots Dzor",
         defaultColour: "red",
         wines: {
-          red: { styleId: "mencia", grapes: ["Areni"] },
+          red: { styleId: "fragrant-red", grapes: ["Areni"] },
           white: { styleId: "rich-white", grapes: ["Voskehat"] },
         },
       },
@@ -68,7 +75,7 @@ export const ASIA_REGIONS: readonly RegionGroup[] = [
       },
       {
         name: "Elazığ",
-        wines: { red: { styleId: "agiorgitiko", oneOf: ["Öküzgözü", "Boğazkere"] } },
+        wines: { red: { styleId: "juicy-red", oneOf: ["Öküzgözü", "Boğazkere"] } },
       },
     ],
   },

@@ -7,7 +7,6 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
       {
         name: "Niederösterreich",
         aliases: ["Lower Austria"],
-        defaultColour: "white",
         wines: {
           white: { styleId: "gruner-veltliner", oneOf: ["Grüner Veltliner", "Riesling"] },
           red: { styleId: "zweigelt", oneOf: ["Zweigelt"] },
@@ -17,19 +16,27 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
         subregions: [
           {
             name: "Wachau",
+            colours: ["white", "red", "rose"],
+            defaultColour: "white",
             description:
               "Terraces above the Danube give Austria's grandest dry whites, graded Steinfeder, Federspiel and Smaragd.",
           },
           {
             name: "Kamptal",
+            colours: ["white", "red", "rose"],
+            defaultColour: "white",
             description: "The valley around Langenlois makes vivid Grüner Veltliner and Riesling.",
           },
           {
             name: "Kremstal",
+            colours: ["white", "red", "rose"],
+            defaultColour: "white",
             description: "Just downstream of the Wachau, loess and rock give generous dry whites.",
           },
           {
             name: "Weinviertel",
+            colours: ["white", "red", "rose"],
+            defaultColour: "white",
             description:
               "Austria's largest wine district is known for light, peppery Grüner Veltliner.",
           },
@@ -40,7 +47,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
             name: "Thermenregion",
             wines: {
               white: { styleId: "rich-white", oneOf: ["Rotgipfler", "Zierfandler"] },
-              red: { styleId: "zweigelt", oneOf: ["St. Laurent", "Pinot Noir"] },
+              red: { styleId: "juicy-red", oneOf: ["St. Laurent", "Pinot Noir"] },
             },
           },
         ],
@@ -74,7 +81,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
         defaultColour: "white",
         wines: {
           white: {
-            styleId: "loire-sauvignon",
+            styleId: "sauvignon-blanc",
             oneOf: ["Sauvignon Blanc", "Welschriesling", "Chardonnay"],
           },
           rose: { styleId: "rose", grapes: ["Blauer Wildbacher"] },
@@ -145,7 +152,6 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
       {
         name: "Graubünden",
         aliases: ["Bündner Herrschaft", "Grisons"],
-        defaultColour: "red",
         wines: {
           red: { styleId: "pinot-noir", grapes: ["Pinot Noir"] },
           white: { styleId: "cool-climate-chardonnay", oneOf: ["Chardonnay"] },
@@ -215,7 +221,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
       {
         name: "Somló",
         aliases: ["Nagy-Somló", "Somlói"],
-        wines: { white: { styleId: "dry-furmint", oneOf: ["Juhfark", "Furmint"] } },
+        wines: { white: { styleId: "mineral-white", oneOf: ["Juhfark", "Furmint"] } },
       },
       {
         name: "Balaton",
@@ -267,7 +273,7 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
         aliases: ["Morava"],
         wines: {
           white: { styleId: "gruner-veltliner", oneOf: ["Grüner Veltliner", "Riesling", "Pálava"] },
-          red: { styleId: "zweigelt", oneOf: ["St. Laurent", "Blaufränkisch"] },
+          red: { styleId: "juicy-red", oneOf: ["St. Laurent", "Blaufränkisch"] },
         },
       },
     ],
@@ -290,9 +296,8 @@ export const CENTRAL_EUROPE_REGIONS: readonly RegionGroup[] = [
     regions: [
       {
         name: "Moselle Luxembourgeoise",
-        defaultColour: "white",
         wines: {
-          white: { styleId: "pinot-blanc", oneOf: ["Auxerrois", "Riesling", "Müller-Thurgau"] },
+          white: { styleId: "white", oneOf: ["Auxerrois", "Riesling", "Müller-Thurgau"] },
           sparkling: { styleId: "cremant", oneOf: ["Pinot Blanc", "Riesling"] },
         },
         subregions: [{ name: "Crémant de Luxembourg", colours: ["sparkling"] }],

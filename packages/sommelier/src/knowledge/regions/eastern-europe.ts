@@ -29,7 +29,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
           },
           {
             name: "Mavrodaphne of Patras",
-            wines: { fortified: { styleId: "banyuls", grapes: ["Mavrodaphne"] } },
+            wines: { fortified: { styleId: "fortified", grapes: ["Mavrodaphne"] } },
           },
         ],
       },
@@ -67,7 +67,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
         defaultColour: "white",
         wines: {
           white: { styleId: "assyrtiko", grapes: ["Assyrtiko"] },
-          dessert: { styleId: "vin-santo", grapes: ["Assyrtiko", "Aidani"] },
+          dessert: { styleId: "passito", grapes: ["Assyrtiko", "Aidani"] },
         },
         description: "Vines woven into baskets on volcanic ash give searing, salty Assyrtiko.",
       },
@@ -86,7 +86,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
         aliases: ["Kriti"],
         wines: {
           white: { styleId: "rich-white", oneOf: ["Vidiano", "Vilana"] },
-          red: { styleId: "agiorgitiko", oneOf: ["Kotsifali", "Liatiko"] },
+          red: { styleId: "juicy-red", oneOf: ["Kotsifali", "Liatiko"] },
         },
         description:
           "Greece's largest island is reviving native grapes such as Vidiano and Liatiko.",
@@ -107,7 +107,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
         wines: {
           white: { styleId: "dry-muscat", grapes: ["Muscat of Alexandria"] },
           dessert: { styleId: "passito", grapes: ["Muscat of Alexandria"] },
-          red: { styleId: "agiorgitiko", grapes: ["Limnio"] },
+          red: { styleId: "juicy-red", grapes: ["Limnio"] },
         },
       },
     ],
@@ -117,7 +117,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
     regions: [
       {
         name: "Commandaria",
-        wines: { dessert: { styleId: "vin-santo", grapes: ["Xynisteri", "Mavro"] } },
+        wines: { dessert: { styleId: "passito", grapes: ["Xynisteri", "Mavro"] } },
         description:
           "This sweet Cypriot wine from sun-dried grapes has one of the oldest wine names still in use.",
       },
@@ -138,7 +138,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
         name: "Istria",
         aliases: ["Istra", "Hrvatska Istra"],
         wines: {
-          white: { styleId: "vermentino", oneOf: ["Malvazija Istarska"] },
+          white: { styleId: "mediterranean-white", oneOf: ["Malvazija Istarska"] },
           red: { styleId: "lagrein", oneOf: ["Terrano"] },
         },
         description: "This Adriatic peninsula makes fresh Malvazija and tangy red Teran.",
@@ -187,10 +187,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
         name: "Dealu Mare",
         defaultColour: "red",
         wines: {
-          red: {
-            styleId: "blaufrankisch",
-            oneOf: ["Fetească Neagră", "Merlot", "Cabernet Sauvignon"],
-          },
+          red: { styleId: "spicy-red", oneOf: ["Fetească Neagră", "Merlot", "Cabernet Sauvignon"] },
           white: { styleId: "aromatic-white", oneOf: ["Fetească Albă"] },
         },
       },
@@ -271,7 +268,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
         name: "Codru",
         wines: {
           red: {
-            styleId: "blaufrankisch",
+            styleId: "spicy-red",
             oneOf: ["Fetească Neagră", "Cabernet Sauvignon", "Băbească Neagră"],
           },
           white: { styleId: "aromatic-white", oneOf: ["Fetească Albă", "Chardonnay"] },
@@ -281,7 +278,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
         name: "Ștefan Vodă",
         wines: {
           red: {
-            styleId: "blaufrankisch",
+            styleId: "spicy-red",
             oneOf: ["Fetească Neagră", "Cabernet Sauvignon", "Băbească Neagră"],
           },
           white: { styleId: "aromatic-white", oneOf: ["Fetească Albă", "Chardonnay"] },
@@ -291,7 +288,7 @@ export const EASTERN_EUROPE_REGIONS: readonly RegionGroup[] = [
         name: "Valul lui Traian",
         wines: {
           red: {
-            styleId: "blaufrankisch",
+            styleId: "spicy-red",
             oneOf: ["Fetească Neagră", "Cabernet Sauvignon", "Băbească Neagră"],
           },
           white: { styleId: "aromatic-white", oneOf: ["Fetească Albă", "Chardonnay"] },

@@ -26,14 +26,14 @@ export const FRANCE_NORTH_REGIONS: readonly RegionGroup[] = [
             description: "This chalk slope south of Épernay grows Champagne's finest Chardonnay.",
             subregions: ["Avize", "Cramant", "Le Mesnil-sur-Oger", "Chouilly", "Vertus"],
           },
-          "Vallée de la Marne",
+          { name: "Vallée de la Marne", subregions: [{ name: "Aÿ", isAmbiguousName: true }] },
           "Côte des Bar",
           "Côte de Sézanne",
           {
             name: "Coteaux Champenois",
             wines: {
-              red: { styleId: "red-burgundy", grapes: ["Pinot Noir"] },
-              white: { styleId: "chablis", grapes: ["Chardonnay"] },
+              red: { styleId: "pinot-noir", grapes: ["Pinot Noir"] },
+              white: { styleId: "cool-climate-chardonnay", grapes: ["Chardonnay"] },
             },
           },
           {
@@ -94,6 +94,7 @@ export const FRANCE_NORTH_REGIONS: readonly RegionGroup[] = [
               "Zinnkoepflé",
               "Wiebelsberg",
               "Vorbourg",
+              "Kaefferkopf",
             ],
           },
         ],
@@ -281,7 +282,7 @@ export const FRANCE_NORTH_REGIONS: readonly RegionGroup[] = [
               },
               {
                 name: "Cour-Cheverny",
-                wines: { white: { styleId: "loire-chenin", grapes: ["Romorantin"] } },
+                wines: { white: { styleId: "mineral-white", grapes: ["Romorantin"] } },
               },
             ],
           },
@@ -410,7 +411,6 @@ export const FRANCE_NORTH_REGIONS: readonly RegionGroup[] = [
       {
         name: "Savoie",
         aliases: ["Vin de Savoie", "Savoy"],
-        defaultColour: "white",
         wines: {
           white: { styleId: "alpine-white", oneOf: ["Jacquère", "Altesse", "Chasselas"] },
           red: { styleId: "alpine-red", oneOf: ["Mondeuse", "Gamay"] },

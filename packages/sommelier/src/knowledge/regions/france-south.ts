@@ -371,7 +371,6 @@ export const FRANCE_SOUTH_REGIONS: readonly RegionGroup[] = [
                 oneOf: ["Chardonnay", "Sauvignon Blanc", "Viognier"],
               },
             },
-            grapeStyleIds: { Merlot: "merlot" },
             description:
               "This regional label covers most of southern France's wines sold by grape name.",
           },
@@ -627,10 +626,10 @@ export const FRANCE_SOUTH_REGIONS: readonly RegionGroup[] = [
             colours: ["red", "white", "rose"],
             wines: {
               red: {
-                styleId: "red-bordeaux",
+                styleId: "south-west-red",
                 grapes: ["Merlot", "Cabernet Sauvignon", "Cabernet Franc"],
               },
-              white: { styleId: "white-bordeaux", grapes: ["Sauvignon Blanc", "Sémillon"] },
+              white: { styleId: "sauvignon-blanc", grapes: ["Sauvignon Blanc", "Sémillon"] },
             },
             description:
               "Just up the Dordogne from Bordeaux, Bergerac uses the same grapes at lower prices.",
@@ -663,10 +662,10 @@ export const FRANCE_SOUTH_REGIONS: readonly RegionGroup[] = [
             defaultColour: "red",
             wines: {
               red: {
-                styleId: "red-bordeaux",
+                styleId: "south-west-red",
                 grapes: ["Merlot", "Cabernet Sauvignon", "Cabernet Franc"],
               },
-              white: { styleId: "white-bordeaux", grapes: ["Sauvignon Blanc", "Sémillon"] },
+              white: { styleId: "sauvignon-blanc", grapes: ["Sauvignon Blanc", "Sémillon"] },
             },
           },
           {
@@ -675,10 +674,10 @@ export const FRANCE_SOUTH_REGIONS: readonly RegionGroup[] = [
             defaultColour: "red",
             wines: {
               red: {
-                styleId: "red-bordeaux",
+                styleId: "south-west-red",
                 grapes: ["Merlot", "Cabernet Sauvignon", "Cabernet Franc"],
               },
-              white: { styleId: "white-bordeaux", grapes: ["Sauvignon Blanc", "Sémillon"] },
+              white: { styleId: "sauvignon-blanc", grapes: ["Sauvignon Blanc", "Sémillon"] },
             },
           },
           {
@@ -687,10 +686,10 @@ export const FRANCE_SOUTH_REGIONS: readonly RegionGroup[] = [
             defaultColour: "red",
             wines: {
               red: {
-                styleId: "red-bordeaux",
+                styleId: "south-west-red",
                 grapes: ["Merlot", "Cabernet Sauvignon", "Cabernet Franc"],
               },
-              white: { styleId: "white-bordeaux", grapes: ["Sauvignon Blanc", "Sémillon"] },
+              white: { styleId: "sauvignon-blanc", grapes: ["Sauvignon Blanc", "Sémillon"] },
             },
           },
           {

@@ -68,7 +68,6 @@ export const GERMANY_REGIONS: readonly RegionGroup[] = [
       },
       {
         name: "Rheinhessen",
-        defaultColour: "white",
         wines: {
           white: { styleId: "dry-riesling", oneOf: ["Riesling", "Silvaner", "Müller-Thurgau"] },
           red: { styleId: "spatburgunder", oneOf: ["Pinot Noir", "Dornfelder"] },
@@ -85,7 +84,6 @@ export const GERMANY_REGIONS: readonly RegionGroup[] = [
       {
         name: "Pfalz",
         aliases: ["Palatinate", "Rheinpfalz"],
-        defaultColour: "white",
         wines: {
           white: { styleId: "dry-riesling", oneOf: ["Riesling", "Pinot Blanc", "Pinot Gris"] },
           red: { styleId: "spatburgunder", oneOf: ["Pinot Noir", "Dornfelder"] },
@@ -119,7 +117,10 @@ export const GERMANY_REGIONS: readonly RegionGroup[] = [
         name: "Baden",
         wines: {
           red: { styleId: "spatburgunder", grapes: ["Pinot Noir"] },
-          white: { styleId: "pinot-blanc", oneOf: ["Pinot Gris", "Pinot Blanc", "Müller-Thurgau"] },
+          white: {
+            styleId: "dry-pinot-gris",
+            oneOf: ["Pinot Gris", "Pinot Blanc", "Müller-Thurgau"],
+          },
           rose: { styleId: "rose", grapes: ["Pinot Noir"] },
         },
         description:
@@ -129,7 +130,6 @@ export const GERMANY_REGIONS: readonly RegionGroup[] = [
       {
         name: "Franken",
         aliases: ["Franconia"],
-        defaultColour: "white",
         wines: {
           white: { styleId: "silvaner", oneOf: ["Silvaner", "Müller-Thurgau", "Riesling"] },
           red: { styleId: "spatburgunder", oneOf: ["Pinot Noir", "Domina"] },
@@ -181,7 +181,7 @@ export const GERMANY_REGIONS: readonly RegionGroup[] = [
         defaultColour: "white",
         wines: {
           white: { styleId: "pinot-blanc", oneOf: ["Pinot Blanc", "Müller-Thurgau", "Silvaner"] },
-          red: { styleId: "zweigelt", oneOf: ["Dornfelder"] },
+          red: { styleId: "juicy-red", oneOf: ["Dornfelder"] },
         },
       },
       {

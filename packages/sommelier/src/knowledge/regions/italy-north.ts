@@ -97,7 +97,7 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
               },
               {
                 name: "Verduno Pelaverga",
-                wines: { red: { styleId: "alpine-red", grapes: ["Pelaverga"] } },
+                wines: { red: { styleId: "fragrant-red", grapes: ["Pelaverga"] } },
               },
             ],
           },
@@ -138,11 +138,11 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
               },
               {
                 name: "Grignolino d'Asti",
-                wines: { red: { styleId: "jura-red", grapes: ["Grignolino"] } },
+                wines: { red: { styleId: "savoury-red", grapes: ["Grignolino"] } },
               },
               {
                 name: "Freisa d'Asti",
-                wines: { red: { styleId: "nebbiolo", grapes: ["Freisa"] } },
+                wines: { red: { styleId: "savoury-red", grapes: ["Freisa"] } },
               },
               {
                 name: "Dolcetto d'Asti",
@@ -161,7 +161,7 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
               },
               {
                 name: "Ruché di Castagnole Monferrato",
-                wines: { red: { styleId: "alpine-red", grapes: ["Ruché"] } },
+                wines: { red: { styleId: "fragrant-red", grapes: ["Ruché"] } },
               },
             ],
           },
@@ -184,8 +184,7 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
             name: "Colli Tortonesi",
             aliases: ["Derthona"],
             colours: ["white", "red"],
-            defaultColour: "white",
-            wines: { white: { styleId: "campania-white", grapes: ["Timorasso"] } },
+            wines: { white: { styleId: "mineral-white", grapes: ["Timorasso"] } },
           },
           {
             name: "Alta Langa",
@@ -232,7 +231,7 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
             defaultColour: "red",
             wines: {
               red: { styleId: "nebbiolo", oneOf: ["Nebbiolo", "Vespolina"] },
-              white: { styleId: "gavi", grapes: ["Erbaluce"] },
+              white: { styleId: "mineral-white", grapes: ["Erbaluce"] },
             },
           },
           {
@@ -240,7 +239,7 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
             defaultColour: "red",
             wines: {
               red: { styleId: "nebbiolo", oneOf: ["Nebbiolo", "Vespolina"] },
-              white: { styleId: "gavi", grapes: ["Erbaluce"] },
+              white: { styleId: "mineral-white", grapes: ["Erbaluce"] },
             },
           },
           {
@@ -248,13 +247,13 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
             defaultColour: "red",
             wines: {
               red: { styleId: "nebbiolo", oneOf: ["Nebbiolo", "Vespolina"] },
-              white: { styleId: "gavi", grapes: ["Erbaluce"] },
+              white: { styleId: "mineral-white", grapes: ["Erbaluce"] },
             },
           },
           {
             name: "Erbaluce di Caluso",
             aliases: ["Caluso"],
-            wines: { white: { styleId: "gavi", grapes: ["Erbaluce"] } },
+            wines: { white: { styleId: "mineral-white", grapes: ["Erbaluce"] } },
           },
         ],
       },
@@ -279,7 +278,7 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
             name: "Cinque Terre",
             defaultColour: "white",
             wines: {
-              white: { styleId: "vermentino", grapes: ["Bosco", "Vermentino"] },
+              white: { styleId: "mediterranean-white", grapes: ["Bosco", "Vermentino"] },
               dessert: { styleId: "passito", grapes: ["Bosco"] },
             },
           },
@@ -536,10 +535,9 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
       {
         name: "Friuli-Venezia Giulia",
         aliases: ["Friuli", "Venezia Giulia"],
-        defaultColour: "white",
         wines: {
           white: {
-            styleId: "verdicchio",
+            styleId: "mineral-white",
             oneOf: ["Friulano", "Pinot Gris", "Ribolla Gialla", "Sauvignon Blanc"],
           },
           red: { styleId: "lagrein", oneOf: ["Refosco", "Merlot"] },
@@ -550,6 +548,8 @@ export const ITALY_NORTH_REGIONS: readonly RegionGroup[] = [
           {
             name: "Collio",
             aliases: ["Collio Goriziano"],
+            colours: ["white", "red"],
+            defaultColour: "white",
             description:
               "These hills on the Slovenian border give some of Italy's fullest and finest whites.",
           },

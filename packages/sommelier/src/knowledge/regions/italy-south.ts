@@ -36,7 +36,8 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
               },
               {
                 name: "Chianti Rufina",
-                wines: { red: { styleId: "chianti-classico", grapes: ["Sangiovese"] } },
+                wines: { red: { styleId: "sangiovese", grapes: ["Sangiovese"] } },
+                qualityLevel: "premium",
                 description:
                   "This small, cool zone east of Florence makes elegant Chianti that ages well.",
               },
@@ -58,7 +59,7 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
               },
               {
                 name: "Rosso di Montalcino",
-                wines: { red: { styleId: "chianti-classico", grapes: ["Sangiovese"] } },
+                wines: { red: { styleId: "sangiovese", grapes: ["Sangiovese"] } },
                 description:
                   "Brunello's younger sibling comes from the same hills and is ready much sooner.",
               },
@@ -130,9 +131,8 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
           },
           {
             name: "Carmignano",
-            wines: {
-              red: { styleId: "chianti-classico", grapes: ["Sangiovese", "Cabernet Sauvignon"] },
-            },
+            wines: { red: { styleId: "sangiovese", grapes: ["Sangiovese", "Cabernet Sauvignon"] } },
+            qualityLevel: "premium",
           },
           "Montecucco",
           "Orcia",
@@ -228,7 +228,7 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
           },
           {
             name: "Lacrima di Morro d'Alba",
-            wines: { red: { styleId: "alpine-red", grapes: ["Lacrima"] } },
+            wines: { red: { styleId: "fragrant-red", grapes: ["Lacrima"] } },
           },
           "Offida",
           {
@@ -242,7 +242,7 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
         aliases: ["Latium"],
         wines: {
           white: { styleId: "italian-white", oneOf: ["Malvasia", "Trebbiano"] },
-          red: { styleId: "sangiovese", oneOf: ["Cesanese", "Merlot"] },
+          red: { styleId: "spicy-red", oneOf: ["Cesanese", "Merlot"] },
         },
         subregions: [
           {
@@ -257,7 +257,7 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
           },
           {
             name: "Cesanese del Piglio",
-            wines: { red: { styleId: "sangiovese", grapes: ["Cesanese"] } },
+            wines: { red: { styleId: "spicy-red", grapes: ["Cesanese"] } },
           },
           "Castelli Romani",
         ],
@@ -348,28 +348,28 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
             name: "Vesuvio",
             aliases: ["Lacryma Christi", "Lacryma Christi del Vesuvio"],
             wines: {
-              red: { styleId: "frappato", grapes: ["Piedirosso"] },
+              red: { styleId: "fragrant-red", grapes: ["Piedirosso"] },
               white: { styleId: "italian-white", grapes: ["Coda di Volpe"] },
             },
           },
           {
             name: "Campi Flegrei",
             wines: {
-              red: { styleId: "frappato", oneOf: ["Piedirosso"] },
+              red: { styleId: "fragrant-red", oneOf: ["Piedirosso"] },
               white: { styleId: "italian-white", oneOf: ["Falanghina", "Biancolella"] },
             },
           },
           {
             name: "Costa d'Amalfi",
             wines: {
-              red: { styleId: "frappato", oneOf: ["Piedirosso"] },
+              red: { styleId: "fragrant-red", oneOf: ["Piedirosso"] },
               white: { styleId: "italian-white", oneOf: ["Falanghina", "Biancolella"] },
             },
           },
           {
             name: "Ischia",
             wines: {
-              red: { styleId: "frappato", oneOf: ["Piedirosso"] },
+              red: { styleId: "fragrant-red", oneOf: ["Piedirosso"] },
               white: { styleId: "italian-white", oneOf: ["Falanghina", "Biancolella"] },
             },
           },
@@ -380,7 +380,6 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
       },
       {
         name: "Basilicata",
-        defaultColour: "red",
         wines: {
           red: { styleId: "aglianico", grapes: ["Aglianico"] },
           white: { styleId: "italian-white", oneOf: ["Greco", "Malvasia"] },
@@ -454,7 +453,7 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
             colours: ["red", "white", "rose"],
             defaultColour: "red",
             wines: {
-              red: { styleId: "negroamaro", grapes: ["Nero di Troia"] },
+              red: { styleId: "southern-italian-red", grapes: ["Nero di Troia"] },
               rose: { styleId: "rosado", grapes: ["Bombino Nero"] },
             },
           },
@@ -463,9 +462,8 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
       },
       {
         name: "Calabria",
-        defaultColour: "red",
         wines: {
-          red: { styleId: "etna-rosso", oneOf: ["Gaglioppo", "Magliocco"] },
+          red: { styleId: "savoury-red", oneOf: ["Gaglioppo", "Magliocco"] },
           white: { styleId: "italian-white", oneOf: ["Greco Bianco"] },
           rose: { styleId: "rosado", grapes: ["Gaglioppo"] },
         },
@@ -474,7 +472,7 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
             name: "Cirò",
             colours: ["red", "white", "rose"],
             defaultColour: "red",
-            wines: { red: { styleId: "etna-rosso", grapes: ["Gaglioppo"] } },
+            wines: { red: { styleId: "savoury-red", grapes: ["Gaglioppo"] } },
           },
         ],
       },
@@ -483,7 +481,7 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
         aliases: ["Sicilia", "Sicile", "Sizilien", "Terre Siciliane"],
         wines: {
           red: { styleId: "nero-d-avola", oneOf: ["Nero d'Avola", "Frappato", "Syrah"] },
-          white: { styleId: "vermentino", oneOf: ["Grillo", "Catarratto", "Inzolia"] },
+          white: { styleId: "mediterranean-white", oneOf: ["Grillo", "Catarratto", "Inzolia"] },
           rose: { styleId: "rosado", oneOf: ["Nero d'Avola"] },
         },
         description:
@@ -576,7 +574,7 @@ export const ITALY_SOUTH_REGIONS: readonly RegionGroup[] = [
           },
           {
             name: "Vernaccia di Oristano",
-            wines: { white: { styleId: "vin-jaune", grapes: ["Vernaccia"] } },
+            wines: { white: { styleId: "rich-white", grapes: ["Vernaccia"] } },
           },
           "Alghero",
         ],

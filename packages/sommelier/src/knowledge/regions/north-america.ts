@@ -16,11 +16,7 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
           rose: { styleId: "rose", oneOf: ["Grenache", "Zinfandel", "Pinot Noir"] },
           sparkling: { styleId: "traditional-sparkling", oneOf: ["Chardonnay", "Pinot Noir"] },
         },
-        grapeStyleIds: {
-          "Pinot Noir": "california-pinot-noir",
-          Chardonnay: "oaked-chardonnay",
-          Merlot: "merlot",
-        },
+        grapeStyleIds: { "Pinot Noir": "california-pinot-noir", Chardonnay: "oaked-chardonnay" },
         description:
           "California makes about four-fifths of American wine, mostly ripe and generous, with cooler styles near the foggy coast.",
         subregions: [
@@ -132,17 +128,21 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
                     defaultColour: "red",
                     wines: {
                       red: {
-                        styleId: "napa-cabernet",
+                        styleId: "cabernet-sauvignon",
                         oneOf: ["Cabernet Sauvignon", "Merlot", "Zinfandel"],
                       },
                     },
+                    qualityLevel: "premium",
                     description: "This warm Sonoma valley makes supple, generous Cabernet.",
                   },
                   {
                     name: "Knights Valley",
                     colours: ["red", "white"],
                     defaultColour: "red",
-                    wines: { red: { styleId: "napa-cabernet", oneOf: ["Cabernet Sauvignon"] } },
+                    wines: {
+                      red: { styleId: "cabernet-sauvignon", oneOf: ["Cabernet Sauvignon"] },
+                    },
+                    qualityLevel: "premium",
                   },
                   {
                     name: "Moon Mountain District",
@@ -150,8 +150,12 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
                     colours: ["red", "white"],
                     defaultColour: "red",
                     wines: {
-                      red: { styleId: "napa-cabernet", oneOf: ["Cabernet Sauvignon", "Zinfandel"] },
+                      red: {
+                        styleId: "cabernet-sauvignon",
+                        oneOf: ["Cabernet Sauvignon", "Zinfandel"],
+                      },
                     },
+                    qualityLevel: "premium",
                   },
                   {
                     name: "Dry Creek Valley",
@@ -354,7 +358,7 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
         name: "Oregon",
         wines: {
           red: { styleId: "oregon-pinot-noir", oneOf: ["Pinot Noir"] },
-          white: { styleId: "pinot-blanc", oneOf: ["Pinot Gris", "Chardonnay", "Riesling"] },
+          white: { styleId: "dry-pinot-gris", oneOf: ["Pinot Gris", "Chardonnay", "Riesling"] },
           rose: { styleId: "rose", oneOf: ["Pinot Noir"] },
           sparkling: { styleId: "traditional-sparkling", oneOf: ["Pinot Noir", "Chardonnay"] },
         },
@@ -365,7 +369,6 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
             name: "Willamette Valley",
             aliases: ["Willamette"],
             colours: ["red", "white", "rose", "sparkling"],
-            defaultColour: "red",
             wines: { red: { styleId: "oregon-pinot-noir", grapes: ["Pinot Noir"] } },
             description:
               "The valley south of Portland makes fresh, earthy Pinot Noir and increasingly fine Chardonnay.",
@@ -398,7 +401,7 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
           white: { styleId: "chardonnay", oneOf: ["Chardonnay", "Riesling"] },
           rose: { styleId: "rose", oneOf: ["Syrah"] },
         },
-        grapeStyleIds: { Riesling: "off-dry-riesling", "Cabernet Sauvignon": "cabernet-sauvignon" },
+        grapeStyleIds: { Riesling: "off-dry-riesling" },
         description:
           "Irrigated desert east of the Cascades gives ripe, firm Cabernet, Merlot and Syrah, and plenty of Riesling.",
         subregions: [
@@ -460,7 +463,6 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
           {
             name: "Finger Lakes",
             colours: ["white", "red"],
-            defaultColour: "white",
             description:
               "Deep glacial lakes soften the winters enough for America's best Riesling.",
             subregions: ["Seneca Lake", "Cayuga Lake"],
@@ -560,16 +562,22 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
             aliases: ["Niagara"],
             description:
               "Canada's largest wine region is the world's main source of icewine and also makes fine Chardonnay and Riesling.",
-            subregions: ["Niagara-on-the-Lake", "Beamsville Bench", "Twenty Mile Bench"],
+            subregions: [
+              "Niagara-on-the-Lake",
+              "Beamsville Bench",
+              "Twenty Mile Bench",
+              "Lincoln Lakeshore",
+            ],
           },
           "Prince Edward County",
+          "Lake Erie North Shore",
         ],
       },
       {
         name: "British Columbia",
         wines: {
           red: { styleId: "bordeaux-blend", oneOf: ["Merlot", "Pinot Noir", "Syrah"] },
-          white: { styleId: "pinot-blanc", oneOf: ["Pinot Gris", "Chardonnay", "Riesling"] },
+          white: { styleId: "dry-pinot-gris", oneOf: ["Pinot Gris", "Chardonnay", "Riesling"] },
           dessert: { styleId: "icewine", oneOf: ["Riesling"] },
         },
         subregions: [
@@ -578,14 +586,24 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
             aliases: ["Okanagan"],
             description:
               "This long lake valley runs from cool Riesling country to near-desert that ripens Syrah.",
+            subregions: ["Naramata Bench", "Golden Mile Bench"],
           },
           "Similkameen Valley",
+          "Vancouver Island",
         ],
+      },
+      {
+        name: "Quebec",
+        wines: {
+          white: { styleId: "crisp-white", oneOf: ["Seyval Blanc", "Vidal"] },
+          red: { styleId: "red", oneOf: ["Frontenac", "Marquette"] },
+          dessert: { styleId: "icewine", oneOf: ["Vidal"] },
+        },
       },
       {
         name: "Nova Scotia",
         wines: {
-          sparkling: { styleId: "english-sparkling", oneOf: ["Chardonnay"] },
+          sparkling: { styleId: "traditional-sparkling", oneOf: ["Chardonnay"] },
           white: { styleId: "crisp-white", oneOf: ["Seyval Blanc"] },
         },
       },
@@ -610,6 +628,7 @@ export const NORTH_AMERICA_REGIONS: readonly RegionGroup[] = [
       },
       {
         name: "Valle de Parras",
+        aliases: ["Parras Valley"],
         defaultColour: "red",
         wines: {
           red: { styleId: "cabernet-sauvignon", oneOf: ["Cabernet Sauvignon", "Syrah"] },

@@ -260,7 +260,7 @@ export const OCEANIA_REGIONS: readonly RegionGroup[] = [
           {
             name: "Riverina",
             colours: ["red", "white", "dessert"],
-            wines: { dessert: { styleId: "sauternes", grapes: ["Sémillon"] } },
+            wines: { dessert: { styleId: "late-harvest", grapes: ["Sémillon"] } },
           },
           {
             name: "Canberra District",
@@ -415,7 +415,11 @@ export const OCEANIA_REGIONS: readonly RegionGroup[] = [
       },
       {
         name: "Gisborne",
-        wines: { white: { styleId: "chardonnay", oneOf: ["Chardonnay", "Gewürztraminer"] } },
+        defaultColour: "white",
+        wines: {
+          white: { styleId: "chardonnay", oneOf: ["Chardonnay", "Gewürztraminer"] },
+          red: { styleId: "merlot", oneOf: ["Merlot"] },
+        },
         description: "This sunny eastern region is known for ripe, peachy Chardonnay.",
       },
       {

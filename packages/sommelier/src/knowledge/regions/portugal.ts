@@ -35,7 +35,7 @@ export const PORTUGAL_REGIONS: readonly RegionGroup[] = [
           {
             name: "Moscatel do Douro",
             wines: {
-              fortified: { styleId: "fortified-muscat", grapes: ["Muscat Blanc à Petits Grains"] },
+              fortified: { styleId: "aged-moscatel", grapes: ["Muscat Blanc à Petits Grains"] },
             },
           },
         ],
@@ -67,7 +67,7 @@ export const PORTUGAL_REGIONS: readonly RegionGroup[] = [
         defaultColour: "red",
         wines: {
           red: { styleId: "dao-red", grapes: ["Touriga Nacional", "Alfrocheiro", "Tempranillo"] },
-          white: { styleId: "godello", grapes: ["Encruzado"] },
+          white: { styleId: "mineral-white", grapes: ["Encruzado"] },
         },
         description: "A granite plateau ringed by mountains gives Portugal's most elegant reds.",
       },
@@ -135,7 +135,7 @@ export const PORTUGAL_REGIONS: readonly RegionGroup[] = [
           {
             name: "Colares",
             wines: {
-              red: { styleId: "baga", grapes: ["Ramisco"] },
+              red: { styleId: "tannic-red", grapes: ["Ramisco"] },
               white: { styleId: "iberian-white", grapes: ["Malvasia"] },
             },
           },
@@ -167,9 +167,7 @@ export const PORTUGAL_REGIONS: readonly RegionGroup[] = [
           { name: "Palmela", colours: ["red", "white"], defaultColour: "red" },
           {
             name: "Moscatel de Setúbal",
-            wines: {
-              fortified: { styleId: "rutherglen-muscat", grapes: ["Muscat of Alexandria"] },
-            },
+            wines: { fortified: { styleId: "aged-moscatel", grapes: ["Muscat of Alexandria"] } },
           },
         ],
       },
@@ -196,7 +194,7 @@ export const PORTUGAL_REGIONS: readonly RegionGroup[] = [
       {
         name: "Azores",
         aliases: ["Açores"],
-        wines: { white: { styleId: "etna-bianco", oneOf: ["Arinto", "Verdelho"] } },
+        wines: { white: { styleId: "mineral-white", oneOf: ["Arinto", "Verdelho"] } },
         subregions: [{ name: "Pico", isAmbiguousName: true }],
       },
     ],

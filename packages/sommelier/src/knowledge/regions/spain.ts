@@ -65,7 +65,7 @@ export const SPAIN_REGIONS: readonly RegionGroup[] = [
             name: "Toro",
             colours: ["red", "white"],
             defaultColour: "red",
-            wines: { red: { styleId: "ribera-del-duero", grapes: ["Tempranillo"] } },
+            wines: { red: { styleId: "toro", grapes: ["Tempranillo"] } },
             description: "Old bush vines and fierce sun make Spain's most powerful Tempranillo.",
           },
           {
@@ -86,12 +86,12 @@ export const SPAIN_REGIONS: readonly RegionGroup[] = [
           "Cigales",
           "Arlanza",
           "Sardón de Duero",
-          { name: "Arribes", wines: { red: { styleId: "mencia", oneOf: ["Juan García"] } } },
+          { name: "Arribes", wines: { red: { styleId: "fragrant-red", oneOf: ["Juan García"] } } },
           {
             name: "Tierra de León",
             defaultColour: "red",
             wines: {
-              red: { styleId: "mencia", grapes: ["Prieto Picudo"] },
+              red: { styleId: "fragrant-red", grapes: ["Prieto Picudo"] },
               rose: { styleId: "rosado", grapes: ["Prieto Picudo"] },
             },
           },
@@ -138,7 +138,6 @@ export const SPAIN_REGIONS: readonly RegionGroup[] = [
           {
             name: "Valdeorras",
             colours: ["white", "red"],
-            defaultColour: "white",
             wines: { white: { styleId: "godello", grapes: ["Godello"] } },
             description: "This slate valley rescued Godello and makes its best wines.",
           },
@@ -346,7 +345,7 @@ export const SPAIN_REGIONS: readonly RegionGroup[] = [
           },
           {
             name: "Almansa",
-            wines: { red: { styleId: "monastrell", oneOf: ["Alicante Bouschet", "Mourvèdre"] } },
+            wines: { red: { styleId: "monastrell", oneOf: ["Mourvèdre", "Alicante Bouschet"] } },
           },
           { name: "Méntrida", wines: { red: { styleId: "grenache", grapes: ["Grenache"] } } },
           "Uclés",
@@ -383,7 +382,7 @@ export const SPAIN_REGIONS: readonly RegionGroup[] = [
           {
             name: "Jerez",
             aliases: ["Sherry", "Jerez-Xérès-Sherry", "Xérès", "Jerez de la Frontera"],
-            wines: { fortified: { styleId: "amontillado", grapes: ["Palomino"] } },
+            wines: { fortified: { styleId: "sherry", grapes: ["Palomino"] } },
             description:
               "The chalky land around Jerez makes Sherry, from bone-dry Fino to syrupy Pedro Ximénez, blended across years in a solera.",
             subregions: [
@@ -399,7 +398,7 @@ export const SPAIN_REGIONS: readonly RegionGroup[] = [
           {
             name: "Montilla-Moriles",
             aliases: ["Montilla"],
-            wines: { fortified: { styleId: "amontillado", grapes: ["Pedro Ximénez"] } },
+            wines: { fortified: { styleId: "sherry", grapes: ["Pedro Ximénez"] } },
             description: "This hot area near Córdoba makes Sherry-like wines from Pedro Ximénez.",
           },
           {

@@ -7,7 +7,6 @@ export const UNITED_KINGDOM_REGIONS: readonly RegionGroup[] = [
       {
         name: "England",
         aliases: ["English"],
-        defaultColour: "sparkling",
         wines: {
           sparkling: {
             styleId: "english-sparkling",
@@ -23,19 +22,35 @@ export const UNITED_KINGDOM_REGIONS: readonly RegionGroup[] = [
           {
             name: "Sussex",
             aliases: ["West Sussex", "East Sussex"],
+            colours: ["sparkling", "white", "red", "rose"],
+            defaultColour: "sparkling",
             description:
               "The South Downs are home to many of England's leading sparkling wine estates.",
           },
           {
             name: "Kent",
+            colours: ["sparkling", "white", "red", "rose"],
+            defaultColour: "sparkling",
             description: "England's sunny south-east corner has more vines than any other county.",
           },
-          "Hampshire",
-          "Surrey",
-          "Dorset",
-          { name: "Essex", colours: ["sparkling", "white", "red", "rose"] },
-          { name: "Cornwall", colours: ["sparkling", "white", "red", "rose"] },
-          { name: "Devon", colours: ["sparkling", "white", "red", "rose"] },
+          {
+            name: "Hampshire",
+            colours: ["sparkling", "white", "red", "rose"],
+            defaultColour: "sparkling",
+          },
+          {
+            name: "Surrey",
+            colours: ["sparkling", "white", "red", "rose"],
+            defaultColour: "sparkling",
+          },
+          {
+            name: "Dorset",
+            colours: ["sparkling", "white", "red", "rose"],
+            defaultColour: "sparkling",
+          },
+          "Essex",
+          "Cornwall",
+          "Devon",
         ],
       },
       {

@@ -17,6 +17,7 @@ export const ROSE_STYLES: readonly WineStyle[] = [
     flavours: ["red-fruit", "citrus"],
     aromas: ["strawberry", "raspberry", "watermelon", "citrus", "rose", "peach"],
     ageing: { standard: [0, 2, REASONS.rose] },
+    nonVintageYears: 1,
     servingCelsius: [8, 10],
     decantMinutes: 0,
     priceBandEur: [7, 15],
