@@ -123,7 +123,6 @@ function evaluateIdentification(): object[] {
     .map(({ row, identity }) => ({
       actual: identity.colour,
       expected: getExpectedColour(row),
-      source: identity.styleSource,
     }));
   const countryComparisons = results.map(({ row, identity }) => ({
     actual: identity.country,
@@ -131,10 +130,6 @@ function evaluateIdentification(): object[] {
   }));
   return [
     summarizeComparisons("colour", colourComparisons),
-    summarizeComparisons(
-      "colour, style from the producer",
-      colourComparisons.filter(({ source }) => source === "producer"),
-    ),
     summarizeComparisons("country", countryComparisons),
   ];
 }

@@ -55,8 +55,8 @@ function isUnknownWord(
   mentions: readonly VocabularyMention[],
 ): boolean {
   const token = tokens[index];
-  if (token === undefined || /\d/.test(token)) return false;
-  return !mentions.some(({ start, end }) => start <= index && index < end);
+  const isMentioned = mentions.some(({ start, end }) => start <= index && index < end);
+  return token !== undefined && !isMentioned && !/\d/.test(token);
 }
 
 /**

@@ -55,7 +55,7 @@ const getRegionCandidates = createLazyGetter(() => {
   return createCandidates([...describedRegions, ...otherRegions], listNames);
 });
 
-/** Primary names precede synonyms, and grapes that more regions use come first. */
+/** Grapes that more regions use come first. Synonyms without a style of their own come last. */
 const getGrapeCandidates = createLazyGetter(() => {
   const usageCounts = new Map<string, number>();
   for (const { grapes } of REGIONS.flatMap((region) => Object.values(region.wines))) {
@@ -65,7 +65,7 @@ const getGrapeCandidates = createLazyGetter(() => {
     (left, right) => (usageCounts.get(right.name) ?? 0) - (usageCounts.get(left.name) ?? 0),
   );
   const names = [
-    ...rankedGrapes.map((grape) => grape.name),
+    ...rankedGrapes.flatMap((grape) => [grape.name, ...Object.keys(grape.synonymStyleIds ?? {})]),
     ...rankedGrapes.flatMap((grape) => grape.synonyms),
   ];
   return createCandidates(names, (name) => [name]);
