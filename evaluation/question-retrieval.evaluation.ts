@@ -2,13 +2,12 @@
  * Measures answerGeneralQuestion on the model-labelled questions in evaluation/questions.
  * Set SHOW_MISMATCHES=1 to list every question with an unexpected result.
  */
-import { readFileSync } from "node:fs";
-import path from "node:path";
-
 import {
   answerGeneralQuestion,
   type GeneralAnswer,
 } from "@corkwell/sommelier/questions/answer-general-question";
+import { printTable, summarizeDurations } from "../benchmarks/support/measure";
+import { readJsonLines } from "./support/json-lines";
 
 interface QuestionRow {
   question: string;
@@ -17,13 +16,6 @@ interface QuestionRow {
 }
 
 type Outcome = "correct" | "unknownWithExpectedTopic" | "unknown" | "wrongAnswer";
-
-function readRows(datasetName: string): QuestionRow[] {
-  return readFileSync(path.join(import.meta.dirname, "questions", `${datasetName}.jsonl`), "utf8")
-    .trim()
-    .split("\n")
-    .map((line) => JSON.parse(line) as QuestionRow);
-}
 
 function classifyAnswer(answer: GeneralAnswer, expectedTopics: string[]): Outcome {
   if (answer.kind === "answer")
@@ -35,10 +27,13 @@ function classifyAnswer(answer: GeneralAnswer, expectedTopics: string[]): Outcom
 }
 
 function evaluateDataset(datasetName: string): Record<string, string | number> {
-  const rows = readRows(datasetName);
+  const rows = readJsonLines<QuestionRow>(import.meta.dirname, "questions", `${datasetName}.jsonl`);
   const outcomeCounts = { correct: 0, unknownWithExpectedTopic: 0, unknown: 0, wrongAnswer: 0 };
+  const durationsMs: number[] = [];
   for (const { question, expectedTopics } of rows) {
+    const startTime = performance.now();
     const answer = answerGeneralQuestion(question);
+    durationsMs.push(performance.now() - startTime);
     const outcome = classifyAnswer(answer, expectedTopics);
     outcomeCounts[outcome] += 1;
     if (process.env.SHOW_MISMATCHES && outcome !== "correct") {
@@ -46,7 +41,12 @@ function evaluateDataset(datasetName: string): Record<string, string | number> {
       console.log(`${datasetName}, ${outcome}: ${question} -> ${topic}`);
     }
   }
-  return { datasetName, rowCount: rows.length, ...outcomeCounts };
+  return {
+    datasetName,
+    rowCount: rows.length,
+    ...outcomeCounts,
+    ...summarizeDurations(durationsMs),
+  };
 }
 
-console.table(["tuning", "out-of-scope", "holdout"].map(evaluateDataset));
+printTable("Question retrieval", ["tuning", "out-of-scope", "holdout"].map(evaluateDataset));

@@ -9,12 +9,18 @@ export type GeneralAnswer =
   | { kind: "answer"; text: string; confidence: number; topic: string }
   | { kind: "unknown"; nearTopics: string[] };
 
-/** Applies to the best score plus its margin. Calibrated on evaluation/questions. */
-const MIN_ANSWER_SCORE = 0.485;
-const MARGIN_WEIGHT = 0.7;
+// Thresholds and weights of the decision score, calibrated on evaluation/questions.
+const MIN_ANSWER_SCORE = 0.53;
+const MIN_UNTITLED_ANSWER_SCORE = 0.62;
+const MARGIN_WEIGHT = 0.8;
 const MAX_MARGIN = 0.15;
-const MIN_NEAR_TOPIC_SCORE = 0.33;
+const ALLOWANCE_PER_TERM = 0.009;
+const MAX_ALLOWANCE_TERM_COUNT = 12;
 const CONFIDENCE_SLOPE = 6;
+
+const MAX_TIE_MARGIN = 0.05;
+const MAX_WORD_COUNT = 180;
+const MIN_NEAR_TOPIC_SCORE = 0.3;
 const NEAR_TOPIC_COUNT = 3;
 
 /** Offered when no explanation is near the question. */
@@ -24,14 +30,13 @@ const DEFAULT_TOPICS = [
   "How should I store wine at home?",
 ];
 
-function createAnswer({ questions, answer }: Explanation, confidence: number): GeneralAnswer {
-  return { kind: "answer", text: answer, confidence, topic: questions[0] };
-}
-
-/** Adds the margin over the second candidate, since a near tie is often the wrong answer. */
-function calculateDecisionScore(candidates: RankedExplanation[]): number {
-  const [bestScore = 0, secondScore = 0] = candidates.map(({ score }) => score);
-  return bestScore + MARGIN_WEIGHT * Math.min(MAX_MARGIN, bestScore - secondScore);
+/** Raises `bestScore` for a clear `margin`, and for a long message, whose extra words lower it. */
+function calculateDecisionScore(bestScore: number, margin: number, termCount: number): number {
+  return (
+    bestScore +
+    MARGIN_WEIGHT * Math.min(margin, MAX_MARGIN) +
+    ALLOWANCE_PER_TERM * Math.min(termCount, MAX_ALLOWANCE_TERM_COUNT)
+  );
 }
 
 /** A logistic curve that is 0.5 at MIN_ANSWER_SCORE. */
@@ -47,17 +52,43 @@ function listNearTopics(candidates: RankedExplanation[]): string[] {
   return topics.length > 0 ? topics : DEFAULT_TOPICS;
 }
 
-/** Returns the explanation that answers `text`, or near topics when none matches well enough. */
+/** Names the question that is being answered, so that the user can see a mismatch. */
+function formatTitledAnswer({ questions, answer }: Explanation): string {
+  return `**${questions[0]}** ${answer}`;
+}
+
+function formatUncertainAnswer(explanation: Explanation, tiedExplanation?: Explanation): string {
+  const firstText = formatTitledAnswer(explanation);
+  if (!tiedExplanation) return firstText;
+  const combinedText = `${firstText}\n\n${formatTitledAnswer(tiedExplanation)}`;
+  return combinedText.split(/\s+/).length <= MAX_WORD_COUNT ? combinedText : firstText;
+}
+
+function createAnswer(explanation: Explanation, text: string, confidence: number): GeneralAnswer {
+  return { kind: "answer", text, confidence, topic: explanation.questions[0] };
+}
+
+/** Returns the markdown answer to `text`, or near topics when nothing matches well enough. */
 export function answerGeneralQuestion(text: string): GeneralAnswer {
   const exactMatch = getExplanationIndex().explanationsByPhrasing.get(normalizeText(text));
-  if (exactMatch) return createAnswer(exactMatch, 1);
+  if (exactMatch) return createAnswer(exactMatch, exactMatch.answer, 1);
 
   const query = parseQuery(text);
   const candidates = rankExplanations(query);
-  const [bestMatch] = candidates;
-  const score = calculateDecisionScore(candidates);
-  if (!bestMatch || score < MIN_ANSWER_SCORE || isOffTopic(query, bestMatch.entry)) {
+  const [bestMatch, secondMatch] = candidates;
+  if (!bestMatch) return { kind: "unknown", nearTopics: DEFAULT_TOPICS };
+
+  const margin = bestMatch.score - (secondMatch?.score ?? 0);
+  const score = calculateDecisionScore(bestMatch.score, margin, query.length);
+  if (score < MIN_ANSWER_SCORE || isOffTopic(query, bestMatch.entry)) {
     return { kind: "unknown", nearTopics: listNearTopics(candidates) };
   }
-  return createAnswer(bestMatch.entry.explanation, convertScoreToConfidence(score));
+
+  const { explanation } = bestMatch.entry;
+  const tiedExplanation = margin < MAX_TIE_MARGIN ? secondMatch?.entry.explanation : undefined;
+  const answerText =
+    tiedExplanation || score < MIN_UNTITLED_ANSWER_SCORE
+      ? formatUncertainAnswer(explanation, tiedExplanation)
+      : explanation.answer;
+  return createAnswer(explanation, answerText, convertScoreToConfidence(score));
 }
