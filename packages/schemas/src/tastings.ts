@@ -14,7 +14,20 @@ import {
   scoreSchema,
   timestampSchema,
   wineSummarySchema,
+  type WineSummary,
 } from "./common";
+
+/** Values of the fields that a flight wine omits or conceals. */
+export const EMPTY_WINE: WineSummary = {
+  name: "",
+  producer: "",
+  vintage: null,
+  region: "",
+  country: "",
+  colour: null,
+  grapes: [],
+  labelImageKey: null,
+};
 
 export const tastingStatusSchema = z.enum(["draft", "live", "ended"]);
 export type TastingStatus = z.infer<typeof tastingStatusSchema>;
@@ -99,7 +112,10 @@ export const newTastingSchema = tastingInputSchema.extend({
 export type NewTasting = z.infer<typeof newTastingSchema>;
 
 export const tastingCodeSchema = z.object({
-  code: createTextSchema(40).overwrite(normalizeJoinCode).length(TASTING_CODE_LENGTH),
+  code: createTextSchema(40)
+    .overwrite(normalizeJoinCode)
+    .length(TASTING_CODE_LENGTH)
+    .regex(/^[A-Z0-9]*$/, "Expected letters and digits"),
 });
 
 export const tastingInvitationsSchema = z.object({
@@ -129,13 +145,6 @@ export const tastingListItemSchema = tastingSchema
     wineOfNight: wineSummarySchema.extend({ groupAverage: z.number() }).nullable(),
   });
 export type TastingListItem = z.infer<typeof tastingListItemSchema>;
-
-export const tastingListQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{0,6}$/, "Expected the cursor of a previous page")
-    .optional(),
-});
 
 export const tastingListSchema = z.object({
   tastings: z.array(tastingListItemSchema).describe("Live, then upcoming, then past."),

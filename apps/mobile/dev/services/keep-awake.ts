@@ -1,5 +1,6 @@
 import type { KeepAwakeService } from "@/lib/device/keep-awake";
 
+/** The browser preview does not keep the screen on. */
 export function createDevKeepAwakeService(): KeepAwakeService {
-  return {};
+  return { acquireWakeLock: async () => {}, releaseWakeLock: async () => {} };
 }

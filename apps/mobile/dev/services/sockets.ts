@@ -1,5 +1,2 @@
-import type { SocketsService } from "@/lib/device/sockets";
-
-export function createDevSocketsService(): SocketsService {
-  return {};
-}
+// The browser has the same WebSocket API as React Native.
+export { createSocketsService as createDevSocketsService } from "../../src/lib/device/sockets";

@@ -1,3 +1,3 @@
 export function createFakeKeepAwakeService() {
-  return {};
+  return { acquireWakeLock: jest.fn(async () => {}), releaseWakeLock: jest.fn(async () => {}) };
 }

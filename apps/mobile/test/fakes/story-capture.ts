@@ -1,3 +1,3 @@
 export function createFakeStoryCaptureService() {
-  return {};
+  return { captureView: jest.fn(async () => "file:///cache/story.png") };
 }

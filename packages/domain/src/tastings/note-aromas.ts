@@ -1,5 +1,25 @@
 import { normalizeText } from "../text";
 
+/** Covers every colour and style, so it discloses nothing about a blind wine. */
+export const GENERIC_AROMAS = [
+  "citrus",
+  "apple",
+  "peach",
+  "red fruit",
+  "black fruit",
+  "floral",
+  "herbs",
+  "spice",
+  "oak",
+  "earth",
+  "mineral",
+  "honey",
+];
+
+export function formatAroma(aroma: string): string {
+  return aroma.charAt(0).toUpperCase() + aroma.slice(1);
+}
+
 /** Matches `aroma` as whole words, also in the plural with "s". */
 export function hasAroma(note: string, aroma: string): boolean {
   const paddedNote = ` ${normalizeText(note)} `;
@@ -22,9 +42,8 @@ export function toggleAroma(note: string, aroma: string): string {
       .trim();
   }
   const trimmedNote = note.replace(/[\s,]+$/, "");
-  const capitalizedAroma = aroma.charAt(0).toUpperCase() + aroma.slice(1);
-  if (trimmedNote === "") return capitalizedAroma;
-  if (/[.!?]$/.test(trimmedNote)) return `${trimmedNote}\n${capitalizedAroma}`;
+  if (trimmedNote === "") return formatAroma(aroma);
+  if (/[.!?]$/.test(trimmedNote)) return `${trimmedNote}\n${formatAroma(aroma)}`;
   return `${trimmedNote}, ${aroma.toLowerCase()}`;
 }
 

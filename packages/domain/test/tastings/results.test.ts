@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { findMostDivisiveWine, getScoreTrends, rankPalates } from "../../src/tastings/insights";
 import { createRecapSummary } from "../../src/tastings/recap-summary";
 import { getAverageScore } from "../../src/tastings/scores";
+import { disambiguateWineNames } from "../../src/tastings/wine-names";
 import { findFavouriteWine, findWineOfNight } from "../../src/tastings/wine-of-night";
 
 function createWine(name, myScore, otherScores = [], missed = false) {
@@ -114,6 +115,24 @@ describe("getScoreTrends", () => {
     expect(getScoreTrends(scoredNames, 2)).toEqual([
       { name: "Nebbiolo", averageScore: 4.5, wineCount: 2 },
       { name: "Barbera", averageScore: 3.5, wineCount: 2 },
+    ]);
+  });
+});
+
+describe("disambiguateWineNames", () => {
+  it("prefixes a repeated name with its unique producer, or else its vintage", () => {
+    const flight = [
+      { name: "Gavi", producer: "La Scolca", vintage: 2023 },
+      { name: "Barolo", producer: "Vajra", vintage: 2016 },
+      { name: "Barolo", producer: "Vietti", vintage: 2016 },
+      { name: "Barolo", producer: "Vietti", vintage: 2019 },
+    ];
+
+    expect(disambiguateWineNames(flight).map(({ name }) => name)).toEqual([
+      "Gavi",
+      "Vajra Barolo",
+      "2016 Barolo",
+      "2019 Barolo",
     ]);
   });
 });

@@ -13,6 +13,7 @@ export async function createTastingTables(database: Kysely<unknown>): Promise<vo
       status text not null default 'draft',
       blind boolean not null,
       starts_at timestamptz not null,
+      wine_count integer not null default 0,
       current_wine_order integer not null default 0,
       sequence integer not null default 0,
       ended_at timestamptz,

@@ -18,6 +18,7 @@ export interface TastingTables {
     status: Generated<TastingStatus>;
     blind: boolean;
     startsAt: Date;
+    wineCount: Generated<number>;
     currentWineOrder: Generated<number>;
     /** Sequence number of the latest event. */
     sequence: Generated<number>;

@@ -11,6 +11,7 @@ export const RETRY_DELAY_MS = 2_000;
 const RETRYABLE_ERROR_CODES = ["rate_limited", "database_unavailable", "internal_error"];
 
 type WithoutEventId<Command> = Command extends unknown ? Omit<Command, "eventId"> : never;
+export type RoomCommandInput = WithoutEventId<RoomCommand>;
 type SequencedMessage = Extract<ServerMessage, { sequence: number }>;
 type ErrorMessage = Extract<ServerMessage, { type: "error" }>;
 
@@ -99,7 +100,7 @@ export class RoomClient {
   }
 
   /** Resolves when the command is queued on disk, not when the server has acknowledged it. */
-  async submitCommand(command: WithoutEventId<RoomCommand>): Promise<void> {
+  async submitCommand(command: RoomCommandInput): Promise<void> {
     await this.queueLoaded;
     const persisted = this.queue.add({ ...command, eventId: this.options.createEventId() });
     this.handleQueueChange();

@@ -1,0 +1,170 @@
+import sharp from "sharp";
+import { uploadImage } from "../../apps/backend/dev/media-client";
+import { joinRoomSocket } from "../../apps/backend/dev/room-socket";
+import { captureScreen } from "../support/capture-screen";
+import { BACKEND_URL, expect, signUpUser, test } from "../support/fixtures";
+import { addTypedWine, createLiveTasting, setScore } from "../support/tasting-steps";
+
+const LONG_WINE = {
+  producer: "Weingut Reichsgraf von Kesselstatt",
+  name: "Piesporter Goldtröpfchen Riesling Trockenbeerenauslese Fuder 10",
+  vintage: 2018,
+};
+const LABEL_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200" text-anchor="middle" font-family="serif">
+  <rect width="900" height="1200" fill="#5b4632"/><rect x="110" width="680" height="1200" fill="#17281a"/>
+  <rect x="130" y="220" width="640" height="780" fill="#efe6cf"/><circle cx="450" cy="420" r="90" fill="#a8842c"/>
+  <text x="450" y="660" font-size="76">Kesselstatt</text><text x="450" y="780" font-size="56">Riesling 2018</text>
+</svg>`;
+
+async function captureWhenVisible(page, text, name) {
+  const locator = page.getByText(text).filter({ visible: true }).first();
+  await expect(locator).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function captureSection(page, heading, name) {
+  await page
+    .getByRole("heading", { name: heading })
+    .evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, name);
+}
+
+function pressButton(page, name) {
+  return page.getByRole("button", { name }).click();
+}
+
+test("list and form", async ({ client, demoClient, openApp }) => {
+  await captureWhenVisible(await openApp(client, "/tastings"), "Taste together", "tastings-empty");
+  const page = await openApp(demoClient, "/tastings");
+  await captureWhenVisible(page, "Go to the table", "tastings");
+  await captureSection(page, "Past", "tastings-past");
+
+  await pressButton(page, "Host a tasting");
+  await pressButton(page, "Create tasting");
+  await captureWhenVisible(page, "Give your tasting a name.", "tasting-form-errors");
+  await page.getByLabel("Tasting name").fill("Old world reds");
+  for (const name of [/Barolo Castiglione/, /Viña Ardanza/]) {
+    await pressButton(page, "From cellar");
+    await page.getByRole("dialog").getByPlaceholder("Search your cellar").fill(name.source);
+    await page.getByRole("dialog").getByRole("button", { name }).click();
+  }
+  await addTypedWine(page, "Chinon", "2021");
+  await page.getByLabel("Reorder Chinon").dragTo(page.getByLabel("Reorder Barolo"), { steps: 10 });
+  await expect(page.getByText("Wine 2 · Vietti")).toBeVisible();
+  await captureScreen(page, "tasting-form");
+  await pressButton(page, "Edit Chinon");
+  await captureWhenVisible(page, "Edit wine", "tasting-wine-sheet");
+  await pressButton(page, "Dismiss");
+  await pressButton(page, "Label photo");
+  await captureWhenVisible(page, "Add from a label", "tasting-photo-sheet");
+  await pressButton(page, "Dismiss");
+  await pressButton(page, /^Time/);
+  await captureWhenVisible(page, "Tasting time", "tasting-time");
+  await pressButton(page, "Done");
+  await pressButton(page, /^Date/);
+  await captureWhenVisible(page, "Tasting date", "tasting-date");
+});
+
+test("join and lobby", async ({ demoClient, openApp }) => {
+  const page = await openApp(demoClient, "/tastings/join");
+  await page.getByLabel("Tasting code").fill("k7m4");
+  await captureScreen(page, "tasting-join");
+  await page.getByRole("tab", { name: "Scan a QR" }).click();
+  await captureScreen(page, "tasting-join-qr");
+
+  await page.goto("/tastings");
+  await pressButton(page, /Champagne or not/);
+  await captureWhenVisible(page, "Imperial Brut 2018", "tasting-lobby");
+  await pressButton(page, /^Invite$/);
+  await captureWhenVisible(page, "Household and friends", "tasting-invite");
+  await pressButton(page, "Dismiss");
+  await pressButton(page, "Manage guests");
+  await captureWhenVisible(page, "Remove", "tasting-guests");
+  await page.goto(`${BACKEND_URL}/tastings/link?code=K7M4QX`);
+  await captureScreen(page, "tasting-link");
+});
+
+test("live room", async ({ demoClient, openApp }) => {
+  const page = await openApp(demoClient, "/tastings");
+  await pressButton(page, "Go to the table");
+  await captureWhenVisible(page, "4 of 5 have scored", "tasting-room");
+  await captureSection(page, "At the table", "tasting-room-flight");
+  await pressButton(page, /Bannockburn/);
+  await captureWhenVisible(page, "The table says", "tasting-room-earlier-wine");
+});
+
+test("blind room", async ({ client, openApp }) => {
+  const guest = await signUpUser({ displayName: "Priya" });
+  const tasting = await createLiveTasting(client, [guest], { blind: true });
+  const tastingWineId = tasting.currentWineId;
+  const page = await openApp(client, `/tastings/${tasting.id}`);
+  const guestPage = await openApp(guest, `/tastings/${tasting.id}`);
+  await captureWhenVisible(page, "What do I pour?", "tasting-room-blind");
+
+  const guestSocket = await joinRoomSocket(BACKEND_URL, guest, tasting.id);
+  await guestSocket.runCommand("score", { tastingWineId, score: 4 });
+  await guestSocket.runCommand("note", { tastingWineId, note: "Lemon and wet stones. Chablis?" });
+  guestSocket.socket.close();
+  await setScore(page, 3.5);
+  await pressButton(page, "Reveal wine");
+  await captureWhenVisible(page, "The table says", "tasting-room-revealed");
+
+  await guestPage.context().setOffline(true);
+  await captureWhenVisible(guestPage, /^Reconnecting/, "tasting-room-reconnecting");
+  await guestPage.context().setOffline(false);
+  await client.fetchBody("DELETE", `/tastings/${tasting.id}`);
+  await captureWhenVisible(guestPage, "Back to tastings", "tasting-room-cancelled");
+});
+
+test("recap and story card", async ({ demoClient, openApp }) => {
+  const page = await openApp(demoClient, "/tastings");
+  await pressButton(page, /Piedmont night/);
+  await captureWhenVisible(page, /^Closest to your palate/, "tasting-recap");
+  await captureSection(page, "Your night", "tasting-recap-notes");
+  await captureSection(page, "Insights", "tasting-recap-insights");
+  await pressButton(page, "Share story card");
+  await captureWhenVisible(page, "Midnight", "story");
+  await page.getByRole("radio", { name: "Blush" }).click();
+  await captureScreen(page, "story-blush");
+});
+
+test("recaps of a solo taster, a late guest and a tasting without scores", async ({
+  client,
+  openApp,
+}) => {
+  const { labelImageKey } = await uploadImage(
+    client,
+    await sharp(Buffer.from(LABEL_SVG)).jpeg().toBuffer(),
+  );
+  const wines = [
+    { ...LONG_WINE, labelImageKey },
+    { name: "Sauternes", vintage: 2015 },
+  ];
+  const lateGuest = await signUpUser({ displayName: "Tom" });
+  async function playTasting(score, guest?) {
+    const tasting = await createLiveTasting(client, [], { name: "Sweet endings", wines });
+    const hostSocket = await joinRoomSocket(BACKEND_URL, client, tasting.id);
+    await hostSocket.runCommand("next", { tastingWineId: tasting.currentWineId });
+    await guest?.fetchBody("POST", "/tastings/join", { code: tasting.code });
+    for (const { id } of score ? tasting.wines : [])
+      await hostSocket.runCommand("score", { tastingWineId: id, score });
+    await hostSocket.runCommand("end");
+    hostSocket.socket.close();
+    return `/tastings/${tasting.id}/recap`;
+  }
+
+  const guestPage = await openApp(lateGuest, await playTasting(4, lateGuest));
+  await captureWhenVisible(guestPage, "Your night", "tasting-recap-late-guest");
+  await captureSection(guestPage, "Insights", "tasting-recap-glass");
+
+  await client.purchasePlan("sommelier");
+  const page = await openApp(client, await playTasting(null));
+  await captureWhenVisible(page, "Your night", "tasting-recap-no-scores");
+  await page.goto(await playTasting(4.5));
+  await captureWhenVisible(page, "Your grapes", "tasting-recap-solo");
+  await captureSection(page, "Insights", "tasting-recap-sommelier");
+  await pressButton(page, "Share story card");
+  await page.getByRole("radio", { name: "Midnight" }).click();
+  await expect(page.getByRole("button", { name: "Share", exact: true })).toBeEnabled();
+  await captureScreen(page, "story-photo");
+});
