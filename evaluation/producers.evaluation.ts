@@ -2,10 +2,6 @@
  * Checks the spelling and existence of PRODUCERS and CATALOG_WINES against the LWIN database.
  * Set SHOW_MISMATCHES=1 to list every entry that needs a review.
  */
-import { readFileSync } from "node:fs";
-import path from "node:path";
-import { gunzipSync } from "node:zlib";
-
 import { tokenizeText } from "@corkwell/domain/text";
 import { CATALOG_WINES } from "@corkwell/sommelier/knowledge/catalog/index";
 import type { CatalogWine } from "@corkwell/sommelier/knowledge/catalog/types";
@@ -13,14 +9,8 @@ import { PRODUCERS } from "@corkwell/sommelier/knowledge/producers/index";
 import type { Producer } from "@corkwell/sommelier/knowledge/types";
 import { findCountry } from "@corkwell/sommelier/wine/lookup";
 import { closest } from "fastest-levenshtein";
-import Papa from "papaparse";
 
-interface ReferenceRow {
-  DISPLAY_NAME: string;
-  PRODUCER_NAME: string;
-  COUNTRY: string;
-  REGION: string;
-}
+import { readReferenceCsv, type LwinRow } from "./support/reference-data";
 
 /** Titles, company suffixes and particles, which LWIN omits inconsistently. */
 const IGNORED_NAME_TOKENS = new Set(
@@ -46,20 +36,14 @@ function getNameKey(name: string): string {
   return tokenizeName(name).join("");
 }
 
-function readReferenceRows(dataDirectory: string): ReferenceRow[] {
-  const compressedCsv = readFileSync(path.join(dataDirectory, "reference", "lwin.csv.gz"));
-  const csvText = gunzipSync(compressedCsv).toString("utf8");
-  return Papa.parse<ReferenceRow>(csvText, { header: true, skipEmptyLines: true }).data;
-}
-
 function indexRows(
-  rows: readonly ReferenceRow[],
-  getKeys: (row: ReferenceRow) => string[],
-): Map<string, Set<ReferenceRow>> {
-  const rowsByKey = new Map<string, Set<ReferenceRow>>();
+  rows: readonly LwinRow[],
+  getKeys: (row: LwinRow) => string[],
+): Map<string, Set<LwinRow>> {
+  const rowsByKey = new Map<string, Set<LwinRow>>();
   for (const row of rows) {
     for (const key of getKeys(row)) {
-      rowsByKey.set(key, (rowsByKey.get(key) ?? new Set<ReferenceRow>()).add(row));
+      rowsByKey.set(key, (rowsByKey.get(key) ?? new Set<LwinRow>()).add(row));
     }
   }
   return rowsByKey;
@@ -68,22 +52,22 @@ function indexRows(
 const dataDirectory = process.argv[2];
 if (!dataDirectory) throw new Error("Missing argument: the directory that contains reference/");
 
-const referenceRows = readReferenceRows(dataDirectory);
+const referenceRows = readReferenceCsv<LwinRow>(dataDirectory, "lwin.csv.gz");
 const rowsByProducerKey = indexRows(referenceRows, (row) => [getNameKey(row.PRODUCER_NAME)]);
 const rowsByToken = indexRows(referenceRows, (row) =>
   tokenizeName(`${row.DISPLAY_NAME} ${row.REGION}`),
 );
 
-function findRowsWithTokens(tokens: readonly string[]): ReferenceRow[] {
+function findRowsWithTokens(tokens: readonly string[]): LwinRow[] {
   const [smallestSet = [], ...otherSets] = tokens
-    .map((token) => rowsByToken.get(token) ?? new Set<ReferenceRow>())
+    .map((token) => rowsByToken.get(token) ?? new Set<LwinRow>())
     .sort((left, right) => left.size - right.size);
   return [...smallestSet].filter((row) => otherSets.every((rowSet) => rowSet.has(row)));
 }
 
 function classifyProducer(producer: Producer): string {
   const names = [producer.name, ...producer.aliases];
-  const hasSameCountry = (row: ReferenceRow): boolean =>
+  const hasSameCountry = (row: LwinRow): boolean =>
     producer.country === "" || findCountry(row.COUNTRY) === producer.country;
   const producerRows = names.flatMap((name) => [
     ...(rowsByProducerKey.get(getNameKey(name)) ?? []),
