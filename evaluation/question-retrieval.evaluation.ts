@@ -15,11 +15,13 @@ interface QuestionRow {
   expectedTopics: string[];
 }
 
-type Outcome = "correct" | "unknownWithExpectedTopic" | "unknown" | "wrongAnswer";
+type Outcome = "correct" | "unknownWithExpectedTopic" | "unknown" | "wrongTitled" | "wrongUntitled";
 
 function classifyAnswer(answer: GeneralAnswer, expectedTopics: string[]): Outcome {
-  if (answer.kind === "answer")
-    return expectedTopics.includes(answer.topic) ? "correct" : "wrongAnswer";
+  if (answer.kind === "answer") {
+    if (expectedTopics.includes(answer.topic)) return "correct";
+    return answer.text.includes(answer.topic) ? "wrongTitled" : "wrongUntitled";
+  }
   if (expectedTopics.length === 0) return "correct";
   return answer.nearTopics.some((topic) => expectedTopics.includes(topic))
     ? "unknownWithExpectedTopic"
@@ -28,7 +30,13 @@ function classifyAnswer(answer: GeneralAnswer, expectedTopics: string[]): Outcom
 
 function evaluateDataset(datasetName: string): Record<string, string | number> {
   const rows = readJsonLines<QuestionRow>(import.meta.dirname, "questions", `${datasetName}.jsonl`);
-  const outcomeCounts = { correct: 0, unknownWithExpectedTopic: 0, unknown: 0, wrongAnswer: 0 };
+  const outcomeCounts = {
+    correct: 0,
+    unknownWithExpectedTopic: 0,
+    unknown: 0,
+    wrongTitled: 0,
+    wrongUntitled: 0,
+  };
   const durationsMs: number[] = [];
   for (const { question, expectedTopics } of rows) {
     const startTime = performance.now();

@@ -10,11 +10,10 @@ export type GeneralAnswer =
   | { kind: "unknown"; nearTopics: string[] };
 
 // Thresholds and weights of the decision score, calibrated on evaluation/questions.
-const MIN_ANSWER_SCORE = 0.53;
-const MIN_UNTITLED_ANSWER_SCORE = 0.62;
-const MARGIN_WEIGHT = 0.8;
+const MIN_ANSWER_SCORE = 0.55;
+const MIN_UNTITLED_ANSWER_SCORE = 0.7;
 const MAX_MARGIN = 0.15;
-const ALLOWANCE_PER_TERM = 0.009;
+const ALLOWANCE_PER_TERM = 0.008;
 const MAX_ALLOWANCE_TERM_COUNT = 12;
 const CONFIDENCE_SLOPE = 6;
 
@@ -34,7 +33,7 @@ const DEFAULT_TOPICS = [
 function calculateDecisionScore(bestScore: number, margin: number, termCount: number): number {
   return (
     bestScore +
-    MARGIN_WEIGHT * Math.min(margin, MAX_MARGIN) +
+    Math.min(margin, MAX_MARGIN) +
     ALLOWANCE_PER_TERM * Math.min(termCount, MAX_ALLOWANCE_TERM_COUNT)
   );
 }

@@ -4,7 +4,7 @@ import {
   WINE_CONTEXT_WORDS,
 } from "../knowledge/explanations/search-vocabulary";
 import type { IndexedExplanation } from "./explanation-index";
-import { isGenericTerm, type QueryTerm } from "./parse-query";
+import { isSpecificTerm, type QueryTerm } from "./parse-query";
 import { measureCoverage } from "./rank-explanations";
 import { extractTerms } from "./search-terms";
 
@@ -36,7 +36,7 @@ export function isOffTopic(query: QueryTerm[], entry: IndexedExplanation): boole
   if (query.some(({ term }) => otherDrinkTerms.has(term) && !entry.questionTerms.has(term)))
     return true;
   if (containsDefinedTerm(query, entry)) return false;
-  const specificTerms = query.filter(({ term }) => !isGenericTerm(term));
+  const specificTerms = query.filter(({ term }) => isSpecificTerm(term));
   return (
     !specificTerms.some(({ term }) => isSubjectTerm(term, entry)) ||
     measureCoverage(specificTerms, entry.termCounts) < MIN_COVERAGE_WITHOUT_WINE_CONTEXT

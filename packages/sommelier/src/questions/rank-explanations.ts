@@ -3,7 +3,6 @@ import { getTermWeight, type QueryTerm } from "./parse-query";
 
 export interface RankedExplanation {
   entry: IndexedExplanation;
-  /** From 0 to 1. */
   score: number;
 }
 
@@ -23,6 +22,13 @@ const FEATURE_WEIGHTS = {
   bestPhrasing: 0.18,
   meanPhrasing: 0.24,
 };
+
+/**
+ * Rewards a query that nearly repeats one phrasing. A short one ("what is a tannin") matches too
+ * little weight to stand out by the other features.
+ */
+const REPEATED_PHRASING_BONUS = 0.14;
+const REPEATED_PHRASING_EXPONENT = 2;
 
 function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -64,16 +70,17 @@ function comparePhrasing(
   query: QueryTerm[],
   termCredits: Map<string, number>,
   phrasing: string[],
-): { similarity: number; evidence: number } {
+): { similarity: number; evidence: number; overlap: number } {
   const matchedWeight = sumValues(
     phrasing.map((term) => getTermWeight(term) * (termCredits.get(term) ?? 0)),
   );
-  if (matchedWeight === 0) return { similarity: 0, evidence: 0 };
+  if (matchedWeight === 0) return { similarity: 0, evidence: 0, overlap: 0 };
   const phrasingCoverage = matchedWeight / sumValues(phrasing.map(getTermWeight));
   const queryCoverage = measureCoverage(query, new Set(phrasing));
   return {
     // A geometric mean that favours phrasingCoverage, since real questions carry extra words.
     similarity: phrasingCoverage ** 0.75 * queryCoverage ** 0.25,
+    overlap: phrasingCoverage * queryCoverage,
     evidence: phrasingCoverage * saturateAmount(matchedWeight, MIDPOINTS.phrasingWeight),
   };
 }
@@ -113,13 +120,15 @@ export function rankExplanations(query: QueryTerm[]): RankedExplanation[] {
       const meanSimilarity =
         sumValues(matches.map(({ similarity }) => similarity)) / matches.length;
       const matchedWeight = sumMatchedWeight(query, entry.termCounts);
+      const bestOverlap = Math.max(...matches.map(({ overlap }) => overlap));
       const score =
         FEATURE_WEIGHTS.fullTextScore * fullTextScore +
         FEATURE_WEIGHTS.questionCoverage * measureCoverage(query, entry.questionTerms) +
         FEATURE_WEIGHTS.termFrequency * measureTermFrequency(query, entry) +
         FEATURE_WEIGHTS.matchedWeight * saturateAmount(matchedWeight, MIDPOINTS.matchedWeight) +
         FEATURE_WEIGHTS.bestPhrasing * Math.max(...matches.map(({ evidence }) => evidence)) +
-        FEATURE_WEIGHTS.meanPhrasing * meanSimilarity;
+        FEATURE_WEIGHTS.meanPhrasing * meanSimilarity +
+        REPEATED_PHRASING_BONUS * bestOverlap ** REPEATED_PHRASING_EXPONENT;
       return { entry, score };
     })
     .sort((first, second) => second.score - first.score);

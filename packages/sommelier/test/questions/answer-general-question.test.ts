@@ -68,6 +68,22 @@ describe("answerGeneralQuestion", () => {
     expect(answerGeneralQuestion(question).kind).toBe("unknown");
   });
 
+  test("omits the topic title from a close match", () => {
+    expect(answerGeneralQuestion("ok so what actually is a tannin").text).toMatch(/^Tannins are/);
+  });
+
+  test("starts an uncertain answer with its topic title", () => {
+    const { text, topic } = answerGeneralQuestion(
+      "this bottle weighs a ton, does that mean its good stuff",
+    );
+    expect(text.startsWith(`**${topic}** `)).toBe(true);
+  });
+
+  test("includes both answers of a near tie", () => {
+    const { text } = answerGeneralQuestion("what is a solera and what is a coravin");
+    expect(text.match(/\*\*What is a (solera|Coravin)/g)).toHaveLength(2);
+  });
+
   test("answers every topic title with its own explanation", () => {
     const answers = EXPLANATIONS.map(({ questions }) => answerGeneralQuestion(questions[0]).text);
     expect(answers).toEqual(EXPLANATIONS.map(({ answer }) => answer));

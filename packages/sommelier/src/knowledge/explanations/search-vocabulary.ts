@@ -41,6 +41,29 @@ export const GENERIC_WORDS = tokenizeText(`
   sure word term describe see every through around back cause reason worry check let night own pay
 `);
 
+/** Everyday words that set the scene. They weigh little in a query, matched or not. */
+export const BACKGROUND_WORDS = tokenizeText(`
+  accept admit agree allow appear appreciate argue arrive ask assume avoid believe bother care catch
+  complain consider convince decide disagree discover doubt dump embarrass end enjoy expect fail
+  feel fight figure follow hate hear hope ignore imagine insist invite joke judge laugh learn live
+  love manage meet mind miss move notice offer plan prefer pretend promise prove proof reach read
+  realise realize receive recommend remember roll run scare settle share show sit sleep sound speak
+  spot stare stick struggle suggest suppose surprise survive teach tend throw toss chuck bin wake
+  walk watch waste wish write able actual almost already amazing annoying anymore apart away
+  awkward barely casual certain complete complicated crazy decent easy easier enough entire
+  especially eventually exact fair fairly famous fancy far favourite favorite finally fine funny
+  general glad gorgeous half happy hard hardly honest important impossible interesting kind late
+  later likely lovely mad main nearly necessary nervous next nothing obvious odd ordinary overkill
+  particular personal plain possible pretentious proper properly quarter random regular rest
+  ridiculous serious several simple simply slightly somehow somewhat somewhere soon special
+  specific strange suddenly super total truly usual useful various whole wonderful yet myth hype science trashy bang hit
+  gimmick legit trick hack rule thumb opinion fact evidence benefit advantage downside issue
+  family parent mother father son daughter cousin buddy roommate flatmate folks lady man woman
+  adult birthday christmas xmas thanksgiving easter holiday vacation trip morning lunch tomorrow
+  week town city local online internet video article website forum tv house office job dollar
+  buck quid euro pound
+`);
+
 /** Words whose stem would collide with a word of a different meaning. */
 export const UNSTEMMED_WORDS = tokenizeText(`
   corked organic roses fining fined drying universal legs lees tears reserve reserva sparkly
@@ -81,7 +104,7 @@ export const SYNONYM_GROUPS = parseGroups(`
   peak, prime
   duration, how long, how many days, how many weeks, how many hours, how many years, how many minutes, how soon
   quantity, how many, how much, amount
-  inherit, inheritance, passed away, died, left me
+  inherit, inheritance, passed away, left me
   grandparent, grandad, granddad, grandpa, grandfather, grandma, grandmother, granny, nan
   value, valuable, valuation, appraise, appraisal, worth anything, worth money, worth any money
   fake, counterfeit, forgery, forged, fraud
@@ -107,7 +130,7 @@ export const SYNONYM_GROUPS = parseGroups(`
   bandaid, band aid, sticking plaster
   petrol, gasoline, kerosene, diesel, gas station
   cloudy, hazy, haze, murky, cloudiness
-  sediment, sludge, gunk, dregs, deposit, grit, gritty, silt, residue
+  sediment, sludge, gunk, dregs, grit, gritty, silt, residue
   leak, seep, ooze, seepage, leakage, weep
   crumble, crumbly, disintegrate, fell apart, falls apart
   break, broke, broken, snap
@@ -205,6 +228,8 @@ export const SYNONYM_GROUPS = parseGroups(`
   without, don t have, dont have, do not have, doesn t have, don t own, dont own, haven t got, have no
   bring, brought
   go, goes
+  year, yr, yrs
+  minute, min, mins
   use, used
   light, lighter, lightest
   vegetarian, veggie
@@ -235,7 +260,7 @@ export const RELATED_WORD_GROUPS = parseGroups(`
   hot, heat, warm, temperature
   fridge, winefridge, cooler
   cellar, basement, collection
-  sunlight, light, window
+  sunlight, light, window, windowsill
   spoil, ruin, bad, faulty, expire, fault
   ruin, harm, hurt, affect, bother
   safe, dangerous, sick, ok, drinkable
@@ -247,7 +272,7 @@ export const RELATED_WORD_GROUPS = parseGroups(`
   bitter, harsh, rough, astringent, sandpaper
   drying, dry, astringent
   oak, barrel, wood, cask
-  sediment, particle, flake, bits, piece, speck
+  sediment, deposit, grainy, particle, flake, bits, piece, speck
   price, expensive, spend, money, budget
   cheap, budget, value
   value, worth
