@@ -2,21 +2,15 @@ import { normalizeText } from "@corkwell/domain/text";
 import type { Explanation } from "../knowledge/explanations/types";
 import { getExplanationIndex } from "./explanation-index";
 import { isOffTopic } from "./is-off-topic";
+import { matchQuestion, MIN_ANSWER_SCORE, MIN_CERTAIN_SCORE } from "./match-question";
 import { parseQuery } from "./parse-query";
-import { rankExplanations, type RankedExplanation } from "./rank-explanations";
+import type { RankedExplanation } from "./rank-explanations";
 
 export type GeneralAnswer =
   | { kind: "answer"; text: string; confidence: number; topic: string }
   | { kind: "unknown"; nearTopics: string[] };
 
-// Thresholds and weights of the decision score, calibrated on evaluation/questions.
-const MIN_ANSWER_SCORE = 0.55;
-const MIN_UNTITLED_ANSWER_SCORE = 0.7;
-const MAX_MARGIN = 0.15;
-const ALLOWANCE_PER_TERM = 0.008;
-const MAX_ALLOWANCE_TERM_COUNT = 12;
 const CONFIDENCE_SLOPE = 6;
-
 const MAX_TIE_MARGIN = 0.05;
 const MAX_WORD_COUNT = 180;
 const MIN_NEAR_TOPIC_SCORE = 0.3;
@@ -28,15 +22,6 @@ const DEFAULT_TOPICS = [
   "What temperature should wine be served at?",
   "How should I store wine at home?",
 ];
-
-/** Raises `bestScore` for a clear `margin`, and for a long message, whose extra words lower it. */
-function calculateDecisionScore(bestScore: number, margin: number, termCount: number): number {
-  return (
-    bestScore +
-    Math.min(margin, MAX_MARGIN) +
-    ALLOWANCE_PER_TERM * Math.min(termCount, MAX_ALLOWANCE_TERM_COUNT)
-  );
-}
 
 /** A logistic curve that is 0.5 at MIN_ANSWER_SCORE. */
 function convertScoreToConfidence(score: number): number {
@@ -72,22 +57,21 @@ export function answerGeneralQuestion(text: string): GeneralAnswer {
   const exactMatch = getExplanationIndex().explanationsByPhrasing.get(normalizeText(text));
   if (exactMatch) return createAnswer(exactMatch, exactMatch.answer, 1);
 
-  const query = parseQuery(text);
-  const candidates = rankExplanations(query);
+  const { candidates, margin, decisionScore } = matchQuestion(text);
   const [bestMatch, secondMatch] = candidates;
-  if (!bestMatch) return { kind: "unknown", nearTopics: DEFAULT_TOPICS };
-
-  const margin = bestMatch.score - (secondMatch?.score ?? 0);
-  const score = calculateDecisionScore(bestMatch.score, margin, query.length);
-  if (score < MIN_ANSWER_SCORE || isOffTopic(query, bestMatch.entry)) {
+  if (
+    !bestMatch ||
+    decisionScore < MIN_ANSWER_SCORE ||
+    isOffTopic(parseQuery(text), bestMatch.entry)
+  ) {
     return { kind: "unknown", nearTopics: listNearTopics(candidates) };
   }
 
   const { explanation } = bestMatch.entry;
   const tiedExplanation = margin < MAX_TIE_MARGIN ? secondMatch?.entry.explanation : undefined;
   const answerText =
-    tiedExplanation || score < MIN_UNTITLED_ANSWER_SCORE
+    tiedExplanation || decisionScore < MIN_CERTAIN_SCORE
       ? formatUncertainAnswer(explanation, tiedExplanation)
       : explanation.answer;
-  return createAnswer(explanation, answerText, convertScoreToConfidence(score));
+  return createAnswer(explanation, answerText, convertScoreToConfidence(decisionScore));
 }
