@@ -16,9 +16,8 @@ export const MIN_CERTAIN_SCORE = 0.7;
 const MAX_MARGIN = 0.15;
 const ALLOWANCE_PER_TERM = 0.008;
 const MAX_ALLOWANCE_TERM_COUNT = 12;
-const CLAUSE_PENALTY = 0.1;
+const MIN_CLAUSE_SCORE = 0.65;
 const MAX_CLAUSE_COUNT = 4;
-const CLAUSE_CANDIDATE_COUNT = 2;
 
 const CLAUSE_SEPARATOR = /[.?!:;,]+\s|\s(?:and|but|so|-)\s/i;
 
@@ -36,22 +35,17 @@ function matchText(text: string): QuestionMatch {
   };
 }
 
-/**
- * Matches `text` as a whole. If that is inconclusive, one of its last clauses can decide for a
- * leading candidate of the whole text.
- */
+/** Matches `text` as a whole. If that is inconclusive, one clause can confirm the best candidate. */
 export function matchQuestion(text: string): QuestionMatch {
   const wholeMatch = matchText(text);
   const clauses = text.split(CLAUSE_SEPARATOR).slice(-MAX_CLAUSE_COUNT);
   if (wholeMatch.decisionScore >= MIN_ANSWER_SCORE || clauses.length === 1) return wholeMatch;
 
-  const leadingCandidates = wholeMatch.candidates.slice(0, CLAUSE_CANDIDATE_COUNT);
-  const [clauseMatch] = clauses
-    .map(matchText)
-    .filter(({ candidates }) =>
-      leadingCandidates.some(({ entry }) => entry === candidates[0]?.entry),
-    )
-    .filter(({ decisionScore }) => decisionScore - CLAUSE_PENALTY >= MIN_ANSWER_SCORE)
-    .sort((first, second) => second.decisionScore - first.decisionScore);
-  return clauseMatch ? { ...clauseMatch, decisionScore: MIN_ANSWER_SCORE } : wholeMatch;
+  const isConfirmed = clauses.some((clause) => {
+    const { candidates, decisionScore } = matchText(clause);
+    return (
+      decisionScore >= MIN_CLAUSE_SCORE && candidates[0]?.entry === wholeMatch.candidates[0]?.entry
+    );
+  });
+  return isConfirmed ? { ...wholeMatch, decisionScore: MIN_ANSWER_SCORE } : wholeMatch;
 }
