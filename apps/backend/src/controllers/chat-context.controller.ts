@@ -1,5 +1,7 @@
+import { convertCurrency } from "@corkwell/domain/money";
 import { createCellarWine } from "@corkwell/sommelier/chat/cellar-wine";
 import type { CellarWine, ChatContext, WineRating } from "@corkwell/sommelier/chat/types";
+import { scoreTasteMatch } from "@corkwell/sommelier/taste/score-taste-match";
 import { LRUCache } from "lru-cache";
 import { setImmediate } from "node:timers/promises";
 import type { Database } from "../database/connection";
@@ -7,6 +9,7 @@ import type { CoreServices } from "../services/core-services";
 import { serializeBottle } from "./bottles.controller";
 import { listPlaces } from "./places.controller";
 import type { Actor } from "./sessions.controller";
+import { getTasteProfile } from "./taste.controller";
 
 const MAX_CACHED_WINE_COUNT = 100_000;
 const MAX_RATING_COUNT = 1000;
@@ -87,10 +90,11 @@ export async function loadChatContext(
     .where("users.id", "=", userId)
     .where("households.id", "=", householdId)
     .executeTakeFirstOrThrow();
-  const [cellar, places, ratingsByWineKey] = await Promise.all([
+  const [cellar, places, ratingsByWineKey, profile] = await Promise.all([
     loadCellar(database, cellarCache, householdId, version),
     listPlaces(database, householdId),
     loadRatings(database, userId),
+    getTasteProfile(database, userId),
   ]);
   return {
     cellar,
@@ -98,8 +102,10 @@ export async function loadChatContext(
     ratingsByWineKey,
     currency,
     country,
-    budgetMax: null,
+    budgetMaxEur: profile?.budgetMax
+      ? convertCurrency(profile.budgetMax, profile.currency, "EUR")
+      : null,
     currentYear: clock.getNow().getUTCFullYear(),
-    scoreTaste: () => 50,
+    scoreTaste: (identity) => scoreTasteMatch(profile, identity).score,
   };
 }

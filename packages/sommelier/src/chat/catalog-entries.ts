@@ -1,9 +1,8 @@
 import { getWineKey } from "@corkwell/domain/wine";
 import { CATALOG_WINES } from "../knowledge/catalog";
 import type { CatalogWine } from "../knowledge/catalog/types";
-import type { StyledIdentity } from "../pairing/types";
-import { identifyWine } from "../wine/identify-wine";
-import { getStyle } from "../wine/lookup";
+import { hasStyle, type StyledIdentity } from "../pairing/types";
+import { identifyCatalogWine } from "../taste/catalog-identity";
 import { createSearchText } from "./cellar-wine";
 
 export interface CatalogEntry {
@@ -15,11 +14,12 @@ export interface CatalogEntry {
   priceEur: number;
 }
 
-export const CATALOG_ENTRIES: readonly CatalogEntry[] = CATALOG_WINES.map((wine) => {
-  const style = getStyle(wine.styleId);
+export const CATALOG_ENTRIES: readonly CatalogEntry[] = CATALOG_WINES.flatMap((wine) => {
+  const identity = identifyCatalogWine(wine);
+  if (!hasStyle(identity)) return [];
   return {
     wine,
-    identity: { ...identifyWine(wine), style, sweetness: style.sweetness },
+    identity,
     wineKey: getWineKey(wine),
     searchText: createSearchText(wine),
     priceEur: (wine.priceBandEur.min + wine.priceBandEur.max) / 2,

@@ -1,22 +1,24 @@
-import { answerGeneralQuestion, type GeneralAnswer } from "../questions/answer-general-question";
+import { answerGeneralQuestion } from "../questions/answer-general-question";
 import { findSafetyAnswer } from "../questions/find-safety-answer";
 import { answerCellarQuestion } from "./answers/cellar-questions";
 import { answerComparison } from "./answers/comparisons";
+import { createGeneralReply } from "./answers/general-questions";
 import { checkPairing, explainRecommendation } from "./answers/pairing-questions";
 import { answerSimilarWines, answerWineQuestion } from "./answers/wine-questions";
 import { parseMessage } from "./parsing/parse-message";
-import {
-  answerRecommendationRequest,
-  classifyRecommendationIntent,
-} from "./recommendations/recommendation-intent";
+import { answerRecommendationRequest } from "./recommendations/answer-request";
+import { classifyRecommendationIntent } from "./recommendations/recommendation-intent";
 import { renderReply, type MessageContent } from "./render-reply";
-import { answerSmallTalk, STARTER_PROMPTS } from "./small-talk";
+import { answerSmallTalk } from "./small-talk";
 import type { ChatContext, ChatState, Reply, Turn } from "./types";
 
 /** A general answer this confident is preferred to a request that is only possibly one. */
 const CLOSE_MATCH_CONFIDENCE = 0.7;
 /** A general answer this confident was written for the question, so it beats a composed one. */
 const EXACT_MATCH_CONFIDENCE = 0.9;
+
+/** Without a close general answer, a question about a bottle may have this many unknown words. */
+const MAX_UNEXPLAINED_ABOUT_BOTTLE = 1;
 
 /** In priority order. Each returns null unless it accounts for every word of the message. */
 const QUESTION_HANDLERS: readonly ((turn: Turn) => Reply | null)[] = [
@@ -36,20 +38,6 @@ export interface SommelierReply {
   isFixedWording: boolean;
 }
 
-function createGeneralReply(answer: GeneralAnswer): Reply {
-  if (answer.kind === "answer")
-    return { kind: "answer", paragraphs: [{ text: answer.text }], suggestions: [] };
-  const hasNearTopics = answer.nearTopics.length > 0;
-  const offer = hasNearTopics ? "Is one of these close?" : "Here is what I can help with.";
-  return {
-    kind: "unknown",
-    paragraphs: [
-      { text: `I don't know the answer to that, and I would rather not guess. ${offer}` },
-    ],
-    suggestions: hasNearTopics ? answer.nearTopics : STARTER_PROMPTS,
-  };
-}
-
 function findSpecificReply(turn: Turn): Reply | null {
   for (const handleQuestion of QUESTION_HANDLERS) {
     const reply = handleQuestion(turn);
@@ -58,9 +46,45 @@ function findSpecificReply(turn: Turn): Reply | null {
   return null;
 }
 
-function routeMessage(turn: Turn): Reply {
-  const { rawText } = turn.message;
-  const safetyAnswer = findSafetyAnswer(rawText);
+function isAboutKindOfWine({ stateChanges }: Reply): boolean {
+  return Boolean(stateChanges?.focusedWine && "subject" in stateChanges.focusedWine);
+}
+
+/** Chooses between a specific answer, a recommendation and `generalAnswer`. */
+function routeMessage(turn: Turn, generalAnswer: GeneralAnswer): Reply {
+  const { message, state, generalConfidence } = turn;
+  const specificReply = findSpecificReply(turn);
+  if (specificReply && !isAboutKindOfWine(specificReply)) return specificReply;
+
+  const intent = classifyRecommendationIntent(turn);
+  const isFoodForWine = specificReply !== null && message.template.includes("with WINE");
+  if (intent === "explicit" && !isFoodForWine) return answerRecommendationRequest(turn);
+
+  const isExactMatch = generalConfidence >= EXACT_MATCH_CONFIDENCE;
+  if (specificReply) {
+    const { stateChanges } = specificReply;
+    return isExactMatch
+      ? { ...createGeneralReply(turn, generalAnswer), stateChanges }
+      : specificReply;
+  }
+
+  const hasFood = message.foodNames.length > 0;
+  const isRequest =
+    (intent === "implied" && (hasFood || state.request !== null || !isExactMatch)) ||
+    (intent === "possible" &&
+      (generalAnswer.kind === "unknown" ||
+        (hasFood && generalConfidence < CLOSE_MATCH_CONFIDENCE)));
+  if (isRequest) return answerRecommendationRequest(turn);
+
+  const bottleReply =
+    generalConfidence < CLOSE_MATCH_CONFIDENCE
+      ? answerWineQuestion(turn, MAX_UNEXPLAINED_ABOUT_BOTTLE)
+      : null;
+  return bottleReply ?? createGeneralReply(turn, generalAnswer);
+}
+
+function createReply(text: string, state: ChatState, context: ChatContext): Reply {
+  const safetyAnswer = findSafetyAnswer(text);
   if (safetyAnswer) {
     return {
       kind: "answer",
@@ -69,22 +93,10 @@ function routeMessage(turn: Turn): Reply {
       isFixedWording: true,
     };
   }
-
-  const generalAnswer = answerGeneralQuestion(rawText);
-  const confidence = generalAnswer.kind === "answer" ? generalAnswer.confidence : 0;
-  const intent = classifyRecommendationIntent(turn);
-  const specificReply = findSpecificReply(turn);
-  const focusedWine = specificReply?.stateChanges?.focusedWine;
-  const isAboutKindOfWine = focusedWine && "subject" in focusedWine;
-
-  if (specificReply && !isAboutKindOfWine) return specificReply;
-  const isBareName = /^WINE( or WINE)?$/.test(turn.message.template);
-  if (intent === "certain" && !(specificReply && isBareName))
-    return answerRecommendationRequest(turn);
-  if (specificReply && confidence < EXACT_MATCH_CONFIDENCE) return specificReply;
-  if (intent === "possible" && confidence < CLOSE_MATCH_CONFIDENCE)
-    return answerRecommendationRequest(turn);
-  return { ...createGeneralReply(generalAnswer), stateChanges: specificReply?.stateChanges };
+  const generalAnswer = answerGeneralQuestion(text);
+  const generalConfidence = generalAnswer.kind === "answer" ? generalAnswer.confidence : 0;
+  const message = parseMessage(text, context.currency);
+  return routeMessage({ message, state, context, generalConfidence }, generalAnswer);
 }
 
 /** Returns the built-in reply to `text`, and the state for the next turn. */
@@ -93,7 +105,7 @@ export function replyToMessage(
   state: ChatState,
   context: ChatContext,
 ): SommelierReply {
-  const reply = routeMessage({ message: parseMessage(text, context.currency), state, context });
+  const reply = createReply(text, state, context);
   return {
     content: renderReply(reply, context.currency),
     state: { ...state, isAwaitingDish: false, cellarQuestion: null, ...reply.stateChanges },

@@ -1,6 +1,6 @@
 import type { Reply, Turn } from "./types";
 
-export const STARTER_PROMPTS = [
+const STARTER_PROMPTS = [
   "What should I open tonight?",
   "What goes with roast chicken?",
   "What should I drink soon?",

@@ -39,8 +39,8 @@ export interface ChatContext {
   currency: string;
   /** ISO 3166 alpha-2 code, which selects the temperature unit. */
   country: string;
-  /** The usual limit for one bottle from the taste profile, in `currency`. */
-  budgetMax: number | null;
+  /** The usual limit for one bottle, from the taste profile. */
+  budgetMaxEur: number | null;
   currentYear: number;
   /** Returns the user's taste match from 0 to 100. */
   scoreTaste(identity: WineIdentity): number;
@@ -115,6 +115,8 @@ export interface Reply {
 }
 
 export interface Turn {
+  /** From 0 to 1: how well the best general answer fits the message. */
+  generalConfidence: number;
   message: ParsedMessage;
   state: ChatState;
   context: ChatContext;

@@ -59,6 +59,7 @@ export function formatCriterion({ kind, value }: WineCriterion): string {
   if (kind === "colour") return formatColour(value);
   if (kind === "trait") return WINE_TRAITS[value].words[0];
   if (kind === "country") return COUNTRY_ADJECTIVES[value] ?? getCountryName(value);
+  if (kind === "region" && value === "Jerez") return "Sherry";
   return (kind === "style" && findStyle(value)?.name) || value;
 }
 

@@ -10,6 +10,8 @@ const LIST_FORMATS = {
   or: new Intl.ListFormat("en-GB", { type: "disjunction" }),
 };
 const MONTH_FORMAT = new Intl.DateTimeFormat("en", { month: "long", timeZone: "UTC" });
+const COMMON_PLACE_NAME =
+  /^((wine|kitchen|dining|living) )?(basement|cellar|kitchen|fridge|cooler|garage|pantry|rack|cupboard|closet|cabinet|room|office)$/i;
 /** From this age a red has sediment and fades in a decanter. */
 const MATURE_AGE_YEARS = 20;
 
@@ -38,17 +40,31 @@ export function escapeMarkdown(text: string): string {
 export function formatWineName(wine: WineDescription): string {
   const producer = wine.producer ?? "";
   const title = wine.vintage ? formatWineTitle(wine) : wine.name;
-  return normalizeText(title).includes(normalizeText(producer)) ? title : `${producer} ${title}`;
+  const containsWords = (text: string, words: string): boolean =>
+    ` ${normalizeText(text)} `.includes(` ${normalizeText(words)} `);
+  if (!producer || containsWords(title, producer)) return title;
+  // "Château Musar" and "Musar Jeune" share a word.
+  const [firstWord, ...otherWords] = title.split(" ");
+  return producer.endsWith(` ${firstWord}`)
+    ? [producer, ...otherWords].join(" ")
+    : `${producer} ${title}`;
 }
 
 export function formatBoldName(wine: WineDescription): string {
   return `**${escapeMarkdown(formatWineName(wine))}**`;
 }
 
-/** Returns markdown such as "Basement, bin B4", or "" if the bottle has no place or bin. */
+/** Returns markdown such as "the basement, bin B4", or "" if the bottle has no place or bin. */
 export function formatLocation({ bottle }: CellarWine, context: ChatContext): string {
-  const placeName = context.placeNamesById.get(bottle.placeId ?? "");
+  const placeName = context.placeNamesById
+    .get(bottle.placeId ?? "")
+    ?.replace(COMMON_PLACE_NAME, (name) => `the ${name.toLowerCase()}`);
   return escapeMarkdown([placeName, bottle.bin && `bin ${bottle.bin}`].filter(Boolean).join(", "));
+}
+
+export function describeLocation(wine: CellarWine, context: ChatContext): string | null {
+  const location = formatLocation(wine, context);
+  return location ? `You will find it in ${location}.` : null;
 }
 
 export function formatTemperature({ servingCelsius }: WineStyle, { country }: ChatContext): string {

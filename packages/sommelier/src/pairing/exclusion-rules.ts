@@ -8,6 +8,14 @@ interface ExclusionRule {
   allowsClassics?: boolean;
 }
 
+const SWEET_WINE_BASES = new Set<Dish["base"]>([
+  "dessert",
+  "blue-cheese",
+  "cheese",
+  "offal",
+  "nuts",
+]);
+
 const EXCLUSION_RULES: readonly ExclusionRule[] = [
   {
     reason: "a dessert makes any wine that is less sweet taste thin and sour",
@@ -37,6 +45,11 @@ const EXCLUSION_RULES: readonly ExclusionRule[] = [
     isViolated: ({ base }, wine) =>
       wine.sweetness >= 4 && base !== "dessert" && base !== "blue-cheese",
     allowsClassics: true,
+  },
+  {
+    reason: "it is too sweet for a main course",
+    isViolated: ({ base, tastes }, wine) =>
+      wine.sweetness >= 4 && tastes.heat === 0 && !SWEET_WINE_BASES.has(base),
   },
   {
     reason: "it would flatten such a delicate dish",

@@ -17,13 +17,20 @@ export function removePluralSuffix(word: string): string {
     ? word
     : word
         .replace(/(?<=[^s])s$/, "")
-        .replace(/(?<=\w\w)(ie|y)$/, "i")
+        .replace(/y$/, "ie")
         .replace(/(?<=\w\wo|ch|sh)e$/, "");
 }
 
-const FOOD_INDEX = createPhraseIndex(FOOD_NAMES, (name) => [
-  tokenizeText(name).map(removePluralSuffix).join(" "),
-]);
+/** In the singular these words describe a wine or a colour. */
+const PLURAL_ONLY_NAMES = new Set(["crisps", "greens", "chips", "spices", "sprouts"]);
+/** Shorter joins produce false foods, such as "meat" from "me at". */
+const MIN_JOINED_LENGTH = 7;
+const MAX_INFIX_CANDIDATE_COUNT = 10;
+
+const FOOD_INDEX = createPhraseIndex(FOOD_NAMES, (name) => {
+  const words = tokenizeText(name);
+  return [words.map(removePluralSuffix).join(" "), removePluralSuffix(words.join(""))];
+});
 
 export function isFoodName(name: string): boolean {
   return FOODS_BY_NAME.has(name);
@@ -37,5 +44,41 @@ export function getFood(name: string): Food {
 
 /** The value of each mention is a food name. */
 export function findFoodMentions(tokens: readonly string[]): Mention<string>[] {
-  return findMentions(FOOD_INDEX, tokens.map(removePluralSuffix));
+  return findMentions(FOOD_INDEX, tokens.map(removePluralSuffix)).filter(
+    ({ value, start }) => !PLURAL_ONLY_NAMES.has(value) || tokens[start] === value,
+  );
+}
+
+/** Joins a food name that was typed as two words, such as "bibim bap". */
+export function joinSplitFoodNames(tokens: readonly string[]): string[] {
+  const joinedTokens: string[] = [];
+  for (const token of tokens) {
+    const pair = [joinedTokens.at(-1) ?? "", token];
+    const word = pair.join("");
+    const isSplitName =
+      pair[0] !== "" &&
+      word.length >= MIN_JOINED_LENGTH &&
+      findFoodMentions([word]).length > 0 &&
+      !findFoodMentions(pair).some(({ start, end }) => end - start === 2);
+    if (isSplitName) joinedTokens.pop();
+    joinedTokens.push(isSplitName ? word : token);
+  }
+  return joinedTokens;
+}
+
+/** Moves an ingredient out of the middle of a dish's name, as in "Thai green chicken curry". */
+export function moveInfixIngredient(tokens: readonly string[]): readonly string[] {
+  for (const { start, end } of findFoodMentions(tokens).slice(0, MAX_INFIX_CANDIDATE_COUNT)) {
+    if (!findFoodMentions(tokens.slice(start, start + 1)).some(({ value }) => getFood(value).base))
+      continue;
+    const otherTokens = tokens.toSpliced(start, 1);
+    const dish = findFoodMentions(otherTokens).find(
+      (mention) =>
+        mention.start < start &&
+        mention.end >= Math.max(end - 1, start + 1) &&
+        getFood(mention.value).role === "dish",
+    );
+    if (dish) return otherTokens.toSpliced(dish.start, 0, ...tokens.slice(start, start + 1));
+  }
+  return tokens;
 }

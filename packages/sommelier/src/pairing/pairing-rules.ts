@@ -41,16 +41,21 @@ function getTasteNoun(dish: Dish, taste: keyof FoodTastes): string {
 }
 
 const scoreBase: PairingRule = ({ base }, { style }) =>
-  base && { points: FOOD_BASES[base].points[style.quizStyle] ?? 0 };
+  base && {
+    points: FOOD_BASES[base].points[style.quizStyle] ?? 0,
+    clause: FOOD_BASES[base].clauses?.[style.quizStyle],
+  };
 
-export const scoreWeight: PairingRule = (dish, { style }) => {
-  const difference = style.body - dish.weight;
+const scoreWeight: PairingRule = (dish, { style }) => {
+  // Sugar gives nearly every sweet wine a full body, so weight matters less with dessert.
+  const difference = (style.body - dish.weight) / (dish.base === "dessert" ? 2 : 1);
   // Chilli and frying call for refreshment, so a lighter wine is no drawback.
   const needsRefreshment = dish.tastes.heat >= 1 || dish.traits[0] === "fried";
   if (difference < 0 && needsRefreshment) return { points: 2 };
   const points = 5 - 3.5 * difference ** 2;
-  if (difference > 1) return { points, clause: "it is a bigger wine than the dish needs" };
-  if (difference < -1) return { points, clause: "it is rather light for the dish" };
+  if (points < 0 && difference > 0)
+    return { points, clause: "it is a bigger wine than the dish needs" };
+  if (points < 0) return { points, clause: "it is rather light for the dish" };
   if (dish.weight >= 4 && style.body >= 4) {
     return { points, clause: "it has the body for such a full-flavoured dish" };
   }
@@ -119,10 +124,23 @@ const scoreSweetness: PairingRule = (dish, { style, sweetness }) => {
   return heat > 0 ? null : { points: -4, clause: "it is sweeter than the dish needs" };
 };
 
+const scoreChocolate: PairingRule = ({ traits }, { style }) =>
+  traits[0] === "chocolate" && style.tannin === 1 && !style.flavours.includes("caramel")
+    ? { points: -16, clause: "chocolate overwhelms a pale sweet wine" }
+    : null;
+
 const scoreSalt: PairingRule = ({ tastes }, { style, sweetness }) =>
   tastes.salt >= 2 && sweetness === 1 && style.acidity >= 4 && style.tannin <= 2
     ? { points: 2, clause: "the salt brings out its fruit" }
     : null;
+
+/** Three rules reward the same acidity, so only a penalty or else the largest reward counts. */
+const scoreFreshness: PairingRule = (dish, wine) => {
+  const results = [scoreRichness, scoreAcidity, scoreSalt]
+    .flatMap((applyRule) => applyRule(dish, wine) ?? [])
+    .sort((left, right) => right.points - left.points);
+  return results.find(({ points }) => points < 0) ?? results[0] ?? null;
+};
 
 const scoreFlavours: PairingRule = (dish, { style }) => {
   for (const [traitIndex, traitId] of dish.traits.entries()) {
@@ -143,18 +161,18 @@ const scoreOrigin: PairingRule = (dish, wine) => {
   if (isFromWineRegion(dish, wine)) {
     return { points: 5, clause: `it shares its home, ${dish.region}, with the dish` };
   }
-  return dish.country && dish.country === wine.country ? { points: 2 } : null;
+  return dish.country && dish.country === wine.country ? { points: 5 } : null;
 };
+
+/** Rules that hold for many dishes, so their clauses explain less. */
+export const GENERAL_RULES: readonly PairingRule[] = [scoreOrigin, scoreBase, scoreWeight];
 
 /** Rules about the particular tastes and flavours of a dish. */
 export const TASTE_RULES: readonly PairingRule[] = [
-  scoreBase,
   scoreHeat,
   scoreFlavours,
   scoreTannin,
-  scoreRichness,
-  scoreAcidity,
+  scoreFreshness,
   scoreSweetness,
-  scoreSalt,
-  scoreOrigin,
+  scoreChocolate,
 ];

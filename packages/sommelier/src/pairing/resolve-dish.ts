@@ -1,23 +1,46 @@
-import type { ClassicWineId } from "../knowledge/dishes/classic-wines";
+import { CLASSIC_WINES, type ClassicWineId } from "../knowledge/dishes/classic-wines";
 import { FOOD_TRAITS, type FoodTastes } from "../knowledge/dishes/food-traits";
 import type { Food, FoodBase, FoodRole } from "../knowledge/dishes/types";
-import { FOOD_BASES } from "./food-bases";
+import { getStyle } from "../wine/lookup";
+import { FOOD_BASES, isLeanSeafood } from "./food-bases";
 import { getFood, isFoodName } from "./food-lookup";
+import { takeDistinct } from "./take-distinct";
 import type { Dish } from "./types";
 
 /** How much a food that is not the main one counts, relative to the main one. */
 const INFLUENCE_BY_ROLE: Record<FoodRole, number> = {
   sauce: 0.9,
   cuisine: 0.6,
-  dish: 0.4,
+  dish: 0.5,
   method: 0.4,
   ingredient: 0.3,
   seasoning: 0.3,
 };
+const CENTRAL_INFLUENCE = 0.7;
+const LISTED_DISH_DISCOUNT = 0.7;
 const PROTEIN_PRIORITY = FOOD_BASES.beef.priority;
 const CLASSIC_RANK_DECAY = 0.88;
 const MAX_TASTE_LEVEL = 2;
-const CUT_NAMES = new Set(["steak", "ribs", "wings"]);
+const MAX_NAME_PART_COUNT = 3;
+const SHAPE_NAMES = new Set(["steak", "ribs", "wings", "cake", "pudding"]);
+const BAKING_BASES = new Set<FoodBase | undefined>([
+  "dessert",
+  "fruit",
+  "nuts",
+  "cheese",
+  undefined,
+]);
+/** These replace the meat of the dish that they precede, as in "lentil bolognese". */
+const MEAT_SUBSTITUTE =
+  /^(veg|plant based|tofu|tempeh|seitan|jackfruit|lentils|paneer|halloumi|chickpeas|cauliflower)/;
+/** What these components mean when they are the only food mentioned. */
+const STANDALONE_MEANINGS = new Map([
+  ["chili", ["chili con carne"]],
+  ["chilli", ["chilli con carne"]],
+  ["roast", ["Sunday roast"]],
+  ["stew", ["beef stew"]],
+  ["stir-fry", ["vegetables", "stir-fry"]],
+]);
 const FOOD_ADJECTIVE = /(spicy|creamy|cheesy|fiery|hot|vegan|vegetarian|veggie)$/;
 
 interface WeightedFood {
@@ -30,12 +53,24 @@ function getPriority({ base, role }: Food): number {
   if (role === "sauce") return -2;
   if (base === undefined) return -Infinity;
   const { priority } = FOOD_BASES[base];
-  return role === "dish" ? Math.max(priority, PROTEIN_PRIORITY - 0.5) : priority;
+  return role === "dish" ? PROTEIN_PRIORITY : priority;
+}
+
+function isProtein({ base }: Food): boolean {
+  return base !== undefined && FOOD_BASES[base].priority === PROTEIN_PRIORITY;
+}
+
+/** Returns the food that determines the base: in "prawn korma", the prawns. */
+function findBaseFood(mainFood: Food, compound: readonly string[], foods: readonly Food[]): Food {
+  if (mainFood.base === "dessert") return mainFood;
+  const substituteName = compound.find((name) => MEAT_SUBSTITUTE.test(name));
+  if (substituteName) return getFood(substituteName);
+  return [...compound.map(getFood), ...foods].find(isProtein) ?? mainFood;
 }
 
 /**
- * Returns the earliest food of the highest priority. In a compound such as "prawn korma" the dish
- * that follows takes over, because it describes the plate better than the ingredient does.
+ * Returns the earliest food of the highest priority. In a compound such as "prawn korma" or
+ * "feta salad" the second food takes over, because it describes the plate better.
  */
 function findMainName(compounds: readonly string[][]): string | undefined {
   const getNamePriority = (name: string): number => getPriority(getFood(name));
@@ -45,14 +80,19 @@ function findMainName(compounds: readonly string[][]): string | undefined {
   const mainName = names.find((name) => getNamePriority(name) === highestPriority) ?? "";
   const compound = compounds.find((group) => group.includes(mainName)) ?? [];
   const nextName = compound[compound.indexOf(mainName) + 1];
-  return nextName && getFood(nextName).role === "dish" ? nextName : mainName;
+  if (!nextName || getFood(mainName).role === "dish") return mainName;
+  return getNamePriority(nextName) === highestPriority ? nextName : mainName;
 }
 
-/** After another main ingredient, as in "swordfish steak", these words only name a cut. */
-function removeCutNames(compound: readonly string[]): string[] {
+/** After a savoury ingredient, as in "swordfish steak" or "potato cake", a name is only a shape. */
+function removeShapeNames(compound: readonly string[]): string[] {
   return compound.filter((name, index) => {
     const previousName = compound[index - 1];
-    return !(CUT_NAMES.has(name) && previousName && getFood(previousName).base);
+    return !(
+      SHAPE_NAMES.has(name) &&
+      previousName &&
+      !BAKING_BASES.has(getFood(previousName).base)
+    );
   });
 }
 
@@ -75,11 +115,20 @@ function combineTastes(foods: readonly WeightedFood[]): FoodTastes {
   };
 }
 
-/** Each food votes for its classic matches in proportion to its influence. */
-function rankClassics(foods: readonly WeightedFood[]): Dish["classics"] {
+function isRedWine(id: ClassicWineId): boolean {
+  return CLASSIC_WINES[id].styleIds.every((styleId) => getStyle(styleId).colour === "red");
+}
+
+/**
+ * Each food votes for its classic matches in proportion to its influence. Seafood cancels the
+ * other foods' votes for red wine, as in "seafood pizza".
+ */
+function rankClassics(foods: readonly WeightedFood[], baseFood: Food): Dish["classics"] {
   const votes = new Map<ClassicWineId, number>();
   for (const { food, influence } of foods) {
+    const isRedCancelled = food !== baseFood && isLeanSeafood({ base: baseFood.base ?? null });
     food.classics.forEach((id, rank) => {
+      if (isRedCancelled && isRedWine(id)) return;
       votes.set(id, (votes.get(id) ?? 0) + influence * CLASSIC_RANK_DECAY ** rank);
     });
   }
@@ -101,12 +150,27 @@ function getWeight(mainFood: Food, baseFood: Food, foods: readonly Food[]): numb
   return Math.min(5, Math.max(1, weight + Math.sign(weightChange)));
 }
 
-function formatDishName(compound: readonly string[]): string {
-  const name = compound.join(" ");
-  const isCuisine =
-    compound.every((part) => getFood(part).base === undefined) &&
-    compound.some((part) => getFood(part).role === "cuisine");
-  return isCuisine || FOOD_ADJECTIVE.test(name) ? `${name} food` : name;
+/** The name ends at `mainName`, and its modifiers are singular: "prawn korma". */
+function formatDishName(compound: readonly string[], mainName: string): string {
+  const mainIndex = compound.indexOf(mainName);
+  const nextName = compound[mainIndex + 1];
+  const isContinued =
+    nextName &&
+    !nextName.endsWith("ed") &&
+    (getFood(nextName).role === "method" || getFood(mainName).role === "ingredient");
+  const names = takeDistinct(compound.slice(0, mainIndex + (isContinued ? 2 : 1)), getFood).slice(
+    -MAX_NAME_PART_COUNT,
+  );
+  const name = names
+    .map((part, index) => (index < names.length - 1 ? formatSingular(part) : part))
+    .join(" ");
+  return (getFood(mainName).role === "cuisine" && !isContinued) || FOOD_ADJECTIVE.test(name)
+    ? `${name} food`
+    : name;
+}
+
+function formatSingular(name: string): string {
+  return name.replace(/(?<!chill?)ies$/, "y").replace(/(?<=o|ch|sh|chill?i)es$|(?<![su])s$/, "");
 }
 
 /**
@@ -114,33 +178,35 @@ function formatDishName(compound: readonly string[]): string {
  * text. Returns null if there are only seasonings and cooking methods.
  */
 export function resolveDish(foodNames: readonly string[][]): Dish | null {
-  const compounds = foodNames.map((names) => removeCutNames(names.filter(isFoodName)));
+  const meaning = STANDALONE_MEANINGS.get(foodNames.flat().join());
+  if (meaning) return resolveDish([meaning]);
+  const compounds = foodNames.map((names) => removeShapeNames(names.filter(isFoodName)));
   const mainName = findMainName(compounds);
   if (!mainName) return null;
   const mainFood = getFood(mainName);
   const compound = compounds.find((names) => names.includes(mainName)) ?? [];
   const compoundFoods = compound.map(getFood);
-  const baseFood = compoundFoods.find((food) => getPriority(food) === PROTEIN_PRIORITY) ?? mainFood;
+  const foods = [...new Set(compounds.flat().map(getFood))];
+  const baseFood = findBaseFood(mainFood, compound, foods);
 
   const getInfluence = (food: Food): number => {
     if (food === mainFood) return 1;
-    const influence =
-      food.base && compoundFoods.includes(food) ? 0.7 : INFLUENCE_BY_ROLE[food.role];
+    const isCentral = food === baseFood || (food.base && compoundFoods.includes(food));
+    const influence = isCentral ? CENTRAL_INFLUENCE : INFLUENCE_BY_ROLE[food.role];
     // A listed dish already accounts for its usual sauce and garnish.
-    return mainFood.role === "dish" ? influence * 0.7 : influence;
+    return mainFood.role === "dish" ? influence * LISTED_DISH_DISCOUNT : influence;
   };
-  const foods = [...new Set(compounds.flat().map(getFood))];
   const weightedFoods = foods
     .map((food) => ({ food, influence: getInfluence(food) }))
     .sort((left, right) => right.influence - left.influence);
 
   return {
-    name: formatDishName(compound),
+    name: formatDishName(compound, mainName),
     base: getBase(baseFood, foods),
     weight: getWeight(mainFood, baseFood, foods),
     traits: [...new Set(weightedFoods.flatMap(({ food }) => food.traits))],
     tastes: combineTastes(weightedFoods),
-    classics: rankClassics(weightedFoods),
+    classics: rankClassics(weightedFoods, baseFood),
     region: mainFood.region ?? null,
     country: foods.find(({ role }) => role === "cuisine")?.country ?? mainFood.country ?? null,
   };

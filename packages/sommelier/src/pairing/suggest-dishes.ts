@@ -1,11 +1,13 @@
 import { DISHES } from "../knowledge/dishes";
 import { isFromWineRegion } from "./pairing-rules";
 import { resolveDish } from "./resolve-dish";
-import { MIN_SUITABLE_SCORE, scorePairing } from "./score-pairing";
+import { isClassicMatch, MIN_SUITABLE_SCORE, scorePairing } from "./score-pairing";
 import { takeDistinct } from "./take-distinct";
 import type { Dish, StyledIdentity } from "./types";
 
-/** Foods that most readers know. Regional dishes are suggested only with their own wines. */
+const UNFAMILIAR_PENALTY = 16;
+
+/** Foods that most readers know, which are preferred to equally good regional dishes. */
 const FAMILIAR_FOOD_NAMES = [
   "steak",
   "roast beef",
@@ -85,15 +87,24 @@ const FAMILIAR_FOOD_NAMES = [
 
 const CANDIDATE_DISHES: readonly Dish[] = [
   ...FAMILIAR_FOOD_NAMES,
-  ...DISHES.filter(({ region }) => region).map(({ names }) => names[0]),
+  ...DISHES.map(({ names }) => names[0]),
 ].flatMap((name) => resolveDish([[name]]) ?? []);
+
+function isFamiliar({ name }: Dish): boolean {
+  return FAMILIAR_FOOD_NAMES.includes(name);
+}
 
 /** Returns the names of up to `count` foods that suit `wine`, each with a different base. */
 export function suggestDishes(wine: StyledIdentity, count = 4): string[] {
   const rankedDishes = CANDIDATE_DISHES.filter(
-    (dish) => FAMILIAR_FOOD_NAMES.includes(dish.name) || isFromWineRegion(dish, wine),
+    (dish) => isFamiliar(dish) || isClassicMatch(dish, wine),
   )
-    .map((dish) => ({ dish, score: scorePairing(dish, wine).score }))
+    .map((dish) => ({
+      dish,
+      score:
+        scorePairing(dish, wine).score -
+        (isFamiliar(dish) || isFromWineRegion(dish, wine) ? 0 : UNFAMILIAR_PENALTY),
+    }))
     .filter(({ score }) => score >= MIN_SUITABLE_SCORE)
     .sort((left, right) => right.score - left.score);
   return takeDistinct(rankedDishes, ({ dish }) => dish.base, count).map(({ dish }) => dish.name);

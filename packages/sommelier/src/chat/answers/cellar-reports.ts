@@ -8,6 +8,7 @@ import { createPattern } from "../parsing/patterns";
 import type { CellarWine, ChatContext, Paragraph } from "../types";
 import { formatColour } from "../wine-criteria";
 import {
+  describeLocation,
   describeRating,
   formatBoldName,
   formatList,
@@ -121,12 +122,12 @@ function createRecordReport(
     if (!record) return { text: `None of your bottles${qualifier} has a ${fieldName} yet.` };
     const { wine } = record;
     const { pricePaid, currency } = wine.bottle;
-    const location = formatLocation(wine, context);
+
     const text = joinSentences(
       `Your ${superlative} bottle${qualifier} is the ${formatBoldName(wine.bottle)}.`,
       fieldName === "price" && `You paid ${formatMoney(pricePaid ?? 0, currency)}.`,
       describeRating(wine, context),
-      location && `You will find it in ${location}.`,
+      describeLocation(wine, context),
     );
     return { text, bottles: [{ wine }] };
   };
@@ -169,7 +170,7 @@ function reportStock({ wines, qualifier, context }: CellarScope): Paragraph {
 export const CELLAR_REPORTS: readonly CellarReport[] = [
   {
     pattern: createPattern(
-      "(drink|open|drunk|opened|drinking|use) (soon|first|up|this year)|needs? (drinking|to be drunk)|urgent\\w*|expir\\w+( soon)?|running out of time",
+      "(drink|open|drunk|opened|drinking|use) (soon|first|next|up|this year)|needs? (drinking|to be drunk)|urgent\\w*|expir\\w+( soon)?|running out of time",
     ),
     createParagraph: reportDrinkSoon,
   },
@@ -203,7 +204,7 @@ export const CELLAR_REPORTS: readonly CellarReport[] = [
   },
   {
     pattern: createPattern(
-      "(best|top|highest) (rated|scor\\w+)|rated? (the )?(highest|best)|favou?rites?|my best",
+      "(best|top|highest) (rated|scor\\w+)|rated? (the )?(highest|best)|favou?rites?|(?<=my )best|best(?= (wine|bottle|WINE) (in (my|our|the) cellar|(i|we) (have|own)))",
     ),
     createParagraph: createRecordReport(
       "best-rated",
@@ -230,7 +231,7 @@ export const CELLAR_REPORTS: readonly CellarReport[] = [
   { pattern: createPattern("worth|(total )?value|spent"), createParagraph: reportValue },
   {
     pattern: createPattern(
-      "how (many|much|big)|count|do (i|we) (still )?(have|own)|(have (i|we) )?got|show|list|what is in|where (is|are)|summar\\w+|overview|any( \\w+)? left",
+      "how (many|much)|count|do (i|we) (still )?(have|own)|(have (i|we) )?got|show|list|what is in|where (is|are)|summar\\w+|overview|any( \\w+)? left",
     ),
     createParagraph: reportStock,
   },

@@ -19,7 +19,7 @@ const DIMENSIONS: readonly { comparative: string; getLevel: (wine: StyledIdentit
   { comparative: "more tannic", getLevel: ({ style }) => style.tannin },
   { comparative: "higher in acidity", getLevel: ({ style }) => style.acidity },
   { comparative: "oakier", getLevel: ({ style }) => style.oak },
-  { comparative: "higher in alcohol", getLevel: ({ style }) => style.alcohol },
+  { comparative: "higher in alcohol", getLevel: ({ style }) => Math.floor(style.alcohol / 2) },
 ];
 
 function describeAdvantages(
@@ -31,6 +31,22 @@ function describeAdvantages(
     ({ getLevel }) => getLevel(identity) > getLevel(otherIdentity),
   ).map(({ comparative }) => comparative);
   return comparatives.length > 0 ? `${label} is usually ${formatList(comparatives)}.` : null;
+}
+
+function describeFlavourContrast(first: WineTopic, second: WineTopic): string | null {
+  const formatOwnAromas = ({ identity }: WineTopic, other: WineTopic): string => {
+    const otherAromas = other.identity.style?.aromas ?? [];
+    return formatList(
+      identity.style?.aromas.filter((aroma) => !otherAromas.includes(aroma)).slice(0, 2) ?? [],
+    );
+  };
+  const [firstAromas, secondAromas] = [
+    formatOwnAromas(first, second),
+    formatOwnAromas(second, first),
+  ];
+  return firstAromas && secondAromas
+    ? `In flavour, ${first.label} leans to ${firstAromas}, ${second.label} to ${secondAromas}.`
+    : null;
 }
 
 function describeKinship(first: WineTopic, second: WineTopic): string | null {
@@ -53,6 +69,7 @@ function describeDifference(first: WineTopic, second: WineTopic): string {
   return joinSentences(
     kinship,
     contrast || `${first.label} and ${second.label} are close in weight and structure.`,
+    describeFlavourContrast(first, second),
     !kinship &&
       grape &&
       grape === second.identity.grapes[0] &&

@@ -15,6 +15,7 @@ import {
 } from "../wine-topics";
 
 const MAX_CANDIDATE_COUNT = 5;
+const MAX_NAME_WORD_COUNT = 12;
 const DETERMINER = "(?:my|our|the|this|that)";
 const ORDINAL_INDEXES: Record<string, number[]> = {
   "(first|top) two": [0, 1],
@@ -28,6 +29,7 @@ const ORDINAL_PATTERNS = Object.entries(ORDINAL_INDEXES).map(([words, indexes]) 
   ),
   indexes,
 }));
+const WINE_IN_GENERAL = /(?<!this |that |the |of )\b(wines?|WINE|bottles(?! (do|have|are) ))\b/;
 export const PRONOUN_PATTERN = createPattern("it|its|this|that");
 
 export interface TopicSearch {
@@ -83,8 +85,6 @@ function resolveReferences(
   );
 }
 
-const MAX_NAME_WORD_COUNT = 8;
-
 /** Finds a wine by its producer, cuvée or vintage: "the Vietti", "my 2016 Barolo". */
 function findByLabel({ message, context }: Turn, words: string[]): TopicSearch | null {
   if (words.length === 0 || words.length > MAX_NAME_WORD_COUNT) return null;
@@ -103,7 +103,9 @@ function findByLabel({ message, context }: Turn, words: string[]): TopicSearch |
     labelWords.some((word) => producerWords.includes(word)) ||
     (wines[0]?.bottle.producer &&
       tokenizeText(wines[0].bottle.producer).every((word) => message.text.includes(word))) ||
-    createPattern(`${DETERMINER} (WINE )?(${labelWords.join("|")})`).test(message.template);
+    createPattern(`${DETERMINER} (WINE )?(${labelWords.join("|")})(?! (of|on)\\b)`).test(
+      message.template,
+    );
   if (wines.length > 0 && isNamed) return createSearch(createBottleCandidates(wines), labelWords);
 
   const catalog = searchLabels(CATALOG_ENTRIES, words, phrases);
@@ -116,6 +118,7 @@ function findByLabel({ message, context }: Turn, words: string[]): TopicSearch |
 /** "The Barolo" is a wine under discussion or in the cellar. "Barolo" is the region. */
 function findByPhrase(phrase: WinePhrase, turn: Turn): WineTopic[] {
   const { state, context } = turn;
+  const subject = createSubjectTopic(phrase.criteria);
   if (createPattern(DETERMINER).test(phrase.previousWord)) {
     const discussedTopic = resolveReferences([state.focusedWine, ...state.listedWines], turn).find(
       ({ identity, wineKey }) => wineKey && matchesCriteria(identity, phrase.criteria),
@@ -124,14 +127,28 @@ function findByPhrase(phrase: WinePhrase, turn: Turn): WineTopic[] {
     const wines = phrase.criteria.some(isWineName)
       ? context.cellar.filter((wine) => matchesPhrase(wine, phrase))
       : [];
-    if (wines.length > 0) return createBottleCandidates(wines);
+    // "The Bordeaux" is the red one, even if there is a Sauternes too.
+    const typicalWines = wines.filter(
+      ({ identity }) => identity.colour === subject?.identity.colour,
+    );
+    if (wines.length > 0)
+      return createBottleCandidates(typicalWines.length > 0 ? typicalWines : wines);
   }
-  const subject = createSubjectTopic(phrase.criteria);
   return subject ? [subject] : [];
 }
 
 export function findFocusedTopic(turn: Turn): WineTopic | undefined {
   return resolveReferences([turn.state.focusedWine], turn)[0];
+}
+
+/** "Is it dry?" and "how long in the fridge?" are. "What is a drinking window?" is not. */
+function isAboutFocusedWine({ message, generalConfidence }: Turn): boolean {
+  const { template, winePhrases, occasionId } = message;
+  if (WINE_IN_GENERAL.test(template))
+    return /\b(is|does) (it|this|that) (an? )?(\w+ )?WINE/.test(template);
+  if (PRONOUN_PATTERN.test(template)) return true;
+  const isDefinition = /\ban?\b/.test(template) || winePhrases.length > 0 || occasionId !== null;
+  return !isDefinition && generalConfidence < 1;
 }
 
 /** Finds the wines that a question is about. `questionPatterns` match its other words. */
@@ -155,12 +172,9 @@ export function findTopics(turn: Turn, questionPatterns: readonly RegExp[]): Top
     ...resolveReferences(listedReferences, turn).map((topic) => [topic]),
     ...phrases.slice(0, MAX_CANDIDATE_COUNT).map((phrase) => findByPhrase(phrase, turn)),
   ].filter((candidates) => candidates.length > 0);
-  const isAboutWineInGeneral =
-    /(?<!this |that |the )\b(wines?|WINE)\b/.test(message.template) &&
-    !/\b(is|does) (it|this|that)\b/.test(message.text);
   const focusedTopic =
     candidateLists.length + ordinals.length === 0 &&
-    !isAboutWineInGeneral &&
+    isAboutFocusedWine(turn) &&
     findFocusedTopic(turn);
   return { candidateLists: focusedTopic ? [[focusedTopic]] : candidateLists, unexplainedWords };
 }

@@ -18,7 +18,7 @@ import { describeTaste } from "./wine-descriptions";
 const MIN_GOOD_SCORE = 68;
 const MIN_FAVOURITE_TASTE_SCORE = 75;
 const REASON_PATTERN = createPattern(
-  "why( did you| do you)?( (pick|choose|recommend|suggest))?|how come|explain (that|the choice)|(?<=why .*)(work|match|choice)",
+  "why( did you| do you)?( (pick|choose|recommend|suggest))?|how come|(what|how) about (?=(the|my) WINE$)|explain (that|the choice)|(?<=why .*)(work|match|choice)",
 );
 const PAIRING_CHECK_PATTERN = createPattern(
   "(?<=^|, |and |but )(does|do|would|will|is|are|can|could|should)(?= .* with )",
@@ -50,7 +50,10 @@ function describeVerdict({ label }: WineTopic, dish: Dish, pairing: Pairing): st
 /** Answers "why that one?" and "why not the Barolo?" from the rules that fired. */
 export function explainRecommendation(turn: Turn): Reply | null {
   const { message, state, context } = turn;
-  if (!state.request || !REASON_PATTERN.test(message.template)) return null;
+  const hasTrait = message.winePhrases.some(({ criteria }) =>
+    criteria.some(({ kind }) => kind === "trait"),
+  );
+  if (!state.request || hasTrait || !REASON_PATTERN.test(message.template)) return null;
   const { candidateLists, unexplainedWords } = findTopics(turn, [REASON_PATTERN]);
   const topic = candidateLists[0]?.[0];
   if (!topic || !hasStyle(topic.identity) || unexplainedWords.length > 0) return null;

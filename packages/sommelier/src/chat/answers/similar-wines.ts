@@ -18,6 +18,15 @@ function hasSameGrape(left: StyledIdentity, right: StyledIdentity): boolean {
   return left.grapes.length > 0 && left.grapes[0] === right.grapes[0];
 }
 
+/** The same wine is often typed differently, so its producer and style also identify it. */
+function isSameCuvee({ wineKey, identity }: Candidate, topic: WineTopic): boolean {
+  const { producer, style } = topic.identity;
+  return (
+    wineKey === topic.wineKey ||
+    (producer !== null && producer === identity.producer && style === identity.style)
+  );
+}
+
 function measureDistance(left: StyledIdentity, right: StyledIdentity): number {
   const structureDistance = STRUCTURE_LEVELS.reduce(
     (sum, level) => sum + Math.abs(left.style[level] - right.style[level]),
@@ -47,7 +56,7 @@ export function describeSimilarWines(topic: WineTopic, { message, context }: Tur
         const isTopic =
           "subject" in reference
             ? matchesCriteria(wine.identity, reference.subject)
-            : wine.wineKey === topic.wineKey;
+            : isSameCuvee(wine, topic);
         if (isTopic || !hasStyle(wine.identity) || wine.identity.colour !== identity.colour)
           return [];
         const priceDistance = Math.abs(Math.log2(wine.priceEur / priceEur));

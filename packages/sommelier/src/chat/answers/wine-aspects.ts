@@ -39,7 +39,7 @@ function describeOverview(topic: WineTopic, context: ChatContext): string {
   const mainWineLabel = region && region.colours.length > 1 ? "its best-known style" : "it";
   const stock = cellarWine ? [] : findStock(topic, context);
   return joinSentences(
-    describeGrapes(topic) ?? `Here is what I know of ${topic.label}.`,
+    describeGrapes(topic) ?? `${topic.label}:`,
     describeOrigin({ ...pronounTopic, label: region ? "the area" : "it" }),
     !grape && topic.description,
     describeTaste({ ...topic, label: grape ? "its wine" : mainWineLabel }),
@@ -52,7 +52,7 @@ function describeOverview(topic: WineTopic, context: ChatContext): string {
 
 export const OVERVIEW_ASPECT: WineAspect = {
   pattern: createPattern(
-    "tell me|(what|how) about|describe|explain|known for|famous for|special about|more about|info|information",
+    "tell me( more)?|(what|how) about|describe|explain|known for|famous for|special about|more about|info|information",
     "what (is|are|kind|sort|type|style)|thoughts on|think (of|about)|any good|is (it|this|that|WINE)( an?)? WINE",
   ),
   question: "Tell me about it",
@@ -76,7 +76,7 @@ export const GRAPES_ASPECT: WineAspect = {
 export const WINE_ASPECTS: readonly WineAspect[] = [
   {
     pattern: createPattern(
-      "tastes?|tasting notes?|flavou?rs?( profile)?|aromas?|smells?|characteristics|to expect|what (is|are)(?= .* like$)",
+      "(?<!^it )(tastes?|smells?)|tasting notes?|flavou?rs?( profile)?|aromas?|characteristics|to expect|what (is|are)(?= .* like$)",
       "(is|how)(?= .*(tannic|bodied|heavy|light|acidic|fruity|smooth))",
     ),
     question: "What does it taste like?",
@@ -109,7 +109,7 @@ export const WINE_ASPECTS: readonly WineAspect[] = [
   },
   {
     pattern: createPattern(
-      "decant\\w*|breathe|aerat\\w+|(when|how (long|early))( \\w+){1,4} open(?= (it|the|my|this|that))|how long(?= .*(decant|breathe))",
+      "decant(ed|ing)?|breathe|aerat(e|ed|ing)|(when|how (long|early))( \\w+){1,4} open(?= (it|the|my|this|that))|how long(?= .*(decant|breathe))",
     ),
     question: "Should I decant it?",
     describe: describeDecanting,
@@ -133,13 +133,18 @@ export const WINE_ASPECTS: readonly WineAspect[] = [
   },
   {
     pattern: createPattern(
-      "where (is|are|did i put|do i keep|can i find (my|it))(?! .*(from|made|grown|produced))|which (bin|shelf|rack)|how many( \\w+){0,5} (have|left)( left)?|do (i|we) have (it|any|either|one)$",
+      "where (is|are|did i put|do i keep|can i find (my|it))(?! .*(from|made|grown|produced))|which (bin|shelf|rack)",
     ),
     question: "Where is it?",
     describe: (topic, context) =>
       topic.region
         ? joinSentences(describeOrigin(topic), topic.description)
         : describeStock(topic, context),
+  },
+  {
+    pattern: createPattern("how many(?! .*WINE)( \\w+){0,5} left"),
+    question: "How many of it are left?",
+    describe: describeStock,
   },
   {
     pattern: createPattern("sweetness|(is|are|how)(?=( \\w+){0,7} (sweet|dry)\\b)"),
@@ -152,7 +157,7 @@ export const WINE_ASPECTS: readonly WineAspect[] = [
     describe: describeOak,
   },
   {
-    pattern: createPattern("price|costs?|(did|do) i pay|how much (is|was)|worth$"),
+    pattern: createPattern("price|costs?|pay|paid|how much (is|was|did|does)|worth$"),
     question: "What does it cost?",
     describe: describePrice,
   },

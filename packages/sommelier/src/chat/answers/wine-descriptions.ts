@@ -104,9 +104,10 @@ export function describeOak({ label, identity: { style } }: WineTopic): string |
 
 export function describeGrapes({ label, identity, region, grape }: WineTopic): string | null {
   if (grape) return `${label} is a ${grape.colour} grape. ${grape.description}`;
-  const regionWines = Object.entries(region?.wines ?? {}).filter(
-    ([, { grapes }]) => grapes.length > 0,
-  );
+  const getColourRank = (colour: string): number => Number(colour === identity.colour);
+  const regionWines = Object.entries(region?.wines ?? {})
+    .filter(([, { grapes }]) => grapes.length > 0)
+    .sort(([left], [right]) => getColourRank(right) - getColourRank(left));
   if (regionWines.length > 1) {
     const blends = groupItems(regionWines, ([, { grapes }]) => formatList(grapes));
     const clauses = [...blends].map(

@@ -15,7 +15,7 @@ import {
 const SIMILAR_QUESTION = "What is similar to it?";
 const SUGGESTION_COUNT = 3;
 
-export function askWhichWine(candidates: readonly WineTopic[], question: string): Reply {
+function askWhichWine(candidates: readonly WineTopic[], question: string): Reply {
   const paragraphs = [{ text: "Which one do you mean?", ...createTopicCards(candidates) }];
   const suggestions = candidates.flatMap(({ cellarWine, catalogEntry }) => {
     const wine = cellarWine?.bottle ?? catalogEntry?.wine;
@@ -76,13 +76,19 @@ export function answerSimilarWines(turn: Turn): Reply | null {
   };
 }
 
-/** Answers a question about one bottle, grape, region or style, if every word of it is understood. */
-export function answerWineQuestion(turn: Turn): Reply | null {
-  const { template, foodNames, budget, exclusions } = turn.message;
+/** Answers a question about one bottle, grape, region or style. */
+export function answerWineQuestion(turn: Turn, maxUnexplainedCount = 0): Reply | null {
+  const { template, foodNames, budget, winePhrases } = turn.message;
   if (foodNames.length > 0 || budget) return null;
   const aspects = WINE_ASPECTS.filter(({ pattern }) => pattern.test(template));
-  const isOverview = OVERVIEW_ASPECT.pattern.test(template) && exclusions.length === 0;
-  const isBareName = template === "WINE" && !turn.state.request;
+  const isOverview =
+    OVERVIEW_ASPECT.pattern.test(template) &&
+    winePhrases.every(
+      ({ criteria, isNegated }) => !isNegated && criteria.some(({ kind }) => kind !== "trait"),
+    );
+  const isBareName =
+    (template === "WINE" && !turn.state.request) ||
+    /^(and )?the (first|second|third|last)( one)?$/.test(template);
   if (aspects.length === 0 && !isOverview && !isBareName) return null;
 
   const { candidateLists, unexplainedWords } = findTopics(
@@ -91,7 +97,11 @@ export function answerWineQuestion(turn: Turn): Reply | null {
   );
   const [candidates = [], otherCandidates] = candidateLists;
   const [topic] = candidates;
-  if (!topic || unexplainedWords.length > 0) return null;
+  const isBottleAspect =
+    topic?.cellarWine !== undefined &&
+    aspects.length > 0 &&
+    /\b(it|this|(my|the) WINE)\b/.test(template);
+  if (!topic || unexplainedWords.length > (isBottleAspect ? maxUnexplainedCount : 0)) return null;
   if (otherCandidates) {
     // "Is Chablis a Chardonnay?"
     return otherCandidates[0]?.grape && !topic.grape

@@ -43,7 +43,7 @@ const WORD_INDEX = createPhraseIndex<{ criterion: WineCriterion; words: readonly
   [
     ...Object.entries(COLOUR_WORDS).map(([colour, words]) => ({
       criterion: { kind: "colour", value: colour as WineColour } as const,
-      words: words.flatMap((word) => [word, `${word} wine`]),
+      words: words.flatMap((word) => [word, `${word} wine`, `${word} wines`]),
     })),
     ...Object.entries(WINE_TRAITS).map(([traitId, { words }]) => ({
       criterion: { kind: "trait", value: traitId as WineTraitId } as const,

@@ -1,5 +1,6 @@
 import { tokenizeText } from "@corkwell/domain/text";
-import { correctSpelling } from "./spelling";
+import { joinSplitFoodNames, moveInfixIngredient } from "../../pairing/food-lookup";
+import { correctMessageWord } from "./spelling";
 
 const NUMBER_WORDS: Record<string, number> = {
   two: 2,
@@ -47,6 +48,10 @@ const ABBREVIATIONS: readonly [RegExp, string][] = [
   [/\bwh?at\b|\bwaht\b|\bwht\b|\bwot\b/g, "what"],
   [/\b(?:wiht|wtih|wth|wit)\b/g, "with"],
   [/\bwich\b/g, "which"],
+  [/\b(?:cab|cabernet) sa[u]?v\b|\bcab\b(?! franc)/g, "cabernet sauvignon"],
+  [/\bsau?v blanc\b/g, "sauvignon blanc"],
+  [/\bzin\b/g, "zinfandel"],
+  [/\bpinot\b(?![ -](?:n|g|b|meunier)\w+)/g, "pinot noir"],
   [/\ba tenner\b/g, "10 max"],
 ];
 
@@ -59,9 +64,11 @@ export function expandAbbreviations(text: string): string {
 }
 
 /** Returns the normalized, spelling-corrected tokens of each clause of `text`. */
-export function tokenizeClauses(text: string): string[][] {
+export function tokenizeClauses(text: string): (readonly string[])[] {
   return text
     .split(/[,;:!?()\n]|(?<!\b(?:st|dr|ch|vs|mt))\.(?= |$)| [-–—] /)
-    .map((clause) => tokenizeText(clause).map(correctSpelling))
+    .map((clause) =>
+      moveInfixIngredient(joinSplitFoodNames(tokenizeText(clause)).map(correctMessageWord)),
+    )
     .filter((tokens) => tokens.length > 0);
 }

@@ -2,14 +2,10 @@ import { isDrinkSoon } from "@corkwell/domain/cellar-filter";
 import { getWindowStatus, type WindowStatus } from "@corkwell/domain/window-status";
 import { hasOwnWindow } from "../cellar-wine";
 import type { CellarWine, ChatContext } from "../types";
-import {
-  matchWine,
-  selectBestMatches,
-  type ResolvedRequest,
-  type WineMatch,
-} from "./score-request";
+import { matchWine, type ResolvedRequest, type WineMatch } from "./score-request";
+import { selectBestMatches } from "./select-matches";
 
-const PRIZED_PRICE_EUR = 50;
+const PRIZED_PRICE_EUR = 40;
 const EVERYDAY_PRICE_EUR = 20;
 const WINDOW_POINTS: Record<WindowStatus, number> = {
   ready: 0,
@@ -25,6 +21,7 @@ const NEUTRAL_RATING = 3.5;
 /** Points for each doubling of the price above an everyday bottle's. */
 const POINTS_PER_PRICE_DOUBLING = { casual: -3, neutral: -0.75, special: 3 };
 const BELOW_BUDGET_POINTS = -15;
+const TOO_FEW_BOTTLES_POINTS = -5;
 
 export interface BottleMatch extends WineMatch {
   wine: CellarWine;
@@ -47,11 +44,8 @@ function isReserved(
   return isPrized || getWindowStatus(window, currentYear) === "too_young";
 }
 
-function scoreBottle(
-  wine: CellarWine,
-  { formality, budget }: ResolvedRequest,
-  context: ChatContext,
-): number {
+function scoreBottle(wine: CellarWine, request: ResolvedRequest, context: ChatContext): number {
+  const { formality, budget } = request;
   const { window, priceEur } = wine;
   const windowPoints = isDrinkSoon(window, context.currentYear)
     ? DRINK_SOON_POINTS
@@ -62,7 +56,8 @@ function scoreBottle(
     windowPoints * (hasOwnWindow(wine.bottle) ? 1 : ESTIMATED_WINDOW_WEIGHT) +
     (rating - NEUTRAL_RATING) * POINTS_PER_RATING_STAR +
     priceDoublings * POINTS_PER_PRICE_DOUBLING[formality] +
-    (priceEur < (budget?.minEur ?? 0) ? BELOW_BUDGET_POINTS : 0)
+    (priceEur < (budget?.minEur ?? 0) ? BELOW_BUDGET_POINTS : 0) +
+    (wine.bottle.quantity < request.neededBottleCount ? TOO_FEW_BOTTLES_POINTS : 0)
   );
 }
 
@@ -71,12 +66,14 @@ export function rankBottles(request: ResolvedRequest, context: ChatContext): Bot
   const matchesByIdentity = new Map<string, WineMatch | null>();
   const rejectedWineKeys = new Set(request.rejectedWineKeys);
   const maxEur = request.budget?.maxEur ?? Infinity;
+  // The lower end of a range is a preference, but "something fancier" is a requirement.
+  const minEur = maxEur === Infinity ? (request.budget?.minEur ?? 0) : 0;
   const matches: BottleMatch[] = [];
   let hasReservedBottle = false;
 
   for (const wine of context.cellar) {
     const { wineKey, identityKey } = wine;
-    if (wine.priceEur > maxEur || rejectedWineKeys.has(wineKey)) continue;
+    if (wine.priceEur < minEur || wine.priceEur > maxEur || rejectedWineKeys.has(wineKey)) continue;
     if (!matchesByIdentity.has(identityKey)) {
       matchesByIdentity.set(identityKey, matchWine(wine.identity, request, context));
     }

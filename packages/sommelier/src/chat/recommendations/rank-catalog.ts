@@ -1,12 +1,7 @@
-import { convertCurrency } from "@corkwell/domain/money";
 import { CATALOG_ENTRIES, type CatalogEntry } from "../catalog-entries";
 import type { ChatContext } from "../types";
-import {
-  matchWine,
-  selectBestMatches,
-  type ResolvedRequest,
-  type WineMatch,
-} from "./score-request";
+import { matchWine, type ResolvedRequest, type WineMatch } from "./score-request";
+import { selectBestMatches } from "./select-matches";
 
 const TARGET_PRICE_EUR = { casual: 12, neutral: 18, special: 45 };
 /** A stated limit is usually an amount to come close to. */
@@ -19,10 +14,7 @@ export type CatalogMatch = CatalogEntry & WineMatch;
 /** Returns wines to buy whose whole price band is within a stated budget. */
 export function rankCatalog(request: ResolvedRequest, context: ChatContext): CatalogMatch[] {
   const { budget, formality } = request;
-  const usualMaxEur =
-    budget || formality === "special" || !context.budgetMax
-      ? null
-      : convertCurrency(context.budgetMax, context.currency, "EUR");
+  const usualMaxEur = budget || formality === "special" ? null : context.budgetMaxEur;
   const minEur = budget?.minEur ?? 0;
   const targetPriceEur = Math.max(
     minEur,

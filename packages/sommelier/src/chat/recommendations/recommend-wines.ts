@@ -1,4 +1,8 @@
+import { scorePairing } from "../../pairing/score-pairing";
+import { CATALOG_ENTRIES } from "../catalog-entries";
 import type { ChatContext, Paragraph, RecommendationRequest, Reply } from "../types";
+import { matchesFilter } from "../wine-criteria";
+import { getListingChanges } from "../wine-topics";
 import { joinSentences } from "../wording";
 import { rankBottles, type BottleRanking } from "./rank-bottles";
 import { rankCatalog, type CatalogMatch } from "./rank-catalog";
@@ -11,7 +15,6 @@ import {
   formatRequest,
 } from "./recommendation-wording";
 import { resolveRequest, type ResolvedRequest, type WineMatch } from "./score-request";
-import { getListingChanges } from "../wine-topics";
 
 /** A wine to buy is called a better match if it pairs this much better than the best bottle. */
 const BETTER_MATCH_MARGIN = 15;
@@ -23,6 +26,19 @@ function suggestFollowUps({ identity }: WineMatch, { dish }: ResolvedRequest): s
     "Something cheaper",
     dish?.base === "dessert" ? "Something else" : otherColour,
   ];
+}
+
+/** The classic matches are noise once the user has narrowed the choice. */
+function describeUnfilteredClassics({
+  dish,
+  wishes,
+  exclusions,
+  budget,
+  rejectedWineKeys,
+}: ResolvedRequest): string | null {
+  const isNarrowed =
+    budget !== null || wishes.length + exclusions.length + rejectedWineKeys.length > 0;
+  return dish && !isNarrowed ? describeClassics(dish) : null;
 }
 
 function describeCellarChoice(
@@ -37,16 +53,13 @@ function describeCellarChoice(
 
   const winesToBuy = createPurchaseCards(purchase);
   const advantage = (purchase.pairing?.score ?? 0) - (matches[0]?.pairing?.score ?? 0);
-  if (advantage >= BETTER_MATCH_MARGIN || request.budget) {
-    const opening =
-      advantage >= BETTER_MATCH_MARGIN
-        ? "For a closer match, buy"
-        : "If you would rather buy, look for";
-    return [
-      ...paragraphs,
-      { text: `${opening} the ${formatPurchase(purchase, context)}.`, winesToBuy },
-    ];
-  }
+  const isBetterMatch = advantage >= BETTER_MATCH_MARGIN;
+  const opening = isBetterMatch ? "For a closer match, buy" : "If you would rather buy, look for";
+  const text = joinSentences(
+    describeUnfilteredClassics(request),
+    (isBetterMatch || request.budget) && `${opening} the ${formatPurchase(purchase, context)}.`,
+  );
+  if (text) return [...paragraphs, { text, winesToBuy }];
   return paragraphs.map((paragraph) =>
     paragraph === paragraphs.at(-1) ? { ...paragraph, winesToBuy } : paragraph,
   );
@@ -72,7 +85,10 @@ function findPurchases(
 ): { matches: CatalogMatch[]; caveat: string | null } {
   const matches = rankCatalog(request, context);
   if (matches.length > 0) return { matches, caveat: null };
-  const caveat = `I know of no ${formatRequest(request, context)}.`;
+  const wishedEntry = CATALOG_ENTRIES.find(({ identity }) => matchesFilter(identity, request));
+  const pairing = request.dish && wishedEntry && scorePairing(request.dish, wishedEntry.identity);
+  const objection = !request.budget && pairing?.drawback ? `: ${pairing.drawback}` : "";
+  const caveat = `I know of no ${formatRequest(request, context)}${objection}.`;
   const overBudgetMatches = rankCatalog({ ...request, budget: null, formality: "casual" }, context);
   if (overBudgetMatches.length > 0)
     return { matches: overBudgetMatches, caveat: `${caveat} These cost more.` };
@@ -118,10 +134,10 @@ export function recommendWines(storedRequest: RecommendationRequest, context: Ch
       stateChanges: { request: null },
     };
   }
-  const hasFilter = request.wishes.length + request.exclusions.length > 0;
+
   const introduction = joinSentences(
     caveat ?? (ranking && describeCellarGap(ranking, request, context)),
-    !hasFilter && request.dish && describeClassics(request.dish),
+    describeUnfilteredClassics(request),
   );
   const paragraphs = [
     ...(introduction ? [{ text: introduction }] : []),

@@ -1,11 +1,9 @@
 import { resolveDish } from "../../pairing/resolve-dish";
-import { findUnexplainedWords, type ParsedMessage } from "../parsing/parse-message";
+import { findUnexplainedWords } from "../parsing/parse-message";
 import { createPattern } from "../parsing/patterns";
-import type { Reply, Turn } from "../types";
-import { recommendWines } from "./recommend-wines";
+import type { Turn } from "../types";
 import {
   ALTERNATIVE_PATTERN,
-  buildRequest,
   CHEAPER_PATTERN,
   FROM_CELLAR_PATTERN,
   INEXPENSIVE_PATTERN,
@@ -15,18 +13,26 @@ import {
 
 const CHOICE_VERB =
   "open|drink|serve|pour|have|pair\\w*|go|goes|works?|match\\w*|suits?|bring|take|buy|get|order|pick|choose|recommend|suggest";
+/** "Which red", but not "which decanter". */
+const WHICH_WINE =
+  "(what|which)( (kind|sort|type) of| else| of (my|our|those|these))?(( \\w+)? (wines?|WINE|bottles?|one))?";
 
-/** Asks which wine to have with something. */
 const PAIRING_REQUEST = createPattern(
   `(what|which|something|anything)( \\w+){0,7} (${CHOICE_VERB}|good|best|nice)( \\w+){0,2} (with|alongside)`,
-  "(^|what |which |best |good |a )(wines?|WINE|bottle) (with|to go with|to (pair|drink|serve) with|to accompany)",
-  "pairings? (for|with)|^(pair|match)|(what|which)( \\w+){0,3} (suits?|matches|complements?)",
+  "(^|what |which |best |good |a )(wines?|WINE) (with|to go with|to (pair|drink|serve) with|to accompany)",
+  "WINE or (a )?WINE( \\w+)? with|pairings? (for|with)|^(pair|match)|(what|which)( \\w+){0,3} (suits?|matches|complements?)",
+);
+/** Unmistakable even if the dish is unknown. */
+const DIRECT_PAIRING_REQUEST = createPattern(
+  `(?<=^|, )(${WHICH_WINE}( should| shall| can| could| do| would| to)?( i| we| you)? (${CHOICE_VERB})( well| best)?|wine( to go)?) with`,
 );
 const CHOICE_REQUEST = createPattern(
-  `(what|which)( \\w+){0,3} (should|shall|can|could|do|would|to)( i| we| you)? (${CHOICE_VERB}|try)`,
-  "recommend\\w*|suggest\\w*|surprise me|ideas?|(pick|choose|find|give|get) (me|us|a|one|something)|looking for|in the mood",
-  "something|anything|what (does|would) then|what is (a |the )?(good|nice|best)|(what|how) about|^any|would work",
+  `${WHICH_WINE} (should|shall|can|could|do|would|to)( i| we| you)? (${CHOICE_VERB}|try)`,
+  `${WHICH_WINE} (goes|pairs|works|for)|(wine|WINE|bottle) for`,
+  "recommend\\w*|suggest\\w*|surprise me|(pick|choose|find|give|get) (me|us|a|one|something)|looking for|in the mood",
+  "what (does|would) then|what is (a|the) (good|nice|best)|would work",
 );
+const VAGUE_REQUEST = createPattern("something|anything|ideas?|(what|how) about|^any");
 const REFINEMENTS = [
   ALTERNATIVE_PATTERN,
   CHEAPER_PATTERN,
@@ -38,96 +44,73 @@ const REFINEMENTS = [
 
 /** Wine as an ingredient. */
 const COOKING_QUESTION = createPattern(
-  "cook(ing)? with|(for|in) cooking|cooking (wine|WINE)|to (cook|make|braise|poach)|substitut\\w+|replace\\w*|deglaz\\w+",
-  "(i|you|to) (use|add)|go(es)? in(to)?|put in|mulled|sangria|spritz|mimosas?",
+  "cook(ing)? with|(for|in) cooking|cooking (wine|WINE)|(to|i) (cook|make|braise|poach)|substitut\\w+|replace\\w*|deglaz\\w+",
+  "(i|you|to) (use|add)|go(es)? in(to)?|put in|mulled|sangria|spritz|mimosas?|marinade",
 );
 /** Asks for a fact or reports a problem, even if it names a food. */
 const FACT_QUESTION = createPattern(
-  "why|how(?! about)|what (happens|makes|causes|does(?! then))|what( \\w+){1,2} do (with|about|if|when)|difference|mean|means",
-  "(?<=^|, )(when|where|who|is|are|does|did|should|will|must|(can|could|do|would)(?! you (recommend|suggest|pick|find|help)| (i|we) have (any|a)))(?! there (a|any))",
-  "what (is|are)(?! (a |an |the |some )?(good|nice|best|great|decent|right|ideal|perfect))",
-  "(smells?|smelt|tastes?|tasted|looks?) (like|of)|spill\\w*|spilt|stains?|cork|corked|corkscrew|sediment|crystals|froze",
+  "why|how(?! about)|^if|wine is too|what (happens|happened|makes|causes|was|went|does(?! then))|what( \\w+){1,2} do|difference|mean|means|way to",
+  "(?<=^|, )(when|where|who|is|are|does|did|should|will|must|(can|could|do|would)(?! you (recommend|suggest|pick|find|help)| (i|we) have (any|anything|something|a)))(?! there (a|any)(thing| wine| WINE| bottle))",
+  "what (is|are)(?! (a |an |the |some )?(good|nice|best|great|decent|right|ideal|perfect|being))|which( \\w+){1,2} (is|are)(?! (the )?(good|best|better))",
+  "(tastes?|looks?) (like|of)|tasted|smell\\w*|smelt|stinks?|reeks?|whiff|opened|spill\\w*|spilt|stains?|cork\\w*|sediment|crystals|froze",
+);
+const MEAL_STATEMENT = createPattern(
+  "having|making|cooking|doing|eating|serving|grilling|roasting|ordered|ordering",
 );
 const MEAL_WORDS = createPattern(
-  "(having|making|cooking|doing|eating|serving|ordered|made)|dinner|lunch|supper|meal|food|dish|homemade|open|drink|drinks",
-);
-const UNKNOWN_DISH = createPattern(
-  "with(?! (it|that|this|those|friends|my|our|the (family|kids))\\b)|with (my|our) \\w+ s|(am|are) (having|making|cooking|eating)",
+  "made|dinner|lunch|supper|meal|food|dish|homemade|open|drinks?|likes|loves|prefers?|starter|main",
+  "wife|husband|partner|(boy|girl)?friends?|mum|mom|mother|dad|father|brother|sister|guests?|boss|family|parents",
 );
 
-export type RecommendationIntent = "certain" | "possible" | "none";
+/** How many words may go unrecognized in a statement that is still taken as a request. */
+const MAX_UNEXPLAINED_WITH_DISH = 4;
+const MAX_UNEXPLAINED_WITHOUT_DISH = 2;
 
-/** A "possible" request yields to a confident general answer. A "certain" one does not. */
+/**
+ * - explicit: the message asks for a wine.
+ * - implied: it only states a dish, an occasion or a wish, and every word is understood.
+ * - possible: it may be a request, but a confident general answer is preferred.
+ */
+export type RecommendationIntent = "explicit" | "implied" | "possible" | "none";
+
 export function classifyRecommendationIntent({ message, state }: Turn): RecommendationIntent {
-  const { template } = message;
-  const hasFood = message.foodNames.length > 0;
+  const { template, foodNames, winePhrases, budget, occasionId, guestCount } = message;
+  const hasDish = resolveDish(foodNames) !== null;
+  const isChoiceRequest = CHOICE_REQUEST.test(template);
   const isPairingRequest =
     PAIRING_REQUEST.test(template) && !/\b(cook(ing)?|do) with|^why\b/.test(template);
-  if (isPairingRequest) return hasFood ? "certain" : "possible";
-  if (COOKING_QUESTION.test(template) || FACT_QUESTION.test(template)) return "none";
-  if (state.isAwaitingDish && hasFood) return "certain";
+  if (hasDish && isPairingRequest) return "explicit";
+  if (winePhrases.length === 0 && DIRECT_PAIRING_REQUEST.test(template)) return "explicit";
+  if (COOKING_QUESTION.test(template)) return "none";
+  const hasChoiceClause = template
+    .split(" , ")
+    .some((clause) => CHOICE_REQUEST.test(clause) && !FACT_QUESTION.test(clause));
+  if (hasDish && (hasChoiceClause || state.isAwaitingDish)) return "explicit";
+  if (FACT_QUESTION.test(template)) return "none";
 
-  const hasDetail =
-    hasFood ||
-    message.winePhrases.length > 0 ||
-    Boolean(message.budget ?? message.occasionId ?? message.guestCount) ||
-    REFINEMENTS.some((pattern) => pattern.test(template));
-  const isChoiceRequest = CHOICE_REQUEST.test(template);
+  const hasConstraint =
+    Boolean(budget ?? occasionId ?? guestCount) || message.exclusions.length > 0;
+  const isRefinement = [...REFINEMENTS, VAGUE_REQUEST].some((pattern) => pattern.test(template));
+  const hasDetail = hasConstraint || isRefinement || foodNames.length + winePhrases.length > 0;
+  const isMeal = MEAL_STATEMENT.test(template);
   if (!hasDetail && !isChoiceRequest)
-    return /\b(am|are) (having|making|cooking|eating)\b/.test(template) ? "possible" : "none";
-  const unexplainedWords = findUnexplainedWords(message, [
+    return isMeal && /^(i am|we are) \w+ing( \w+){1,3}$/.test(template) ? "possible" : "none";
+
+  const { length: unexplainedCount } = findUnexplainedWords(message, [
     CHOICE_REQUEST,
+    VAGUE_REQUEST,
+    MEAL_STATEMENT,
     MEAL_WORDS,
     ...REFINEMENTS,
   ]);
-  if (unexplainedWords.length === 0) return "certain";
-  const isFollowUp = state.request !== null && hasDetail;
-  const isLikely =
-    hasFood ||
-    isFollowUp ||
-    (isChoiceRequest && hasDetail) ||
-    Boolean(message.budget ?? message.occasionId) ||
-    message.exclusions.length > 0;
-  return isLikely ? "possible" : "none";
-}
-
-function hasUnknownDish(message: ParsedMessage): boolean {
-  return (
-    UNKNOWN_DISH.test(message.template) &&
-    !message.occasionId &&
-    !message.budget &&
-    !/\bwith (\w+ )?(oak|tannins?|acidity|WINE)\b/.test(message.template)
-  );
-}
-
-/** Recommends wines, or asks what is in a dish that cannot be resolved. */
-export function answerRecommendationRequest({ message, state, context }: Turn): Reply {
-  const request = buildRequest(message, state, context);
-  const isDishMissing =
-    message.foodNames.length > 0 ? !resolveDish(request.foodNames) : hasUnknownDish(message);
-  if (isDishMissing) {
-    return {
-      kind: "clarification",
-      paragraphs: [
-        {
-          text: "What is in the dish? Tell me the main ingredient, the sauce and how it is cooked, and I will find the bottle.",
-        },
-      ],
-      suggestions: [
-        "Grilled red meat",
-        "Chicken in a cream sauce",
-        "Fish with lemon",
-        "Spicy vegetables",
-      ],
-      stateChanges: { request: { ...request, foodNames: message.foodNames }, isAwaitingDish: true },
-    };
+  const isFollowUp = state.request !== null;
+  if (unexplainedCount === 0)
+    return isChoiceRequest || (isFollowUp && isRefinement) ? "explicit" : "implied";
+  if (hasDish) {
+    return isMeal || unexplainedCount <= MAX_UNEXPLAINED_WITH_DISH ? "possible" : "none";
   }
-  if (!/\b(which|one) of (those|these|them)\b/.test(message.text))
-    return recommendWines(request, context);
-  const listedIds = state.listedWines.flatMap((reference) =>
-    "bottleId" in reference ? reference.bottleId : [],
-  );
-  const cellar = context.cellar.filter(({ bottle }) => listedIds.includes(bottle.id));
-  const reply = recommendWines(request, { ...context, cellar });
-  return reply.paragraphs.some(({ bottles }) => bottles) ? reply : recommendWines(request, context);
+  const isRequest = isChoiceRequest || VAGUE_REQUEST.test(template);
+  if (hasConstraint && isRequest) return "possible";
+  const isShort = unexplainedCount <= MAX_UNEXPLAINED_WITHOUT_DISH;
+  return isShort && (hasConstraint || (winePhrases.length > 0 && isRequest)) ? "possible" : "none";
 }

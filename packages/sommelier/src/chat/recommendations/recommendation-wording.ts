@@ -11,14 +11,13 @@ import {
   formatBoldName,
   formatCount,
   formatList,
-  formatLocation,
+  describeLocation,
   joinSentences,
 } from "../wording";
 import type { BottleMatch } from "./rank-bottles";
 import type { CatalogMatch } from "./rank-catalog";
 import type { ResolvedRequest, WineMatch } from "./score-request";
 
-const GUESTS_PER_BOTTLE = 2;
 const COLOUR_NOUNS: Record<WineColour, string> = {
   red: "a red",
   white: "a white",
@@ -46,12 +45,16 @@ function describeReasons(
   { pairing, identity }: WineMatch,
   earlierMatches: readonly WineMatch[],
 ): string {
-  const givenReasons = earlierMatches.flatMap((match) => match.pairing?.reasons.slice(0, 2) ?? []);
-  const reasons = pairing?.reasons.filter((reason) => !givenReasons.includes(reason)) ?? [];
+  const givenText = earlierMatches
+    .map((match, index) => describeReasons(match, earlierMatches.slice(0, index)))
+    .join(" ");
+  const reasons = pairing?.reasons.filter((reason) => !givenText.includes(reason)) ?? [];
   const reasonCount = earlierMatches.length === 0 ? 2 : 1;
+  const aromas = formatList(identity.style.aromas.slice(0, 3));
+  if (!pairing) return identity.style.description;
   return (
     joinClauses(reasons.slice(0, reasonCount)) ??
-    `Expect ${formatList(identity.style.aromas.slice(0, 3))}.`
+    `It works for the same reasons, with flavours of ${aromas}.`
   );
 }
 
@@ -61,8 +64,10 @@ function formatPurpose({ dish, occasion }: ResolvedRequest): string {
   return occasion ? `for ${occasion.label}, ` : "";
 }
 
-function describeBottleCount({ guestCount }: ResolvedRequest, quantity = Infinity): string | null {
-  const bottleCount = Math.ceil((guestCount ?? 0) / GUESTS_PER_BOTTLE);
+function describeBottleCount(
+  { guestCount, neededBottleCount: bottleCount }: ResolvedRequest,
+  quantity = Infinity,
+): string | null {
   if (bottleCount < 2) return null;
   const shortfall = quantity < bottleCount ? `; you have ${quantity} of this one` : "";
   return `For ${guestCount} people, allow ${formatCount(bottleCount, "bottle")}${shortfall}.`;
@@ -78,16 +83,16 @@ function describeFirstBottle(
   context: ChatContext,
 ): Paragraph[] {
   const { wine, identity, pairing } = match;
-  const location = formatLocation(wine, context);
+
   const choiceText = joinSentences(
     `${formatPurpose(request)}open the ${formatBoldName(wine.bottle)}.`,
-    pairing ? describeReasons(match, []) : identity.style.description,
+    describeReasons(match, []),
     describeDrawback(pairing),
     describeRating(wine, context),
     describeWindowCaveat(wine, context),
   );
   const servingText = joinSentences(
-    location && `You will find it in ${location}.`,
+    describeLocation(wine, context),
     describeServing(identity.style, wine.bottle.vintage, context),
     describeBottleCount(request, wine.bottle.quantity),
   );
@@ -171,6 +176,7 @@ export function formatRequest(
   const limit =
     budget?.maxEur && convertPriceBand({ min: 0, max: budget.maxEur }, context.currency);
   return [
+    budget && !budget.maxEur && "grander",
     formatWishes(wishes),
     limit && `under ${formatMoney(limit.max, limit.currency)}`,
     dish ? `that suits ${dish.name}` : "that fits",

@@ -75,6 +75,15 @@ function mergeFilters(previous: WineFilter, next: WineFilter): WineFilter {
   };
 }
 
+/** A sauce or method given on its own qualifies the earlier dish: "salmon", then "teriyaki". */
+function mergeFoodNames(previous: string[][], next: string[][]): string[][] {
+  const [mainNames, ...otherNames] = previous;
+  const isQualifier = next.flat().every((name) => getFood(name).base === undefined);
+  return mainNames && isQualifier
+    ? [[...next.flat(), ...mainNames], ...otherNames]
+    : [...previous, ...next];
+}
+
 function getRelativeBudget(text: string, priceEur: number | undefined): Budget | null {
   if (priceEur && CHEAPER_PATTERN.test(text))
     return { minEur: null, maxEur: priceEur * CHEAPER_RATIO };
@@ -95,7 +104,9 @@ function getCarriedRequest(message: ParsedMessage, state: ChatState): Recommenda
     return { ...EMPTY_REQUEST, occasionId, guestCount, exclusions, isShopping };
   }
   const isNewOccasion = message.occasionId !== null && /\b(what|which)\b/.test(message.text);
-  return isNewOccasion || message.occasionId === "gift" ? EMPTY_REQUEST : previous;
+  const isFreshStart =
+    /^what (should|shall|do|can) (i|we) (open|drink)( tonight| today| now)?$/.test(message.text);
+  return isNewOccasion || isFreshStart || message.occasionId === "gift" ? EMPTY_REQUEST : previous;
 }
 
 /** Combines `message` with what the conversation has already established. */
@@ -114,7 +125,7 @@ export function buildRequest(
     SHOPPING_PATTERN.test(text) || message.occasionId === "gift" || previous.isShopping;
   return {
     ...mergeFilters(previous, message),
-    foodNames: [...previous.foodNames, ...message.foodNames],
+    foodNames: mergeFoodNames(previous.foodNames, message.foodNames),
     occasionId: message.occasionId ?? previous.occasionId,
     guestCount: message.guestCount ?? previous.guestCount,
     budget: message.budget ?? getRelativeBudget(text, focusedTopic?.priceEur) ?? previous.budget,

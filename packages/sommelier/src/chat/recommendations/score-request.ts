@@ -1,4 +1,3 @@
-import { getFood } from "../../pairing/food-lookup";
 import { resolveDish } from "../../pairing/resolve-dish";
 import { MIN_SUITABLE_SCORE, scorePairing } from "../../pairing/score-pairing";
 import { hasStyle, type Dish, type Pairing, type StyledIdentity } from "../../pairing/types";
@@ -8,11 +7,13 @@ import type { ChatContext, RecommendationRequest } from "../types";
 import { matchesFilter } from "../wine-criteria";
 
 const CASUAL_DISH =
-  /pizza|burger|hot dog|kebab|taco|burrito|nachos|sandwich|toast\b|wings|macaroni|bolognese/i;
+  /pizza|burger|hot dog|doner|nachos|sandwich|toastie|beans on toast|spag bol|KFC|Big Mac/i;
+const GUESTS_PER_BOTTLE = 2;
+const GUESTS_PER_SWEET_BOTTLE = 10;
 const TASTE_WEIGHT_WITH_DISH = 0.15;
 const TASTE_WEIGHT_WITHOUT_DISH = 0.35;
-const NEUTRAL_TASTE_SCORE = 60;
-const SCORE_WITHOUT_DISH = 70;
+const NEUTRAL_TASTE_SCORE = 65;
+const SCORE_WITHOUT_DISH = 76;
 const OCCASION_POINTS = [16, 12, 10];
 /** Someone who asks for a white with steak accepts a weaker match than the best one. */
 const WISH_TOLERANCE = 12;
@@ -21,6 +22,8 @@ export interface ResolvedRequest extends RecommendationRequest {
   dish: Dish | null;
   occasion: Occasion | null;
   formality: Occasion["formality"];
+  /** 0 if the number of guests is unknown. */
+  neededBottleCount: number;
 }
 
 export interface WineMatch {
@@ -32,16 +35,14 @@ export interface WineMatch {
 export function resolveRequest(request: RecommendationRequest): ResolvedRequest {
   const dish = resolveDish(request.foodNames);
   const occasion = request.occasionId && OCCASIONS[request.occasionId];
-  const isCasualDish =
-    dish !== null &&
-    request.foodNames
-      .flat()
-      .some((name) => getFood(name).names.some((alias) => CASUAL_DISH.test(alias)));
+  const isCasualDish = CASUAL_DISH.test(dish?.name ?? "");
+  const guestsPerBottle = dish?.base === "dessert" ? GUESTS_PER_SWEET_BOTTLE : GUESTS_PER_BOTTLE;
   const isCasual = isCasualDish && occasion?.formality !== "special";
   return {
     ...request,
     dish,
     occasion,
+    neededBottleCount: Math.ceil((request.guestCount ?? 0) / guestsPerBottle),
     formality: isCasual ? "casual" : (occasion?.formality ?? "neutral"),
   };
 }
@@ -52,12 +53,12 @@ function scoreWithoutDish(
 ): number | null {
   const occasionPoints = OCCASION_POINTS[occasion?.styles.indexOf(style.quizStyle) ?? -1] ?? 0;
   const isAfterDinnerWine = style.quizStyle === "sweet" || style.quizStyle === "fortified";
-  const isUnwanted = isAfterDinnerWine && occasionPoints === 0 && wishes.length === 0;
-  return isUnwanted
-    ? null
-    : SCORE_WITHOUT_DISH +
-        occasionPoints -
-        (isAfterDinnerWine && !wishes.flat().some(({ value }) => value === "sweet") ? 8 : 0);
+  const isRequested =
+    occasionPoints > 0 ||
+    wishes
+      .flat()
+      .some(({ kind, value }) => value === "sweet" || !["trait", "country"].includes(kind));
+  return isAfterDinnerWine && !isRequested ? null : SCORE_WITHOUT_DISH + occasionPoints;
 }
 
 /** Scores a kind of wine, whether owned or for sale. Returns null if it does not suit. */
@@ -69,40 +70,11 @@ export function matchWine(
   if (!hasStyle(identity) || !matchesFilter(identity, request)) return null;
   const pairing = request.dish && scorePairing(request.dish, identity);
   const baseScore = pairing ? pairing.score : scoreWithoutDish(identity, request);
-  const hasFilter = request.wishes.length + request.exclusions.length > 0;
-  if (baseScore === null || baseScore < MIN_SUITABLE_SCORE - (hasFilter ? WISH_TOLERANCE : 0))
-    return null;
+  const isRestricted =
+    request.wishes.length > 0 || request.exclusions.flat().some(({ kind }) => kind === "colour");
+  const minScore = MIN_SUITABLE_SCORE - (isRestricted ? WISH_TOLERANCE : 0);
+  if (baseScore === null || baseScore < minScore) return null;
   const tasteWeight = pairing ? TASTE_WEIGHT_WITH_DISH : TASTE_WEIGHT_WITHOUT_DISH;
   const score = baseScore + tasteWeight * (context.scoreTaste(identity) - NEUTRAL_TASTE_SCORE);
   return { identity, score, pairing };
-}
-
-const SAME_STYLE_PENALTY = 10;
-const SAME_GRAPE_PENALTY = 4;
-export const RECOMMENDATION_COUNT = 3;
-
-/** Returns the best matches, best first. It skips a repeated wine and prefers a varied choice. */
-export function selectBestMatches<Match extends WineMatch & { wineKey: string }>(
-  matches: readonly Match[],
-): Match[] {
-  const selected: Match[] = [];
-  const getPenalty = ({ wineKey, identity }: Match, other: Match): number => {
-    if (wineKey === other.wineKey) return Infinity;
-    if (identity.style === other.identity.style) return SAME_STYLE_PENALTY;
-    return identity.grapes[0] === other.identity.grapes[0] ? SAME_GRAPE_PENALTY : 0;
-  };
-  while (selected.length < RECOMMENDATION_COUNT) {
-    let bestMatch: Match | null = null;
-    let bestScore = -Infinity;
-    for (const match of matches) {
-      const score = selected.reduce(
-        (total, other) => total - getPenalty(match, other),
-        match.score,
-      );
-      if (score > bestScore) [bestMatch, bestScore] = [match, score];
-    }
-    if (!bestMatch) break;
-    selected.push(bestMatch);
-  }
-  return selected.sort((left, right) => right.score - left.score);
 }

@@ -3,7 +3,7 @@ export interface ClassicWine {
   /** Reads correctly in the middle of a sentence. */
   name: string;
   styleIds: readonly string[];
-  /** Styles that are acceptable substitutes and receive partial credit. */
+  /** Styles that are acceptable substitutes and receive partial credit, the closest first. */
   similarStyleIds: readonly string[];
 }
 
@@ -21,7 +21,7 @@ export const CLASSIC_WINES = {
     similarStyleIds: ["cremant", "cava", "traditional-sparkling", "rose-champagne", "sparkling"],
   },
   "dry-sparkling": {
-    name: "Cava or Crémant",
+    name: "Cava",
     styleIds: ["cava", "cremant", "traditional-sparkling", "franciacorta", "sparkling"],
     similarStyleIds: [
       "champagne",
@@ -111,7 +111,7 @@ export const CLASSIC_WINES = {
     similarStyleIds: ["italian-white", "soave", "gavi", "pinot-blanc", "white"],
   },
   "italian-white": {
-    name: "Soave or Gavi",
+    name: "Soave",
     styleIds: ["soave", "gavi", "verdicchio", "italian-white"],
     similarStyleIds: ["pinot-grigio", "vermentino", "campania-white", "unoaked-chardonnay"],
   },
@@ -208,12 +208,12 @@ export const CLASSIC_WINES = {
     similarStyleIds: ["sauvignon-blanc", "iberian-white"],
   },
   torrontes: {
-    name: "Torrontés or dry Muscat",
+    name: "Torrontés",
     styleIds: ["torrontes", "dry-muscat"],
     similarStyleIds: ["aromatic-white"],
   },
   fiano: {
-    name: "Fiano or Greco",
+    name: "Fiano",
     styleIds: ["campania-white", "etna-bianco"],
     similarStyleIds: ["italian-white", "verdicchio", "vermentino"],
   },
@@ -224,12 +224,12 @@ export const CLASSIC_WINES = {
   },
   "orange-wine": { name: "orange wine", styleIds: ["orange-wine"], similarStyleIds: [] },
   silvaner: {
-    name: "Silvaner or Pinot Blanc",
+    name: "Silvaner",
     styleIds: ["silvaner", "pinot-blanc"],
     similarStyleIds: ["gruner-veltliner", "alpine-white"],
   },
   "alpine-white": {
-    name: "Savoie white or Chasselas",
+    name: "Savoie white",
     styleIds: ["alpine-white"],
     similarStyleIds: ["aligote", "silvaner", "jura-white"],
   },
@@ -239,7 +239,7 @@ export const CLASSIC_WINES = {
     similarStyleIds: ["full-rose", "rosado", "sparkling-rose"],
   },
   "full-rose": {
-    name: "a fruity rosé",
+    name: "fruity rosé",
     styleIds: ["full-rose", "rosado"],
     similarStyleIds: ["provence-rose", "rose", "off-dry-rose"],
   },
@@ -310,7 +310,7 @@ export const CLASSIC_WINES = {
     similarStyleIds: ["chianti-classico", "super-tuscan", "sangiovese"],
   },
   nebbiolo: {
-    name: "Barolo or Barbaresco",
+    name: "Barolo",
     styleIds: ["barolo", "barbaresco", "nebbiolo"],
     similarStyleIds: ["xinomavro", "etna-rosso"],
   },
@@ -385,7 +385,7 @@ export const CLASSIC_WINES = {
   },
   bandol: { name: "Bandol", styleIds: ["bandol"], similarStyleIds: ["monastrell"] },
   "languedoc-red": {
-    name: "a Languedoc red",
+    name: "Languedoc red",
     styleIds: ["languedoc-red", "carignan"],
     similarStyleIds: ["cotes-du-rhone", "gsm-blend", "south-west-red"],
   },
@@ -401,7 +401,7 @@ export const CLASSIC_WINES = {
     ],
   },
   merlot: {
-    name: "Merlot or Saint-Émilion",
+    name: "Merlot",
     styleIds: ["right-bank-bordeaux", "merlot", "red-bordeaux"],
     similarStyleIds: ["bordeaux-blend", "carmenere", "red-blend"],
   },
@@ -423,22 +423,22 @@ export const CLASSIC_WINES = {
   },
   pinotage: { name: "Pinotage", styleIds: ["pinotage"], similarStyleIds: [] },
   madiran: {
-    name: "Madiran or Cahors",
+    name: "Madiran",
     styleIds: ["tannat", "cahors", "south-west-red"],
     similarStyleIds: ["malbec"],
   },
   "douro-red": {
-    name: "a Douro red",
+    name: "Douro red",
     styleIds: ["douro-red", "dao-red", "portuguese-red", "baga"],
     similarStyleIds: [],
   },
   blaufrankisch: {
-    name: "Blaufränkisch or Zweigelt",
+    name: "Blaufränkisch",
     styleIds: ["blaufrankisch", "zweigelt"],
     similarStyleIds: ["spatburgunder", "lagrein"],
   },
   "greek-red": {
-    name: "Xinomavro or Agiorgitiko",
+    name: "Xinomavro",
     styleIds: ["xinomavro", "agiorgitiko"],
     similarStyleIds: ["mediterranean-red"],
   },
@@ -454,7 +454,7 @@ export const CLASSIC_WINES = {
     similarStyleIds: ["sauternes", "beerenauslese", "late-harvest"],
   },
   "sweet-riesling": {
-    name: "sweet Riesling or Icewine",
+    name: "sweet Riesling",
     styleIds: ["riesling-auslese", "icewine", "beerenauslese", "late-harvest"],
     similarStyleIds: ["riesling-spatlese", "dessert"],
   },
@@ -487,7 +487,7 @@ export const CLASSIC_WINES = {
     similarStyleIds: ["cream-sherry", "rutherglen-muscat"],
   },
   "ruby-port": {
-    name: "Ruby or Vintage Port",
+    name: "Port",
     styleIds: ["lbv-port", "ruby-port", "vintage-port"],
     similarStyleIds: ["tawny-port", "banyuls", "fortified"],
   },

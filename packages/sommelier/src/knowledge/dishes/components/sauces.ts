@@ -93,6 +93,11 @@ export const SAUCES: readonly FoodEntry[] = [
     classics: ["zinfandel", "shiraz", "primitivo"],
   },
   {
+    names: ["glazed", "glaze", "lacquered"],
+    traits: ["glaze"],
+    classics: ["off-dry-riesling", "pinot-gris", "off-dry-chenin"],
+  },
+  {
     names: ["teriyaki"],
     traits: ["glaze", "soy"],
     classics: ["off-dry-riesling", "pinot-noir", "pinot-gris"],

@@ -47,7 +47,7 @@ export const SEASONINGS: readonly FoodEntry[] = [
       "juniper",
     ],
     traits: ["herb"],
-    classics: [],
+    classics: ["chianti", "cotes-du-rhone"],
   },
   {
     names: ["ginger", "lemongrass", "galangal", "kaffir lime"],
@@ -83,7 +83,12 @@ export const SEASONINGS: readonly FoodEntry[] = [
     classics: ["syrah", "gruner-veltliner"],
   },
   { names: ["capers", "salted", "salty"], traits: ["salt"], classics: [] },
-  { names: ["horseradish", "wasabi", "tamarind"], traits: ["sour"], classics: [] },
+  { names: ["horseradish", "wasabi"], traits: ["sour"], classics: [] },
+  {
+    names: ["tamarind", "pomegranate molasses"],
+    traits: ["sour", "fruit"],
+    classics: ["off-dry-riesling", "off-dry-chenin"],
+  },
   {
     names: ["butter", "buttered", "ghee"],
     traits: ["butter"],
@@ -101,17 +106,7 @@ export const SEASONINGS: readonly FoodEntry[] = [
     classics: ["pinot-gris", "viognier", "off-dry-riesling"],
   },
   {
-    names: [
-      "honey",
-      "maple",
-      "maple syrup",
-      "glazed",
-      "sticky",
-      "caramelised",
-      "caramelized",
-      "candied",
-      "chutney",
-    ],
+    names: ["honey", "maple", "maple syrup", "caramelised", "caramelized", "candied", "chutney"],
     traits: ["glaze"],
     classics: ["off-dry-riesling", "off-dry-chenin", "pinot-gris"],
   },

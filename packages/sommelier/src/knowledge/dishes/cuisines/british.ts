@@ -9,7 +9,14 @@ export const BRITISH_DISHES: readonly FoodEntry[] = [
     classics: ["champagne", "dry-sparkling", "chablis", "albarino", "sancerre", "fino-sherry"],
   },
   {
-    names: ["roast beef", "Sunday roast", "rib of beef", "Sunday lunch", "roast dinner"],
+    names: [
+      "roast beef",
+      "Sunday roast",
+      "rib of beef",
+      "Sunday lunch",
+      "roast dinner",
+      "Yorkshire pudding",
+    ],
     base: "beef",
     weight: 4,
     traits: ["roast"],

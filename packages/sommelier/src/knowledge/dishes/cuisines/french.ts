@@ -354,6 +354,7 @@ export const FRENCH_DISHES: readonly FoodEntry[] = [
     names: [
       "chicken liver pâté",
       "chicken liver parfait",
+      "chicken liver mousse",
       "liver pâté",
       "duck liver pâté",
       "chopped liver",
@@ -734,6 +735,41 @@ export const FRENCH_DISHES: readonly FoodEntry[] = [
     classics: ["beaujolais", "chablis", "dry-sparkling"],
   },
   {
+    names: ["duck rillettes", "duck terrine", "game terrine"],
+    base: "cured-meat",
+    weight: 3,
+    traits: ["fat", "earth"],
+    classics: ["red-burgundy", "beaujolais", "cabernet-franc", "pinot-gris"],
+  },
+  {
+    names: ["foie gras poêlé", "seared foie gras"],
+    base: "offal",
+    weight: 5,
+    traits: ["fat", "liver"],
+    classics: ["pinot-gris", "sauternes", "gewurztraminer", "champagne", "pinot-noir"],
+  },
+  {
+    names: ["seafood crêpes", "seafood gratin"],
+    base: "shellfish",
+    weight: 3,
+    traits: ["cream", "cheese"],
+    classics: ["white-burgundy", "chablis", "chenin-blanc"],
+  },
+  {
+    names: ["mushroom tart", "mushrooms on toast"],
+    base: "vegetable",
+    weight: 3,
+    traits: ["mushroom", "butter"],
+    classics: ["red-burgundy", "pinot-noir", "white-burgundy", "amontillado"],
+  },
+  {
+    names: ["goat's cheese tart", "goat cheese tart"],
+    base: "cheese",
+    weight: 2,
+    traits: ["sour", "pastry"],
+    classics: ["sancerre", "chenin-blanc", "dry-rose", "cabernet-franc"],
+  },
+  {
     names: ["tarte Tatin"],
     base: "dessert",
     weight: 3,
@@ -782,7 +818,7 @@ export const FRENCH_DISHES: readonly FoodEntry[] = [
     classics: ["banyuls", "ruby-port", "pedro-ximenez", "recioto"],
   },
   {
-    names: ["lemon tart", "tarte au citron", "lemon bars", "lemon posset"],
+    names: ["lemon tart", "tarte au citron", "lemon pie", "lemon bars", "lemon posset"],
     base: "dessert",
     weight: 3,
     traits: ["citrus", "pastry"],
