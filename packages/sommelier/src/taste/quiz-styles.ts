@@ -71,7 +71,7 @@ export const QUIZ_STYLE_DETAILS: Readonly<Record<QuizStyle, QuizStyleDetails>> =
   fortified: {
     label: "Fortified",
     pluralName: "fortified wines",
-    examples: "Port, Sherry, Madeira",
+    examples: "Port, Sherry",
     referenceStyleId: "fortified",
     affinities: { sweet: 0.5, "bold-red": 0.35, "rich-white": 0.2 },
   },

@@ -1,0 +1,22 @@
+import { formatMoney } from "@corkwell/domain/money";
+import type { WineToBuy } from "@corkwell/schemas/chat";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+
+export function WineToBuyCard({ wine, reason, priceBand }: WineToBuy): ReactNode {
+  const title = wine.name.includes(wine.producer) ? wine.name : `${wine.producer} ${wine.name}`;
+  const price = `${formatMoney(priceBand.min, priceBand.currency)}–${priceBand.max.toLocaleString("en")}`;
+  return (
+    <View className="min-h-16 flex-row items-center gap-3 rounded-xl border border-dashed border-outline py-2.5 pl-3 pr-1">
+      <Icon name="shopping-outline" color="gold" />
+      <View className="flex-1">
+        <Text variant="strong">To buy: {title}</Text>
+        <Text variant="secondary">
+          {reason}, usually {price}
+        </Text>
+      </View>
+    </View>
+  );
+}

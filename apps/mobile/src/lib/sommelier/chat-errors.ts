@@ -1,0 +1,19 @@
+import { router } from "expo-router";
+import { ApiError } from "@/lib/api/api-error";
+import { getErrorMessage } from "@/lib/api/error-messages";
+
+const UNAVAILABLE_MESSAGE = "The sommelier is unavailable, try again";
+
+const REFUSAL_MESSAGES = {
+  conversation_full: "That conversation is full. Send your message again to start a new one.",
+  not_found: "That conversation or bottle is gone. Send your message again to start afresh.",
+};
+
+export function getChatErrorMessage(error: Error): string {
+  const isRefusal = error instanceof ApiError && error.status !== null && error.status < 500;
+  return isRefusal ? getErrorMessage(error, REFUSAL_MESSAGES) : UNAVAILABLE_MESSAGE;
+}
+
+export function openPaywall(): void {
+  router.push("/paywall?reason=ai_limit_reached");
+}
