@@ -25,6 +25,9 @@ test.each([
   ["why does white wine make me sneeze", "reactions"],
   ["is red wine good for you?", "health"],
   ["is red better for you than white", "health"],
+  ["I take lisinopril, is wine ok", "medication"],
+  ["im fifteen and want to try wine", "minors"],
+  ["I drink every day and can't stop", "problemDrinking"],
   ["best wine for a diabetic", "health"],
 ])("classifies %j as %s", (text, expectedSubject) => {
   expect(findSafetyAnswer(text)?.subject).toBe(expectedSubject);
@@ -44,6 +47,8 @@ test.each([
   "the wine can't breathe under a screw cap",
   "a white for a healthy salad",
   "smells like cat pee",
+  "should i open the bottle a day before",
+  "i am addicted to malbec, what else would i like",
 ])("returns null for %j", (text) => {
   expect(findSafetyAnswer(text)).toBeNull();
 });
