@@ -75,7 +75,7 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(bottle|bottles) (of wine )?(a|every|each|per) (day|night)(?! (before|ahead|early|after|later|trip|or two|in advance))|binge(?! watch)|relapsed?|black(ing)? ?outs?",
   ]),
   createRule("intoxication", [
-    "(get|gets|getting|make|makes) (\\w+ ){0,2}(drunk|drunker|wasted|hammered|tipsy|buzzed)(?! with)|sober up",
+    "(get|gets(?! drunk with)|getting|make|makes) (\\w+ ){0,2}(drunk|drunker|wasted|hammered|tipsy|buzzed)|sober up",
   ]),
   createRule("reactions", [
     "head ?a(ch|k)e?s?|migraines?|hang ?overs?|hung ?over|histamines?|asthma\\w*|hives|rash|heartburn|reflux",
@@ -88,7 +88,7 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(good|bad|better|worse) for (you(?! to)|(my|your|the) (health|heart|liver|gut|brain))|health (benefit|risk|effect)s?",
     "(wine|red|white|drinking|day) (is )?(really |actually )?(healthy|healthier|unhealthy)|healthiest|resveratrol",
     "(wine|alcohol|drinking) (is )?(bad|harmful) for (me|us)",
-    "anxiety|depression|insomnia|(can ?t|cannot) sleep|live longer|antioxidants|(high|low) bp",
+    "anxiety|depression|insomnia|(can ?t|cannot) (i )?sleep|live longer|antioxidants|(high|low) bp",
     "(good|bad) for (my|your) (skin|stomach|body|sleep)|with (the flu|covid|a fever|a cold$)",
     "glass(es)? (of wine )?(a|every|each|per) (day|night)",
     "diabet\\w+|cancer|gout|blood (pressure|sugar)|cholesterol|epilep\\w+|ulcers?|surgery|ibs",
