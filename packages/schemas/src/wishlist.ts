@@ -7,7 +7,7 @@ export const WISHLIST_SOURCES = ["daily_pick", "chat", "tasting", "shop", "disco
 export type WishlistSource = (typeof WISHLIST_SOURCES)[number];
 
 /** Has no label photo, because the photo usually belongs to another household. */
-const wishlistWineSchema = wineSummarySchema.omit({ labelImageKey: true });
+export const wishlistWineSchema = wineSummarySchema.omit({ labelImageKey: true });
 export type WishlistWine = z.infer<typeof wishlistWineSchema>;
 
 export const wishlistItemSchema = z.object({

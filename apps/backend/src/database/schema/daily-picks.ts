@@ -1,4 +1,12 @@
+import type { PickContent } from "@corkwell/schemas/daily-picks";
 import type { WishlistSource, WishlistWine } from "@corkwell/schemas/wishlist";
+
+export interface DailyPickRow {
+  userId: string;
+  date: string;
+  catalogId: string;
+  content: PickContent;
+}
 
 export interface WishlistItemRow {
   userId: string;
@@ -12,5 +20,6 @@ export interface WishlistItemRow {
 }
 
 export interface DailyPickTables {
+  dailyPicks: DailyPickRow;
   wishlistItems: WishlistItemRow;
 }
