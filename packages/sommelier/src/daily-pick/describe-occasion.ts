@@ -2,8 +2,8 @@ import { memoizeByIdentity } from "@corkwell/domain/memoize";
 import { tokenizeText } from "@corkwell/domain/text";
 import type { CatalogEntry } from "../chat/catalog-entries";
 import { DISHES } from "../knowledge/dishes";
+import { findFoodMentions } from "../pairing/food-lookup";
 import { suggestDishes } from "../pairing/suggest-dishes";
-import { createPhraseIndex, findMentions } from "../wine/phrase-index";
 import { sampleItem } from "./random";
 import { getSeason, isInSeason, type Season } from "./season";
 import type { PickRequest } from "./types";
@@ -19,14 +19,13 @@ const DISH_COUNT = 3;
 const REGIONAL_DISH_NAMES = new Set(
   DISHES.filter(({ region }) => region).map(({ names }) => names[0]),
 );
-const DISH_INDEX = createPhraseIndex(DISHES, ({ names }) => names);
 const PAIRING_PHRASE =
   /\b(?:for|loves|beside|alongside|(?:lovely|perfect|good|best|go|goes|pour|drink)\b.* with) (.*)/;
 
 /** True for "made for roast lamb", and false for a flavour such as "rich with chocolate". */
 function hasPairingAdvice(description: string): boolean {
   const pairingText = PAIRING_PHRASE.exec(description)?.[1] ?? "";
-  return findMentions(DISH_INDEX, tokenizeText(pairingText)).length > 0;
+  return findFoodMentions(tokenizeText(pairingText)).length > 0;
 }
 
 /** Omits regional dishes, which a short explanation has no room to describe. */

@@ -1,3 +1,4 @@
+import { formatPriceBand } from "@corkwell/domain/money";
 import { getWineKey } from "@corkwell/domain/wine";
 import type { TasteProfile } from "@corkwell/schemas/taste";
 import { formatList, formatWineName } from "../chat/wording";
