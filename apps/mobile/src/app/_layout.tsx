@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 import { ErrorState } from "@/components/ui/ErrorState";
+import { SheetHost } from "@/components/ui/SheetHost";
 import { useSessionState } from "@/contexts/SessionProvider";
 import { useColors, usePaletteName } from "@/theme/ThemeScope";
 
@@ -29,12 +30,14 @@ export default function RootLayout(): ReactNode {
       value={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
     >
       <StatusBar style={isDark ? "light" : "dark"} />
-      <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
-        <Stack.Screen name="(app)" />
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="(auth)" />
-        </Stack.Protected>
-      </Stack>
+      <SheetHost>
+        <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
+          <Stack.Screen name="(app)" />
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
+      </SheetHost>
     </ThemeProvider>
   );
 }

@@ -2,7 +2,7 @@ import { act, configure, fireEvent, screen } from "@testing-library/react-native
 import { renderRouter } from "expo-router/testing-library";
 import { join } from "node:path";
 import type { ReactElement } from "react";
-import { Portal } from "react-native-paper";
+import { SheetHost } from "@/components/ui/SheetHost";
 import { AccountProvider } from "@/contexts/AccountProvider";
 import { AppProviders } from "@/contexts/AppProviders";
 import type { AppServices } from "@/lib/device/app-services";
@@ -56,7 +56,7 @@ export function renderApp(url = "/", options: RenderOptions = {}) {
 export function renderScreen(element: ReactElement, options: RenderOptions = {}) {
   const IndexRoute = () => (
     <AccountProvider user={createAccount(options.account).user}>
-      <Portal.Host>{element}</Portal.Host>
+      <SheetHost>{element}</SheetHost>
     </AccountProvider>
   );
   return renderWithProviders({ index: IndexRoute, "[...path]": () => null }, "/", options);

@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { Portal } from "react-native-paper";
 import { SignedOutRedirect } from "@/components/auth/SignedOutRedirect";
+import { SheetHost } from "@/components/ui/SheetHost";
 import { AccountProvider } from "@/contexts/AccountProvider";
 import { CellarProvider } from "@/contexts/CellarProvider";
 import { OnboardingGate } from "@/contexts/OnboardingGate";
@@ -22,11 +22,11 @@ export default function SignedInLayout(): ReactNode {
         <TodayProvider>
           <TastingsProvider>
             {/* Sheets render in this host, so that their content can use the providers above. */}
-            <Portal.Host>
+            <SheetHost>
               <OnboardingGate>
                 <Stack screenOptions={{ headerShown: false }} />
               </OnboardingGate>
-            </Portal.Host>
+            </SheetHost>
           </TastingsProvider>
         </TodayProvider>
       </CellarProvider>

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ThemeScope, usePaletteName } from "@/theme/ThemeScope";
 import { SCRIM_COLOR } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
+import { useRegisterOpenSheet } from "./SheetHost";
 import { Text } from "./Text";
 
 const ENTRY_OFFSET = 400;
@@ -37,6 +38,7 @@ function SheetPanel({
   const offset = useSharedValue(ENTRY_OFFSET);
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.value / ENTRY_OFFSET }));
+  useRegisterOpenSheet();
 
   useEffect(() => {
     offset.value = withTiming(0, SLIDE_TIMING);
@@ -117,7 +119,7 @@ interface BottomSheetProps extends SheetPanelProps {
   visible: boolean;
 }
 
-/** The content renders in the nearest Portal.Host, outside the contexts of the calling screen. */
+/** The content renders in the nearest SheetHost, outside the contexts of the calling screen. */
 export function BottomSheet({ visible, ...panelProps }: BottomSheetProps): ReactNode {
   const isScreenFocused = useIsFocused();
 
