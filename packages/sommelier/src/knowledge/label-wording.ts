@@ -154,6 +154,8 @@ export const DESCRIPTIVE_PHRASES: readonly string[] = [
   "Made",
   "Aged",
   "Matured",
+  "Élevé",
+  "Fondé",
   "Produced",
   "Bottled",
   "Shipped",

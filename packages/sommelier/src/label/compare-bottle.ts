@@ -2,9 +2,9 @@ import { tokenizeText } from "@corkwell/domain/text";
 import type { WineColour, WineDescription } from "@corkwell/domain/wine";
 import { distance } from "fastest-levenshtein";
 import { NAME_PARTICLES } from "../knowledge/label-wording";
-import type { WineTerm } from "../knowledge/types";
+import type { Region, WineTerm } from "../knowledge/types";
 import { isMethodColour } from "../wine/infer-colour";
-import { findGrape, findProducer, findRegion } from "../wine/lookup";
+import { findGrape, findProducer, findRegion, isWithinRegion } from "../wine/lookup";
 import { removeProducerTitles } from "../wine/producer-names";
 import { isNamingTerm } from "./compose-name";
 import { compactText, overlapsSpan, type Span } from "./label-text";
@@ -36,7 +36,7 @@ const MAX_ERROR_RATE = 0.45;
 /** Returns the words by which a bottle is recognized, without particles, initials or a vintage. */
 export function listIdentifyingWords(text: string): string[] {
   return tokenizeText(text).filter(
-    (word) => word.length > 1 && !/^((19|20)\d\d|nv)$/.test(word) && !NAME_PARTICLES.includes(word),
+    (word) => !/^(\D|(19|20)\d\d|nv)$/.test(word) && !NAME_PARTICLES.includes(word),
   );
 }
 
@@ -45,8 +45,12 @@ function measureCoverage(words: string[], { spansByWord }: LabelEvidence): numbe
   return sumBy(words, (word) => (spansByWord.has(word) ? word.length : 0)) / words.join("").length;
 }
 
-function isSpanExplained(span: Span, bottle: WineDescription, label: LabelEvidence): boolean {
-  return listIdentifyingWords(`${bottle.producer} ${bottle.name} ${bottle.region}`).some((word) =>
+function describeBottle({ producer, name, region }: WineDescription): string {
+  return [producer, name, region].join(" ");
+}
+
+function isSpanExplained(span: Span, text: string, label: LabelEvidence): boolean {
+  return listIdentifyingWords(text).some((word) =>
     label.spansByWord.get(word)?.some((wordSpan) => overlapsSpan(wordSpan, span)),
   );
 }
@@ -77,7 +81,7 @@ function compareProducer(bottle: WineDescription, label: LabelEvidence): Agreeme
       producer && token.kind === "word" && token.text.length > 3 && overlapsSpan(token, producer),
   );
   const explainedCount = printedWords.filter((token) =>
-    isSpanExplained(token, bottle, label),
+    isSpanExplained(token, describeBottle(bottle), label),
   ).length;
   const isClear = producer !== null && producer.confidence >= CONFIDENCE.likely;
 
@@ -85,8 +89,10 @@ function compareProducer(bottle: WineDescription, label: LabelEvidence): Agreeme
   if (explainedCount > 0 && explainedCount < printedWords.length && isClear) return "unconfirmed";
   if (coverage >= 0.8 || resemblesDoubtfulLine(removeProducerTitles(bottle.producer ?? ""), label))
     return "same";
-  if (explainedCount > 0 && explainedCount === printedWords.length && !(coverage > 0))
-    return "same";
+  const isInName =
+    printedWords.length > 0 &&
+    printedWords.every((token) => isSpanExplained(token, bottle.name, label));
+  if (isInName && bottle.name !== bottle.producer) return "same";
   if (coverage >= 0.4) return "unconfirmed";
   return isClear && bottle.producer ? "different" : "absent";
 }
@@ -99,7 +105,8 @@ function compareCuvee(
   const words = nameTokens
     .filter((token) => hasKind(token, "word", "number", "cuvee"))
     .flatMap(({ text }) => listIdentifyingWords(text));
-  const hasOtherCuvee = label.cuvee !== null && !isSpanExplained(label.cuvee, bottle, label);
+  const hasOtherCuvee =
+    label.cuvee !== null && !isSpanExplained(label.cuvee, describeBottle(bottle), label);
   if (words.length === 0) return hasOtherCuvee ? "unconfirmed" : "absent";
   if (
     measureCoverage(words, label) >= 0.8 &&
@@ -122,17 +129,22 @@ function compareRegion(
   nameTokens: LabelToken[],
   label: LabelEvidence,
 ): Agreement {
-  const namedRegion = nameTokens.find(({ region }) => region && !region.isAmbiguousName)?.region;
-  const region = namedRegion ?? findRegion(bottle.region ?? "");
-  if (!region || !label.region) return namedRegion ? "unconfirmed" : "absent";
-  const isPrinted = label.tokens.some((token) => token.region === region);
-  if (!isPrinted && !areRegionsRelated(region, label.region.value)) return "different";
+  const namedRegions = nameTokens.flatMap(({ region }) =>
+    region && !region.isAmbiguousName ? region : [],
+  );
+  const fieldRegion = findRegion(bottle.region ?? "");
+  const region = namedRegions[0] ?? fieldRegion;
+  if (!region || !label.region) return namedRegions.length > 0 ? "unconfirmed" : "absent";
+  const isPrinted = ({ name }: Region): boolean =>
+    label.tokens.some((token) => token.region && isWithinRegion(token.region, name));
+  if (!isPrinted(region) && !areRegionsRelated(region, label.region.value)) return "different";
   // A producer's "Bourgogne" is not its "Meursault", although one region contains the other.
-  return namedRegion &&
-    namedRegion !== label.region.value &&
-    findRegion(bottle.region ?? "") !== label.region.value
-    ? "unconfirmed"
-    : "same";
+  const { value, siteToken } = label.region;
+  const namesPrintedPlace = [...namedRegions, fieldRegion].includes(siteToken?.region ?? value);
+  const isExact =
+    namedRegions.every(isPrinted) &&
+    (namesPrintedPlace || (namedRegions.length === 0 && !siteToken));
+  return isExact ? "same" : "unconfirmed";
 }
 
 function compareGrapes(
@@ -161,9 +173,10 @@ function compareTerms(
     tokens.flatMap(({ term }) => (term && isNamingTerm(term) ? term : []));
   const bottleTerms = listTerms(nameTokens);
   const impliedTerms = listTerms(parseTypedText(bottle.region ?? ""));
-  // People leave "Brut" out of a name, and state "Rosé" as the colour.
+  // People omit "Brut", omit "Old Vines" after a cuvée name, and state "Rosé" as the colour.
   const isImplied = (term: WineTerm): boolean =>
     term.name === "Brut" ||
+    (term.name === "Old Vines" && nameTokens.some(({ kind }) => kind === "word")) ||
     (term.colour === "rose" && bottle.colour === "rose") ||
     impliedTerms.includes(term);
   const lacksPrintedTerm = listTerms(label.termTokens).some(

@@ -68,7 +68,7 @@ function identifyReading(reading: LabelReading): WineIdentity {
     ].join(" "),
     producer: producer?.knownProducer?.name,
     vintage: vintage?.value,
-    region: region?.value.name,
+    region: (region?.siteToken?.region ?? region?.value)?.name,
     country: region?.value.country ?? country,
   });
 }

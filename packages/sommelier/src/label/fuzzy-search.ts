@@ -109,8 +109,8 @@ export function findFuzzyMatches<Pattern extends FuzzyPattern>(
   characters: readonly LabelCharacter[],
 ): FuzzyMatch<Pattern>[] {
   const text = characters.map(({ value }) => value).join("");
-  // A two-letter key is indexed as itself, so bigrams are looked up too.
-  const hits = [2, 3].flatMap((length) =>
+  // A key of one or two characters is indexed as itself, so those lengths are looked up too.
+  const hits = [1, 2, 3].flatMap((length) =>
     listSubstrings(text, length).flatMap((substring, position) =>
       (index.get(substring) ?? []).map(({ pattern, offset }) => ({
         pattern,

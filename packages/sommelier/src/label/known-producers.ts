@@ -9,7 +9,13 @@ import {
   type FuzzyMatch,
   type FuzzyPattern,
 } from "./fuzzy-search";
-import { compactText, listSearchKeys, overlapsSpan, type LabelCharacter } from "./label-text";
+import {
+  compactText,
+  listSearchKeys,
+  overlapsSpan,
+  type LabelCharacter,
+  type Span,
+} from "./label-text";
 import type { NamePhrase } from "./name-phrases";
 import { areRegionsRelated } from "./read-region";
 import { hasKind, type LabelToken } from "./tokenize-label";
@@ -33,7 +39,7 @@ export interface Origin {
 
 export interface ProducerMatch extends FuzzyMatch<ProducerPattern> {
   tokens: LabelToken[];
-  /** True if the printed name has further words on the same line. */
+  /** True if the printed name has further words. */
   isPartial: boolean;
   /** True if the label states the producer's country. */
   isOriginConfirmed: boolean;
@@ -69,6 +75,30 @@ function contradictsOrigin({ producer }: ProducerPattern, origin: Origin): boole
   const homeRegion = findRegion(producer.region ?? "");
   if (!homeRegion || !origin.region || !SINGLE_ESTATE_TITLE.test(producer.name)) return false;
   return getRegionPath(homeRegion).at(-1) !== getRegionPath(origin.region).at(-1);
+}
+
+/** A name of vocabulary alone, such as "Château Margaux", counts only where it is printed in full. */
+function isGenericWording(
+  { pattern, cost }: FuzzyMatch<ProducerPattern>,
+  tokens: LabelToken[],
+): boolean {
+  if (tokens.some(({ kind }) => kind === "word")) return false;
+  const hasTitle = tokens.some((token) => hasKind(token, "prefix", "suffix"));
+  return tokens.length === 1 || pattern.isShortened || (cost > 0 && !hasTitle);
+}
+
+/** True if `phrase` has other words before the match, or after it on the same line. */
+function extendsBeyond(
+  { coreTokens }: NamePhrase,
+  match: Span,
+  matchedTokens: LabelToken[],
+): boolean {
+  return coreTokens.some(({ kind, start, end, line }) => {
+    const leadingLength = Math.min(end, match.start) - start;
+    const trailingLength =
+      line === matchedTokens.at(-1)?.line ? end - Math.max(start, match.end) : 0;
+    return kind === "word" && Math.max(leadingLength, trailingLength) >= 2;
+  });
 }
 
 /** A title lengthens a name without distinguishing it, so it buys tolerance only in the home region. */
@@ -116,28 +146,14 @@ export function findKnownProducers(
     const { pattern } = match;
     const tokens = label.tokens.filter((token) => overlapsSpan(token, match));
     const phrases = label.phrases.filter((phrase) => overlapsSpan(phrase, match));
-    const isOnlyVocabulary = !tokens.some((token) => hasKind(token, "word", "prefix", "suffix"));
-    if (isOnlyVocabulary && (tokens.length === 1 || pattern.isShortened || match.cost > 0))
-      return [];
+    if (isGenericWording(match, tokens) || isTooDistant(match, origin)) return [];
     if (
       contradictsOrigin(pattern, origin) ||
       phrases.some((phrase) => contradictsTitle(match, phrase))
     )
       return [];
 
-    if (isTooDistant(match, origin)) return [];
-
-    const isPartial = phrases.some(({ coreTokens }) =>
-      coreTokens.some(
-        (token) =>
-          token.kind === "word" &&
-          tokens.some(({ line }) => line === token.line) &&
-          Math.max(
-            Math.min(token.end, match.start) - token.start,
-            token.end - Math.max(token.start, match.end),
-          ) >= 2,
-      ),
-    );
+    const isPartial = phrases.some((phrase) => extendsBeyond(phrase, match, tokens));
     const isOriginConfirmed = origin.country === pattern.producer.country;
     if (
       isPartial &&

@@ -23,7 +23,8 @@ function isCoreToken(token: LabelToken): boolean {
 }
 
 function isJoined(first: LabelToken | undefined, second: LabelToken | undefined): boolean {
-  return first?.line === second?.line && ["", "-"].includes(second?.separator ?? " ");
+  const separators = first?.kind === "term" ? [""] : ["", "-"];
+  return first?.line === second?.line && separators.includes(second?.separator ?? " ");
 }
 
 /** Vocabulary is part of a name in "Château Margaux", "Barossa Valley Estate" and "Red Knot". */
@@ -44,7 +45,12 @@ function isNameToken(
   const isLineStart = previous?.line !== token.line;
   const hasTitle = openPhrase[0]?.kind === "prefix";
   const precedesWord = next?.kind === "word" && next.line === token.line;
-  if (hasKind(token, "grape", "description")) return precedesWord && isJoined(token, next);
+  if (hasKind(token, "grape", "description")) {
+    return (
+      (precedesWord && isJoined(token, next)) ||
+      (hasTitle && !isLineStart && token.kind === "description" && previous?.kind === "particle")
+    );
+  }
   return (
     (hasTitle && (!isLineStart || !openPhrase.some(isCoreToken))) ||
     (previous?.kind === "particle" && !isLineStart && openPhrase.some(isCoreToken)) ||

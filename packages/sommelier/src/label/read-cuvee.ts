@@ -10,7 +10,7 @@ import { hasKind } from "./tokenize-label";
 const MIN_PROMINENCE = 0.36;
 /** Above this prominence a line is not small print, whatever stands next to it. */
 const HEADLINE_PROMINENCE = 0.7;
-const MIN_LINE_CONFIDENCE = 0.85;
+const MIN_LINE_CONFIDENCE = 0.88;
 const MAX_WORD_COUNT = 4;
 const MIN_CHARACTER_COUNT = 4;
 
@@ -27,6 +27,7 @@ function isSmallPrint(phrase: NamePhrase, { tokens, phrases }: ParsedLabel): boo
         token.line === line &&
         hasKind(
           token,
+          "bottling",
           "company",
           "legal",
           "country",

@@ -46,7 +46,7 @@ const KNOWN_PRODUCER_WEIGHTS = {
   editCost: -0.9,
 };
 const MIN_SCORE = 0.3;
-const MIN_CLEAR_SCORE = 4.2;
+const MIN_CLEAR_SCORE = 3.8;
 const MIN_CLEAR_MARGIN = 1;
 
 interface ProducerCandidate extends Span {

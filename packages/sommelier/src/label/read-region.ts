@@ -4,7 +4,7 @@ import type { Region } from "../knowledge/types";
 import { getRegionPath, isWithinRegion } from "../wine/lookup";
 import { compactText } from "./label-text";
 import { areNeighbours } from "./layout";
-import { CONFIDENCE, findMaxBy, sumBy, weighFeatures, type Reading } from "./scoring";
+import { CONFIDENCE, rankBy, sumBy, weighFeatures, type Reading } from "./scoring";
 import { hasKind, type LabelToken } from "./tokenize-label";
 
 const WEIGHTS = {
@@ -26,6 +26,9 @@ const MIN_SCORE = 1.5;
 const MIN_CLEAR_SCORE = 3;
 const MAX_MISREAD_CONFIDENCE = 0.98;
 
+/** Their labels state an appellation, and name other places only as a vineyard or an address. */
+export const APPELLATION_COUNTRIES = ["FR", "IT", "ES", "PT", "DE", "AT"];
+
 interface RegionCandidate {
   region: Region;
   token: LabelToken;
@@ -35,6 +38,8 @@ interface RegionCandidate {
 
 export interface RegionReading extends Reading<Region> {
   token: LabelToken;
+  /** A vineyard or village within the region, which belongs in the wine's name. */
+  siteToken: LabelToken | null;
 }
 
 export function areRegionsRelated(first: Region, second: Region): boolean {
@@ -55,7 +60,11 @@ function listRegionCandidates(
     const lineTokens = tokens.filter((other) => other.line === line);
     const isInAddress =
       /\b\d{5}\b/.test(line.text) ||
-      lineTokens.some((other) => hasKind(other, "bottling", "company"));
+      lineTokens.some((other) => hasKind(other, "bottling", "company")) ||
+      (APPELLATION_COUNTRIES.includes(region.country) &&
+        line.prominence < 0.55 &&
+        !lineTokens.some(({ kind }) => kind === "appellation") &&
+        lineTokens.some((other) => hasKind(other, "country", "word")));
     const score = weighFeatures(WEIGHTS, {
       baseline: 1,
       prominence: line.prominence,
@@ -104,29 +113,53 @@ function recoverRegion(
       return {
         value: region,
         token: { ...token, text: region.name },
+        siteToken: null,
         confidence: CONFIDENCE.doubtful,
       };
   }
   return null;
 }
 
-/** Returns the best-supported printed region, or the most specific clear one within it. */
+/** True if `candidate` is a vineyard or village of a printed appellation, as Cannubi is of Barolo. */
+function isSite({ region, token }: RegionCandidate, candidates: RegionCandidate[]): boolean {
+  return candidates.some((ancestor) => {
+    if (ancestor.region === region || !isWithinRegion(region, ancestor.region.name)) return false;
+    const isMinor =
+      region.description === null && token.line.prominence <= ancestor.token.line.prominence;
+    return region.country === "DE" || (APPELLATION_COUNTRIES.includes(region.country) && isMinor);
+  });
+}
+
+/** Returns the most specific printed region on the path of the best-supported one. */
 export function readRegion(
   tokens: readonly LabelToken[],
   country: string | null,
 ): RegionReading | null {
-  const candidates = listRegionCandidates(tokens, country);
-  const best = findMaxBy(candidates, ({ score }) => score);
+  const candidates = rankBy(listRegionCandidates(tokens, country), ({ score }) => score);
+  const [best] = candidates;
   if (!best) return recoverRegion(tokens, country);
-  const subregions = candidates.filter(
-    ({ region, score, isInAddress }) =>
-      score >= MIN_CLEAR_SCORE && !isInAddress && isWithinRegion(region, best.region.name),
+
+  const pathCandidates = rankBy(
+    candidates.filter(
+      (candidate) =>
+        candidate === best ||
+        (candidate.score >= MIN_CLEAR_SCORE &&
+          !candidate.isInAddress &&
+          areRegionsRelated(candidate.region, best.region)),
+    ),
+    ({ region }) => getRegionPath(region).length,
   );
   const { region, token } =
-    findMaxBy([best, ...subregions], (candidate) => getRegionPath(candidate.region).length) ?? best;
+    pathCandidates.find((candidate) => !isSite(candidate, pathCandidates)) ?? best;
+  const [deepest = best] = pathCandidates;
   const hasRival = candidates.some(
     (other) => other.score > best.score - 1 && !areRegionsRelated(other.region, region),
   );
-  const isClear = best.score >= MIN_CLEAR_SCORE && !hasRival;
-  return { value: region, token, confidence: isClear ? CONFIDENCE.certain : CONFIDENCE.doubtful };
+  return {
+    value: region,
+    token,
+    siteToken: deepest.region === region ? null : deepest.token,
+    confidence:
+      best.score >= MIN_CLEAR_SCORE && !hasRival ? CONFIDENCE.certain : CONFIDENCE.doubtful,
+  };
 }

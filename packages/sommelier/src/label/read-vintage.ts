@@ -8,7 +8,9 @@ import type { LabelToken } from "./tokenize-label";
 const YEAR = /(?<!\d[.,]?)(?:1 ?9|2 ?0) ?\d ?\d(?![.,]?\d)/g;
 const MISREAD_YEAR = /(?<!\p{L})(?:[1Il]9|[2Z][0Oo])[\dOoIlZ]{2}(?!\p{L})/gu;
 const DIGITS_BY_LETTER: Record<string, string> = { O: "0", o: "0", I: "1", l: "1", Z: "2" };
-const SERIAL_NUMBER_PREFIX = /(\bn[or°]|\blot|\bl|\bbin|°|\/)\W*$/i;
+/** Precedes a serial number or a bottling date. */
+const OTHER_NUMBER_PREFIX =
+  /(\bn[or°]|\blot|\bl|\bbin|\bbottled( in)?|\bengarrafado em|\bdisgorged|\bsboccatura|°|\/)\W*$/i;
 const UNIT_SUFFIX =
   /^\s*(ml|cl|m|mts?|msnm|ft|feet|meters|metres|metros|bottles|bouteilles|bottiglie|botellas)\b|^\//i;
 /** A year further back is far more often a founding year than a vintage. */
@@ -47,7 +49,7 @@ function listYearCandidates(
     const year = Number(digits.replaceAll(" ", ""));
     const [textBefore, textAfter] = [text.slice(0, index), text.slice(index + digits.length)];
     if (year < MIN_VINTAGE || year > currentYear) return [];
-    if (SERIAL_NUMBER_PREFIX.test(textBefore) || UNIT_SUFFIX.test(textAfter)) return [];
+    if (OTHER_NUMBER_PREFIX.test(textBefore) || UNIT_SUFFIX.test(textAfter)) return [];
 
     const tokenIndex = tokens.findLastIndex(
       (token) => token.line === line && token.offset <= index,

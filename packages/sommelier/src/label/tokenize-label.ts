@@ -42,7 +42,8 @@ import { rankBy } from "./scoring";
 
 const PHRASES_BY_KIND = {
   prefix: PRODUCER_PREFIXES,
-  suffix: PRODUCER_SUFFIXES,
+  // "&" is not matched, so its spelling goes first, before the abbreviation of "et" claims the key.
+  suffix: rankBy(PRODUCER_SUFFIXES, (suffix) => Number(suffix.includes("&"))),
   bottling: [...BOTTLING_PHRASES, ...PRODUCER_ROLES],
   appellation: APPELLATION_PHRASES,
   founding: FOUNDING_YEAR_WORDS,

@@ -1,4 +1,4 @@
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 
 /** Interleaved 8-bit RGB. `pixels` is shared memory, so workers receive it without a copy. */
 export interface Raster {
@@ -14,7 +14,7 @@ export interface Point {
 
 export const CHANNEL_COUNT = 3;
 
-async function renderRaster(pipeline: sharp.Sharp): Promise<Raster> {
+async function renderRaster(pipeline: Sharp): Promise<Raster> {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
   const pixels = new Uint8Array(new SharedArrayBuffer(data.length));
   pixels.set(data);
@@ -25,7 +25,7 @@ export function decodeRaster(encodedImage: Buffer): Promise<Raster> {
   return renderRaster(sharp(encodedImage).flatten({ background: "white" }).toColourspace("srgb"));
 }
 
-function openRaster({ pixels, width, height }: Raster): sharp.Sharp {
+function openRaster({ pixels, width, height }: Raster): Sharp {
   return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
 }
 
