@@ -25,6 +25,14 @@ test("empty states", async ({ client, openApp }) => {
   await page.goto("/conversations");
   await expect(page.getByText("No conversations yet")).toBeVisible();
   await captureScreen(page, "conversations-empty");
+  await page.getByRole("button", { name: "Ask the sommelier" }).click();
+  await page.getByRole("button", { name: "Which wine should I buy?" }).click();
+  await expect(page.getByText("To buy:").first()).toBeVisible();
+  await captureScreen(page, "sommelier-empty-cellar");
+  await sendMessage(page, "Can I store wine on a submarine next to the reactor?");
+  await expect(page.getByText("Thinking it over…")).toBeHidden();
+  await page.getByRole("textbox", { name: "Message" }).fill("A very long message. ".repeat(100));
+  await captureScreen(page, "sommelier-too-long");
 });
 
 test("sommelier", async ({ demoClient, openApp }) => {

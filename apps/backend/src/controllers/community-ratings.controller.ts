@@ -23,7 +23,9 @@ export async function getCommunityRatings(
  * Rebuilds `community_ratings` with one vote per household. Votes are added in complete groups,
  * oldest first, so comparing the average before and after one new vote discloses nothing about it.
  */
-export async function refreshCommunityRatings({ database }: CoreServices): Promise<void> {
+export async function refreshCommunityRatings({
+  database,
+}: Pick<CoreServices, "database">): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     // Serializes concurrent rebuilds. Readers are not blocked.
     await sql`lock table community_ratings in exclusive mode`.execute(transaction);

@@ -59,6 +59,9 @@ export function useSendMessage(): UseMutationResult<ChatResponse, Error, ChatReq
     async mutationFn(request) {
       // The server answers from its copy of the cellar, which lacks the queued changes.
       if (store.getState().view.pendingEntries.length > 0) await syncNow();
+      const { view, syncError } = store.getState();
+      const isBottleUnsent = view.syncStatusesByBottleId.get(request.bottleId ?? "") === "pending";
+      if (isBottleUnsent && syncError) throw syncError;
       return sendChatMessage(api, request);
     },
     async onSuccess({ conversationId, userMessage, message, usage }) {

@@ -18,8 +18,8 @@ const SWEETNESS_WORDS = ["dry", "fruity", "gently sweet", "sweet", "luscious"];
 
 const TRAIT_PHRASES: { trait: Trait; minLevel: number; phrase: string }[] = [
   { trait: "acidity", minLevel: 3.6, phrase: "mouthwatering freshness" },
-  { trait: "tannin", minLevel: 2.8, phrase: "the tea-like grip of tannin" },
-  { trait: "oak", minLevel: 2.8, phrase: "the vanilla and toast of oak" },
+  { trait: "tannin", minLevel: 2.8, phrase: "the grip of tannin" },
+  { trait: "oak", minLevel: 3.2, phrase: "toasty oak" },
 ];
 
 const MIN_GRAPE_WEIGHT = 0.035;
@@ -46,8 +46,9 @@ function summarizePalate(palate: Palate): string {
   const traitPhrases = TRAIT_PHRASES.filter(
     ({ trait, minLevel }) => getPalateLevel(palate, trait) >= minLevel,
   ).map(({ phrase }) => phrase);
-  const traitText = joinPhrases(traitPhrases) || "a smooth wine with no sharp edges";
-  return `You reach for ${joinPhrases(styleNames)}. You enjoy ${traitText}.`;
+  const styleSentence = `You reach for ${joinPhrases(styleNames)}.`;
+  if (traitPhrases.length === 0) return styleSentence;
+  return `${styleSentence} You enjoy ${joinPhrases(traitPhrases)}.`;
 }
 
 export function describePalate(palate: Palate): PalateDescription {

@@ -56,7 +56,7 @@ export function explainTasteMatch(
   );
   details.set(
     "ratings",
-    `You score wines like this ${parts.ratings > 0 ? "above" : "below"} your average`,
+    `Your scores lean ${parts.ratings > 0 ? "towards" : "away from"} wines like this`,
   );
   if (communityRating) {
     details.set("community", `Members rate it about ${communityRating.averageScore} out of 5`);

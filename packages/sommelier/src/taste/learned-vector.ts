@@ -1,4 +1,5 @@
 import { groupItems } from "@corkwell/domain/collections";
+import { memoizeByIdentity } from "@corkwell/domain/memoize";
 import type { LearnedVector } from "@corkwell/schemas/taste";
 import type { ScoredWine } from "./types";
 import { listWineFeatures } from "./wine-features";
@@ -56,9 +57,15 @@ export function fitLearnedVector(ratings: readonly RatedWine[]): LearnedVector {
   return { ratingCount: ratings.length, weights: Object.fromEntries(weights) };
 }
 
+/** Most lookups miss, and a miss is faster in a Map than in an object. */
+const getWeightMap = memoizeByIdentity(
+  ({ weights }: LearnedVector) => new Map(Object.entries(weights)),
+);
+
 /** Returns how many stars above their usual score the user is predicted to rate `wine`. */
-export function predictRatingOffset({ weights }: LearnedVector, wine: ScoredWine): number {
+export function predictRatingOffset(learnedVector: LearnedVector, wine: ScoredWine): number {
+  const weights = getWeightMap(learnedVector);
   let offset = 0;
-  for (const { key, value } of listWineFeatures(wine)) offset += (weights[key] ?? 0) * value;
+  for (const { key, value } of listWineFeatures(wine)) offset += (weights.get(key) ?? 0) * value;
   return offset;
 }

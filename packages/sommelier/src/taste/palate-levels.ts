@@ -14,7 +14,9 @@ export function getQuizLevel(palate: Palate, trait: Trait): number {
   const levels = palate.styles.map(
     (quizStyle) => getStyle(QUIZ_STYLE_DETAILS[quizStyle].referenceStyleId)[trait],
   );
-  return levels.reduce((sum, level) => sum + level, 0) / levels.length;
+  const meanLevel = levels.reduce((sum, level) => sum + level, 0) / levels.length;
+  // A plain mean would hide a taste for tannin in someone who also drinks white wine.
+  return (meanLevel + Math.max(...levels)) / 2;
 }
 
 /** Returns the preferred level of `trait`, from 1 to 5: the quiz level, shifted by ratings. */

@@ -23,7 +23,7 @@ export const QUIZ_STYLE_DETAILS: Readonly<Record<QuizStyle, QuizStyleDetails>> =
     label: "Bold red",
     pluralName: "bold reds",
     examples: "Cabernet, Malbec",
-    referenceStyleId: "red-blend",
+    referenceStyleId: "bordeaux-blend",
     affinities: { "light-red": 0.45, fortified: 0.3, "rich-white": 0.25 },
   },
   "crisp-white": {

@@ -5,6 +5,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { useBottle, useBottles } from "@/hooks/use-cellar";
+import { mergeClassNames } from "@/lib/class-names";
 import { BOTTLE_PROMPTS, EMPTY_CELLAR_PROMPTS, GENERAL_PROMPTS } from "@/lib/sommelier/prompts";
 import { CitedBottleCard } from "./CitedBottleCard";
 
@@ -21,7 +22,10 @@ export function ChatStarters({ bottleId, onSend }: ChatStartersProps): ReactNode
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow justify-center gap-3 px-4 py-3"
+      contentContainerClassName={mergeClassNames(
+        "gap-3 px-4 py-3",
+        !bottle && "grow justify-center",
+      )}
     >
       {bottle ? (
         <>
@@ -40,7 +44,7 @@ export function ChatStarters({ bottleId, onSend }: ChatStartersProps): ReactNode
           <Text role="heading" variant="heading" className="text-center">
             What are we drinking?
           </Text>
-          <Text className="max-w-80 text-center text-muted">
+          <Text className="max-w-64 text-center text-muted">
             Tell me what’s for dinner, or ask me anything about wine.
           </Text>
         </View>

@@ -3,16 +3,14 @@ import { useMemo, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 import { ChipRow } from "@/components/ui/Chip";
 import { IconButton } from "@/components/ui/IconButton";
-import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useUser } from "@/hooks/use-account";
 import type { Chat } from "@/hooks/use-chat";
-import { hasErrorCode } from "@/lib/api/api-error";
 import { formatCount } from "@/lib/format-count";
-import { getChatErrorMessage, openPaywall } from "@/lib/sommelier/chat-errors";
 import { listPhraseCategories } from "@/lib/sommelier/prompts";
 import { MessageInput } from "./MessageInput";
 import { PhraseChip } from "./PhraseChip";
+import { SendErrorNotice } from "./SendErrorNotice";
 
 export function Composer({ chat }: { chat: Chat }): ReactNode {
   const { draft, setDraft, sendError } = chat;
@@ -27,13 +25,9 @@ export function Composer({ chat }: { chat: Chat }): ReactNode {
     chat.sendMessage(text);
   }
 
-  const errorNoticeProps = hasErrorCode(sendError, "ai_limit_reached")
-    ? ({ tone: "warning", actionLabel: "See plans", onAction: openPaywall } as const)
-    : ({ tone: "error", actionLabel: "Retry", onAction: canSend ? sendDraft : undefined } as const);
-
   return (
     <View className="gap-1 px-4 pb-3 pt-1">
-      {sendError && <Notice message={getChatErrorMessage(sendError)} {...errorNoticeProps} />}
+      {sendError && <SendErrorNotice error={sendError} onRetry={canSend ? sendDraft : undefined} />}
       <View className="flex-row items-center gap-4">
         <ChipRow scroll className="flex-1">
           {categories.map((category) => (
@@ -49,6 +43,7 @@ export function Composer({ chat }: { chat: Chat }): ReactNode {
           <IconButton
             icon="chat-plus-outline"
             label="New conversation"
+            disabled={chat.pendingText !== null}
             color="primary"
             onPress={() => chat.openChat({})}
             className="mr-0.5"

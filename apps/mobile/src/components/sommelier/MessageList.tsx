@@ -2,12 +2,13 @@ import type { ChatMessage } from "@corkwell/schemas/chat";
 import { useRef, useState, type ReactNode } from "react";
 import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Chip, ChipRow } from "@/components/ui/Chip";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { AssistantMessage } from "./AssistantMessage";
+import { MessageSuggestions } from "./MessageSuggestions";
 
 const PAGE_SIZE = 30;
+const QUESTION_MARGIN = 8;
 const PENDING_MESSAGE_ID = "pending";
 
 interface UserMessageProps {
@@ -38,13 +39,14 @@ export function MessageList({ messages, pendingText, onSend }: MessageListProps)
   const scrollViewRef = useRef<ScrollView>(null);
   const scrolledMessageId = useRef<string>(null);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const lastMessage = messages.at(-1);
   const latestQuestionId = pendingText === null ? messages.at(-2)?.id : PENDING_MESSAGE_ID;
 
   /** Scrolls to the latest question, not to the end, so that a long reply is read from its start. */
   function handleQuestionLayout(messageId: string, event: LayoutChangeEvent): void {
     if (messageId !== latestQuestionId || messageId === scrolledMessageId.current) return;
     if (messageId !== PENDING_MESSAGE_ID) scrolledMessageId.current = messageId;
-    scrollViewRef.current?.scrollTo({ y: event.nativeEvent.layout.y - 8 });
+    scrollViewRef.current?.scrollTo({ y: event.nativeEvent.layout.y - QUESTION_MARGIN });
   }
 
   return (
@@ -75,16 +77,7 @@ export function MessageList({ messages, pendingText, onSend }: MessageListProps)
           ),
         )}
       {pendingText === null ? (
-        <ChipRow className="-mt-1">
-          {messages.at(-1)?.suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              icon="arrow-right-bottom"
-              label={suggestion}
-              onPress={() => onSend(suggestion)}
-            />
-          ))}
-        </ChipRow>
+        lastMessage && <MessageSuggestions message={lastMessage} onSend={onSend} />
       ) : (
         <>
           <UserMessage

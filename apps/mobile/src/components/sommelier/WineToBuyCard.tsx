@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { WishlistButton } from "@/components/wishlist/WishlistButton";
 
 export function WineToBuyCard({ wine, reason, priceBand }: WineToBuy): ReactNode {
   const title = wine.name.includes(wine.producer) ? wine.name : `${wine.producer} ${wine.name}`;
@@ -17,6 +18,7 @@ export function WineToBuyCard({ wine, reason, priceBand }: WineToBuy): ReactNode
           {reason}, usually {price}
         </Text>
       </View>
+      <WishlistButton wine={wine} source="chat" />
     </View>
   );
 }

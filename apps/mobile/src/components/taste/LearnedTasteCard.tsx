@@ -18,14 +18,14 @@ export function LearnedTasteCard({ profile }: { profile: TasteProfile }): ReactN
         <ListRow
           icon="thumb-up-outline"
           title={likedGrapes.join(", ")}
-          description="Scored above your average"
+          description="Grapes you score highly"
         />
       )}
       {dislikedGrapes.length > 0 && (
         <ListRow
           icon="thumb-down-outline"
           title={dislikedGrapes.join(", ")}
-          description="Scored below your average"
+          description="Less your thing so far"
         />
       )}
       {likedGrapes.length + dislikedGrapes.length === 0 && (

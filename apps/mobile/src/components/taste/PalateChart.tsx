@@ -18,7 +18,7 @@ const TRAIT_LABELS: Record<Trait, string> = {
 const GRID_LEVELS = [1, 2, 3, 4, 5];
 const RADIUS_PER_LEVEL = 19;
 /** Labels lie on an ellipse, because they are wider than they are high. */
-const LABEL_LEVELS = { horizontal: 6.9, vertical: 5.8 };
+const LABEL_LEVELS = { horizontal: 7.3, vertical: 5.8 };
 const LABEL_FONT_SIZE = 13;
 
 function getPoint(trait: Trait, level: number): { x: number; y: number } {
@@ -48,7 +48,7 @@ export function PalateChart({ palate, showsQuizOutline }: PalateChartProps): Rea
 
   return (
     <View accessible role="img" aria-label={description}>
-      <Svg width="100%" height={232} viewBox="-162 -126 324 232">
+      <Svg width="100%" height={232} viewBox="-166 -126 332 232">
         {GRID_LEVELS.map((level) => (
           <Polygon
             key={level}

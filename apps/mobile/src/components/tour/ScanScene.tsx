@@ -24,7 +24,7 @@ export function ScanScene(): ReactNode {
       <SceneTag left={218} top={88} rotationDegrees={5} title="2016" caption="Vintage" />
       <SceneTag
         left={8}
-        top={274}
+        top={280}
         rotationDegrees={-3}
         icon="check-circle"
         iconColor="ready"

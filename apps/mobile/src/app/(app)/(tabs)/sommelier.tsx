@@ -65,7 +65,7 @@ export default function SommelierScreen(): ReactNode {
   return (
     <Screen
       scroll={false}
-      offlineMessage="You’re offline. The sommelier needs a connection."
+      offlineMessage="You’re offline. Reconnect to ask."
       header={
         <TabHeader
           title="Sommelier"
