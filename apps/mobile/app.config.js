@@ -18,6 +18,7 @@ module.exports = {
   ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APPLICATION_ID,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
@@ -60,6 +61,7 @@ module.exports = {
           "Corkwell uses your location to find wine shops nearby. It is never stored.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey }],

@@ -1,3 +1,5 @@
+const expoPreset = require("jest-expo/jest-preset");
+
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
@@ -9,6 +11,10 @@ function createProject(platform) {
       "<rootDir>/test/support/native-mocks.ts",
     ],
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+    // react-native-paper-dates depends on the "color" packages, which are ES modules only.
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(color|"),
+    ),
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
       // The Node build can send real HTTP requests, which the API client tests need.
