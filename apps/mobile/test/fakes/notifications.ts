@@ -1,3 +1,11 @@
+import { createDevNotificationsService } from "../../dev/services/notifications";
+
 export function createFakeNotificationsService() {
-  return {};
+  const service = createDevNotificationsService();
+  return {
+    ...service,
+    requestPermission: jest.fn(service.requestPermission),
+    openSettings: jest.fn(service.openSettings),
+    subscribeToReminderPress: jest.fn(service.subscribeToReminderPress),
+  };
 }

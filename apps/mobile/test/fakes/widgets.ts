@@ -1,3 +1,3 @@
 export function createFakeWidgetsService() {
-  return {};
+  return { publishTimeline: jest.fn().mockResolvedValue(undefined) };
 }

@@ -1,7 +1,6 @@
 import { memoizeByIdentity } from "@corkwell/domain/memoize";
 import { tokenizeText } from "@corkwell/domain/text";
 import type { CatalogEntry } from "../chat/catalog-entries";
-import { DISHES } from "../knowledge/dishes";
 import { findFoodMentions } from "../pairing/food-lookup";
 import { suggestDishes } from "../pairing/suggest-dishes";
 import { sampleItem } from "./random";
@@ -16,9 +15,6 @@ const SEASON_OCCASIONS: Record<Season, string> = {
 };
 
 const DISH_COUNT = 3;
-const REGIONAL_DISH_NAMES = new Set(
-  DISHES.filter(({ region }) => region).map(({ names }) => names[0]),
-);
 const PAIRING_PHRASE =
   /\b(?:for|loves|beside|alongside|(?:lovely|perfect|good|best|go|goes|pour|drink)\b.* with) (.*)/;
 
@@ -28,12 +24,10 @@ function hasPairingAdvice(description: string): boolean {
   return findFoodMentions(tokenizeText(pairingText)).length > 0;
 }
 
-/** Omits regional dishes, which a short explanation has no room to describe. */
+/** Ignores the wine's origin, because a regional dish would need an explanation of its own. */
 const listDishes = memoizeByIdentity(({ wine, identity }: CatalogEntry): string[] => {
   if (hasPairingAdvice(wine.description)) return [];
-  return suggestDishes(identity, 2 * DISH_COUNT)
-    .filter((name) => !REGIONAL_DISH_NAMES.has(name))
-    .slice(0, DISH_COUNT);
+  return suggestDishes({ ...identity, region: null, country: null }, DISH_COUNT);
 });
 
 /** Returns a phrase such as "a winter evening", or null if the wine does not suit the season. */

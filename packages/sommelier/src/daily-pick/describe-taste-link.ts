@@ -9,6 +9,7 @@ import { getStyleAffinity, QUIZ_STYLE_DETAILS } from "../taste/quiz-styles";
 import { getPerceivedBody, scoreTasteMatch } from "../taste/score-taste-match";
 import { getStyle } from "../wine/lookup";
 import { sampleItem } from "./random";
+import { MIN_SUITABLE_SCORE } from "./select-wine";
 import { findSimilarWines } from "./similar-wines";
 import { describeSharedTraits, describeTraits } from "./style-wording";
 import type { Candidate, PickRequest } from "./types";
@@ -108,7 +109,7 @@ function listStretchPhrasings(profile: TasteProfile, wine: StyledIdentity): Phra
   const sharedTraits = describeSharedTraits(wine.style, getStyle(referenceStyleId));
   const answers = formatList(listMatchedAnswers(profile, wine));
   return [
-    `${newStyles} are a stretch from the ${styles} you picked, but this one is worth it for its ${describeTraits(wine.style)}.`,
+    `${newStyles} are a stretch from the ${styles} you picked, but this one may win you over with its ${describeTraits(wine.style)}.`,
     sharedTraits &&
       `${newStyles} are a stretch for you, but this one has the ${sharedTraits} you like in ${styles}.`,
     answers &&
@@ -128,6 +129,9 @@ export function describeTasteLink(request: PickRequest, candidate: Candidate): s
   const { profile } = request;
   const { identity } = candidate.entry;
   if (!profile) return describeUnknownTaste(request, identity);
+  if (candidate.isStretch && candidate.score < MIN_SUITABLE_SCORE) {
+    return "You have seen all our close matches for now, so this one is quite a stretch.";
+  }
   const phrasings = candidate.isStretch
     ? listStretchPhrasings(profile, identity)
     : [...listRatingPhrasings(request, identity), ...listQuizPhrasings(profile, candidate)];

@@ -10,7 +10,7 @@ import { createRepetitionPenalty } from "./variety";
 
 export const NO_REPEAT_DAY_COUNT = 180;
 
-const MIN_SUITABLE_SCORE = 50;
+export const MIN_SUITABLE_SCORE = 50;
 const MAX_JITTER_POINTS = 8;
 /** Styles that are not offered to a user who has not taken the quiz. */
 const OPT_IN_STYLES: readonly QuizStyle[] = ["sweet", "fortified"];

@@ -1,0 +1,84 @@
+import { formatWineTitle } from "@corkwell/domain/wine";
+import type { DailyPick } from "@corkwell/schemas/daily-picks";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { HeroCard } from "@/components/ui/HeroCard";
+import { MatchRing } from "@/components/ui/MatchRing";
+import { Text } from "@/components/ui/Text";
+import { WishlistButton } from "@/components/wishlist/WishlistButton";
+import { useSimilarBottle } from "@/hooks/use-daily-pick";
+import { askAboutPick } from "@/lib/today/navigation";
+import { describeOrigin, formatPickDate, isPickExpired } from "@/lib/today/pick-text";
+import { PickLink } from "./PickLink";
+import { PickSheet } from "./PickSheet";
+
+const MAX_LARGE_TITLE_LENGTH = 26;
+
+export function PickCard({ pick, now }: { pick: DailyPick; now: Date }): ReactNode {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const similarBottle = useSimilarBottle(pick);
+  const { wine } = pick;
+
+  return (
+    <>
+      <HeroCard className="gap-3 pb-1">
+        <View className="flex-row gap-3">
+          <View className="flex-1 gap-1">
+            <Text variant="overline">
+              {isPickExpired(pick, now) ? `Picked ${formatPickDate(pick)}` : "Wine of the Day"}
+            </Text>
+            <Text
+              role="heading"
+              variant={wine.name.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
+            >
+              {wine.name}
+            </Text>
+            <Text variant="secondary">{describeOrigin(wine)}</Text>
+          </View>
+          <View className="items-center gap-0.5">
+            <MatchRing score={pick.score} size={64} />
+            <Text aria-hidden variant="caption">
+              match
+            </Text>
+          </View>
+        </View>
+        <Text>{pick.reason}</Text>
+        <View className="flex-row flex-wrap gap-2">
+          <WishlistButton
+            wine={wine}
+            source="daily_pick"
+            label="Save to wishlist"
+            variant="primary"
+            size="small"
+            className="grow"
+          />
+          <Button
+            label="Why this wine?"
+            variant="tonal"
+            size="small"
+            className="grow"
+            onPress={() => setIsSheetVisible(true)}
+          />
+        </View>
+        <View className="mt-1">
+          {similarBottle && (
+            <PickLink
+              icon="bottle-wine-outline"
+              prefix="Similar in your cellar:"
+              label={formatWineTitle(similarBottle)}
+              onPress={() => router.push(`/bottles/${similarBottle.id}`)}
+            />
+          )}
+          <PickLink
+            icon="chat-processing-outline"
+            label="Ask sommelier"
+            onPress={() => askAboutPick(pick)}
+          />
+        </View>
+      </HeroCard>
+      {isSheetVisible && <PickSheet pick={pick} onClose={() => setIsSheetVisible(false)} />}
+    </>
+  );
+}
