@@ -1,7 +1,6 @@
 import { errorResponseSchema } from "@corkwell/schemas/common";
 import type { HttpBindings } from "@hono/node-server";
-import type { OpenAPIHono } from "@hono/zod-openapi";
-import type { z } from "zod";
+import { z, type OpenAPIHono } from "@hono/zod-openapi";
 import type { Actor } from "../controllers/sessions.controller";
 
 export interface AppEnvironment {
@@ -34,3 +33,13 @@ export function describeJsonResponses<Schema extends z.ZodType>(
 ): { 200: JsonContent<Schema> } & typeof ERROR_RESPONSES {
   return { 200: describeJson(schema, "Success"), ...ERROR_RESPONSES };
 }
+
+/** A multipart body with one part, `file`. */
+export const FILE_UPLOAD_BODY = {
+  required: true,
+  content: {
+    "multipart/form-data": {
+      schema: z.object({ file: z.instanceof(File).openapi({ type: "string", format: "binary" }) }),
+    },
+  },
+};
