@@ -1,6 +1,7 @@
 import { runWithClient } from "../../src/database/client";
 import type { Services } from "../../src/services/services";
 import { seedCellar } from "./cellar.seed";
+import { seedConversations } from "./conversations.seed";
 import { seedDiscover } from "./discover.seed";
 import { seedMembership } from "./membership.seed";
 import { seedTaste } from "./taste.seed";
@@ -15,6 +16,7 @@ const FEATURE_SEEDS = [
   seedTastings,
   seedToday,
   seedDiscover,
+  seedConversations,
 ];
 
 /** Seeds a database that has no users. The advisory lock lets processes start concurrently. */
