@@ -1,5 +1,1 @@
-import type { DocumentsService } from "@/lib/device/documents";
-
-export function createDevDocumentsService(): DocumentsService {
-  return {};
-}
+export { createDocumentsService as createDevDocumentsService } from "@/lib/device/documents";

@@ -1,3 +1,10 @@
 export function createFakeDocumentsService() {
-  return {};
+  return {
+    pickDocument: jest.fn(async () => ({
+      uri: "file:///cache/cellar.csv",
+      name: "cellar.csv",
+      mimeType: "text/csv",
+      byteCount: 2048,
+    })),
+  };
 }
