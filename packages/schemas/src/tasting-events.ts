@@ -17,13 +17,13 @@ export const eventIdSchema = z
 const commandSchema = z.object({ tastingId: idSchema, eventId: eventIdSchema });
 const wineCommandSchema = commandSchema.extend({ tastingWineId: idSchema });
 
-export const ratingCommandSchema = z.discriminatedUnion("type", [
+const ratingCommandSchema = z.discriminatedUnion("type", [
   wineCommandSchema.extend({ type: z.literal("score"), score: scoreSchema }),
   wineCommandSchema.extend({ type: z.literal("note"), note: noteSchema }),
 ]);
 export type RatingCommand = z.infer<typeof ratingCommandSchema>;
 
-export const hostCommandSchema = z.discriminatedUnion("type", [
+const hostCommandSchema = z.discriminatedUnion("type", [
   wineCommandSchema.extend({ type: z.literal("reveal") }),
   wineCommandSchema.extend({ type: z.literal("next") }),
   commandSchema.extend({ type: z.literal("end") }),

@@ -48,7 +48,7 @@ export const DEMO_TASTINGS: DemoTasting[] = [
     wines: [
       ["Meyer-Näkel", "Ahr Spätburgunder", 2021, [3.5, 3, 4, 3, 3.5], ["Cranberry, smoke", "", "Light and pretty."]],
       ["Felton Road", "Bannockburn Pinot Noir", 2022, [4, 4.5, 4, 5, 4], ["Dark cherry, thyme", "", "", "My kind of Pinot."]],
-      ["Michel Lafarge", "Volnay", 2019, [4.5, 4, 4.5, null, 5], ["Cherry and violets, long finish", "Silky. Needs the duck.", "Smells like a forest after rain.", "", "I could drink this forever."]],
+      ["Michel Lafarge", "Volnay", 2019, [4.5, 4, 4.5, null, 5], ["Red cherry and dried roses, long finish", "Silky. Needs the duck.", "Smells like a forest after rain.", "", "I could drink this forever."]],
       ["Cristom", "Willamette Valley Pinot Noir", 2021],
       ["Hamilton Russell", "Pinot Noir", 2021],
     ],

@@ -30,6 +30,7 @@ import type { Services } from "../services/services";
 import { registerTastingMemberRoutes } from "./tasting-members.routes";
 
 const SAVE_LIMIT: RateLimit = { name: "tasting-save", maxCount: 120, periodSeconds: 3600 };
+const HANDSHAKE_LIMIT: RateLimit = { name: "socket-handshake", maxCount: 60, periodSeconds: 60 };
 
 const tags = ["Tastings"];
 
@@ -111,10 +112,13 @@ export function registerTastingRoutes(app: App, services: Services): void {
 
   app.get(
     "/ws",
-    upgradeWebSocket((context) => ({
-      onOpen: (_event, { raw }) =>
-        services.realtime.acceptSocket(raw as WebSocket, context.get("actor")),
-    })),
+    upgradeWebSocket(async (context) => {
+      const actor = context.get("actor");
+      await services.rateLimiter.countRequest(HANDSHAKE_LIMIT, actor.userId);
+      return {
+        onOpen: (_event, { raw }) => services.realtime.acceptSocket(raw as WebSocket, actor),
+      };
+    }),
   );
 
   app.openapi(listRoute, async (context) => {

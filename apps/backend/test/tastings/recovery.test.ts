@@ -1,10 +1,12 @@
 import { sql } from "kysely";
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { signUpDevClient } from "../../dev/api-client";
 import { startBackendProcess } from "../../dev/backend-process";
 import { joinRoomSocket } from "../../dev/room-socket";
 import { createApp } from "../../src/app";
+import { markConnected } from "../../src/controllers/tastings/presence.controller";
 import { SESSION_ENDED_CLOSE_CODE } from "../../src/realtime/realtime-service";
 import { startHttpServer } from "../../src/server";
 import { closeServices, createServices } from "../../src/services/services";
@@ -79,6 +81,20 @@ describe("host promotion", () => {
     });
   });
 
+  it("replaces the host of a draft who has deleted their account", async () => {
+    const { host, guest, tasting } = await createDraft(server);
+    const socket = await connectToRoom(server, guest, tasting);
+    await server.services.database
+      .updateTable("users")
+      .set({ deletedAt: server.clock.getNow() })
+      .where("id", "=", host.userId)
+      .execute();
+
+    await server.services.realtime.maintainRooms();
+
+    expect(await socket.waitForMessage("host_changed")).toMatchObject({ hostId: guest.userId });
+  });
+
   it("counts the absence across a server restart", async () => {
     const { host, guest, tasting, path } = await createDraft(server);
     await host.fetchBody("POST", `${path}/start`);
@@ -107,6 +123,20 @@ describe("heartbeat", () => {
     for (let pingCount = 0; pingCount < 3; pingCount++) server.services.realtime.pingSockets();
 
     expect((await once(socket, "close"))[0]).toBe(1006);
+  });
+
+  it("expires the presence that a dead process left behind", async () => {
+    const { host, guest, tasting } = await createDraft(server);
+    const hostSocket = await connectToRoom(server, host, tasting);
+    await markConnected(server.services, {
+      tastingId: tasting.id,
+      userId: guest.userId,
+      connectionId: randomUUID(),
+    });
+
+    await runMaintenanceAfter({ minutes: 1 });
+
+    expect(await waitForDisconnect(hostSocket, guest)).toMatchObject({ tastingId: tasting.id });
   });
 
   it("closes the socket of a session that has signed out", async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { describe, expect, it } from "vitest";
 import { openRoomSocket } from "../../dev/room-socket";
+import { SOCKET_MESSAGE_LIMIT } from "../../src/realtime/socket-session";
 import { setUpTestServer } from "../support/test-server";
 import { connectToRoom, createDraft, createEndedRoom, createLiveRoom } from "./fixtures";
 
@@ -32,6 +33,15 @@ describe("connection", () => {
     guestSocket.socket.send(text);
 
     expect(await guestSocket.waitForMessage("error")).toMatchObject({ code: "validation_failed" });
+  });
+
+  it("replies rate_limited past the message limit", async () => {
+    const { guest, guestSocket } = await createLiveRoom(server);
+    for (let count = 1; count < SOCKET_MESSAGE_LIMIT.maxCount; count++) {
+      await server.services.rateLimiter.countRequest(SOCKET_MESSAGE_LIMIT, guest.userId);
+    }
+
+    expect(await guestSocket.sendMessage("join")).toMatchObject({ code: "rate_limited" });
   });
 
   it("closes with 1009 on an oversized message", async () => {

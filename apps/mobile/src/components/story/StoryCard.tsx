@@ -6,6 +6,7 @@ import { PixelRatio, StyleSheet, Text, View, type TextProps, type TextStyle } fr
 import { LabelArt } from "@/components/ui/LabelArt";
 import { joinDetails } from "@/lib/cellar/wine-text";
 import type { StoryContent } from "@/lib/tastings/story-content";
+import { LONG_TITLE_LENGTH } from "@/lib/tastings/tasting-text";
 import { FONT_FAMILIES, HERO_GRADIENT, PALETTES, type PaletteName } from "@/theme/tokens";
 
 /** In points, such that the card covers exactly 1080 by 1920 device pixels. */
@@ -14,7 +15,6 @@ export const STORY_HEIGHT = 1920 / PixelRatio.get();
 
 /** The layout is designed on a grid of 360 by 640 units. */
 const UNIT = STORY_WIDTH / 360;
-const LONG_TITLE_LENGTH = 36;
 
 const GRADIENTS: Record<PaletteName, readonly [string, string]> = {
   hero: HERO_GRADIENT,
@@ -52,7 +52,10 @@ export function StoryCard({
   const { foreground, muted, gold } = PALETTES[paletteName];
   const { wine, note } = content;
   const title = formatWineTitle(wine);
-  const origin = joinDetails(wine.producer !== wine.name && wine.producer, wine.region);
+  const isTitleLong = title.length > LONG_TITLE_LENGTH;
+  const origin = joinDetails(
+    ...[wine.producer, wine.region].filter((text) => !title.includes(text)),
+  );
   return (
     <View ref={ref} collapsable={false} style={styles.card}>
       <LinearGradient colors={GRADIENTS[paletteName]} style={StyleSheet.absoluteFill} />
@@ -77,8 +80,8 @@ export function StoryCard({
         </View>
         <StoryText
           color={foreground}
-          numberOfLines={2}
-          style={title.length > LONG_TITLE_LENGTH ? styles.longTitle : styles.title}
+          numberOfLines={isTitleLong ? 3 : 2}
+          style={isTitleLong ? styles.longTitle : styles.title}
         >
           {title}
         </StoryText>

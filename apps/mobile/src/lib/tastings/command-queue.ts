@@ -1,8 +1,4 @@
-import {
-  ratingCommandSchema,
-  type RatingCommand,
-  type RoomCommand,
-} from "@corkwell/schemas/tasting-events";
+import type { RatingCommand, RoomCommand } from "@corkwell/schemas/tasting-events";
 
 /** One persistent string value. */
 export interface QueueStorage {
@@ -26,7 +22,7 @@ export class CommandQueue {
 
   async load(): Promise<void> {
     const storedValue = await this.storage.read();
-    const storedCommands = ratingCommandSchema.array().parse(JSON.parse(storedValue ?? "[]"));
+    const storedCommands = JSON.parse(storedValue ?? "[]") as RatingCommand[];
     this.commands = [...storedCommands, ...this.commands];
   }
 

@@ -209,7 +209,7 @@ export class RoomClient {
 
   private dequeueCommand(command: RoomCommand): void {
     // If this write fails the command is resent after a restart, and the server ignores the replay.
-    void this.queue.remove(command.eventId);
+    this.queue.remove(command.eventId).catch(() => undefined);
     this.handleQueueChange();
     this.sendNextCommand();
   }

@@ -1,9 +1,14 @@
 import { MAX_TASTING_MEMBER_COUNT } from "@corkwell/domain/tastings/limits";
 import { formatWineTitle, type WineDescription } from "@corkwell/domain/wine";
+import type { PalateAgreement } from "@corkwell/schemas/tasting-recaps";
 import { format } from "date-fns/format";
 import { isToday } from "date-fns/isToday";
 import { isTomorrow } from "date-fns/isTomorrow";
 import type { ErrorMessages } from "@/lib/api/error-messages";
+import { formatCount } from "@/lib/format-count";
+
+/** A wine title with more characters is set in a smaller size. */
+export const LONG_TITLE_LENGTH = 36;
 
 export const TASTING_ERROR_MESSAGES: ErrorMessages = {
   not_found: "We couldn’t find that tasting. It may have been cancelled.",
@@ -35,4 +40,8 @@ export function formatStart(startsAt: string): string {
 /** A concealed wine has an unknown vintage, which must not read as "NV". */
 export function formatFlightWineTitle(wine: WineDescription & { concealed?: boolean }): string {
   return wine.concealed ? wine.name : formatWineTitle(wine);
+}
+
+export function describeAgreement({ agreedWineCount, sharedWineCount }: PalateAgreement): string {
+  return `${agreedWineCount} of ${formatCount(sharedWineCount, "wine")}`;
 }

@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { FAB } from "react-native-paper";
 import { TastingList } from "@/components/tastings/list/TastingList";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { FloatingButton } from "@/components/ui/FloatingButton";
 import { QueryState } from "@/components/ui/QueryState";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/TabHeader";
@@ -36,7 +35,7 @@ export default function TastingsScreen(): ReactNode {
             <EmptyState
               icon="glass-wine"
               title="Taste together"
-              message="Line up a few bottles, let everyone score on their own phone, and find your wine of the night."
+              message="Line up a few bottles, score them with friends and find your wine of the night."
             >
               <Button icon="plus" label="Host a tasting" onPress={openNewTasting} />
               <Button
@@ -59,9 +58,7 @@ export default function TastingsScreen(): ReactNode {
         onRefresh={refetch}
         onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
       />
-      <View className="absolute bottom-4 right-4">
-        <FAB icon="plus" label="Host a tasting" onPress={openNewTasting} />
-      </View>
+      <FloatingButton icon="plus" label="Host a tasting" onPress={openNewTasting} />
     </Screen>
   );
 }

@@ -83,7 +83,7 @@ export function FlightWineSheet({
         {(field) => (
           <field.TextField
             label="Wine name"
-            placeholder="Barolo Castiglione"
+            placeholder="e.g. Barolo Castiglione"
             autoCapitalize="words"
             autoCorrect={false}
             maxLength={MAX_TEXT_LENGTH}

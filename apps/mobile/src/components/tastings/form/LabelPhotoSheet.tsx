@@ -76,7 +76,7 @@ export function LabelPhotoSheet({ onScanned, onClose }: LabelPhotoSheetProps): R
         <Notice tone="error" message="We couldn’t open that photo. Try another." />
       )}
       {stage === "idle" ? (
-        <ListGroup footer="The photo becomes the wine’s label at the table and on story cards.">
+        <ListGroup footer="Your photo shows at the table and on story cards.">
           <ListRow icon="camera-outline" title="Take a photo" onPress={takePhoto} />
           <ListRow
             icon="image-outline"

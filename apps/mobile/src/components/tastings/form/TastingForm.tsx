@@ -66,7 +66,7 @@ export function TastingForm({
         {(field) => (
           <field.TextField
             label="Tasting name"
-            placeholder="Piedmont night"
+            placeholder="e.g. Piedmont night"
             maxLength={MAX_TASTING_NAME_LENGTH}
             invalidMessage="Give your tasting a name."
           />

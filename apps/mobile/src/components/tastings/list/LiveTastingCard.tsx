@@ -17,16 +17,16 @@ export function LiveTastingCard({ tasting }: { tasting: TastingListItem }): Reac
         <View className="flex-1 gap-1">
           <View className="flex-row items-center gap-2">
             <View className="h-2 w-2 rounded-full bg-gold" />
-            <Text
-              variant="overline"
-              className="shrink"
-            >{`Live · Wine ${currentWineOrder + 1} of ${wineCount}`}</Text>
+            <Text variant="overline">Live now</Text>
           </View>
           <Text variant="heading" numberOfLines={3}>
             {name}
           </Text>
           <Text variant="secondary">
-            {joinDetails(placeName, formatCount(memberCount, "taster"))}
+            {joinDetails(
+              `Wine ${currentWineOrder + 1} of ${wineCount}`,
+              placeName ?? formatCount(memberCount, "taster"),
+            )}
           </Text>
         </View>
         <LabelStack tasting={tasting} width={58} />

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Text } from "@/components/ui/Text";
+import { WishlistButton } from "@/components/wishlist/WishlistButton";
 import { joinDetails } from "@/lib/cellar/wine-text";
 import { FlightWineSummary } from "../FlightWineSummary";
 import { MarkOpenedButton } from "./MarkOpenedButton";
@@ -18,15 +19,14 @@ function WineNote({ recap, wine }: { recap: TastingRecap; wine: RecapWine }): Re
     <View className="gap-2 px-4 py-3">
       <View className="flex-row items-center gap-1">
         <FlightWineSummary wine={wine} detail={detail} />
+        <WishlistButton wine={wine} source="tasting" sourceName={recap.name} className="-mr-2" />
       </View>
       {wine.myNote ? (
         <View className="border-l-2 border-gold pl-3">
           <Text selectable>{wine.myNote}</Text>
         </View>
       ) : null}
-      {wine.bottleId && wine.poured ? (
-        <MarkOpenedButton recap={recap} bottleId={wine.bottleId} />
-      ) : null}
+      {wine.poured && <MarkOpenedButton recap={recap} wine={wine} />}
     </View>
   );
 }

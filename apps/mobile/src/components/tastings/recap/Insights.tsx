@@ -3,24 +3,17 @@ import type { ScoreTrend } from "@corkwell/domain/tastings/insights";
 import { formatScore } from "@corkwell/domain/tastings/scores";
 import type { PalateAgreement, RecapWine, TastingInsights } from "@corkwell/schemas/tasting-recaps";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Avatar } from "@/components/ui/Avatar";
-import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { Text } from "@/components/ui/Text";
 import { useInsights } from "@/hooks/use-tastings";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { formatCount } from "@/lib/format-count";
+import { describeAgreement } from "@/lib/tastings/tasting-text";
 import { getScorePercentage } from "./ChartMarks";
 import { HistoryCard } from "./HistoryCard";
 import { InsightsPreview } from "./InsightsPreview";
 import { RankingCard, type RankingRow } from "./RankingCard";
 import { ScoreSpreadCard } from "./ScoreSpreadCard";
-
-function describeAgreement({ agreedWineCount, sharedWineCount }: PalateAgreement): string {
-  return `${agreedWineCount} of ${formatCount(sharedWineCount, "wine")}`;
-}
 
 function createAgreementRow(agreement: PalateAgreement): RankingRow {
   const { person, agreedWineCount, sharedWineCount } = agreement;
@@ -44,23 +37,6 @@ function createTrendRow({ name, averageScore, wineCount }: ScoreTrend): RankingR
   };
 }
 
-function ClosestPalateCard({ agreement }: { agreement: PalateAgreement }): ReactNode {
-  const { person, agreedWineCount, meanDifference } = agreement;
-  return (
-    <Card className="flex-row items-center gap-3">
-      <Avatar name={person.displayName} />
-      <View className="flex-1">
-        <Text variant="strong">{`Closest to your palate: ${person.displayName}`}</Text>
-        <Text variant="secondary">
-          {agreedWineCount > 0
-            ? `Within half a point on ${describeAgreement(agreement)}`
-            : `And still ${formatScore(meanDifference)} points apart on average`}
-        </Text>
-      </View>
-    </Card>
-  );
-}
-
 function InsightCards({
   wines,
   insights,
@@ -68,10 +44,9 @@ function InsightCards({
   wines: RecapWine[];
   insights: TastingInsights;
 }): ReactNode {
-  const { closestPalate, scoreSpreads, history, allTastings } = insights;
+  const { scoreSpreads, history, allTastings } = insights;
   return (
     <>
-      {closestPalate && <ClosestPalateCard agreement={closestPalate} />}
       {scoreSpreads.some(({ scores }) => scores.length > 1) && (
         <ScoreSpreadCard wines={wines} insights={insights} />
       )}

@@ -1,4 +1,4 @@
-import type { TastingRecap } from "@corkwell/schemas/tasting-recaps";
+import type { RecapWine, TastingRecap } from "@corkwell/schemas/tasting-recaps";
 import { subHours } from "date-fns/subHours";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -12,25 +12,27 @@ import { useCellarCommand } from "@/hooks/use-cellar-command";
 /** An opening this long before the start, such as for decanting, counts as the tasting's. */
 const EARLY_OPENING_HOURS = 12;
 
-export function MarkOpenedButton({
-  recap,
-  bottleId,
-}: {
+interface MarkOpenedButtonProps {
   recap: TastingRecap;
-  bottleId: string;
-}): ReactNode {
+  wine: RecapWine;
+}
+
+/** Renders nothing unless `wine` came from the user's cellar. */
+export function MarkOpenedButton({ recap, wine }: MarkOpenedButtonProps): ReactNode {
   const runCommand = useCellarCommand();
   const showSnackbar = useSnackbar();
-  const bottle = useBottle(bottleId);
+  const bottle = useBottle(wine.bottleId);
   const placeId = usePlaceName(recap.placeId) ? recap.placeId : null;
   const earliestTime = subHours(recap.startsAt, EARLY_OPENING_HOURS);
   const isOpened = useOpenings().some(
-    (opening) => opening.bottleId === bottleId && new Date(opening.openedAt) >= earliestTime,
+    (opening) => opening.bottleId === wine.bottleId && new Date(opening.openedAt) >= earliestTime,
   );
 
-  function markOpened(): Promise<void> {
+  function markOpened(bottleId: string): Promise<void> {
     return runCommand(async (actions) => {
       const openingId = await actions.openBottle({ bottleId, participantIds: [], placeId });
+      // Without a rating, the opening would wait on the Today tab to be rated a second time.
+      await actions.rateOpening(openingId, { score: wine.myScore, note: wine.myNote });
       const undoOpening = (): Promise<void> => runCommand(() => actions.undoOpening(openingId));
       showSnackbar({
         message: "One bottle taken out of your cellar",
@@ -52,7 +54,11 @@ export function MarkOpenedButton({
   if (!bottle || bottle.quantity === 0) return null;
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
-      <Chip icon="bottle-wine-outline" label="Mark as opened" onPress={markOpened} />
+      <Chip
+        icon="bottle-wine-outline"
+        label="Mark as opened"
+        onPress={() => markOpened(bottle.id)}
+      />
       <Text variant="caption">{`${bottle.quantity} in your cellar`}</Text>
     </View>
   );

@@ -10,6 +10,7 @@ import { LabelArt } from "@/components/ui/LabelArt";
 import { Text } from "@/components/ui/Text";
 import { joinDetails } from "@/lib/cellar/wine-text";
 import { formatCount } from "@/lib/format-count";
+import { LONG_TITLE_LENGTH } from "@/lib/tastings/tasting-text";
 
 function ScoreFigure({
   label,
@@ -68,6 +69,7 @@ export function WineOfNightCard({ recap, wine }: WineOfNightCardProps): ReactNod
     );
   }
 
+  const title = formatWineTitle(wine);
   const tieText = describeTie(recap);
   const isOnlyScorer = wine.scoreCount === 1 && wine.myScore !== null;
   return (
@@ -80,8 +82,12 @@ export function WineOfNightCard({ recap, wine }: WineOfNightCardProps): ReactNod
         <LabelArt wine={wine} width={100} />
       </Animated.View>
       <View className="gap-0.5">
-        <Text role="heading" variant="heading" className="text-center">
-          {formatWineTitle(wine)}
+        <Text
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? "subheading" : "heading"}
+          className="text-center"
+        >
+          {title}
         </Text>
         <Text variant="secondary" className="text-center">
           {caption}

@@ -1,12 +1,10 @@
 import type { Person } from "@corkwell/schemas/common";
 import type { Tasting } from "@corkwell/schemas/tastings";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 import { Avatar } from "@/components/ui/Avatar";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { JoinCodeCard } from "@/components/ui/JoinCodeCard";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
@@ -15,7 +13,6 @@ import { useUser } from "@/hooks/use-account";
 import { useCompanions } from "@/hooks/use-companions";
 import { useTastingMutation } from "@/hooks/use-tastings";
 import { inviteGuests } from "@/lib/api/tastings";
-import { PALETTES } from "@/theme/tokens";
 
 function CompanionAction({ tasting, person }: { tasting: Tasting; person: Person }): ReactNode {
   const invitation = useTastingMutation((api) => inviteGuests(api, tasting.id, [person.id]));
@@ -94,32 +91,11 @@ export function InviteSheet({
         </>
       }
     >
-      <Card className="items-center gap-1">
-        <View
-          accessible
-          role="img"
-          aria-label="QR code for joining"
-          className="mb-1 overflow-hidden rounded-xl"
-        >
-          <QRCode
-            value={shareUrl}
-            size={176}
-            quietZone={14}
-            color={PALETTES.light.onPrimaryContainer}
-          />
-        </View>
-        <Text
-          selectable
-          variant="title"
-          aria-label={[...code].join(" ")}
-          className="tracking-[4px]"
-        >
-          {code}
-        </Text>
-        <Text variant="secondary" className="text-center">
-          Scan it, or tap Join on the Tastings tab.
-        </Text>
-      </Card>
+      <JoinCodeCard
+        code={code}
+        qrValue={shareUrl}
+        hint="Scan it, or tap Join on the Tastings tab."
+      />
       {isHost && <CompanionList tasting={tasting} />}
     </BottomSheet>
   );

@@ -80,7 +80,7 @@ function FlightCard({ tasting, isHost }: { tasting: Tasting; isHost: boolean }):
     <Card className="gap-3">
       <SectionTitle
         title="The flight"
-        detail={isDisclosed ? "Only you can see these" : formatCount(tasting.wineCount, "wine")}
+        detail={isDisclosed ? "Hidden from guests" : formatCount(tasting.wineCount, "wine")}
       />
       {wines.map((wine) => (
         <View key={wine.id} className="flex-row">

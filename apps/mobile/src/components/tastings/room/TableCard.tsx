@@ -7,7 +7,11 @@ import { SectionTitle } from "@/components/ui/SectionTitle";
 import { mergeClassNames } from "@/lib/class-names";
 import { MemberGrid } from "./MemberGrid";
 
-const STATUS_ICONS = { scored: "check", tasting: "dots-horizontal", away: "sleep" } as const;
+const STATUS_ICONS = {
+  scored: "check",
+  tasting: "dots-horizontal",
+  away: "clock-outline",
+} as const;
 
 interface TableCardProps {
   members: TastingMember[];

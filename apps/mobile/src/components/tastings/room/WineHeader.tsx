@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { useUser } from "@/hooks/use-account";
 import { useTasting } from "@/hooks/use-tastings";
 import { joinDetails } from "@/lib/cellar/wine-text";
+import { LONG_TITLE_LENGTH } from "@/lib/tastings/tasting-text";
 import { FlightLabel } from "../FlightLabel";
 
 /** Tells the author of a blind flight which bottle to pour, on request. */
@@ -36,6 +37,7 @@ function PourHint({ wine }: { wine: TastingWine }): ReactNode {
 export function WineHeader({ tasting, wine }: { tasting: Tasting; wine: TastingWine }): ReactNode {
   const isHost = useUser().id === tasting.hostId;
   const averageScore = wine.revealed ? getAverageScore(getScores(wine.ratings)) : null;
+  const title = wine.concealed ? "Mystery wine" : formatWineTitle(wine);
   const detail = wine.concealed ? "Trust your nose." : wine.producer || wine.region;
   return (
     <View className="mb-1 flex-row items-center gap-4">
@@ -46,8 +48,12 @@ export function WineHeader({ tasting, wine }: { tasting: Tasting; wine: TastingW
         <Text variant="overline">
           {joinDetails(`Wine ${wine.order + 1} of ${tasting.wineCount}`, tasting.placeName)}
         </Text>
-        <Text role="heading" aria-live="polite" variant="heading">
-          {wine.concealed ? "Mystery wine" : formatWineTitle(wine)}
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant={title.length > LONG_TITLE_LENGTH ? "subheading" : "heading"}
+        >
+          {title}
         </Text>
         {detail ? <Text className="text-muted">{detail}</Text> : null}
         {wine.concealed && isHost && <PourHint wine={wine} />}

@@ -2,6 +2,8 @@ import { disambiguateWineNames } from "@corkwell/domain/tastings/wine-names";
 import type { TastingRecap } from "@corkwell/schemas/tasting-recaps";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import { ClosestPalateCard } from "@/components/tastings/recap/ClosestPalateCard";
 import { FlightNotes } from "@/components/tastings/recap/FlightNotes";
 import { Insights } from "@/components/tastings/recap/Insights";
 import { InsightsPreview } from "@/components/tastings/recap/InsightsPreview";
@@ -14,9 +16,13 @@ import { Screen } from "@/components/ui/Screen";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { StackHeader } from "@/components/ui/StackHeader";
+import { WishlistButton } from "@/components/wishlist/WishlistButton";
 import { useAccount } from "@/hooks/use-account";
 import { useRecap } from "@/hooks/use-tastings";
 import { TASTING_ERROR_MESSAGES } from "@/lib/tastings/tasting-text";
+
+/** Below this width the full label of the share button would wrap. */
+const COMPACT_WIDTH = 350;
 
 const RECAP_SKELETON = (
   <>
@@ -32,6 +38,7 @@ function ScoredRecap({ recap }: { recap: TastingRecap }): ReactNode {
   return (
     <>
       <ScoreComparisonCard wines={chartWines} />
+      {plan !== "glass" && <ClosestPalateCard tastingId={recap.tastingId} plan={plan} />}
       <SummaryCard recap={recap} />
       <FlightNotes recap={recap} />
       <SectionTitle title="Insights" className="mt-2" />
@@ -55,14 +62,23 @@ function UnscoredRecap({ recap }: { recap: TastingRecap }): ReactNode {
 
 export default function RecapScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { width, fontScale } = useWindowDimensions();
   const query = useRecap(id);
   const wineOfNight = query.data?.wines.find((wine) => wine.id === query.data.wineOfNightId);
 
   const footer = wineOfNight && (
     <>
+      <WishlistButton
+        wine={wineOfNight}
+        source="tasting"
+        sourceName={query.data?.name}
+        label="Wishlist"
+        variant="tonal"
+      />
       <Button
         icon="share-variant-outline"
-        label="Share story card"
+        label={width / fontScale < COMPACT_WIDTH ? "Share" : "Share story card"}
+        accessibilityLabel="Share story card"
         onPress={() => router.push(`/story?tastingId=${id}`)}
         className="flex-1 px-2"
       />
