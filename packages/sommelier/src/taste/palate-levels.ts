@@ -4,7 +4,7 @@ import type { Palate } from "./types";
 import { getFeatureKey, TYPICAL_LEVELS, type Trait } from "./wine-features";
 
 const MAX_LEARNED_SHIFT = 1.5;
-const SHIFT_PER_WEIGHT = 4;
+const SHIFT_PER_WEIGHT = 2.5;
 
 /** The quiz asks for body and sweetness. The other traits follow from the selected styles. */
 export function getQuizLevel(palate: Palate, trait: Trait): number {

@@ -15,15 +15,17 @@ export function TurnUsageMeter(): ReactNode {
   const { aiTurnCount, aiTurnLimit } = account.usage;
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <Bar
-        animated={false}
-        progress={aiTurnCount / aiTurnLimit}
-        width={72}
-        height={5}
-        borderWidth={0}
-        color={aiTurnCount >= aiTurnLimit ? colors.past : colors.primary}
-        unfilledColor={colors.divider}
-      />
+      <View className="max-w-[72px] grow basis-6">
+        <Bar
+          animated={false}
+          progress={aiTurnCount / aiTurnLimit}
+          width={null}
+          height={5}
+          borderWidth={0}
+          color={aiTurnCount >= aiTurnLimit ? colors.past : colors.primary}
+          unfilledColor={colors.divider}
+        />
+      </View>
       <Text variant="caption" className="leading-[18px]">
         {`${aiTurnCount.toLocaleString("en")} of ${aiTurnLimit.toLocaleString("en")} used this month`}
       </Text>

@@ -2,6 +2,7 @@ import { formatMoney } from "@corkwell/domain/money";
 import type { WineToBuy } from "@corkwell/schemas/chat";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { NearbyShopLink } from "@/components/discover/NearbyShopLink";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { WishlistButton } from "@/components/wishlist/WishlistButton";
@@ -17,6 +18,7 @@ export function WineToBuyCard({ wine, reason, priceBand }: WineToBuy): ReactNode
         <Text variant="secondary">
           {reason}, usually {price}
         </Text>
+        <NearbyShopLink wine={wine} />
       </View>
       <WishlistButton wine={wine} source="chat" />
     </View>

@@ -47,7 +47,7 @@ export function PalateChart({ palate, showsQuizOutline }: PalateChartProps): Rea
   ).join(", ");
 
   return (
-    <View accessible role="img" aria-label={description}>
+    <View accessible role="img" aria-label={description} className="-mx-3">
       <Svg width="100%" height={232} viewBox="-166 -126 332 232">
         {GRID_LEVELS.map((level) => (
           <Polygon
