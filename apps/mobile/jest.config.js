@@ -19,6 +19,9 @@ function createProject(platform) {
       "^@/(.*)$": "<rootDir>/src/$1",
       // The Node build can send real HTTP requests, which the API client tests need.
       "^axios$": require.resolve("axios"),
+      // Metro resolves the source. In the CommonJS build, Babel cannot find the gesture worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
   };
 }
