@@ -43,7 +43,6 @@ export const NAME_PARTICLES: readonly string[] = [
   "lo",
   "los",
   "of",
-  "sur",
   "the",
   "und",
   "van",

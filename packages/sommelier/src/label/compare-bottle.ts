@@ -1,17 +1,22 @@
 import { tokenizeText } from "@corkwell/domain/text";
-import type { WineColour, WineDescription } from "@corkwell/domain/wine";
-import { distance } from "fastest-levenshtein";
-import { NAME_PARTICLES } from "../knowledge/label-wording";
+import type { WineDescription } from "@corkwell/domain/wine";
 import type { Region, WineTerm } from "../knowledge/types";
 import { isMethodColour } from "../wine/infer-colour";
 import { findGrape, findProducer, findRegion, isWithinRegion } from "../wine/lookup";
 import { removeProducerTitles } from "../wine/producer-names";
 import { isNamingTerm } from "./compose-name";
-import { compactText, overlapsSpan, type Span } from "./label-text";
+import {
+  isPrintedAsName,
+  isSpanExplained,
+  listIdentifyingWords,
+  listPrintedWords,
+  measureCoverage,
+  resemblesDoubtfulLine,
+  type LabelEvidence,
+} from "./label-evidence";
 import { parseTypedText } from "./parse-label";
-import type { LabelReading } from "./read-label";
 import { areRegionsRelated } from "./read-region";
-import { CONFIDENCE, sumBy } from "./scoring";
+import { CONFIDENCE } from "./scoring";
 import { hasKind, type LabelToken } from "./tokenize-label";
 
 /** "unconfirmed": only one side states the attribute. "absent": neither side does. */
@@ -22,78 +27,41 @@ export type BottleComparison = Record<
   Agreement
 >;
 
-export interface LabelEvidence extends LabelReading {
-  /** Where the label has each of the cellar's words. */
-  spansByWord: ReadonlyMap<string, readonly Span[]>;
-  /** Null unless the label leaves no doubt. */
-  colour: WineColour | null;
-}
+const MIN_FULL_COVERAGE = 0.8;
+const MIN_PARTIAL_COVERAGE = 0.4;
 
-const MIN_RESEMBLANCE_LENGTH = 6;
-const ERRORS_PER_UNCERTAINTY = 4;
-const MAX_ERROR_RATE = 0.45;
-
-/** Returns the words by which a bottle is recognized, without particles, initials or a vintage. */
-export function listIdentifyingWords(text: string): string[] {
-  return tokenizeText(text).filter(
-    (word) => !/^(\D|(19|20)\d\d|nv)$/.test(word) && !NAME_PARTICLES.includes(word),
-  );
-}
-
-/** Returns the share of the characters of `words` that the label has. */
-function measureCoverage(words: string[], { spansByWord }: LabelEvidence): number {
-  return sumBy(words, (word) => (spansByWord.has(word) ? word.length : 0)) / words.join("").length;
-}
-
-function describeBottle({ producer, name, region }: WineDescription): string {
-  return [producer, name, region].join(" ");
-}
-
-function isSpanExplained(span: Span, text: string, label: LabelEvidence): boolean {
-  return listIdentifyingWords(text).some((word) =>
-    label.spansByWord.get(word)?.some((wordSpan) => overlapsSpan(wordSpan, span)),
-  );
-}
-
-/** Script is read too badly for word matching, but a doubtful line still resembles its text. */
-function resemblesDoubtfulLine(text: string, { lines }: LabelEvidence): boolean {
-  const key = compactText(text);
-  return lines.some((line) => {
-    const lineKey = compactText(line.text);
-    const errorRate = distance(key, lineKey) / Math.max(key.length, lineKey.length);
-    return (
-      key.length >= MIN_RESEMBLANCE_LENGTH &&
-      errorRate <= Math.min(ERRORS_PER_UNCERTAINTY * (1 - line.confidence), MAX_ERROR_RATE)
-    );
-  });
+function listUnexplainedWords(
+  words: LabelToken[],
+  bottle: WineDescription,
+  label: LabelEvidence,
+): LabelToken[] {
+  const bottleText = [bottle.producer, bottle.name, bottle.region].join(" ");
+  return words.filter((word) => !isSpanExplained(word, bottleText, label));
 }
 
 function compareProducer(bottle: WineDescription, label: LabelEvidence): Agreement {
   const { producer } = label;
   if (producer?.knownProducer && producer.knownProducer === findProducer(bottle.producer ?? ""))
     return "same";
-  const coverage = measureCoverage(
-    listIdentifyingWords(removeProducerTitles(bottle.producer ?? "")),
-    label,
-  );
-  const printedWords = label.tokens.filter(
-    (token) =>
-      producer && token.kind === "word" && token.text.length > 3 && overlapsSpan(token, producer),
-  );
-  const explainedCount = printedWords.filter((token) =>
-    isSpanExplained(token, describeBottle(bottle), label),
-  ).length;
-  const isClear = producer !== null && producer.confidence >= CONFIDENCE.likely;
 
+  const shortName = removeProducerTitles(bottle.producer ?? "");
+  const coverage = measureCoverage(listIdentifyingWords(shortName), (word) =>
+    isPrintedAsName(word, label),
+  );
+  const printedWords = listPrintedWords(producer, label);
+  const unexplainedCount = listUnexplainedWords(printedWords, bottle, label).length;
+  const isClear = producer !== null && producer.confidence >= CONFIDENCE.likely;
   // "Château Latour" is contained in "Château Latour-Martillac" without being that producer.
-  if (explainedCount > 0 && explainedCount < printedWords.length && isClear) return "unconfirmed";
-  if (coverage >= 0.8 || resemblesDoubtfulLine(removeProducerTitles(bottle.producer ?? ""), label))
-    return "same";
+  if (isClear && unexplainedCount > 0 && unexplainedCount < printedWords.length)
+    return "unconfirmed";
+  if (coverage >= MIN_FULL_COVERAGE || resemblesDoubtfulLine(shortName, label)) return "same";
+
+  // An import or a brand may put the printed producer in the name field.
   const isInName =
     printedWords.length > 0 &&
-    printedWords.every((token) => isSpanExplained(token, bottle.name, label));
+    printedWords.every((word) => isSpanExplained(word, bottle.name, label));
   if (isInName && bottle.name !== bottle.producer) return "same";
-  if (coverage >= 0.4) return "unconfirmed";
+  if (coverage >= MIN_PARTIAL_COVERAGE) return "unconfirmed";
   return isClear && bottle.producer ? "different" : "absent";
 }
 
@@ -105,17 +73,23 @@ function compareCuvee(
   const words = nameTokens
     .filter((token) => hasKind(token, "word", "number", "cuvee"))
     .flatMap(({ text }) => listIdentifyingWords(text));
-  const hasOtherCuvee =
-    label.cuvee !== null && !isSpanExplained(label.cuvee, describeBottle(bottle), label);
-  if (words.length === 0) return hasOtherCuvee ? "unconfirmed" : "absent";
-  if (
-    measureCoverage(words, label) >= 0.8 &&
-    words.every((word) => /\D/.test(word) || label.spansByWord.has(word))
-  )
-    return "same";
+  const printedWords = listPrintedWords(label.cuvee, label);
+  const unexplainedCount = listUnexplainedWords(printedWords, bottle, label).length;
+  if (words.length === 0) {
+    const isNumbered = label.cuvee !== null && printedWords.length === 0;
+    return unexplainedCount > 0 || isNumbered ? "unconfirmed" : "absent";
+  }
+
+  const isFound = (word: string): boolean => label.spansByWord.has(word);
+  const numbers = words.filter((word) => /^\d+$/.test(word));
+  if (!numbers.every(isFound)) return "unconfirmed";
   if ([bottle.name, words.join("")].some((text) => resemblesDoubtfulLine(text, label)))
     return "same";
-  return hasOtherCuvee ? "different" : "unconfirmed";
+  if (measureCoverage(words, isFound) < MIN_FULL_COVERAGE) {
+    return unexplainedCount > 0 ? "different" : "unconfirmed";
+  }
+  // "Impérial" is only a part of "Nectar Impérial".
+  return unexplainedCount > 0 && unexplainedCount < printedWords.length ? "unconfirmed" : "same";
 }
 
 function compareVintage({ vintage }: WineDescription, label: LabelEvidence): Agreement {
@@ -129,8 +103,8 @@ function compareRegion(
   nameTokens: LabelToken[],
   label: LabelEvidence,
 ): Agreement {
-  const namedRegions = nameTokens.flatMap(({ region }) =>
-    region && !region.isAmbiguousName ? region : [],
+  const namedRegions = nameTokens.flatMap(({ region, cost }) =>
+    region && cost === 0 && !region.isAmbiguousName ? region : [],
   );
   const fieldRegion = findRegion(bottle.region ?? "");
   const region = namedRegions[0] ?? fieldRegion;
@@ -164,36 +138,44 @@ function compareGrapes(
   return sharedCount >= Math.max(grapeTokens.length, namedGrapes.length) ? "same" : "unconfirmed";
 }
 
+/** People omit "Brut", shorten a named cuvée, and state "Rosé" as the colour. */
+function isOmittedByCustom(
+  term: WineTerm | undefined,
+  bottle: WineDescription,
+  nameTokens: LabelToken[],
+): boolean {
+  if (term?.name === "Old Vines" || term?.name === "Classico")
+    return nameTokens.some(({ kind }) => kind === "word");
+  return term?.name === "Brut" || (term?.colour === "rose" && bottle.colour === "rose");
+}
+
 function compareTerms(
   bottle: WineDescription,
   nameTokens: LabelToken[],
   label: LabelEvidence,
 ): Agreement {
-  const listTerms = (tokens: LabelToken[]): WineTerm[] =>
-    tokens.flatMap(({ term }) => (term && isNamingTerm(term) ? term : []));
-  const bottleTerms = listTerms(nameTokens);
-  const impliedTerms = listTerms(parseTypedText(bottle.region ?? ""));
-  // People omit "Brut", omit "Old Vines" after a cuvée name, and state "Rosé" as the colour.
-  const isImplied = (term: WineTerm): boolean =>
-    term.name === "Brut" ||
-    (term.name === "Old Vines" && nameTokens.some(({ kind }) => kind === "word")) ||
-    (term.colour === "rose" && bottle.colour === "rose") ||
-    impliedTerms.includes(term);
-  const lacksPrintedTerm = listTerms(label.termTokens).some(
-    (term) => !bottleTerms.includes(term) && !isImplied(term),
-  );
-  const hasUnprintedTerm = nameTokens.some(
-    ({ term, text }) =>
-      term &&
-      isNamingTerm(term) &&
-      !isImplied(term) &&
-      !label.tokens.some((token) => token.term === term) &&
-      (lacksPrintedTerm || measureCoverage(listIdentifyingWords(text), label) < 1),
-  );
+  const storedTokens = [...nameTokens, ...parseTypedText(bottle.region ?? "")];
+  const lacksPrintedTerm = label.termTokens
+    .filter(isNamingTerm)
+    .some(
+      (token) =>
+        !storedTokens.some(({ term }) => term === token.term) &&
+        !isOmittedByCustom(token.term, bottle, nameTokens),
+    );
+  const hasUnprintedTerm = nameTokens
+    .filter(isNamingTerm)
+    .some(
+      ({ term }) => term?.name !== "Brut" && !label.tokens.some((token) => token.term === term),
+    );
   if (lacksPrintedTerm && hasUnprintedTerm) return "different";
-  if (lacksPrintedTerm || (hasUnprintedTerm && !resemblesDoubtfulLine(bottle.name, label)))
-    return "unconfirmed";
-  return bottleTerms.length > 0 ? "same" : "absent";
+  if (lacksPrintedTerm) return "unconfirmed";
+
+  // A term may be printed inside a longer phrase, as "Grand Cru" is in "Saint-Émilion Grand Cru".
+  const isNamePrinted =
+    listIdentifyingWords(bottle.name).every((word) => label.spansByWord.has(word)) ||
+    resemblesDoubtfulLine(bottle.name, label);
+  if (hasUnprintedTerm && !isNamePrinted) return "unconfirmed";
+  return nameTokens.some(isNamingTerm) ? "same" : "absent";
 }
 
 /** People file Sauternes as white and Port as red, so only sparkling differs from a still colour. */

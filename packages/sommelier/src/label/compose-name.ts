@@ -1,4 +1,3 @@
-import type { WineTerm } from "../knowledge/types";
 import { overlapsSpan } from "./label-text";
 import type { LabelReading } from "./read-label";
 import { APPELLATION_COUNTRIES } from "./read-region";
@@ -26,8 +25,9 @@ const COUNTED_TERM = /^(Year|Anos|Puttonyos)/;
 const MAX_NAMED_GRAPE_COUNT = 2;
 const MAX_NAMED_TERM_COUNT = 3;
 
-export function isNamingTerm(term: WineTerm): boolean {
-  return !UNNAMED_TERMS.has(term.name);
+/** "Trocken" is the one word for dry that tells two wines of a producer apart. */
+export function isNamingTerm({ term, text }: LabelToken): boolean {
+  return term !== undefined && (text === "Trocken" || !UNNAMED_TERMS.has(term.name));
 }
 
 /** A term with its count, such as "10 Year Old" or "5 Puttonyos", is always part of the name. */
@@ -35,7 +35,7 @@ function listTermNames({ tokens }: LabelReading, termTokens: LabelToken[]): stri
   return termTokens.flatMap((token) => {
     const count = tokens[tokens.indexOf(token) - 1]?.text ?? "";
     if (COUNTED_TERM.test(token.text) && /^\d\d?$/.test(count)) return `${count} ${token.text}`;
-    return token.term && isNamingTerm(token.term) ? token.text : [];
+    return isNamingTerm(token) ? token.text : [];
   });
 }
 

@@ -1,13 +1,17 @@
-import type { WineColour } from "@corkwell/domain/wine";
 import type { LabelScan } from "@corkwell/schemas/scan";
-import { COUNTRY_WORDING } from "../knowledge/label-wording";
-import type { WineIdentity } from "../knowledge/types";
-import { getDrinkingWindow } from "../wine/drinking-window";
+import { suggestDrinkingWindow } from "../wine/drinking-window";
 import { identifyWine } from "../wine/identify-wine";
 import { composeName } from "./compose-name";
+import {
+  describeReading,
+  inferColour,
+  inferCountry,
+  inferGrapes,
+  inferRegion,
+  inferVintage,
+} from "./infer-fields";
 import type { LabelReading } from "./read-label";
-import { CONFIDENCE, type Reading } from "./scoring";
-import { spellName } from "./spelling";
+import { CONFIDENCE } from "./scoring";
 import { hasKind } from "./tokenize-label";
 
 /** Weighs the signs of wine against the words of other products, such as "stout" or "vinegar". */
@@ -33,98 +37,51 @@ function isWineLabel(reading: LabelReading): boolean {
   return signCount >= (isOtherProduct ? 3 : 1);
 }
 
-function rateColour(
-  colour: WineColour | null,
-  { region, grapeTokens, termTokens }: LabelReading,
-): number {
-  if (!colour) return CONFIDENCE.guessed;
-  const regionColours = region?.confidence === CONFIDENCE.certain ? region.value.colours : [];
-  if (regionColours.length === 1 && regionColours[0] === colour) return CONFIDENCE.certain;
-  if (termTokens.some(({ term }) => term?.colour === colour)) return CONFIDENCE.certain;
-  const followsFromGrapes =
-    grapeTokens.length > 0 && grapeTokens.every(({ grape }) => grape?.colour === colour);
-  return followsFromGrapes ? CONFIDENCE.likely : CONFIDENCE.doubtful;
-}
-
-function rateCountry({ country, region, producer }: LabelReading): number {
-  if (country) return CONFIDENCE.certain;
-  if (region) return region.confidence;
-  return producer?.knownProducer?.country
-    ? Math.min(producer.confidence, CONFIDENCE.likely)
-    : CONFIDENCE.doubtful;
-}
-
-function inferCountryFromWording({ tokens }: LabelReading): string | null {
-  const text = tokens.map((token) => token.text).join(" ");
-  return Object.entries(COUNTRY_WORDING).find(([, wording]) => wording.test(text))?.[0] ?? null;
-}
-
-function identifyReading(reading: LabelReading): WineIdentity {
-  const { producer, cuvee, region, vintage, country, grapeTokens, termTokens } = reading;
-  return identifyWine({
-    name: [
-      spellName(cuvee?.tokens ?? []),
-      ...[...grapeTokens, ...termTokens].map(({ text }) => text),
-    ].join(" "),
-    producer: producer?.knownProducer?.name,
-    vintage: vintage?.value,
-    region: (region?.siteToken?.region ?? region?.value)?.name,
-    country: region?.value.country ?? country,
-  });
-}
-
-export function readColour(reading: LabelReading): Reading<WineColour> | null {
-  const { colour } = identifyReading(reading);
-  return colour && { value: colour, confidence: rateColour(colour, reading) };
+/** Which words make up a name is a judgement, unless the producer is the label's only name. */
+function rateName({ phrases, cuvee, termTokens, producer }: LabelReading): number {
+  const hasOtherNames = phrases.length > 1 || cuvee !== null || termTokens.length > 0;
+  return hasOtherNames || !producer
+    ? CONFIDENCE.doubtful
+    : Math.min(producer.confidence, CONFIDENCE.likely);
 }
 
 /** Completes `reading` with what follows from it. Returns null if it is not a wine label. */
 export function draftBottle(reading: LabelReading, currentYear: number): LabelScan | null {
   if (!isWineLabel(reading)) return null;
-  const { producer, vintage, region, cuvee, grapeTokens, termTokens } = reading;
-  const identity = identifyReading(reading);
+  const { producer } = reading;
+  const description = describeReading(reading);
+  const identity = identifyWine(description);
   const name = composeName(reading);
-  const regionName = (region?.value ?? identity.region)?.name ?? null;
-  const grapes =
-    grapeTokens.length > 0 ? grapeTokens.map(({ text }) => text) : [...identity.grapes];
-  const country = identity.country ?? inferCountryFromWording(reading);
-  // Without any sign, the commonest colour is a better default for the form than none.
-  const colour = identity.colour ?? region?.value.colours[0] ?? "red";
-  const window = getDrinkingWindow(identity, currentYear);
-
-  const isNonVintageStyle =
-    identity.style?.nonVintageYears !== undefined &&
-    ["sparkling", "fortified"].includes(identity.style.colour);
-  const vintageConfidence = vintage?.confidence ?? (isNonVintageStyle ? CONFIDENCE.likely : 0);
-  const colourConfidence = rateColour(identity.colour, reading);
+  const vintage = inferVintage(reading, identity);
+  const region = inferRegion(reading, identity);
+  const country = inferCountry(reading, identity);
+  const colour = inferColour(reading, identity);
+  const grapes = inferGrapes(reading, identity);
+  const window = suggestDrinkingWindow({ ...description, colour: colour.value }, currentYear);
   const windowConfidence = window
-    ? Math.min(vintageConfidence, colourConfidence, CONFIDENCE.likely)
+    ? Math.min(vintage?.confidence ?? CONFIDENCE.guessed, colour.confidence, CONFIDENCE.likely)
     : 0;
-  const hasOtherNames = reading.phrases.length > 1 || cuvee !== null || termTokens.length > 0;
-  const nameConfidence = hasOtherNames
-    ? CONFIDENCE.doubtful
-    : Math.min(producer?.confidence ?? 0, CONFIDENCE.likely);
-  const grapeConfidence = grapeTokens.length > 0 ? CONFIDENCE.certain : CONFIDENCE.doubtful;
+
   return {
     draft: {
       name,
       producer: producer?.value ?? null,
       vintage: vintage?.value ?? null,
-      region: regionName,
-      country,
-      colour,
-      grapes: grapes.length > 0 ? grapes : null,
+      region: region?.value ?? null,
+      country: country?.value ?? null,
+      colour: colour.value,
+      grapes: grapes?.value ?? null,
       windowFrom: window?.windowFrom ?? null,
       windowTo: window?.windowTo ?? null,
     },
     confidences: {
-      name: name ? nameConfidence : 0,
+      name: name ? rateName(reading) : 0,
       producer: producer?.confidence ?? 0,
-      vintage: vintageConfidence,
-      region: regionName ? (region?.confidence ?? CONFIDENCE.doubtful) : 0,
-      country: country ? rateCountry(reading) : 0,
-      colour: colourConfidence,
-      grapes: grapes.length > 0 ? grapeConfidence : 0,
+      vintage: vintage?.confidence ?? 0,
+      region: region?.confidence ?? 0,
+      country: country?.confidence ?? 0,
+      colour: colour.confidence,
+      grapes: grapes?.confidence ?? 0,
       windowFrom: windowConfidence,
       windowTo: windowConfidence,
     },

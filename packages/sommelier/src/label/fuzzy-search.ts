@@ -1,9 +1,12 @@
 import { groupItems } from "@corkwell/domain/collections";
-import type { LabelCharacter, Span } from "./label-text";
+import { overlapsSpan, type LabelCharacter, type Span } from "./label-text";
+import { rankBy } from "./scoring";
 
 export interface FuzzyPattern {
   /** The phrase as `compactText` returns it. */
   key: string;
+  /** The distinctive part of `key`, by which candidates are found. Defaults to all of it. */
+  anchor?: string;
   maxCost: number;
 }
 
@@ -41,9 +44,14 @@ function listSubstrings(text: string, length: number): string[] {
 export function createFuzzyIndex<Pattern extends FuzzyPattern>(
   patterns: readonly Pattern[],
 ): FuzzyIndex<Pattern> {
-  const postings = patterns.flatMap((pattern) =>
-    listSubstrings(pattern.key, 3).map((trigram, offset) => ({ trigram, offset, pattern })),
-  );
+  const postings = patterns.flatMap((pattern) => {
+    const { key, anchor = key } = pattern;
+    return listSubstrings(anchor, 3).map((trigram, index) => ({
+      trigram,
+      offset: key.lastIndexOf(anchor) + index,
+      pattern,
+    }));
+  });
   return groupItems(postings, ({ trigram }) => trigram);
 }
 
@@ -77,10 +85,12 @@ function alignPattern<Pattern extends FuzzyPattern>(
     costs.push((costs[length] ?? 0) + getOmissionCost(firstCharacter, characters[start - 1]));
   }
 
+  // A match that starts inside a word stays on its line.
+  const barriers = firstCharacter.boundary === "none" ? ["line", "block"] : ["block"];
   let best: FuzzyMatch<Pattern> | null = null;
   for (let index = start; Math.min(...costs) <= maxCost; index++) {
     const character = characters[index];
-    if (!character || (index > start && character.boundary === "block")) break;
+    if (!character || (index > start && barriers.includes(character.boundary))) break;
     const overrideCost = getOverrideCost(character);
     const omissionCost = getOmissionCost(character, characters[index + 1]);
     const nextCosts = [Infinity];
@@ -103,7 +113,18 @@ function alignPattern<Pattern extends FuzzyPattern>(
   return best;
 }
 
-/** Returns the approximate occurrences of the indexed patterns. They may overlap. */
+/** Of overlapping matches, keeps the one that explains the most characters at the least cost. */
+export function selectDisjointMatches<Pattern>(
+  matches: FuzzyMatch<Pattern>[],
+): FuzzyMatch<Pattern>[] {
+  const selectedMatches: FuzzyMatch<Pattern>[] = [];
+  for (const match of rankBy(matches, ({ start, end, cost }) => end - start - 2.5 * cost)) {
+    if (!selectedMatches.some((other) => overlapsSpan(match, other))) selectedMatches.push(match);
+  }
+  return selectedMatches;
+}
+
+/** Returns the approximate occurrences of the indexed patterns. Different patterns may overlap. */
 export function findFuzzyMatches<Pattern extends FuzzyPattern>(
   index: FuzzyIndex<Pattern>,
   characters: readonly LabelCharacter[],
@@ -120,7 +141,7 @@ export function findFuzzyMatches<Pattern extends FuzzyPattern>(
   );
 
   return [...groupItems(hits, ({ pattern }) => pattern)].flatMap(([pattern, patternHits]) => {
-    const minHitCount = MIN_SHARED_TRIGRAM_RATIO * (pattern.key.length - 2);
+    const minHitCount = MIN_SHARED_TRIGRAM_RATIO * ((pattern.anchor ?? pattern.key).length - 2);
     if (patternHits.length < minHitCount) return [];
     const maxShift = Math.floor(pattern.maxCost / CLIPPED_CHARACTER_COST);
     const starts = new Set<number>();
@@ -129,6 +150,8 @@ export function findFuzzyMatches<Pattern extends FuzzyPattern>(
       if (nearbyHits.length < minHitCount) continue;
       for (let shift = -maxShift; shift <= maxShift; shift++) starts.add(start + shift);
     }
-    return [...starts].flatMap((start) => alignPattern(pattern, characters, start) ?? []);
+    return selectDisjointMatches(
+      [...starts].flatMap((start) => alignPattern(pattern, characters, start) ?? []),
+    );
   });
 }

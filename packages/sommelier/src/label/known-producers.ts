@@ -58,6 +58,7 @@ export function createProducerIndex(producers: readonly Producer[]): ProducerInd
 
       return [...new Set([...fullKeys, coreKey])].map((key) => ({
         key,
+        anchor: key.includes(coreKey) ? coreKey : key,
         maxCost: Math.min(getMaxCost(key.length), MAX_EDIT_COST),
         producer,
         name,

@@ -1,14 +1,9 @@
 import { groupItems } from "@corkwell/domain/collections";
 import type { WineDescription } from "@corkwell/domain/wine";
 import { CONFIDENCE_THRESHOLD, type CellarMatch } from "@corkwell/schemas/scan";
+import { identifyWine } from "../wine/identify-wine";
 import { memoizeByText } from "../wine/memoize";
-import {
-  compareBottle,
-  listIdentifyingWords,
-  type Agreement,
-  type BottleComparison,
-} from "./compare-bottle";
-import { readColour } from "./draft-bottle";
+import { compareBottle, type Agreement, type BottleComparison } from "./compare-bottle";
 import {
   createFuzzyIndex,
   findFuzzyMatches,
@@ -16,6 +11,8 @@ import {
   type FuzzyIndex,
   type FuzzyPattern,
 } from "./fuzzy-search";
+import { describeReading, inferColour } from "./infer-fields";
+import { listIdentifyingWords } from "./label-evidence";
 import type { LabelReading } from "./read-label";
 import { rankBy, sumBy } from "./scoring";
 
@@ -99,11 +96,11 @@ export function matchCellar(reading: LabelReading, index: CellarIndex): CellarMa
     index,
     reading.characters.filter(({ line }) => !line.isPeripheral),
   );
-  const colour = readColour(reading);
+  const colour = inferColour(reading, identifyWine(describeReading(reading)));
   const label = {
     ...reading,
     spansByWord: groupItems(matches, ({ pattern }) => pattern.key),
-    colour: colour && colour.confidence >= CONFIDENCE_THRESHOLD ? colour.value : null,
+    colour: colour.confidence >= CONFIDENCE_THRESHOLD ? colour.value : null,
   };
 
   const results = shortlistBottles(

@@ -16,6 +16,8 @@ const CLAUSE_SEPARATOR = /[,:/(·]| -|- /;
 const PREPOSITION = /^(d|de|dei|degli|del|dell[ae]?|des|di|d[ao]s?|du|v[ao]n|et|y)$/;
 /** Introduces an address in small print, as in "Domaine Roux à Meursault". */
 export const LOCATIVE = /^([aà]|en|em|in)$/i;
+const MIN_HEADLINE_PROMINENCE = 0.9;
+const MAX_SMALL_PRINT_PROMINENCE = 0.5;
 const MAX_STACKED_HEIGHT_RATIO = 1.25;
 
 function isCoreToken(token: LabelToken): boolean {
@@ -25,6 +27,20 @@ function isCoreToken(token: LabelToken): boolean {
 function isJoined(first: LabelToken | undefined, second: LabelToken | undefined): boolean {
   const separators = first?.kind === "term" ? [""] : ["", "-"];
   return first?.line === second?.line && separators.includes(second?.separator ?? " ");
+}
+
+/** True for "Vega Sicilia" and "Kumeu River", but not for an appellation followed by its cuvée. */
+function isPlaceInHeadline(token: LabelToken, tokens: readonly LabelToken[]): boolean {
+  if (!hasKind(token, "region", "country") || token.line.prominence < MIN_HEADLINE_PROMINENCE)
+    return false;
+  const otherTokens = tokens.filter((other) => other.line === token.line && other !== token);
+  const isLeadingAppellation =
+    token.offset === 0 && ["FR", "IT"].includes(token.region?.country ?? "");
+  return (
+    [1, 2].includes(otherTokens.length) &&
+    otherTokens.every(({ kind, text }) => kind === "word" && text.length > 3) &&
+    !isLeadingAppellation
+  );
 }
 
 /** Vocabulary is part of a name in "Château Margaux", "Barossa Valley Estate" and "Red Knot". */
@@ -39,6 +55,7 @@ function isNameToken(
     return (
       previous?.kind === "cuvee" && previous.line === token?.line && /^\d{1,3}$/.test(token.text)
     );
+  if (token && isPlaceInHeadline(token, tokens)) return true;
   if (!token || !hasKind(token, "term", "region", "grape", "description", "otherProduct"))
     return false;
 
@@ -70,7 +87,7 @@ function continuesOnNextLine(openPhrase: LabelToken[], lineTokens: LabelToken[])
     Math.max(last.line.height, first.line.height) / Math.min(last.line.height, first.line.height);
   const coreCount = openPhrase.filter(isCoreToken).length;
 
-  if (coreCount === 0 || last.kind === "particle") return last.kind !== "suffix";
+  if (coreCount === 0 || PREPOSITION.test(compactText(last.text))) return last.kind !== "suffix";
   if (!lineTokens.some(isCoreToken)) return true;
   if (
     last.kind === "suffix" ||
@@ -99,9 +116,17 @@ function continuesPhrase(
       tokens.filter(({ line }) => line === token.line),
     );
   }
-  if (CLAUSE_SEPARATOR.test(token.separator) && token.line.prominence < 0.5) return false;
-  if (token.kind === "prefix") return !openPhrase.some(isCoreToken);
-  if (LOCATIVE.test(token.text) && token.line.prominence < 0.5) return false;
+  if (CLAUSE_SEPARATOR.test(token.separator) && token.line.prominence < MAX_SMALL_PRINT_PROMINENCE)
+    return false;
+  if (token.kind === "prefix") {
+    // A title that ends a line is a surname, as in "Paul Mas".
+    const endsLine = tokens.findLast(({ line }) => line === token.line) === token;
+    return (
+      !openPhrase.some(isCoreToken) ||
+      (endsLine && token.line.prominence >= MAX_SMALL_PRINT_PROMINENCE)
+    );
+  }
+  if (LOCATIVE.test(token.text) && token.line.prominence < MAX_SMALL_PRINT_PROMINENCE) return false;
   return last.kind !== "suffix" || token.kind === "suffix";
 }
 

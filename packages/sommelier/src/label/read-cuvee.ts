@@ -50,11 +50,12 @@ function isRepetition(phrase: NamePhrase, { tokens }: ParsedLabel, producerName:
     .filter((token) => token.kind !== "word" && !overlapsSpan(token, phrase))
     .map(({ text }) => text);
   const knownKeys = [producerName, ...otherTexts].map(compactText);
-  return phrase.coreTokens.some(
-    ({ text }) =>
-      text.length >= MIN_CHARACTER_COUNT &&
-      knownKeys.some((key) => key.includes(compactText(text))),
-  );
+  const words = phrase.coreTokens.filter(({ text }) => text.length >= MIN_CHARACTER_COUNT);
+  const repeatedCount = words.filter(({ text }) =>
+    knownKeys.some((key) => key.includes(compactText(text))),
+  ).length;
+  // A prominent second wine often borrows a word from its estate.
+  return repeatedCount > 0 && (repeatedCount === words.length || phrase.line.prominence < 0.6);
 }
 
 /** Returns the most prominent legible name that is neither the producer nor small print. */

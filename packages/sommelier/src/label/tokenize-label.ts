@@ -27,16 +27,11 @@ import {
   createFuzzyIndex,
   findFuzzyMatches,
   getMaxCost,
+  selectDisjointMatches,
   type FuzzyMatch,
   type FuzzyPattern,
 } from "./fuzzy-search";
-import {
-  compactText,
-  listSearchKeys,
-  overlapsSpan,
-  type LabelCharacter,
-  type Span,
-} from "./label-text";
+import { compactText, listSearchKeys, type LabelCharacter, type Span } from "./label-text";
 import type { LabelLine } from "./layout";
 import { rankBy } from "./scoring";
 
@@ -123,15 +118,6 @@ const getVocabularyIndex = createLazyGetter(() =>
   ),
 );
 
-/** Of overlapping matches, keeps the one that explains the most characters at the least cost. */
-function selectMatches<Pattern>(matches: FuzzyMatch<Pattern>[]): FuzzyMatch<Pattern>[] {
-  const selectedMatches: FuzzyMatch<Pattern>[] = [];
-  for (const match of rankBy(matches, ({ start, end, cost }) => end - start - 2.5 * cost)) {
-    if (!selectedMatches.some((other) => overlapsSpan(match, other))) selectedMatches.push(match);
-  }
-  return selectedMatches;
-}
-
 /** OCR drops the accent that tells "Rosé" from the flower in "La Rose". */
 function isFlowerName(
   { pattern, start }: FuzzyMatch<VocabularyPattern>,
@@ -150,7 +136,7 @@ function classifyWord(text: string): Meaning {
 }
 
 export function tokenizeLabel(characters: readonly LabelCharacter[]): LabelToken[] {
-  const matches = selectMatches(findFuzzyMatches(getVocabularyIndex(), characters)).filter(
+  const matches = selectDisjointMatches(findFuzzyMatches(getVocabularyIndex(), characters)).filter(
     (match) => !isFlowerName(match, characters),
   );
   const matchesByStart = new Map(matches.map((match) => [match.start, match]));

@@ -1,3 +1,4 @@
+import { rankBy, sumBy } from "@corkwell/sommelier/label/scoring";
 import type { TextLine } from "@corkwell/sommelier/label/text-line";
 import type { LineReading } from "./ctc-decoder";
 import { containsPoint, reverseBand, type LineBand } from "./line-geometry";
@@ -23,11 +24,9 @@ const MAX_TOTAL_ASPECT_RATIO = 140;
 const MIN_ASPECT_RATIO = 1.25;
 const MIN_CONFIDENCE = 0.5;
 const RELIABLE_CONFIDENCE = 0.9;
+/** Below this mean confidence the photo may be upside down. */
+const MIN_UPRIGHT_CONFIDENCE = 0.8;
 const ORIENTATION_PROBE_COUNT = 3;
-
-function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 function isVertical(band: LineBand): boolean {
   return Math.abs(Math.cos(band.angle)) < 0.5;
@@ -39,13 +38,21 @@ function scoreReading({ text, confidence }: LineReading): number {
   return (characterCount * Math.max(confidence - MIN_CONFIDENCE, 0)) / (1 - MIN_CONFIDENCE);
 }
 
-/** Keeps the tallest bands that fit within `MAX_TOTAL_ASPECT_RATIO`, tallest first. */
+function getAspectRatio(band: LineBand): number {
+  return band.length / band.thickness;
+}
+
+/**
+ * Keeps the tallest bands that fit within `MAX_TOTAL_ASPECT_RATIO`. The slowest to read come
+ * first, so that the workers finish together.
+ */
 function selectBands(bands: LineBand[]): LineBand[] {
   let totalAspectRatio = 0;
   return bands
-    .filter((band) => band.length / band.thickness >= MIN_ASPECT_RATIO)
+    .filter((band) => getAspectRatio(band) >= MIN_ASPECT_RATIO)
     .sort((first, second) => second.thickness - first.thickness)
-    .filter((band) => (totalAspectRatio += band.length / band.thickness) <= MAX_TOTAL_ASPECT_RATIO);
+    .filter((band) => (totalAspectRatio += getAspectRatio(band)) <= MAX_TOTAL_ASPECT_RATIO)
+    .sort((first, second) => getAspectRatio(second) - getAspectRatio(first));
 }
 
 async function detectBands(models: OcrModels, raster: Raster, side: number): Promise<LineBand[]> {
@@ -113,9 +120,10 @@ async function findUprightRotation(
   raster: Raster,
   bands: LineBand[],
 ): Promise<number> {
-  const probes = bands
-    .toSorted((first, second) => second.length * second.thickness - first.length * first.thickness)
-    .slice(0, ORIENTATION_PROBE_COUNT);
+  const probes = rankBy(bands, (band) => band.length * band.thickness).slice(
+    0,
+    ORIENTATION_PROBE_COUNT,
+  );
   const readings = await readBands(models, raster, [...probes, ...probes.map(reverseBand)]);
   const scoreRotation = (degrees: number): number =>
     sumBy(
@@ -133,7 +141,11 @@ function isSideways(bands: LineBand[]): boolean {
 
 function isMostlyUnreliable(readings: BandReading[]): boolean {
   return (
-    sumBy(readings, ({ band, confidence }) => band.length * band.thickness * (confidence - 0.8)) < 0
+    sumBy(
+      readings,
+      ({ band, confidence }) =>
+        band.length * band.thickness * (confidence - MIN_UPRIGHT_CONFIDENCE),
+    ) < 0
   );
 }
 
