@@ -1,4 +1,4 @@
-import { answerGeneralQuestion } from "../questions/answer-general-question";
+import { answerGeneralQuestion, type GeneralAnswer } from "../questions/answer-general-question";
 import { findSafetyAnswer } from "../questions/find-safety-answer";
 import { answerCellarQuestion } from "./answers/cellar-questions";
 import { answerComparison } from "./answers/comparisons";
@@ -53,6 +53,10 @@ function isAboutKindOfWine({ stateChanges }: Reply): boolean {
 /** Chooses between a specific answer, a recommendation and `generalAnswer`. */
 function routeMessage(turn: Turn, generalAnswer: GeneralAnswer): Reply {
   const { message, state, generalConfidence } = turn;
+  const isSuggestedTopic =
+    generalAnswer.kind === "answer" && generalAnswer.topic === message.rawText;
+  if (isSuggestedTopic) return createGeneralReply(turn, generalAnswer);
+
   const specificReply = findSpecificReply(turn);
   if (specificReply && !isAboutKindOfWine(specificReply)) return specificReply;
 
@@ -97,6 +101,13 @@ function createReply(text: string, state: ChatState, context: ChatContext): Repl
   const generalConfidence = generalAnswer.kind === "answer" ? generalAnswer.confidence : 0;
   const message = parseMessage(text, context.currency);
   return routeMessage({ message, state, context, generalConfidence }, generalAnswer);
+}
+
+/** Builds the lazily created indexes, which would otherwise delay the first message. */
+export function buildChatIndexes(): void {
+  const text = "Which Rioja goes with lamb?";
+  answerGeneralQuestion(text);
+  parseMessage(text, "EUR");
 }
 
 /** Returns the built-in reply to `text`, and the state for the next turn. */

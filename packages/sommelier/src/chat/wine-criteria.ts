@@ -7,6 +7,15 @@ import { COUNTRY_ADJECTIVES } from "./parsing/criterion-mentions";
 import { WINE_TRAITS } from "./parsing/wine-traits";
 import type { WineCriterion, WineFilter } from "./types";
 
+const WORD_ORDER: readonly WineCriterion["kind"][] = [
+  "trait",
+  "country",
+  "colour",
+  "region",
+  "grape",
+  "style",
+];
+
 export function formatColour(colour: WineColour): string {
   return colour === "rose" ? "rosé" : colour;
 }
@@ -69,6 +78,10 @@ export function isWineName({ kind }: WineCriterion): boolean {
 
 /** Returns a noun phrase such as "light Italian red wine" or "Barolo or Rioja". */
 export function formatWishes(wishes: WineFilter["wishes"]): string {
-  const words = wishes.map((group) => group.map(formatCriterion).join(" or "));
+  const getPosition = ([criterion]: WineCriterion[]): number =>
+    WORD_ORDER.indexOf(criterion?.kind ?? "trait");
+  const words = wishes
+    .toSorted((left, right) => getPosition(left) - getPosition(right))
+    .map((group) => group.map(formatCriterion).join(" or "));
   return [...words, ...(wishes.flat().some(isWineName) ? [] : ["wine"])].join(" ");
 }

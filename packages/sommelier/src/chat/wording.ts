@@ -54,11 +54,13 @@ export function formatBoldName(wine: WineDescription): string {
   return `**${escapeMarkdown(formatWineName(wine))}**`;
 }
 
+export function formatPlaceName(name: string): string {
+  return COMMON_PLACE_NAME.test(name) ? `the ${name.toLowerCase()}` : name;
+}
+
 /** Returns markdown such as "the basement, bin B4", or "" if the bottle has no place or bin. */
 export function formatLocation({ bottle }: CellarWine, context: ChatContext): string {
-  const placeName = context.placeNamesById
-    .get(bottle.placeId ?? "")
-    ?.replace(COMMON_PLACE_NAME, (name) => `the ${name.toLowerCase()}`);
+  const placeName = formatPlaceName(context.placeNamesById.get(bottle.placeId ?? "") ?? "");
   return escapeMarkdown([placeName, bottle.bin && `bin ${bottle.bin}`].filter(Boolean).join(", "));
 }
 

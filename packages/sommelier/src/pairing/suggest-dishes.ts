@@ -1,19 +1,20 @@
 import { DISHES } from "../knowledge/dishes";
+import { createLazyGetter } from "../wine/memoize";
 import { isFromWineRegion } from "./pairing-rules";
 import { resolveDish } from "./resolve-dish";
 import { isClassicMatch, MIN_SUITABLE_SCORE, scorePairing } from "./score-pairing";
 import { takeDistinct } from "./take-distinct";
 import type { Dish, StyledIdentity } from "./types";
 
-const UNFAMILIAR_PENALTY = 16;
+const UNFAMILIAR_PENALTY = 22;
 
 /** Foods that most readers know, which are preferred to equally good regional dishes. */
-const FAMILIAR_FOOD_NAMES = [
+export const FAMILIAR_FOOD_NAMES = [
   "steak",
   "roast beef",
   "beef stew",
   "braised short ribs",
-  "burger",
+  "burgers",
   "roast lamb",
   "lamb chops",
   "lamb tagine",
@@ -85,20 +86,20 @@ const FAMILIAR_FOOD_NAMES = [
   "sticky toffee pudding",
 ];
 
-const CANDIDATE_DISHES: readonly Dish[] = [
-  ...FAMILIAR_FOOD_NAMES,
-  ...DISHES.map(({ names }) => names[0]),
-].flatMap((name) => resolveDish([[name]]) ?? []);
+const getCandidateDishes = createLazyGetter(() =>
+  [...FAMILIAR_FOOD_NAMES, ...DISHES.map(({ names }) => names[0])].flatMap(
+    (name) => resolveDish([[name]]) ?? [],
+  ),
+);
 
 function isFamiliar({ name }: Dish): boolean {
   return FAMILIAR_FOOD_NAMES.includes(name);
 }
 
-/** Returns the names of up to `count` foods that suit `wine`, each with a different base. */
+/** Returns the names of up to `count` foods that suit `wine`, each of a different kind. */
 export function suggestDishes(wine: StyledIdentity, count = 4): string[] {
-  const rankedDishes = CANDIDATE_DISHES.filter(
-    (dish) => isFamiliar(dish) || isClassicMatch(dish, wine),
-  )
+  const rankedDishes = getCandidateDishes()
+    .filter((dish) => isFamiliar(dish) || isClassicMatch(dish, wine))
     .map((dish) => ({
       dish,
       score:
@@ -107,5 +108,9 @@ export function suggestDishes(wine: StyledIdentity, count = 4): string[] {
     }))
     .filter(({ score }) => score >= MIN_SUITABLE_SCORE)
     .sort((left, right) => right.score - left.score);
-  return takeDistinct(rankedDishes, ({ dish }) => dish.base, count).map(({ dish }) => dish.name);
+  return takeDistinct(
+    rankedDishes,
+    ({ dish }) => (dish.base === "dessert" ? dish.traits[0] : dish.base),
+    count,
+  ).map(({ dish }) => dish.name);
 }

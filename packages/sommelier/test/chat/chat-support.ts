@@ -41,3 +41,65 @@ export function startConversation(bottles: Bottle[], overrides: Partial<ChatCont
     return { ...reply.content, citedBottleIds };
   };
 }
+
+export const BAROLO = createBottle({
+  producer: "Vietti",
+  name: "Barolo Castiglione",
+  vintage: 2016,
+  colour: "red",
+  quantity: 2,
+  pricePaid: 52,
+  windowFrom: 2024,
+  windowTo: 2038,
+  placeId: BASEMENT_ID,
+  bin: "B4",
+});
+export const CHIANTI = createBottle({
+  producer: "Fèlsina",
+  name: "Chianti Classico",
+  vintage: 2020,
+  colour: "red",
+  quantity: 4,
+  pricePaid: 19,
+  windowFrom: 2022,
+  windowTo: 2026,
+});
+export const MALBEC = createBottle({
+  producer: "Catena",
+  name: "Malbec",
+  vintage: 2022,
+  region: "Mendoza",
+  colour: "red",
+  pricePaid: 30,
+  windowFrom: 2023,
+  windowTo: 2030,
+});
+export const CHABLIS = createBottle({
+  producer: "William Fèvre",
+  name: "Chablis",
+  vintage: 2023,
+  colour: "white",
+  pricePaid: 24,
+  windowFrom: 2024,
+  windowTo: 2030,
+});
+export const MEURSAULT = createBottle({
+  producer: "Roulot",
+  name: "Meursault",
+  vintage: 2020,
+  colour: "white",
+  pricePaid: 90,
+  windowFrom: 2024,
+  windowTo: 2034,
+});
+export const RIESLING = createBottle({
+  producer: "Dr. Loosen",
+  name: "Riesling Kabinett",
+  vintage: 2021,
+  region: "Mosel",
+  colour: "white",
+  pricePaid: 15,
+  windowFrom: 2022,
+  windowTo: 2033,
+});
+export const CELLAR = [BAROLO, CHIANTI, MALBEC, CHABLIS, MEURSAULT, RIESLING];

@@ -71,6 +71,17 @@ export function describeReadiness(topic: WineTopic, { currentYear }: ChatContext
   );
 }
 
+export function describeAge(
+  { label, cellarWine }: WineTopic,
+  { currentYear }: ChatContext,
+): string | null {
+  if (!cellarWine) return null;
+  const { vintage } = cellarWine.bottle;
+  return vintage
+    ? `${label} is ${formatCount(currentYear - vintage, "year")} old.`
+    : `${label} has no vintage recorded.`;
+}
+
 export function describePrice(
   { label, identity, cellarWine, catalogEntry }: WineTopic,
   { currency }: ChatContext,

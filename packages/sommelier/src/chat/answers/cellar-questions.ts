@@ -1,10 +1,10 @@
 import { normalizeText } from "@corkwell/domain/text";
 import { findUnexplainedWords } from "../parsing/parse-message";
 import { createPattern } from "../parsing/patterns";
-import type { CellarWine, Reply, Turn } from "../types";
+import type { CellarWine, Paragraph, Reply, Turn } from "../types";
 import { formatWishes, matchesFilter } from "../wine-criteria";
 import { getListingChanges, resolveReference } from "../wine-topics";
-import { escapeMarkdown, formatList } from "../wording";
+import { escapeMarkdown, formatList, formatPlaceName } from "../wording";
 import { findStock } from "./bottle-descriptions";
 import { CELLAR_REPORTS, type CellarScope } from "./cellar-reports";
 
@@ -83,7 +83,7 @@ export function answerCellarQuestion(turn: Turn): Reply | null {
   const qualifier = [
     message.wishes.length > 0 ? ` of ${formatWishes(message.wishes)}` : "",
     labelWords.length > 0 ? ` matching “${labelWords.join(" ")}”` : "",
-    place ? ` in ${escapeMarkdown(place.name)}` : "",
+    place ? ` in ${escapeMarkdown(formatPlaceName(place.name))}` : "",
   ].join("");
   const scope = findDiscussedScope(turn) ?? {
     wines: context.cellar.filter(isInScope),
@@ -93,13 +93,17 @@ export function answerCellarQuestion(turn: Turn): Reply | null {
   const emptyText = scope.qualifier
     ? `You have no bottles${scope.qualifier}.`
     : "Your cellar is empty. Scan a label or add a bottle to begin.";
-  const paragraph = scope.wines.length > 0 ? report.createParagraph(scope) : { text: emptyText };
+  const paragraph: Paragraph =
+    scope.wines.length > 0 ? report.createParagraph(scope) : { text: emptyText };
   return {
     kind: "answer",
     paragraphs: [paragraph],
     suggestions: SUGGESTIONS.filter(
       (suggestion) => !report.pattern.test(normalizeText(suggestion)),
     ),
-    stateChanges: { ...getListingChanges([paragraph]), cellarQuestion: question },
+    stateChanges: {
+      ...(paragraph.bottles && getListingChanges([paragraph])),
+      cellarQuestion: question,
+    },
   };
 }

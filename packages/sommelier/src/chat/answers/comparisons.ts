@@ -5,7 +5,12 @@ import type { Reply, Turn } from "../types";
 import { createTopicCards, type WineTopic } from "../wine-topics";
 import { escapeMarkdown, formatList, joinSentences } from "../wording";
 import { findFocusedTopic, findTopics, PRONOUN_PATTERN } from "./find-topics";
-import { describeGrapes, describeOrigin, describeTaste } from "./wine-descriptions";
+import {
+  describeGrapes,
+  describeOrigin,
+  describeTaste,
+  SWEETNESS_WORDS,
+} from "./wine-descriptions";
 
 const COMPARISON_PATTERN = createPattern(
   "(main |key )?differen\\w+( between)?|differs?|compared?|comparison|vs|versus|same( thing| grape)?|WINE or (a |the |my )?WINE",
@@ -46,6 +51,13 @@ function describeFlavourContrast(first: WineTopic, second: WineTopic): string | 
   ];
   return firstAromas && secondAromas
     ? `In flavour, ${first.label} leans to ${firstAromas}, ${second.label} to ${secondAromas}.`
+    : null;
+}
+
+function describeSharedSweetness({ identity }: WineTopic, other: WineTopic): string | null {
+  const { sweetness } = identity;
+  return sweetness && sweetness === other.identity.sweetness
+    ? `Both are usually ${SWEETNESS_WORDS[sweetness]}.`
     : null;
 }
 
@@ -95,6 +107,7 @@ export function answerComparison(turn: Turn): Reply | null {
   const [first, second] = topics;
   if (!first || !second || topics.length > 2 || unexplainedWords.length > 0) return null;
 
+  const isAboutSweetness = /\b(drier|sweeter)\b/.test(template);
   const paragraphs =
     first.label === second.label
       ? [
@@ -103,7 +116,12 @@ export function answerComparison(turn: Turn): Reply | null {
           },
         ]
       : [
-          { text: describeDifference(first, second) },
+          {
+            text: joinSentences(
+              isAboutSweetness && describeSharedSweetness(first, second),
+              describeDifference(first, second),
+            ),
+          },
           ...[first, second].map((topic) => ({
             text: describeProfile(topic),
             ...createTopicCards([topic]),

@@ -1,22 +1,10 @@
-import { answerGeneralQuestion, type GeneralAnswer } from "../../questions/answer-general-question";
+import type { GeneralAnswer } from "../../questions/answer-general-question";
 import { getNamingPhrases } from "../parsing/parse-message";
 import type { Reply, Turn } from "../types";
-import { formatColour } from "../wine-criteria";
 import { createSubjectTopic } from "../wine-topics";
-import { findFocusedTopic } from "./find-topics";
 import { OVERVIEW_ASPECT } from "./wine-aspects";
 
-const WINE_PRONOUN = /\b(it|(this|that)( one| wine| bottle)?)\b/i;
 const WINE_REFERENCE = /\b(th(at|is) one|the (first|second|third)( one)?)$/;
-
-/** Retries "how do I open it?" as "how do I open sparkling wine?". */
-function answerAboutFocusedWine(turn: Turn): GeneralAnswer | null {
-  const { rawText } = turn.message;
-  const colour = WINE_PRONOUN.test(rawText) && findFocusedTopic(turn)?.identity.colour;
-  return colour
-    ? answerGeneralQuestion(rawText.replace(WINE_PRONOUN, `${formatColour(colour)} wine`))
-    : null;
-}
 
 /** Admits not knowing. If the question names one kind of wine, it adds what is known of that. */
 function createUnknownReply({ message, state, context }: Turn, nearTopics: string[]): Reply {
@@ -41,11 +29,7 @@ function createUnknownReply({ message, state, context }: Turn, nearTopics: strin
   return { kind: "unknown", paragraphs: texts.map((text) => ({ text })), suggestions: nearTopics };
 }
 
-export function createGeneralReply(turn: Turn, generalAnswer: GeneralAnswer): Reply {
-  const answer =
-    generalAnswer.kind === "answer"
-      ? generalAnswer
-      : (answerAboutFocusedWine(turn) ?? generalAnswer);
+export function createGeneralReply(turn: Turn, answer: GeneralAnswer): Reply {
   return answer.kind === "answer"
     ? { kind: "answer", paragraphs: [{ text: answer.text }], suggestions: [] }
     : createUnknownReply(turn, answer.nearTopics);

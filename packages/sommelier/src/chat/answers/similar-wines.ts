@@ -1,5 +1,6 @@
 import { takeDistinct } from "../../pairing/take-distinct";
-import { hasStyle, type StyledIdentity } from "../../pairing/types";
+import { hasStyle } from "../../pairing/types";
+import { hasSameGrape, measureWineDistance } from "../../pairing/wine-distance";
 import { CATALOG_ENTRIES } from "../catalog-entries";
 import { formatPurchase } from "../recommendations/recommendation-wording";
 import { CHEAPER_PATTERN, INEXPENSIVE_PATTERN } from "../recommendations/request";
@@ -8,15 +9,10 @@ import { matchesCriteria } from "../wine-criteria";
 import type { WineTopic } from "../wine-topics";
 import { formatBoldName, joinSentences } from "../wording";
 
-const STRUCTURE_LEVELS = ["body", "acidity", "tannin", "oak", "intensity"] as const;
 const MAX_CELLAR_DISTANCE = 4;
 const PURCHASE_COUNT = 3;
 
 type Candidate = Pick<CellarWine, "identity" | "wineKey" | "priceEur">;
-
-function hasSameGrape(left: StyledIdentity, right: StyledIdentity): boolean {
-  return left.grapes.length > 0 && left.grapes[0] === right.grapes[0];
-}
 
 /** The same wine is often typed differently, so its producer and style also identify it. */
 function isSameCuvee({ wineKey, identity }: Candidate, topic: WineTopic): boolean {
@@ -24,22 +20,6 @@ function isSameCuvee({ wineKey, identity }: Candidate, topic: WineTopic): boolea
   return (
     wineKey === topic.wineKey ||
     (producer !== null && producer === identity.producer && style === identity.style)
-  );
-}
-
-function measureDistance(left: StyledIdentity, right: StyledIdentity): number {
-  const structureDistance = STRUCTURE_LEVELS.reduce(
-    (sum, level) => sum + Math.abs(left.style[level] - right.style[level]),
-    0,
-  );
-  const missingFlavourCount = left.style.flavours.filter(
-    (flavour) => !right.style.flavours.includes(flavour),
-  ).length;
-  return (
-    structureDistance +
-    2 * Math.abs(left.sweetness - right.sweetness) +
-    missingFlavourCount +
-    (hasSameGrape(left, right) ? 0 : 2)
   );
 }
 
@@ -60,7 +40,7 @@ export function describeSimilarWines(topic: WineTopic, { message, context }: Tur
         if (isTopic || !hasStyle(wine.identity) || wine.identity.colour !== identity.colour)
           return [];
         const priceDistance = Math.abs(Math.log2(wine.priceEur / priceEur));
-        return { wine, distance: measureDistance(identity, wine.identity) + priceDistance };
+        return { wine, distance: measureWineDistance(identity, wine.identity) + priceDistance };
       })
       .sort((left, right) => left.distance - right.distance);
 

@@ -3,6 +3,7 @@ import type { ChatContext } from "../types";
 import type { WineTopic } from "../wine-topics";
 import { describeRating, joinSentences } from "../wording";
 import {
+  describeAge,
   describeOwnRating,
   describePrice,
   describeReadiness,
@@ -11,6 +12,7 @@ import {
   formatBottleCount,
 } from "./bottle-descriptions";
 import {
+  describeAlcohol,
   describeDecanting,
   describeFood,
   describeGrapes,
@@ -53,7 +55,7 @@ function describeOverview(topic: WineTopic, context: ChatContext): string {
 export const OVERVIEW_ASPECT: WineAspect = {
   pattern: createPattern(
     "tell me( more)?|(what|how) about|describe|explain|known for|famous for|special about|more about|info|information",
-    "what (is|are|kind|sort|type|style)|thoughts on|think (of|about)|any good|is (it|this|that|WINE)( an?)? WINE",
+    "what (is|are|kind|sort|type|style)|thoughts on|think (of|about)|any good|^is(?=( \\w+){1,6} WINE$)",
   ),
   question: "Tell me about it",
   describe: describeOverview,
@@ -86,7 +88,7 @@ export const WINE_ASPECTS: readonly WineAspect[] = [
   {
     pattern: createPattern(
       "foods?( (go|goes|pairs?|pairings?|works?|match\\w*))?|dish(es)?( (go|goes|pairs?|works?))?|eat|pairings?",
-      "what( \\w+){0,3} (cook|make|serve|pair|pairs|go|goes|works)( well| best)?( \\w+){0,3} with",
+      "(?<=what( \\w+){0,8} )(cook|make|serve|pairs?|go|goes|works?)(?=( \\w+){0,8} with)",
     ),
     question: "What food goes with it?",
     describe: describeFood,
@@ -101,7 +103,7 @@ export const WINE_ASPECTS: readonly WineAspect[] = [
   {
     pattern: createPattern(
       "ready( to (drink|open))?( yet)?|drinking window|peak|mature|too (young|old|early|late)|past its( \\w+)?|over the hill",
-      "still (good|ok|okay|drinkable)|(how long|when)(?= .*(keep|age|cellar|hold|wait|drink))|keep(ing)?|age|ageing|aging|wait|hold",
+      "still (good|ok|okay|drinkable)|(how long|when)(?= .*(keep|age|cellar|hold|wait|drink))|(?<!where .*)keep(ing)?( or drink)?|drink or|age|ageing|aging|wait|hold",
       "(?<=when .*)drink|(drink|open)(?= .*(now|yet)$)|lay (it )?down",
     ),
     question: "Is it ready to drink?",
@@ -155,6 +157,16 @@ export const WINE_ASPECTS: readonly WineAspect[] = [
     pattern: createPattern("(is|are|how)(?=( \\w+){0,7} (oaky|oaked|unoaked)\\b)"),
     question: "Is it oaky?",
     describe: describeOak,
+  },
+  {
+    pattern: createPattern("how old|(what|which) (year|vintage)(?= is)"),
+    question: "How old is it?",
+    describe: describeAge,
+  },
+  {
+    pattern: createPattern("alcohol(ic)?( content| level)?|abv|how strong"),
+    question: "How strong is it?",
+    describe: describeAlcohol,
   },
   {
     pattern: createPattern("price|costs?|pay|paid|how much (is|was|did|does)|worth$"),

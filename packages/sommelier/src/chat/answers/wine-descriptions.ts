@@ -19,7 +19,7 @@ import {
   escapeMarkdown,
 } from "../wording";
 
-const SWEETNESS_WORDS: Record<Level, string> = {
+export const SWEETNESS_WORDS: Record<Level, string> = {
   1: "dry",
   2: "off-dry",
   3: "medium-sweet",
@@ -53,6 +53,13 @@ const OAK_WORDS: Record<Level, string> = {
   3: "some oak",
   4: "clear oak flavour",
   5: "plenty of new oak",
+};
+const ALCOHOL_WORDS: Record<Level, string> = {
+  1: "11% or less",
+  2: "about 12%",
+  3: "about 13%",
+  4: "about 14.5%",
+  5: "15% or more",
 };
 const FRIDGE_TIMES = [
   { minCelsius: 16, minutes: 20 },
@@ -95,6 +102,13 @@ export function describeSweetness({ label, identity }: WineTopic): string | null
     sweetness === 2 && "That means only a touch of sugar.",
     sweetness > 1 && style.acidity >= 4 && "Its acidity keeps it fresh rather than cloying.",
     `Expect ${formatList(style.aromas.slice(0, 3))}.`,
+  );
+}
+
+export function describeAlcohol({ label, identity: { style } }: WineTopic): string | null {
+  return (
+    style &&
+    `${label} usually has ${ALCOHOL_WORDS[style.alcohol]} alcohol. The label gives the exact figure.`
   );
 }
 

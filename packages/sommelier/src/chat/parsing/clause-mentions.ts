@@ -1,5 +1,6 @@
 import { findFoodMentions, getFood } from "../../pairing/food-lookup";
 import { findProducerMentions } from "../../wine/mentions";
+import type { Mention } from "../../wine/phrase-index";
 import type { WineCriterion } from "../types";
 import { findCriterionMentions } from "./criterion-mentions";
 import { createPattern, createWordSet } from "./patterns";
@@ -14,7 +15,7 @@ export type ClauseMention = Span &
 const NEGATION_AT_END = new RegExp(
   `${
     createPattern(
-      "no|not|non|never|nothing|without|neither|except|avoid\\w*|skip|minus|less|too|hates?|dislikes?|loathes?",
+      "no|(?<!why )not|non|never|nothing|without|neither|except|avoid\\w*|skip|minus|less|too|hates?|dislikes?|loathes?",
       "(anything|everything) but|instead of|(other|rather) than|apart from|allergic|(bored|sick|tired) of|gone off",
     ).source
   }$`,
@@ -30,9 +31,12 @@ const RECIPE_NOUNS = createWordSet(
   "sauce jus reduction glaze dressing marinade gravy vinegar braised poached",
 );
 
+function getLength({ start, end }: Span): number {
+  return end - start;
+}
+
 function selectLongestSpans<Item extends Span>(candidates: readonly Item[]): Item[] {
   const selected: Item[] = [];
-  const getLength = ({ start, end }: Span): number => end - start;
   for (const candidate of candidates.toSorted(
     (left, right) => getLength(right) - getLength(left),
   )) {
@@ -44,42 +48,50 @@ function selectLongestSpans<Item extends Span>(candidates: readonly Item[]): Ite
   return selected.sort((left, right) => left.start - right.start);
 }
 
+/** "Oyster" in "Oyster Bay" is not a food. */
+function findFoodsOutsideProducers(tokens: readonly string[]): Mention<string>[] {
+  const producers = findProducerMentions(tokens.join(" "));
+  const isInsideProducer = (food: Span): boolean =>
+    producers.some(
+      (producer) =>
+        producer.start <= food.start &&
+        food.end <= producer.end &&
+        getLength(producer) > getLength(food),
+    );
+  return findFoodMentions(tokens).filter((food) => !isInsideProducer(food));
+}
+
+/** Leaves out the adjectives that describe a wine here, as in "a spicy red" or "Italian wine". */
+function findFoods(tokens: readonly string[], wines: readonly Span[]): ClauseMention[] {
+  const foods = findFoodsOutsideProducers(tokens);
+  const isWineNounAt = (index: number): boolean =>
+    WINE_NOUNS.has(tokens[index] ?? "") ||
+    wines.some(
+      (wine) =>
+        wine.start === index &&
+        !foods.some(({ start }) => start === wine.start || start === wine.end),
+    );
+  const isWineAdjective = ({ start, end, value }: Mention<string>): boolean => {
+    const { base, role } = getFood(value);
+    if (role === "cuisine" && INDEFINITE_PRONOUNS.has(tokens[start - 1] ?? "")) {
+      return wines.some((wine) => wine.start === start);
+    }
+    return base === undefined && isWineNounAt(end);
+  };
+  return foods
+    .filter((food) => !isWineAdjective(food))
+    .map(({ start, end, value }) => ({ type: "food", start, end, name: value }));
+}
+
 /**
- * Finds the foods and wine criteria of one clause. Many words can be either: compare "Italian
- * food" with "an Italian red", "red cabbage" with "a red", and "Oyster Bay" with "oysters".
+ * Finds the foods and wine criteria of one clause. A wine word that belongs to the recipe, as in
+ * "red cabbage" or "pears in port", is not a criterion.
  */
 export function findClauseMentions(tokens: readonly string[]): ClauseMention[] {
   const wines = findCriterionMentions(tokens).map(
     ({ start, end, value }) => ({ type: "wine", start, end, criterion: value }) as const,
   );
-  const producers = findProducerMentions(tokens.join(" ")).filter(
-    ({ start, end }) => end - start > 1,
-  );
-  const isWineAdjective = ({ start, end }: Span, name: string): boolean => {
-    const { base, role } = getFood(name);
-    if (base !== undefined) return false;
-    if (role === "cuisine" && INDEFINITE_PRONOUNS.has(tokens[start - 1] ?? "")) {
-      return wines.some((wine) => wine.start === start);
-    }
-    return WINE_NOUNS.has(tokens[end] ?? "") || finalWineStarts.has(end);
-  };
-  const foodMentions = findFoodMentions(tokens).filter(
-    (food) =>
-      !producers.some(
-        ({ start, end }) =>
-          start <= food.start && food.end <= end && end - start > food.end - food.start,
-      ),
-  );
-  const finalWineStarts = new Set(
-    wines
-      .filter(
-        (wine) => !foodMentions.some(({ start }) => start === wine.start || start === wine.end),
-      )
-      .map(({ start }) => start),
-  );
-  const foods = foodMentions
-    .filter((mention) => !isWineAdjective(mention, mention.value))
-    .map(({ start, end, value }) => ({ type: "food", start, end, name: value }) as const);
+  const foods = findFoods(tokens, wines);
 
   const mentions = selectLongestSpans<ClauseMention>([...foods, ...wines]);
   const foodStarts = mentions.filter(({ type }) => type === "food").map(({ start }) => start);

@@ -45,14 +45,14 @@ const ABBREVIATIONS: readonly [RegExp, string][] = [
   [/\bw\/o\b/g, "without"],
   [/ w[/ ]/g, " with "],
   [/ (?:'?n'?|\+) |&/g, " and "],
-  [/\bwh?at\b|\bwaht\b|\bwht\b|\bwot\b/g, "what"],
+  [/^w[ao]t(?= )|\bwa?ht\b/g, "what"],
   [/\b(?:wiht|wtih|wth|wit)\b/g, "with"],
   [/\bwich\b/g, "which"],
   [/\b(?:cab|cabernet) sa[u]?v\b|\bcab\b(?! franc)/g, "cabernet sauvignon"],
   [/\bsau?v blanc\b/g, "sauvignon blanc"],
   [/\bzin\b/g, "zinfandel"],
   [/\bpinot\b(?![ -](?:n|g|b|meunier)\w+)/g, "pinot noir"],
-  [/\ba tenner\b/g, "10 max"],
+  [/\b(?:a )?tenner\b/g, "10 max"],
 ];
 
 /** Returns `text` in lower case with contractions, shorthand and number words written out. */

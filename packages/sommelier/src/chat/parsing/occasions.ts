@@ -14,7 +14,7 @@ export interface Occasion {
 const OCCASION_DEFINITIONS = {
   gift: {
     pattern: createPattern(
-      "gifts?|(a|birthday|christmas|wedding) present|present for|housewarming",
+      "gifts?|(a|birthday|christmas|wedding) present|present for|housewarming|a thank you",
     ),
     label: "a gift",
     formality: "special",

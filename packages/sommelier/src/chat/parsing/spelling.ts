@@ -8,6 +8,7 @@ import { REGIONS } from "../../knowledge/regions";
 import { STYLES } from "../../knowledge/styles";
 import { FOOD_NAMES, removePluralSuffix } from "../../pairing/food-lookup";
 import { correctSpelling } from "../../questions/correct-spelling";
+import { createLazyGetter } from "../../wine/memoize";
 import { OCCASIONS } from "./occasions";
 import { FILLER_WORDS } from "./patterns";
 import { WINE_TRAITS } from "./wine-traits";
@@ -31,19 +32,22 @@ const TARGETS_BY_INITIAL = groupItems(LONG_TARGET_WORDS, (word) => word[0]);
 const TARGETS_BY_COLLAPSED_FORM = groupItems(LONG_TARGET_WORDS, collapseDoubleLetters);
 
 /** Correctly spelled words, so that "better" never becomes "butter". */
-const KNOWN_WORD_KEYS = new Set(
-  [
-    ...TARGET_WORDS,
-    ...FILLER_WORDS,
-    ...EXPLANATIONS.flatMap(({ questions, answer }) => [...questions, answer]),
-    ...[...CATALOG_WINES, ...STYLES].map(({ name, description }) => `${name} ${description}`),
-    ...[...PRODUCERS, ...REGIONS].flatMap(({ name, aliases }) => [name, ...aliases]),
-    ...GRAPES.flatMap(({ synonyms }) => synonyms),
-    ...Object.values(WINE_TRAITS).flatMap(({ words }) => words),
-    ...Object.values(OCCASIONS).map(({ pattern }) => pattern.source),
-  ]
-    .flatMap(tokenizeText)
-    .map(removePluralSuffix),
+const getKnownWordKeys = createLazyGetter(
+  () =>
+    new Set(
+      [
+        ...TARGET_WORDS,
+        ...FILLER_WORDS,
+        ...EXPLANATIONS.flatMap(({ questions, answer }) => [...questions, answer]),
+        ...[...CATALOG_WINES, ...STYLES].map(({ name, description }) => `${name} ${description}`),
+        ...[...PRODUCERS, ...REGIONS].flatMap(({ name, aliases }) => [name, ...aliases]),
+        ...GRAPES.flatMap(({ synonyms }) => synonyms),
+        ...Object.values(WINE_TRAITS).flatMap(({ words }) => words),
+        ...Object.values(OCCASIONS).map(({ pattern }) => pattern.source),
+      ]
+        .flatMap(tokenizeText)
+        .map(removePluralSuffix),
+    ),
 );
 
 function collapseDoubleLetters(word: string): string {
@@ -52,7 +56,7 @@ function collapseDoubleLetters(word: string): string {
 
 /** Returns the food, wine or request word closest to an unknown `word`, else `word`. */
 export function correctMessageWord(word: string): string {
-  if (/\d/.test(word) || KNOWN_WORD_KEYS.has(removePluralSuffix(word))) return word;
+  if (/\d/.test(word) || getKnownWordKeys().has(removePluralSuffix(word))) return word;
   const [sameSoundingWord] = TARGETS_BY_COLLAPSED_FORM.get(collapseDoubleLetters(word)) ?? [];
   return sameSoundingWord ?? correctSpelling(word, TARGETS_BY_INITIAL.get(word[0]) ?? []);
 }

@@ -30,9 +30,9 @@ const CHOICE_REQUEST = createPattern(
   `${WHICH_WINE} (should|shall|can|could|do|would|to)( i| we| you)? (${CHOICE_VERB}|try)`,
   `${WHICH_WINE} (goes|pairs|works|for)|(wine|WINE|bottle) for`,
   "recommend\\w*|suggest\\w*|surprise me|(pick|choose|find|give|get) (me|us|a|one|something)|looking for|in the mood",
-  "what (does|would) then|what is (a|the) (good|nice|best)|would work",
+  "what (does|would) then|what is (a|the) (good|nice|best|safe (bet|choice))|would work",
 );
-const VAGUE_REQUEST = createPattern("something|anything|ideas?|(what|how) about|^any");
+const VAGUE_REQUEST = createPattern("something|anything|ideas?|(what|how) about|why not|^any");
 const REFINEMENTS = [
   ALTERNATIVE_PATTERN,
   CHEAPER_PATTERN,
@@ -45,17 +45,20 @@ const REFINEMENTS = [
 /** Wine as an ingredient. */
 const COOKING_QUESTION = createPattern(
   "cook(ing)? with|(for|in) cooking|cooking (wine|WINE)|(to|i) (cook|make|braise|poach)|substitut\\w+|replace\\w*|deglaz\\w+",
-  "(i|you|to) (use|add)|go(es)? in(to)?|put in|mulled|sangria|spritz|mimosas?|marinade",
+  "(i|you|to) (use|add)|go(es)? in(to)?|put in|mulled|sangria|spritz|mimosas?|marinade|for baking",
 );
 /** Asks for a fact or reports a problem, even if it names a food. */
 const FACT_QUESTION = createPattern(
-  "why|how(?! about)|^if|wine is too|what (happens|happened|makes|causes|was|went|does(?! then))|what( \\w+){1,2} do|difference|mean|means|way to",
+  "why(?! not (a )?WINE$)|how(?! about)|^if|wine is too|what (happens|happened|makes|causes|was|went|does(?! then))|what( \\w+){1,2} do|difference|mean|means|way to",
   "(?<=^|, )(when|where|who|is|are|does|did|should|will|must|(can|could|do|would)(?! you (recommend|suggest|pick|find|help)| (i|we) have (any|anything|something|a)))(?! there (a|any)(thing| wine| WINE| bottle))",
-  "what (is|are)(?! (a |an |the |some )?(good|nice|best|great|decent|right|ideal|perfect|being))|which( \\w+){1,2} (is|are)(?! (the )?(good|best|better))",
+  "what (actually |exactly |even )?(is|are)(?! (a |an |the |some )?(good|nice|best|great|decent|right|ideal|perfect|safe|being))|which( \\w+){1,2} (is|are)(?! (the )?(good|best|better))",
   "(tastes?|looks?) (like|of)|tasted|smell\\w*|smelt|stinks?|reeks?|whiff|opened|spill\\w*|spilt|stains?|cork\\w*|sediment|crystals|froze",
 );
 const MEAL_STATEMENT = createPattern(
   "having|making|cooking|doing|eating|serving|grilling|roasting|ordered|ordering",
+);
+const MEAL_ANNOUNCEMENT = createPattern(
+  "(having|eating|serving|ordered|ordering)( \\w+){0,2} FOOD",
 );
 const MEAL_WORDS = createPattern(
   "made|dinner|lunch|supper|meal|food|dish|homemade|open|drinks?|likes|loves|prefers?|starter|main",
@@ -73,14 +76,19 @@ const MAX_UNEXPLAINED_WITHOUT_DISH = 2;
  */
 export type RecommendationIntent = "explicit" | "implied" | "possible" | "none";
 
-export function classifyRecommendationIntent({ message, state }: Turn): RecommendationIntent {
+export function classifyRecommendationIntent({
+  message,
+  state,
+  generalConfidence,
+}: Turn): RecommendationIntent {
   const { template, foodNames, winePhrases, budget, occasionId, guestCount } = message;
   const hasDish = resolveDish(foodNames) !== null;
   const isChoiceRequest = CHOICE_REQUEST.test(template);
   const isPairingRequest =
     PAIRING_REQUEST.test(template) && !/\b(cook(ing)?|do) with|^why\b/.test(template);
   if (hasDish && isPairingRequest) return "explicit";
-  if (winePhrases.length === 0 && DIRECT_PAIRING_REQUEST.test(template)) return "explicit";
+  const isUnknownDish = winePhrases.length === 0 && generalConfidence < 1;
+  if (isUnknownDish && DIRECT_PAIRING_REQUEST.test(template)) return "explicit";
   if (COOKING_QUESTION.test(template)) return "none";
   const hasChoiceClause = template
     .split(" , ")
@@ -107,6 +115,7 @@ export function classifyRecommendationIntent({ message, state }: Turn): Recommen
   if (unexplainedCount === 0)
     return isChoiceRequest || (isFollowUp && isRefinement) ? "explicit" : "implied";
   if (hasDish) {
+    if (MEAL_ANNOUNCEMENT.test(template)) return "implied";
     return isMeal || unexplainedCount <= MAX_UNEXPLAINED_WITH_DISH ? "possible" : "none";
   }
   const isRequest = isChoiceRequest || VAGUE_REQUEST.test(template);

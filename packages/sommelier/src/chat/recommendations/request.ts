@@ -95,8 +95,16 @@ function getRelativeBudget(text: string, priceEur: number | undefined): Budget |
 
 /** Returns the part of the previous request that `message` builds on. */
 function getCarriedRequest(message: ParsedMessage, state: ChatState): RecommendationRequest {
+  const { focusedWine } = state;
+  const isShoppingForSubject =
+    focusedWine &&
+    "subject" in focusedWine &&
+    SHOPPING_PATTERN.test(message.text) &&
+    message.foodNames.length === 0;
+  if (isShoppingForSubject)
+    return { ...EMPTY_REQUEST, wishes: focusedWine.subject.map((criterion) => [criterion]) };
   const previous = state.request ?? EMPTY_REQUEST;
-  if (state.isAwaitingDish || /^(it is |and )?(with|in) /.test(message.text)) return previous;
+  if (state.isAwaitingDish || /^(it is )?(with|in) /.test(message.text)) return previous;
   const foods = message.foodNames.flat().map(getFood);
   if (foods.some(({ base, role }) => base !== undefined || role === "cuisine")) {
     if (!resolveDish(previous.foodNames)) return previous;

@@ -127,7 +127,7 @@ export const CHEESES: readonly FoodEntry[] = [
     base: "cheese",
     weight: 3,
     traits: ["nut", "salt"],
-    classics: ["jura-white", "white-burgundy", "champagne", "amontillado"],
+    classics: ["jura-white", "white-burgundy", "champagne", "amontillado", "orange-wine"],
   },
   {
     names: ["Gruyère", "Emmental", "Appenzeller", "Swiss cheese", "Jarlsberg"],

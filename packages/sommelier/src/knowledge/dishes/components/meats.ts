@@ -83,7 +83,7 @@ export const MEATS: readonly FoodEntry[] = [
     base: "pork",
     weight: 4,
     traits: ["fat"],
-    classics: ["cotes-du-rhone", "barbera", "shiraz", "chianti", "zinfandel"],
+    classics: ["cotes-du-rhone", "barbera", "shiraz", "chianti", "zinfandel", "pinotage", "malbec"],
   },
   {
     names: ["bacon", "pancetta", "lardons", "guanciale"],
@@ -118,7 +118,15 @@ export const MEATS: readonly FoodEntry[] = [
     base: "cured-meat",
     weight: 3,
     traits: ["salt", "fat"],
-    classics: ["beaujolais", "lambrusco", "dry-rose", "cabernet-franc", "barbera", "fino-sherry"],
+    classics: [
+      "beaujolais",
+      "lambrusco",
+      "dry-rose",
+      "cabernet-franc",
+      "barbera",
+      "fino-sherry",
+      "orange-wine",
+    ],
   },
   {
     names: ["chorizo"],

@@ -43,7 +43,15 @@ export const SEAFOOD: readonly FoodEntry[] = [
     base: "white-fish",
     weight: 2,
     traits: [],
-    classics: ["vermentino", "albarino", "chablis", "sancerre", "assyrtiko"],
+    classics: [
+      "vermentino",
+      "albarino",
+      "chablis",
+      "sancerre",
+      "assyrtiko",
+      "fiano",
+      "italian-white",
+    ],
   },
   {
     names: ["halibut", "turbot", "John Dory", "brill", "rodaballo"],
@@ -230,7 +238,14 @@ export const SEAFOOD: readonly FoodEntry[] = [
     base: "shellfish",
     weight: 3,
     traits: ["butter"],
-    classics: ["white-burgundy", "champagne", "oaked-chardonnay", "chablis"],
+    classics: [
+      "white-burgundy",
+      "champagne",
+      "oaked-chardonnay",
+      "chablis",
+      "viognier",
+      "white-rhone",
+    ],
   },
   {
     names: [

@@ -6,7 +6,14 @@ export const AFRICAN_DISHES: readonly FoodEntry[] = [
     base: "lamb",
     weight: 4,
     traits: ["spice", "dried-fruit", "braise"],
-    classics: ["cotes-du-rhone", "rioja", "chateauneuf-du-pape", "syrah", "grenache"],
+    classics: [
+      "cotes-du-rhone",
+      "rioja",
+      "chateauneuf-du-pape",
+      "syrah",
+      "grenache",
+      "orange-wine",
+    ],
   },
   {
     names: ["chicken tagine", "chicken with preserved lemon"],

@@ -6,7 +6,7 @@ export const MIDDLE_EASTERN_DISHES: readonly FoodEntry[] = [
     base: "vegetable",
     weight: 2,
     traits: ["garlic", "citrus", "herb"],
-    classics: ["dry-rose", "assyrtiko", "sancerre", "vermentino"],
+    classics: ["dry-rose", "assyrtiko", "sancerre", "vermentino", "orange-wine"],
   },
   {
     names: ["hummus", "houmous", "hommus"],

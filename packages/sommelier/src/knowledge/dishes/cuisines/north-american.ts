@@ -35,7 +35,7 @@ export const NORTH_AMERICAN_DISHES: readonly FoodEntry[] = [
     base: "pork",
     weight: 5,
     traits: ["smoke", "glaze", "fat"],
-    classics: ["zinfandel", "shiraz", "primitivo", "grenache", "malbec"],
+    classics: ["zinfandel", "shiraz", "primitivo", "grenache", "malbec", "pinotage"],
   },
   {
     names: ["pulled pork"],
@@ -63,6 +63,8 @@ export const NORTH_AMERICAN_DISHES: readonly FoodEntry[] = [
       "nebbiolo",
       "zinfandel",
       "chateauneuf-du-pape",
+      "amarone",
+      "aglianico",
     ],
   },
   {
@@ -92,7 +94,7 @@ export const NORTH_AMERICAN_DISHES: readonly FoodEntry[] = [
     base: "beef",
     weight: 4,
     traits: ["char", "fat"],
-    classics: ["cabernet-sauvignon", "malbec", "red-bordeaux", "shiraz", "syrah"],
+    classics: ["cabernet-sauvignon", "malbec", "red-bordeaux", "shiraz", "syrah", "madiran"],
   },
   {
     names: ["filet mignon", "fillet steak", "beef tenderloin", "fillet of beef", "beef fillet"],
