@@ -30,3 +30,24 @@ test("a new user signs up, scans a label and is recommended that bottle", async 
   await expect(page).toHaveURL(/\/bottles\//);
   await expect(page.getByRole("button", { name: "Open", exact: true })).toBeEnabled();
 });
+
+test("check 5: at 20 AI turns on Glass, a message shows the paywall and is not counted", async ({
+  client,
+  openApp,
+}) => {
+  for (let turnIndex = 0; turnIndex < 20; turnIndex++) {
+    await client.fetchBody("POST", "/ai/chat", { text: "What goes with roast chicken?" });
+  }
+  const page = await openApp(client, "/sommelier");
+
+  await sendMessage(page, "What goes with oysters?");
+
+  await expect(page).toHaveURL("/paywall?reason=ai_limit_reached");
+  await expect(page.getByRole("button", { name: /free trial/i })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText("20 of 20 used this month")).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue(
+    "What goes with oysters?",
+  );
+  expect((await client.getAccount()).usage.aiTurnCount).toBe(20);
+});
