@@ -48,6 +48,7 @@ const ABBREVIATIONS: readonly [RegExp, string][] = [
   [/^w[ao]t(?= )|\bwa?ht\b/g, "what"],
   [/\b(?:wiht|wtih|wth|wit)\b/g, "with"],
   [/\bwich\b/g, "which"],
+  [/(?<=\b(?:for|with) )desert\b|\bdesert(?= wine)/g, "dessert"],
   [/\b(?:cab|cabernet) sa[u]?v\b|\bcab\b(?! franc)/g, "cabernet sauvignon"],
   [/\bsau?v blanc\b/g, "sauvignon blanc"],
   [/\bzin\b/g, "zinfandel"],

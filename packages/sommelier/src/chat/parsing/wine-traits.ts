@@ -47,7 +47,7 @@ const TRAIT_DEFINITIONS = {
   },
   crisp: {
     words: ["crisp", "crisper", "fresh", "fresher", "refreshing", "zesty", "zippy"],
-    isPresent: ({ style }) => style.acidity >= 4 && style.body <= 3 && style.tannin <= 2,
+    isPresent: ({ style }) => style.acidity >= 4 && style.body <= 3 && style.colour !== "red",
   },
   acidic: {
     words: ["sharp", "acidic", "acidity", "acid", "sour"],
