@@ -1,5 +1,5 @@
 import { registerApp } from "@/App";
-import { createBillingService } from "@/lib/device/billing";
+import { createAppStoreService } from "@/lib/device/app-store";
 import { createExpoServices } from "@/lib/device/expo-services";
 import { createWidgetsService } from "@/lib/device/widgets";
 import { registerWidgets } from "@/widgets/register-widgets";
@@ -9,7 +9,7 @@ if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when this bundle w
 
 registerApp({
   ...createExpoServices(apiUrl),
-  billing: createBillingService(),
+  appStore: createAppStoreService(),
   widgets: createWidgetsService(),
 });
 registerWidgets();

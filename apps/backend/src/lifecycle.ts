@@ -1,3 +1,4 @@
+import { buildChatIndexes } from "@corkwell/sommelier/chat/reply-to-message";
 import { startScheduler } from "./jobs/scheduler";
 import { startHttpServer } from "./server";
 import { closeServices, type Services } from "./services/services";
@@ -11,6 +12,7 @@ export async function runBackend(
   fetch: Parameters<typeof startHttpServer>[0],
   services: Services,
 ): Promise<void> {
+  buildChatIndexes();
   const scheduler = await startScheduler(services);
   const server = await startHttpServer(fetch, services);
   services.logger.withMetadata({ port: server.port }).info("Server started");

@@ -4,7 +4,7 @@ import { createBrowserService } from "@/lib/device/browser";
 import { createClipboardService } from "@/lib/device/clipboard";
 import { createImagesService } from "@/lib/device/images";
 import { createStorage } from "@/lib/device/storage";
-import { createDevBillingService } from "./services/billing";
+import { createDevAppStoreService } from "./services/app-store";
 import { createDevCameraService } from "./services/camera";
 import { createDevDocumentsService } from "./services/documents";
 import { createDevKeepAwakeService } from "./services/keep-awake";
@@ -26,7 +26,7 @@ export function createBrowserServices(apiPort: string): AppServices {
   return {
     transport: createTransport(apiUrl),
     appearance: { applyPreference() {} },
-    billing: createDevBillingService(),
+    appStore: createDevAppStoreService(),
     browser: createBrowserService(),
     camera: createDevCameraService(),
     clipboard: createClipboardService(),

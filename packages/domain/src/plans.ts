@@ -36,3 +36,20 @@ export function getEffectivePlanState(state: PlanState, now: Date): PlanState {
 export function getUsageMonth(now: Date): string {
   return now.toISOString().slice(0, 7);
 }
+
+export const TRIAL_DAYS = 14;
+
+export interface StoreProduct {
+  id: string;
+  plan: PaidPlan;
+  period: BillingPeriod;
+}
+
+export function getProductId(plan: PaidPlan, period: BillingPeriod): string {
+  return `corkwell.${plan}.${period}`;
+}
+
+/** The subscriptions to create in the store, all in one subscription group. */
+export const STORE_PRODUCTS: StoreProduct[] = PAID_PLANS.flatMap((plan) =>
+  BILLING_PERIODS.map((period) => ({ id: getProductId(plan, period), plan, period })),
+);

@@ -1,10 +1,7 @@
+import { applyPurchase } from "../../src/controllers/membership/subscriptions.controller";
 import type { Services } from "../../src/services/services";
 import type { DemoUsers } from "./users.seed";
 
-export async function seedMembership({ database }: Services, { maria }: DemoUsers): Promise<void> {
-  await database
-    .updateTable("households")
-    .set({ plan: "decanter", planStatus: "active" })
-    .where("id", "=", maria.householdId)
-    .execute();
+export function seedMembership(services: Services, { maria }: DemoUsers): Promise<void> {
+  return applyPurchase(services, maria, `dev:decanter:yearly:${maria.userId}`);
 }

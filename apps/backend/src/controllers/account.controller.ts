@@ -1,11 +1,27 @@
 import { getEffectivePlanState, PLAN_LIMITS } from "@corkwell/domain/plans";
 import type { Account, Household } from "@corkwell/schemas/accounts";
+import type { Database } from "../database/connection";
 import type { CoreServices } from "../services/core-services";
 import { countAiTurns, countBottles } from "./plan-limits.controller";
 import type { Actor } from "./sessions.controller";
 import { getUser } from "./users.controller";
 
-/** `plan` is the plan in effect now, and `members` are in order of joining. */
+/** Lists the members, the longest-standing first. */
+export async function listMembers(
+  database: Database,
+  householdId: string,
+): Promise<Household["members"]> {
+  const members = await database
+    .selectFrom("users")
+    .select(["id", "displayName", "discoverable", "householdJoinedAt as joinedAt"])
+    .where("householdId", "=", householdId)
+    .where("deletedAt", "is", null)
+    .orderBy("householdJoinedAt")
+    .execute();
+  return members.map((member) => ({ ...member, joinedAt: member.joinedAt.toISOString() }));
+}
+
+/** `plan` is the plan in effect now. */
 export async function getHousehold(
   { database, clock }: CoreServices,
   householdId: string,
@@ -16,13 +32,7 @@ export async function getHousehold(
       .selectAll()
       .where("id", "=", householdId)
       .executeTakeFirstOrThrow(),
-    database
-      .selectFrom("users")
-      .select(["id", "displayName", "discoverable", "householdJoinedAt as joinedAt"])
-      .where("householdId", "=", householdId)
-      .where("deletedAt", "is", null)
-      .orderBy("householdJoinedAt")
-      .execute(),
+    listMembers(database, householdId),
   ]);
   const { plan, planStatus, planRenewsAt } = getEffectivePlanState(household, clock.getNow());
   return {
@@ -33,7 +43,7 @@ export async function getHousehold(
     planStatus,
     planRenewsAt: planRenewsAt?.toISOString() ?? null,
     trialUsed: household.trialUsed,
-    members: members.map((member) => ({ ...member, joinedAt: member.joinedAt.toISOString() })),
+    members,
   };
 }
 

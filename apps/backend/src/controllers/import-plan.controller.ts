@@ -94,6 +94,7 @@ export function planImport(
         householdId,
         version,
         broughtBy: null,
+        broughtQuantity: 0,
         fieldWriteTimes: {},
         createdAt: now,
         updatedAt: now,

@@ -1,11 +1,12 @@
 import type { BottleChanges } from "@corkwell/schemas/bottles";
 import { idSchema } from "@corkwell/schemas/common";
 import type { OpeningChanges } from "@corkwell/schemas/openings";
-import { sql, type RawBuilder } from "kysely";
+import { sql, type Selectable } from "kysely";
 import { hash } from "node:crypto";
 import { z } from "zod";
 import type { Database } from "../database/connection";
-import type { OpeningRow } from "../database/schema/cellar";
+import type { BottleRow, OpeningRow } from "../database/schema/cellar";
+import type { Tables } from "../database/schema/tables";
 import { decodeCursor, encodeCursor } from "../http/cursor";
 import { serializeBottle } from "./bottles.controller";
 import { serializeOpenings } from "./opening-views.controller";
@@ -56,11 +57,26 @@ async function getSyncStart(
   };
 }
 
-function createChangeFilter({ householdId, version, id }: SyncPosition): RawBuilder<boolean> {
-  return sql`household_id = ${householdId} and (version, id) > (${version}, ${id})`;
+async function listChangedRows<Table extends "bottles" | "departedBottles" | "openings">(
+  database: Database,
+  table: Table,
+  { position, pageSize }: SyncStart,
+): Promise<Selectable<Tables[Table]>[]> {
+  const { rows } = await sql<Selectable<Tables[Table]>>`
+    select * from ${sql.table(table)}
+    where household_id = ${position.householdId}
+      and (version, id) > (${position.version}, ${position.id})
+    order by version, id
+    limit ${pageSize + 1}
+  `.execute(database);
+  return rows;
 }
 
-/** `fetchedRows` holds one row more than a page if there is a further page. */
+function isLiveBottle(row: object): row is BottleRow {
+  return "deletedAt" in row && row.deletedAt === null;
+}
+
+/** `fetchedRows` holds more than a page if there is a further page. */
 function createPage<Row extends { version: number; id: string }>(
   { position, isFullSync, pageSize }: SyncStart,
   fetchedRows: Row[],
@@ -82,20 +98,21 @@ export async function getBottleChanges(
   cursor: string | undefined,
 ): Promise<BottleChanges> {
   const start = await getSyncStart(database, householdId, cursor);
+  // One snapshot for both tables, so that the cursor cannot pass a row that only one query saw.
   const fetchedRows = await database
-    .selectFrom("bottles")
-    .selectAll()
-    .where(createChangeFilter(start.position))
-    .orderBy("version")
-    .orderBy("id")
-    .limit(start.pageSize + 1)
-    .execute();
+    .transaction()
+    .setIsolationLevel("repeatable read")
+    .execute(async (snapshot) => [
+      ...(await listChangedRows(snapshot, "bottles", start)),
+      ...(await listChangedRows(snapshot, "departedBottles", start)),
+    ]);
+  fetchedRows.sort((left, right) => left.version - right.version || (left.id < right.id ? -1 : 1));
   const revision = String(start.placesVersion);
   const { rows, ...page } = createPage(start, fetchedRows, revision);
   return {
     ...page,
-    bottles: rows.filter((row) => !row.deletedAt).map(serializeBottle),
-    deletedIds: rows.filter((row) => row.deletedAt).map((row) => row.id),
+    bottles: rows.filter(isLiveBottle).map(serializeBottle),
+    deletedIds: rows.filter((row) => !isLiveBottle(row)).map((row) => row.id),
     places: revision === start.position.revision ? null : await listPlaces(database, householdId),
   };
 }
@@ -120,14 +137,7 @@ export async function getOpeningChanges(
 ): Promise<OpeningChanges> {
   const start = await getSyncStart(database, actor.householdId, cursor);
   const [fetchedRows, guestRows] = await Promise.all([
-    database
-      .selectFrom("openings")
-      .selectAll()
-      .where(createChangeFilter(start.position))
-      .orderBy("version")
-      .orderBy("id")
-      .limit(start.pageSize + 1)
-      .execute(),
+    listChangedRows(database, "openings", start),
     listGuestOpeningRows(database, actor),
   ]);
   const revision = hash(

@@ -10,7 +10,8 @@ import { createLogger } from "./logger";
 import { createMailService, type MailService } from "./mail/mail-service";
 import { createMediaStorage, type MediaStorage } from "./media/media-storage";
 import { createRateLimiter } from "./rate-limiter";
-import { createReceiptVerifier, type ReceiptVerifier } from "./receipts/receipt-verifier";
+import { createReceiptVerifier } from "./receipts/receipt-verifier";
+import type { ReceiptVerifier } from "./receipts/types";
 
 export interface AiService {
   labels: LabelService;
@@ -54,7 +55,7 @@ export async function createServices(
     mail: overrides.mail ?? createMailService(config),
     media: overrides.media ?? (await createMediaStorage(config.MEDIA_DIRECTORY)),
     realtime: await createRealtimeService(core),
-    receipts: overrides.receipts ?? createReceiptVerifier(config, core.clock),
+    receipts: overrides.receipts ?? createReceiptVerifier(config),
   };
 }
 

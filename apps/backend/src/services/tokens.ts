@@ -1,7 +1,6 @@
 import { generateJoinCode } from "@corkwell/domain/join-codes";
+import { INVITE_CODE_LENGTH } from "@corkwell/schemas/membership";
 import { hash, randomBytes, randomInt } from "node:crypto";
-
-const CODE_LENGTH = 8;
 
 export function generateToken(): string {
   return randomBytes(32).toString("hex");
@@ -13,5 +12,5 @@ export function hashToken(token: string): string {
 
 /** Returns a random code that people read aloud and type: a household invite or friend code. */
 export function generateCode(): string {
-  return generateJoinCode(CODE_LENGTH, randomInt);
+  return generateJoinCode(INVITE_CODE_LENGTH, randomInt);
 }

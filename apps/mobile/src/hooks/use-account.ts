@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -36,4 +37,10 @@ export function useUpdateUser(): UseMutationResult<Account, Error, UserUpdate> {
       queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
     },
   });
+}
+
+/** Refetches every query, and resolves as soon as the account itself is current. */
+export function refetchAccountData(queryClient: QueryClient): Promise<void> {
+  void queryClient.invalidateQueries();
+  return queryClient.refetchQueries({ queryKey: ACCOUNT_QUERY_KEY }, { cancelRefetch: false });
 }

@@ -1,4 +1,4 @@
-import { createFakeBillingService } from "./billing";
+import { createFakeAppStoreService } from "./app-store";
 import { createFakeCameraService } from "./camera";
 import { createFakeDocumentsService } from "./documents";
 import { createFakeKeepAwakeService } from "./keep-awake";
@@ -19,7 +19,7 @@ function createAsyncMock(result?: unknown) {
 export function createFakeServices() {
   return {
     appearance: { applyPreference: jest.fn() },
-    billing: createFakeBillingService(),
+    appStore: createFakeAppStoreService(),
     browser: { openUrl: createAsyncMock() },
     camera: createFakeCameraService(),
     clipboard: { copyText: createAsyncMock(), readText: createAsyncMock("") },

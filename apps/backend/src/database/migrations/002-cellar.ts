@@ -43,6 +43,7 @@ export async function createCellarTables(database: Kysely<unknown>): Promise<voi
       window_to integer,
       ai_filled boolean not null,
       brought_by uuid references users on delete set null,
+      brought_quantity integer not null default 0,
       field_write_times jsonb not null default '{}',
       created_at timestamptz not null,
       updated_at timestamptz not null,
@@ -53,6 +54,14 @@ export async function createCellarTables(database: Kysely<unknown>): Promise<voi
     create index on bottles (label_image_key) where label_image_key is not null;
     create index on bottles (place_id) where place_id is not null;
     create index on bottles (brought_by) where brought_by is not null;
+
+    -- Tombstones of the bottles that left with a member. Their rows are in another household.
+    create table departed_bottles (
+      household_id uuid not null references households on delete cascade,
+      version bigint not null,
+      id uuid not null,
+      primary key (household_id, version, id)
+    );
 
     -- An opening copies its wine and place name, so it outlives the bottle, place and household.
     create table openings (

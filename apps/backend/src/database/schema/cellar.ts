@@ -19,6 +19,7 @@ export interface CellarTables {
     version: number;
     /** The member who brought this row when joining the household. */
     broughtBy: string | null;
+    broughtQuantity: Generated<number>;
     /** Epoch milliseconds of the latest write to each edited field. */
     fieldWriteTimes: Generated<Partial<Record<keyof BottleFields, number>>>;
     createdAt: Date;
@@ -26,6 +27,7 @@ export interface CellarTables {
     /** Set on a tombstone, whose `quantity` is 0. */
     deletedAt: Date | null;
   };
+  departedBottles: { householdId: string; version: number; id: string };
   openings: WineSummary & {
     id: string;
     householdId: string | null;

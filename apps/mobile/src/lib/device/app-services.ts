@@ -1,6 +1,6 @@
 import type { Transport } from "../api/transport";
 import type { AppearanceService } from "./appearance";
-import type { BillingService } from "./billing";
+import type { AppStoreService } from "./app-store";
 import type { BrowserService } from "./browser";
 import type { CameraService } from "./camera";
 import type { ClipboardService } from "./clipboard";
@@ -25,7 +25,7 @@ import type { WidgetsService } from "./widgets";
 export interface AppServices {
   transport: Transport;
   appearance: AppearanceService;
-  billing: BillingService;
+  appStore: AppStoreService;
   browser: BrowserService;
   camera: CameraService;
   clipboard: ClipboardService;

@@ -1,0 +1,135 @@
+import { groupItems } from "@corkwell/domain/collections";
+import { sql } from "kysely";
+import type { Database } from "../../database/connection";
+import type { CoreServices } from "../../services/core-services";
+import { writeCellar } from "../cellar-writes.controller";
+import type { Actor } from "../sessions.controller";
+import { updateHouseholdAfterDeparture } from "./households.controller";
+
+/** Stamps the openings of `userId`, so that other phones drop the user's name and ratings. */
+async function invalidateOpenings(services: CoreServices, userId: string): Promise<void> {
+  const openingIds = services.database
+    .selectFrom("openingParticipants")
+    .select("openingId")
+    .where("userId", "=", userId);
+  const households = await services.database
+    .selectFrom("openings")
+    .select("householdId")
+    .distinct()
+    .where("id", "in", openingIds)
+    .execute();
+  for (const { householdId } of households) {
+    if (!householdId) continue;
+    await writeCellar(services, householdId, ({ transaction, version }) =>
+      transaction
+        .updateTable("openings")
+        .set({ version })
+        .where("householdId", "=", householdId)
+        .where("id", "in", openingIds)
+        .execute(),
+    );
+  }
+}
+
+/** Hides the user, ends their sessions and passes the household on. A job purges the rest. */
+export async function deleteAccount(
+  services: CoreServices,
+  { userId, householdId }: Actor,
+): Promise<void> {
+  await writeCellar(services, householdId, async (write) => {
+    const { transaction, now } = write;
+    const { email } = await transaction
+      .updateTable("users")
+      .set({ deletedAt: now, discoverable: false, passwordHash: null })
+      .where("id", "=", userId)
+      .returning("email")
+      .executeTakeFirstOrThrow();
+    await transaction.deleteFrom("sessions").where("userId", "=", userId).execute();
+    await transaction.deleteFrom("emailLinks").where("email", "=", email).execute();
+    await transaction
+      .deleteFrom("userFollows")
+      .where((builder) => builder.or({ followerId: userId, targetId: userId }))
+      .execute();
+    await transaction
+      .updateTable("subscriptions")
+      .set({ payerId: null })
+      .where("payerId", "=", userId)
+      .execute();
+    await updateHouseholdAfterDeparture(write);
+  });
+  await invalidateOpenings(services, userId);
+}
+
+/** An opening stays while a friend's rating refers to it, without its place and photo. */
+async function purgeHousehold(transaction: Database, householdId: string): Promise<void> {
+  await transaction
+    .deleteFrom("openings")
+    .where("householdId", "=", householdId)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom("openingParticipants")
+            .select("userId")
+            .whereRef("openingId", "=", "openings.id"),
+        ),
+      ),
+    )
+    .execute();
+  await transaction
+    .updateTable("openings")
+    .set({ placeName: null })
+    .where("householdId", "=", householdId)
+    .execute();
+
+  // A photo that another household's bottle shows passes to that household.
+  await transaction
+    .updateTable("media")
+    .from("bottles")
+    .set(({ ref }) => ({ householdId: ref("bottles.householdId") }))
+    .whereRef("labelImageKey", "=", "key")
+    .where("media.householdId", "=", householdId)
+    .where("bottles.householdId", "!=", householdId)
+    .execute();
+  const ownedKeys = transaction
+    .selectFrom("media")
+    .select("key")
+    .where("householdId", "=", householdId);
+  for (const table of ["openings", "tastingWines"] as const) {
+    await transaction
+      .updateTable(table)
+      .set({ labelImageKey: null })
+      .where("labelImageKey", "in", ownedKeys)
+      .execute();
+  }
+  await transaction.deleteFrom("households").where("id", "=", householdId).execute();
+}
+
+/** Foreign keys delete or detach every other row of the user. */
+async function purgeUser(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .deleteFrom("tastingEvents")
+    .where(sql<boolean>`strpos(payload::text, ${userId}) > 0`)
+    .execute();
+  await transaction.deleteFrom("users").where("id", "=", userId).execute();
+}
+
+export async function purgeDeletedAccounts(services: CoreServices): Promise<void> {
+  const { database } = services;
+  const users = await database
+    .selectFrom("users")
+    .select(["id", "householdId"])
+    .where("deletedAt", "is not", null)
+    .execute();
+  for (const [householdId, deletedMembers] of groupItems(users, (user) => user.householdId)) {
+    for (const { id } of deletedMembers) await invalidateOpenings(services, id);
+    await database.transaction().execute(async (transaction) => {
+      for (const { id } of deletedMembers) await purgeUser(transaction, id);
+      const remainingUser = await transaction
+        .selectFrom("users")
+        .select("id")
+        .where("householdId", "=", householdId)
+        .executeTakeFirst();
+      if (!remainingUser) await purgeHousehold(transaction, householdId);
+    });
+  }
+}

@@ -1,5 +1,0 @@
-import type { BillingService } from "@/lib/device/billing";
-
-export function createDevBillingService(): BillingService {
-  return {};
-}

@@ -1,0 +1,64 @@
+import { TRIAL_DAYS } from "@corkwell/domain/plans";
+import type { ReactNode } from "react";
+import { Linking, View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Text } from "@/components/ui/Text";
+import { useSnackbar } from "@/contexts/SnackbarProvider";
+import { useBillingAction, useIsPayer } from "@/hooks/use-billing";
+import { useLegalPages } from "@/hooks/use-legal-pages";
+
+const SUBSCRIPTION_SETTINGS_URL = "https://apps.apple.com/account/subscriptions";
+
+export function SubscriptionTerms({ hasStore }: { hasStore: boolean }): ReactNode {
+  const showSnackbar = useSnackbar();
+  const openLegalPage = useLegalPages();
+  const isPayer = useIsPayer();
+  const restoration = useBillingAction((billing) => billing.restorePurchases());
+
+  function restorePurchases(): void {
+    restoration.mutate(undefined, {
+      onSuccess: (isRestored) =>
+        showSnackbar({
+          message: isRestored
+            ? "Your subscription is restored"
+            : "We found no subscription to restore",
+        }),
+    });
+  }
+
+  return (
+    <View className="gap-1">
+      <Text variant="caption" className="text-center">
+        The {TRIAL_DAYS}-day trial is once per household, needs no payment and ends by itself. A
+        subscription renews at the price shown until you cancel it in the App Store, at least 24
+        hours before the period ends.
+      </Text>
+      <View className="flex-row flex-wrap justify-center">
+        {hasStore && (
+          <Button
+            variant="text"
+            size="small"
+            label="Restore purchases"
+            loading={restoration.isPending}
+            onPress={restorePurchases}
+          />
+        )}
+        {isPayer && (
+          <Button
+            variant="text"
+            size="small"
+            label="Manage subscription"
+            onPress={() => Linking.openURL(SUBSCRIPTION_SETTINGS_URL)}
+          />
+        )}
+        <Button variant="text" size="small" label="Terms" onPress={() => openLegalPage("terms")} />
+        <Button
+          variant="text"
+          size="small"
+          label="Privacy"
+          onPress={() => openLegalPage("privacy")}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,5 +1,0 @@
-export type BillingService = Record<string, never>;
-
-export function createBillingService(): BillingService {
-  return {};
-}

@@ -1,0 +1,1 @@
+export { createDevAppStoreService as createFakeAppStoreService } from "../../dev/services/app-store";
