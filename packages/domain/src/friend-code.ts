@@ -1,10 +1,10 @@
 import { normalizeJoinCode } from "./join-codes";
 
 const CODE_PATTERN = /^[A-Z0-9]{8}$/;
-const LINK_PATTERN = /friends\?code=([A-Z0-9]+)/i;
+const LINK_PATTERN = /friends\/add\?code=([A-Z0-9]+)/i;
 
 export function createFriendLink(friendCode: string): string {
-  return `corkwell://friends?code=${friendCode}`;
+  return `corkwell://friends/add?code=${friendCode}`;
 }
 
 /** Extracts the code from a typed code, an app link or a text that contains the link. */

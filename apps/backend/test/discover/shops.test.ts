@@ -110,6 +110,16 @@ describe("POST /shops/featuring", () => {
     expect((await client.fetchBody("POST", "/shops/featuring", request)).shop.id).toBe(shop.id);
   });
 
+  it.each(["Reserva", "Rioja Reserva"])("matches a catalog wine named %j", async (name) => {
+    const client = await server.signUp();
+    await server.createShop({ featured: ["Muga Rioja Reserva 2019"] });
+    const wine = { producer: "Bodegas Muga", name };
+
+    const { shop } = await client.fetchBody("POST", "/shops/featuring", { ...LISBON, wine });
+
+    expect(shop).not.toBeNull();
+  });
+
   it("ignores a distant shop", async () => {
     const client = await server.signUp();
     await server.createShop({ ...LONDON, featured: ["Benanti Etna Rosso"] });

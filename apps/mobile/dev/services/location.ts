@@ -1,7 +1,7 @@
 import type { LocationService } from "@/lib/device/location";
 
 /** Central Lisbon, among the demo shops. */
-const DEMO_POSITION = { lat: 38.7139, lng: -9.1427 };
+export const DEMO_POSITION = { lat: 38.7139, lng: -9.1427 };
 
 /** A confirmation dialog stands in for the system prompt, so both answers can be tried. */
 export function createDevLocationService(): LocationService {

@@ -1,4 +1,5 @@
 import { isCountryCode } from "@corkwell/domain/countries";
+import { normalizeText } from "@corkwell/domain/text";
 import { getWineKey } from "@corkwell/domain/wine";
 import { createWishlistWine } from "@corkwell/domain/wishlist";
 import { vintageSchema } from "@corkwell/schemas/common";
@@ -13,13 +14,13 @@ import type { CommunityRating, Palate } from "../taste/types";
 import { identifyWine } from "../wine/identify-wine";
 import { listNames } from "../wine/lookup";
 import { createLazyGetter, memoizeByText } from "../wine/memoize";
-import { getMatchKey, indexByMatchKey } from "./match-keys";
+import { getMatchKey, indexByMatchKey, listMatchKeys } from "./match-keys";
 
 export interface ResolvedWine {
-  /** A UUID derived from `matchKey`. */
+  /** A UUID derived from `matchKeys`. */
   id: string;
   title: string;
-  matchKey: string;
+  matchKeys: string[];
   /** `getWineKey(wine)`. */
   wineKey: string;
   wine: WishlistWine;
@@ -32,15 +33,24 @@ export interface MatchedWine extends ResolvedWine {
 
 const getCatalogIndex = createLazyGetter(() => indexByMatchKey(CATALOG_WINES));
 
-function createWineId(matchKey: string): string {
-  return hash("sha256", matchKey).replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, "$1-$2-$3-$4-$5");
+function createWineId(matchKeys: readonly string[]): string {
+  return hash("sha256", matchKeys.join()).replace(
+    /^(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
+    "$1-$2-$3-$4-$5",
+  );
+}
+
+function startsWithName(text: string, name: string): boolean {
+  return (
+    text[name.length] === " " && normalizeText(text.slice(0, name.length)) === normalizeText(name)
+  );
 }
 
 function describeUncataloguedWine(title: string, identity: WineIdentity): WishlistWine {
   const vintagePattern = new RegExp(`,?\\s*\\(?\\b${identity.vintage ?? "NV"}\\b\\)?`);
   const fullName = title.replace(vintagePattern, "").trim() || title;
   const producerNames = identity.producer ? listNames(identity.producer) : [];
-  const producer = producerNames.find((name) => fullName.startsWith(`${name} `)) ?? "";
+  const producer = producerNames.find((name) => startsWithName(fullName, name)) ?? "";
   return createWishlistWine({
     name: fullName.slice(producer.length).trim(),
     producer,
@@ -58,11 +68,11 @@ const resolveFeaturedWine = memoizeByText((title): ResolvedWine => {
   const wine = catalogWine
     ? createWishlistWine(catalogWine)
     : describeUncataloguedWine(title, titleIdentity);
-  const matchKey = getMatchKey(`${wine.producer} ${wine.name}`);
+  const matchKeys = listMatchKeys(catalogWine ?? { name: title });
   return {
-    id: createWineId(matchKey),
+    id: createWineId(matchKeys),
     title,
-    matchKey,
+    matchKeys,
     wineKey: getWineKey(wine),
     wine: { ...wine, vintage: vintageSchema.safeParse(titleIdentity.vintage).data ?? null },
     identity: catalogWine ? identifyCatalogWine(catalogWine) : titleIdentity,

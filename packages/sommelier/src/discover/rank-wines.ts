@@ -111,13 +111,16 @@ export function rankWines(
 
   const offers = candidates.flatMap(({ shop, wines }) =>
     wines.flatMap((featuredWine) => {
-      const { id, matchKey } = featuredWine;
+      const { id, matchKeys } = featuredWine;
+      const ratings = matchKeys
+        .flatMap((key) => ratingsByKey.get(key) ?? [])
+        .sort((left, right) => left.ageInDays - right.ageInDays);
       const offer: Offer = {
         shop,
         featuredWine,
-        isOnWishlist: wishlistKeys.has(matchKey),
-        isDailyPick: dailyPickKeys.has(matchKey),
-        ratings: takeDistinct(ratingsByKey.get(matchKey) ?? [], ({ friendId }) => friendId),
+        isOnWishlist: matchKeys.some((key) => wishlistKeys.has(key)),
+        isDailyPick: matchKeys.some((key) => dailyPickKeys.has(key)),
+        ratings: takeDistinct(ratings, ({ friendId }) => friendId),
       };
       const reason = dismissedIds.has(id) ? null : findReason(offer, palate);
       return reason ? [{ shop, featuredWine, reason, points: scoreOffer(offer) }] : [];

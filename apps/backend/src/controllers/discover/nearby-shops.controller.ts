@@ -86,12 +86,14 @@ export async function findFeaturingShop(
   origin: Position,
   wine: WineDescription,
 ): Promise<NearbyShop | null> {
-  const matchKeys = listMatchKeys(wine);
+  const requestedKeys = listMatchKeys(wine);
   const shops = await listNearestShops(database, userId, origin, CANDIDATE_SHOP_COUNT);
   const featuringShop = shops.find(
     ({ distanceMeters, featured }) =>
       isNearby(distanceMeters) &&
-      resolveFeaturedWines(featured).some(({ matchKey }) => matchKeys.includes(matchKey)),
+      resolveFeaturedWines(featured)
+        .flatMap(({ matchKeys }) => matchKeys)
+        .some((key) => requestedKeys.includes(key)),
   );
   return featuringShop ?? null;
 }

@@ -8,13 +8,12 @@ import { indexByMatchKey } from "@corkwell/sommelier/discover/match-keys";
 import type { Palate } from "@corkwell/sommelier/taste/types";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Database } from "../../database/connection";
+import { OPEN_STREET_MAP_ID_PREFIX } from "../../database/schema/discover";
 import type { Tables } from "../../database/schema/tables";
 import { createNotFoundError } from "../../http/api-error";
 import { getCommunityRatings } from "../community-ratings.controller";
 import { getTasteProfile } from "../taste.controller";
 import { listWishlistItems } from "../wishlist.controller";
-
-export const OPEN_STREET_MAP_ID_PREFIX = "osm:";
 
 export function selectShops(
   database: Database,
@@ -66,12 +65,11 @@ export async function getShopProfile(
   const wishlistWines = indexByMatchKey(wishlistItems.map(({ wine }) => wine));
   const featuredWines = (await matchShopWines(database, [shop], palate))
     .flatMap(({ wines }) => wines)
-    // The wishlist's spelling of a saved wine lets the client show it as saved.
-    .map(({ title, wine, matchKey, matchScore }) => ({
-      title,
-      wine: { ...(wishlistWines.get(matchKey) ?? wine), vintage: wine.vintage },
-      matchScore,
-    }))
+    .map(({ title, wine, matchKeys, matchScore }) => {
+      // The wishlist's spelling of a saved wine lets the client show it as saved.
+      const savedWine = matchKeys.map((key) => wishlistWines.get(key)).find(Boolean);
+      return { title, wine: { ...(savedWine ?? wine), vintage: wine.vintage }, matchScore };
+    })
     .sort((left, right) => (right.matchScore ?? 0) - (left.matchScore ?? 0));
   const isFromOpenStreetMap = externalId?.startsWith(OPEN_STREET_MAP_ID_PREFIX) ?? false;
   return { ...shop, featuredWines, isFromOpenStreetMap };

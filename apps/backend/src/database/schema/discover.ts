@@ -2,6 +2,8 @@ import type { WineSummary } from "@corkwell/schemas/common";
 import type { Report } from "@corkwell/schemas/community";
 import type { Generated, Selectable } from "kysely";
 
+export const OPEN_STREET_MAP_ID_PREFIX = "osm:";
+
 interface DismissalRow {
   userId: string;
   targetId: string;

@@ -1,5 +1,0 @@
-import type { MapService } from "@/lib/device/map";
-
-export function createDevMapService(): MapService {
-  return {};
-}

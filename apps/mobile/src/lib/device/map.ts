@@ -1,5 +1,0 @@
-export type MapService = Record<string, never>;
-
-export function createMapService(): MapService {
-  return {};
-}
