@@ -1,18 +1,12 @@
-import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { signUpDevClient } from "../apps/backend/dev/api-client";
 import { startBackendProcess } from "../apps/backend/dev/backend-process";
 import { importFile } from "../apps/backend/dev/import-client";
 import { printTable } from "../benchmarks/support/measure";
+import { readJsonLines } from "./support/json-lines";
 
 const directory = join(process.argv[2]!, "evaluation/imports");
-const manifest: { file: string; bottleCount: number }[] = readFileSync(
-  join(directory, "manifest.jsonl"),
-  "utf8",
-)
-  .trim()
-  .split("\n")
-  .map((line) => JSON.parse(line));
+const manifest = readJsonLines<{ file: string; bottleCount: number }>(directory, "manifest.jsonl");
 
 const backend = await startBackendProcess();
 try {

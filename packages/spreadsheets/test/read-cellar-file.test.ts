@@ -93,7 +93,7 @@ describe("stock", () => {
     ["inventory", `Location\tWine\n${"Cellar\tBarolo\n".repeat(6)}(pending)\tChablis`],
     [
       "bottles",
-      `BottleState\tQuantity\tWine\n${"1\t1\tBarolo\n".repeat(6)}0\t1\tBarolo\n-1\t1\tChablis`,
+      `BottleState\tQuantity\tWine\n${"1\t1\tBarolo\n".repeat(6)}0\t1\tBarolo\n-1\t1\tChablis\n(1)\t1\tChablis`,
     ],
   ])("counts only the 6 bottles in stock in CellarTracker's %s layout", async (_, content) => {
     expect(await readWines(content)).toMatchObject([{ name: "Barolo", quantity: 6 }]);
@@ -131,6 +131,7 @@ describe("stock", () => {
 
   it.each([
     ["Barolo,2016,2 cases", "“2 cases”"],
+    ["Barolo,2016,2 boxes", "“2 boxes”"],
     ["Barolo,2016,", "quantity is empty"],
     ["Barolo,16,2", "“16”"],
     ["Barolo, Cannubi,2016,2", "more cells"],

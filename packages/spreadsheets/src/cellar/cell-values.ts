@@ -13,6 +13,8 @@ import { findCountry } from "@corkwell/sommelier/wine/lookup";
 const PLACEHOLDER_YEARS = [0, 1001, 8888, 9999];
 const NON_VINTAGE =
   /^(n ?v|m ?v|n ?m|s ?a|o ?j|(non|no|multi) ?vintage|(non|sans) millesime|ohne jahrgang|senza annata|sin anada)$/;
+const COUNT_PATTERN =
+  /^[x×+]?\s*(\d+(?:[.,]00?|(?:[.,]\d+)?e\+?\d+)?)\s*(?:x|×|bott?[el]\p{L}*|bout\p{L}*|btl?s?|fl\p{L}*)?\.?$/iu;
 const UPPER_BOUND_WORDS = /^\s*[-–]|\b(now|by|until|to|before|avant|jusqu|bis|entro|hasta)\b/i;
 
 /** In order of precedence: "White - Sparkling" is sparkling, and "Sweet red" is red. */
@@ -44,10 +46,9 @@ const MILLILITERS_BY_UNIT: Record<string, number> = { ml: 1, cl: 10, dl: 100, l:
 
 /** Accepts "12", "12.0", "x12" and "12 bottles", but not "2 cases". */
 export function parseCount(text: string): number | undefined {
-  const digits = text.match(
-    /^[x×+]?\s*(\d+)(?:[.,]00?)?\s*(?:x|×|b[ot]\p{L}*\.?|fl\p{L}*\.?)?$/iu,
-  )?.[1];
-  return digits === undefined ? undefined : Number(digits);
+  const numberText = text.normalize("NFKC").match(COUNT_PATTERN)?.[1];
+  const count = Number(numberText?.replace(",", "."));
+  return Number.isInteger(count) ? count : undefined;
 }
 
 function listYears(text: string): number[] {

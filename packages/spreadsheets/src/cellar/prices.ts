@@ -12,7 +12,10 @@ const CURRENCIES_BY_SHARED_SYMBOL: Record<string, string[]> = {
 
 /** Finds a currency code or symbol in a cell or header, such as "€24" or "Price (USD)". */
 export function findCurrency(text: string, userCurrency: string): string | undefined {
-  for (const token of text.toUpperCase().match(/[^\d\s.,()[\]_]+/g) ?? []) {
+  for (const token of text
+    .normalize("NFKC")
+    .toUpperCase()
+    .match(/[^\d\s.,()[\]_]+/g) ?? []) {
     const candidates = CURRENCIES_BY_SHARED_SYMBOL[token];
     if (candidates) return candidates.includes(userCurrency) ? userCurrency : candidates[0];
     if (/^EUROS?$/.test(token)) return "EUR";

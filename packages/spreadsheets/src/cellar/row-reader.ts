@@ -19,10 +19,14 @@ export class RowReader {
     this.exportedId = cells[columnsByField.get("id")?.[0]?.index ?? -1]?.toLowerCase() || null;
   }
 
+  private cleanText(cell: string): string {
+    return unescapeFormula(this.exportedId ? cell : cell.replace(/[^\S\n]+/g, " "));
+  }
+
   /** Lists the non-empty cells of `field`, the preferred column first. */
   listCells(field: ImportField): { text: string; header: string }[] {
     return (this.columnsByField.get(field) ?? [])
-      .map(({ index, header }) => ({ text: unescapeFormula(this.cells[index] ?? ""), header }))
+      .map(({ index, header }) => ({ text: this.cleanText(this.cells[index] ?? ""), header }))
       .filter(({ text }) => text !== "" && (this.exportedId || !EMPTY_PLACEHOLDER.test(text)));
   }
 

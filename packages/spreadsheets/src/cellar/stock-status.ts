@@ -4,10 +4,9 @@ import { parseCount } from "./cell-values";
 import { getHeaderKey } from "./columns";
 import type { RowReader } from "./row-reader";
 
-// CellarTracker's BottleState is -1 for a pending bottle and 0 for a consumed one.
-const PENDING_STATUS = /^-1(\.0)?$|pending|order|wish|command[eé]|bestellt|ordinat|pedido/i;
+const PENDING_STATUS = /pending|order|wish|command[eé]|bestellt|ordinat|pedido/i;
 const CONSUMED_STATUS =
-  /^0(\.0)?$|^(consumed|drunk|drank|finished|sold|gifted|bue?|consommée?|getrunken|bevut[oa]|bebid[oa]|consumid[oa])$/i;
+  /^(consumed|drunk|drank|finished|sold|gifted|bue?|consommée?|getrunken|bevut[oa]|bebid[oa]|consumid[oa])$/i;
 const NEGATIVE_ANSWER = /^(0|n|no|non|nein|false)$/i;
 const TOTAL_LABEL = /^((grand|sub) ?)?(total|totals|totale|totaux|summe|gesamt)$/;
 
@@ -28,6 +27,12 @@ export function isTotalRow(cells: string[]): boolean {
   return TOTAL_LABEL.test(normalizeText(cells.find(Boolean) ?? ""));
 }
 
+/** CellarTracker's BottleState is 1 for a bottle in stock, 0 if consumed and -1 if pending. */
+function nameStatus(status: string): string {
+  if (!/^[\p{N}\p{P}\p{S}e]+$/iu.test(status) || !/\p{N}/u.test(status)) return status;
+  return ["consumed", "in stock"][parseCount(status) ?? -1] ?? "pending";
+}
+
 /**
  * Returns the row's bottles in stock, or the reason why it has none. `quantityText` is null if the
  * file has no quantity column, in which case each row is one bottle.
@@ -37,7 +42,7 @@ export function readStock(
   quantityText: string | null,
   historyAdvice: string | null,
 ): { quantity: number } | { reason: string } {
-  const status = row.getText("status");
+  const status = nameStatus(row.getText("status"));
   if (historyAdvice && !quantityText) return { reason: historyAdvice };
   if (PENDING_STATUS.test(status) || row.getText("place").toLowerCase() === "(pending)")
     return { reason: "Not delivered yet." };

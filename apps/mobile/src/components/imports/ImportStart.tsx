@@ -60,7 +60,7 @@ export function ImportStart({ onChooseFile }: { onChooseFile(): void }): ReactNo
       ) : (
         <HeroCard className="gap-2">
           <Text variant="overline">No retyping</Text>
-          <Text variant="title">Bring your cellar with you</Text>
+          <Text variant="title">Bring your cellar</Text>
           <Text>
             We fill in missing colours, grapes and drinking windows. You see everything before a
             bottle is added.
