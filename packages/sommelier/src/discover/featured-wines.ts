@@ -1,3 +1,4 @@
+import { createLazyGetter, memoizeByText } from "@corkwell/domain/memoize";
 import { isCountryCode } from "@corkwell/domain/countries";
 import { normalizeText } from "@corkwell/domain/text";
 import { getWineKey } from "@corkwell/domain/wine";
@@ -13,7 +14,6 @@ import { scoreTasteMatch } from "../taste/score-taste-match";
 import type { CommunityRating, Palate } from "../taste/types";
 import { identifyWine } from "../wine/identify-wine";
 import { listNames } from "../wine/lookup";
-import { createLazyGetter, memoizeByText } from "../wine/memoize";
 import { getMatchKey, indexByMatchKey, listMatchKeys } from "./match-keys";
 
 export interface ResolvedWine {

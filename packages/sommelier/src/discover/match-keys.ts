@@ -1,6 +1,6 @@
+import { memoizeByText } from "@corkwell/domain/memoize";
 import { tokenizeText } from "@corkwell/domain/text";
 import type { WineDescription } from "@corkwell/domain/wine";
-import { memoizeByText } from "../wine/memoize";
 
 /** Producer titles and appellation abbreviations, which shops and drinkers omit at will. */
 const OPTIONAL_WORDS = new Set(

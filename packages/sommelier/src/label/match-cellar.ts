@@ -1,8 +1,8 @@
+import { memoizeByText } from "@corkwell/domain/memoize";
 import { groupItems } from "@corkwell/domain/collections";
 import type { WineDescription } from "@corkwell/domain/wine";
 import { CONFIDENCE_THRESHOLD, type CellarMatch } from "@corkwell/schemas/scan";
 import { identifyWine } from "../wine/identify-wine";
-import { memoizeByText } from "../wine/memoize";
 import { compareBottle, type Agreement, type BottleComparison } from "./compare-bottle";
 import {
   createFuzzyIndex,

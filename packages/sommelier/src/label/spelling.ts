@@ -1,5 +1,5 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { GIVEN_NAMES } from "../knowledge/given-names";
-import { createLazyGetter } from "../wine/memoize";
 import { compactText } from "./label-text";
 import { getVocabulary, type LabelToken } from "./tokenize-label";
 

@@ -1,3 +1,4 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { COUNTRIES } from "../knowledge/countries";
 import { GRAPES } from "../knowledge/grapes/index";
 import {
@@ -22,7 +23,6 @@ import {
 import { REGIONS } from "../knowledge/regions/index";
 import type { Country, Grape, Region, WineTerm } from "../knowledge/types";
 import { listNames } from "../wine/lookup";
-import { createLazyGetter } from "../wine/memoize";
 import {
   createFuzzyIndex,
   findFuzzyMatches,

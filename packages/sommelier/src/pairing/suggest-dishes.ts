@@ -1,5 +1,5 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { DISHES } from "../knowledge/dishes";
-import { createLazyGetter } from "../wine/memoize";
 import { isFromWineRegion } from "./pairing-rules";
 import { resolveDish } from "./resolve-dish";
 import { isClassicMatch, MIN_SUITABLE_SCORE, scorePairing } from "./score-pairing";

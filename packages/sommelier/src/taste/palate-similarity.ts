@@ -1,7 +1,6 @@
-import { memoizeByIdentity } from "@corkwell/domain/memoize";
+import { createLazyGetter, memoizeByIdentity } from "@corkwell/domain/memoize";
 import { QUIZ_STYLES, type QuizStyle } from "@corkwell/domain/wine";
 import { getStyle } from "../wine/lookup";
-import { createLazyGetter } from "../wine/memoize";
 import { QUIZ_STYLE_DETAILS } from "./quiz-styles";
 import { scoreTasteMatch } from "./score-taste-match";
 import type { Palate, ScoredWine } from "./types";

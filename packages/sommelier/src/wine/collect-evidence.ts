@@ -1,7 +1,7 @@
+import { memoizeByText } from "@corkwell/domain/memoize";
 import type { WineColour, WineDescription } from "@corkwell/domain/wine";
 import type { Grape, NamedWine, Producer, Region, WineTerm } from "../knowledge/types";
 import { findCountry, findGrape, findProducer, findRegion, isWithinRegion } from "./lookup";
-import { memoizeByText } from "./memoize";
 import { findGrapeMentions, findRegionMentions } from "./mentions";
 import { parseWineName, type ParsedWineName } from "./parse-wine-name";
 

@@ -1,3 +1,4 @@
+import { createLazyGetter, memoizeByText } from "@corkwell/domain/memoize";
 import { normalizeText, tokenizeText } from "@corkwell/domain/text";
 import { COUNTRIES } from "../knowledge/countries";
 import { GRAPES } from "../knowledge/grapes/index";
@@ -5,7 +6,6 @@ import { PRODUCERS } from "../knowledge/producers/index";
 import { REGIONS } from "../knowledge/regions/index";
 import { STYLES } from "../knowledge/styles/index";
 import type { Grape, Producer, Region, WineStyle } from "../knowledge/types";
-import { createLazyGetter, memoizeByText } from "./memoize";
 import { createPhraseIndex, findExactMatch } from "./phrase-index";
 import { listProducerPhrases, removeProducerTitles } from "./producer-names";
 

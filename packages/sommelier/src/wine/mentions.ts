@@ -1,3 +1,4 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { tokenizeText } from "@corkwell/domain/text";
 import { COUNTRIES } from "../knowledge/countries";
 import { WINE_TERMS } from "../knowledge/label-vocabulary";
@@ -5,7 +6,6 @@ import { REGIONS } from "../knowledge/regions/index";
 import { STYLES } from "../knowledge/styles/index";
 import type { Country, Grape, Producer, Region, WineStyle, WineTerm } from "../knowledge/types";
 import { getGrapeIndex, listNames } from "./lookup";
-import { createLazyGetter } from "./memoize";
 import { createPhraseIndex, findMentions, type Mention } from "./phrase-index";
 import { getVocabularyIndex, listRegionPhrases } from "./vocabulary-index";
 

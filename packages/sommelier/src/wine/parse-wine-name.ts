@@ -1,8 +1,8 @@
+import { createLazyGetter, memoizeByText } from "@corkwell/domain/memoize";
 import { tokenizeText } from "@corkwell/domain/text";
 import { FOUNDING_YEAR_WORDS } from "../knowledge/label-vocabulary";
 import type { NamedWine, Producer, Region, WineTerm } from "../knowledge/types";
 import { listNames } from "./lookup";
-import { createLazyGetter, memoizeByText } from "./memoize";
 import { createPhraseIndex, findMentions, type Mention } from "./phrase-index";
 import { hasProducerTitle } from "./producer-names";
 import { getVocabularyIndex, type VocabularyEntry } from "./vocabulary-index";

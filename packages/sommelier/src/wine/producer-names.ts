@@ -1,8 +1,8 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { normalizeText } from "@corkwell/domain/text";
 import { PRODUCER_PREFIXES, PRODUCER_SUFFIXES } from "../knowledge/label-vocabulary";
 import { PRODUCERS } from "../knowledge/producers/index";
 import type { Producer } from "../knowledge/types";
-import { createLazyGetter } from "./memoize";
 
 const MIN_SHORT_NAME_LENGTH = 4;
 const PREPOSITION_PATTERN = "(?:de la|de l|de|du|des|d|di|del|della|dei|do|da|dos|das)";

@@ -1,8 +1,8 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { TOP_PRODUCER_NAMES } from "../knowledge/named-wines";
 import { QUALITY_LEVELS, type QualityLevel, type Region, type WineTerm } from "../knowledge/types";
 import type { WineEvidence } from "./collect-evidence";
 import { findProducer, findRegion, isWithinRegion } from "./lookup";
-import { createLazyGetter } from "./memoize";
 
 const DESCENDING_QUALITY_LEVELS = [...QUALITY_LEVELS].reverse();
 

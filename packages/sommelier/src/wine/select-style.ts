@@ -1,3 +1,4 @@
+import { memoizeByText } from "@corkwell/domain/memoize";
 import type { WineColour } from "@corkwell/domain/wine";
 import { COUNTRIES } from "../knowledge/countries";
 import { STYLE_RULES } from "../knowledge/style-rules";
@@ -12,7 +13,6 @@ import type {
 import type { WineEvidence } from "./collect-evidence";
 import { findStatedSweetness } from "./infer-colour";
 import { getRegionPath, getStyle } from "./lookup";
-import { memoizeByText } from "./memoize";
 import { findGrapeMentions } from "./mentions";
 
 export interface StyleSelection {

@@ -1,10 +1,10 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { normalizeText } from "@corkwell/domain/text";
 import { GRAPES } from "../knowledge/grapes/index";
 import { PRODUCERS } from "../knowledge/producers/index";
 import { REGIONS } from "../knowledge/regions/index";
 import type { Producer, Region } from "../knowledge/types";
 import { listNames } from "./lookup";
-import { createLazyGetter } from "./memoize";
 import { expandAbbreviation } from "./phrase-index";
 import { listProducerPhrases } from "./producer-names";
 

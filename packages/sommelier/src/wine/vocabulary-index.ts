@@ -1,3 +1,4 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { COUNTRIES } from "../knowledge/countries";
 import { GRAPES } from "../knowledge/grapes/index";
 import { WINE_TERMS } from "../knowledge/label-vocabulary";
@@ -6,7 +7,6 @@ import { PRODUCERS } from "../knowledge/producers/index";
 import { REGIONS } from "../knowledge/regions/index";
 import type { Country, Grape, NamedWine, Producer, Region, WineTerm } from "../knowledge/types";
 import { listNames } from "./lookup";
-import { createLazyGetter } from "./memoize";
 import { createPhraseIndex } from "./phrase-index";
 import { listProducerPhrases } from "./producer-names";
 

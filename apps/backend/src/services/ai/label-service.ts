@@ -1,3 +1,4 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import type { CellarMatch, LabelScan } from "@corkwell/schemas/scan";
 import { PRODUCERS } from "@corkwell/sommelier/knowledge/producers/index";
 import { draftBottle } from "@corkwell/sommelier/label/draft-bottle";
@@ -5,7 +6,6 @@ import { createProducerIndex } from "@corkwell/sommelier/label/known-producers";
 import { matchCellar, type CellarIndex } from "@corkwell/sommelier/label/match-cellar";
 import { readLabel, type LabelReading } from "@corkwell/sommelier/label/read-label";
 import type { TextLine } from "@corkwell/sommelier/label/text-line";
-import { createLazyGetter } from "@corkwell/sommelier/wine/memoize";
 import { LRUCache } from "lru-cache";
 import { createPaddleTextRecognizer } from "./ocr/paddle-text-recognizer";
 import type { TextRecognizer } from "./ocr/text-recognizer";

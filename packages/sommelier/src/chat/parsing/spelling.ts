@@ -1,3 +1,4 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { groupItems } from "@corkwell/domain/collections";
 import { tokenizeText } from "@corkwell/domain/text";
 import { CATALOG_WINES } from "../../knowledge/catalog";
@@ -8,7 +9,6 @@ import { REGIONS } from "../../knowledge/regions";
 import { STYLES } from "../../knowledge/styles";
 import { FOOD_NAMES, removePluralSuffix } from "../../pairing/food-lookup";
 import { correctSpelling } from "../../questions/correct-spelling";
-import { createLazyGetter } from "../../wine/memoize";
 import { OCCASIONS } from "./occasions";
 import { FILLER_WORDS } from "./patterns";
 import { WINE_TRAITS } from "./wine-traits";
