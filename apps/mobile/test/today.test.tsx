@@ -86,7 +86,7 @@ describe("Wine of the Day", () => {
 
     await pressButton("Try again");
 
-    expect(await screen.findByText("Etna Rosso")).toBeOnTheScreen();
+    expect(await screen.findByText("Benanti Etna Rosso")).toBeOnTheScreen();
   });
 
   it("is not requested during onboarding", async () => {
@@ -158,7 +158,7 @@ describe("wishlist", () => {
 
   it("restores a removed item on Undo", async () => {
     const { api } = await renderApp("/wishlist", { routes: createRoutes({ items: [SAVED_ITEM] }) });
-    await pressButton("Remove Etna Rosso");
+    await pressButton("Remove Benanti Etna Rosso");
     await screen.findByText("Nothing saved yet");
 
     await pressButton("Undo");
@@ -220,7 +220,7 @@ describe("widgets", () => {
     await advanceTime(1000);
 
     expect(getPublishedContents(services)).toMatchObject({
-      WineOfTheDay: { headline: "Etna Rosso" },
+      WineOfTheDay: { headline: "Benanti Etna Rosso" },
       MyCellar: { headline: "5" },
     });
   });

@@ -6,7 +6,7 @@ import type { DailyPick } from "@corkwell/schemas/daily-picks";
 import { WINDOW_STATUS_STYLES } from "@/components/ui/WindowStatusBadge";
 import { COLOUR_LABELS, joinDetails } from "@/lib/cellar/wine-text";
 import { formatCount } from "@/lib/format-count";
-import { describeOrigin, formatPickDate, isPickExpired } from "@/lib/today/pick-text";
+import { formatPickDate, getWineHeading, isPickExpired } from "@/lib/today/pick-text";
 import {
   HERO_GRADIENT,
   PALETTES,
@@ -73,13 +73,11 @@ function createBreakdown(
       fraction: bottleCount / totalCount,
       color,
     })),
-    rows: groups
-      .slice(0, MAX_ROW_COUNT)
-      .map(({ label, bottleCount, color }) => ({
-        label,
-        value: bottleCount.toLocaleString("en"),
-        color,
-      })),
+    rows: groups.slice(0, MAX_ROW_COUNT).map(({ label, bottleCount, color }) => ({
+      label,
+      value: bottleCount.toLocaleString("en"),
+      color,
+    })),
   };
 }
 
@@ -94,9 +92,10 @@ export function createPickContent(pick: DailyPick | undefined, time: Date): Widg
       caption: "Tap to see it",
     });
   }
+  const { title, subtitle } = getWineHeading(pick.wine);
   return createContent("WineOfTheDay", {
-    headline: pick.wine.name,
-    caption: describeOrigin(pick.wine),
+    headline: title,
+    caption: subtitle,
     // The date keeps the widget accurate if the system delays its next update.
     footnote: joinDetails(`${pick.score} match`, formatPickDate(pick)),
     body: pick.reason,

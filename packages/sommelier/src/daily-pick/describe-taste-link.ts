@@ -99,6 +99,24 @@ function listQuizPhrasings(profile: TasteProfile, { entry, isOverBudget }: Candi
   ];
 }
 
+/** A rated wine is the more personal reason, so it is cited on two of three days where one applies. */
+function listFamiliarPhrasings(
+  request: PickRequest,
+  profile: TasteProfile,
+  candidate: Candidate,
+): Phrasings {
+  const ratingPhrasings = listRatingPhrasings(request, candidate.entry.identity);
+  const quizPhrasings = listQuizPhrasings(profile, candidate);
+  const sources = [ratingPhrasings, ratingPhrasings, quizPhrasings];
+  return (
+    sampleItem(
+      request,
+      "source",
+      sources.filter((phrasings) => phrasings.some(Boolean)),
+    ) ?? []
+  );
+}
+
 function listStretchPhrasings(profile: TasteProfile, wine: StyledIdentity): Phrasings {
   const { quizStyle } = wine.style;
   const nearestStyle = profile.styles.reduce((nearest, style) =>
@@ -134,7 +152,7 @@ export function describeTasteLink(request: PickRequest, candidate: Candidate): s
   }
   const phrasings = candidate.isStretch
     ? listStretchPhrasings(profile, identity)
-    : [...listRatingPhrasings(request, identity), ...listQuizPhrasings(profile, candidate)];
+    : listFamiliarPhrasings(request, profile, candidate);
   return (
     sampleItem(request, "taste", phrasings.filter(Boolean)) ||
     describeUnknownTaste(request, identity)

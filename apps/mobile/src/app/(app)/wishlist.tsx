@@ -46,7 +46,7 @@ export default function WishlistScreen(): ReactNode {
               <EmptyState
                 icon="bookmark-outline"
                 title="Nothing saved yet"
-                message="Tap the bookmark on any wine you’d like to try. It will be here when you’re next in a shop."
+                message="Tap the bookmark on any wine you’d like to try. We’ll keep it here for you."
               >
                 <Button
                   label="See today’s wine"

@@ -64,7 +64,7 @@ export function DailyPickSection({ now }: { now: Date }): ReactNode {
           <ListRow
             icon="creation-outline"
             title="Take the taste quiz"
-            description="Tomorrow’s wine will follow your answers."
+            description="Your next wine will follow your answers."
             onPress={() => router.push("/quiz")}
           />
         </ListGroup>

@@ -9,8 +9,10 @@ import { MatchRing } from "@/components/ui/MatchRing";
 import { Text } from "@/components/ui/Text";
 import { WishlistButton } from "@/components/wishlist/WishlistButton";
 import { useSimilarBottle } from "@/hooks/use-daily-pick";
+import { useFeaturingShop } from "@/hooks/use-shops";
+import { formatLocalDistance } from "@/lib/discover/distance-text";
 import { askAboutPick } from "@/lib/today/navigation";
-import { describeOrigin, formatPickDate, isPickExpired } from "@/lib/today/pick-text";
+import { formatPickDate, getWineHeading, isPickExpired } from "@/lib/today/pick-text";
 import { PickLink } from "./PickLink";
 import { PickSheet } from "./PickSheet";
 
@@ -20,6 +22,8 @@ export function PickCard({ pick, now }: { pick: DailyPick; now: Date }): ReactNo
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const similarBottle = useSimilarBottle(pick);
   const { wine } = pick;
+  const shop = useFeaturingShop(wine);
+  const { title, subtitle } = getWineHeading(wine);
 
   return (
     <>
@@ -31,11 +35,11 @@ export function PickCard({ pick, now }: { pick: DailyPick; now: Date }): ReactNo
             </Text>
             <Text
               role="heading"
-              variant={wine.name.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
             >
-              {wine.name}
+              {title}
             </Text>
-            <Text variant="secondary">{describeOrigin(wine)}</Text>
+            <Text variant="secondary">{subtitle}</Text>
           </View>
           <View className="items-center gap-0.5">
             <MatchRing score={pick.score} size={64} />
@@ -63,6 +67,14 @@ export function PickCard({ pick, now }: { pick: DailyPick; now: Date }): ReactNo
           />
         </View>
         <View className="mt-1">
+          {shop && (
+            <PickLink
+              icon="storefront-outline"
+              prefix={`${formatLocalDistance(shop.distanceMeters)} away at`}
+              label={shop.name}
+              onPress={() => router.push(`/shops/${shop.id}`)}
+            />
+          )}
           {similarBottle && (
             <PickLink
               icon="bottle-wine-outline"

@@ -1,6 +1,7 @@
 import type { DailyPick } from "@corkwell/schemas/daily-picks";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { NearbyShopLink } from "@/components/discover/NearbyShopLink";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -56,6 +57,7 @@ export function PickSheet({ pick, showsReason = false, onClose }: PickSheetProps
       <ScoreBreakdown pick={pick} />
       <PickNote icon="tag-outline" text={pick.priceNote} />
       {pick.seasonNote ? <PickNote icon="weather-partly-cloudy" text={pick.seasonNote} /> : null}
+      <NearbyShopLink wine={pick.wine} className="gap-3 px-1" />
     </BottomSheet>
   );
 }

@@ -5,10 +5,11 @@ import { LabelArt } from "@/components/ui/LabelArt";
 import { MatchRing } from "@/components/ui/MatchRing";
 import { Text } from "@/components/ui/Text";
 import { joinDetails } from "@/lib/cellar/wine-text";
-import { describeOrigin, formatPickDate } from "@/lib/today/pick-text";
+import { formatPickDate, getWineHeading } from "@/lib/today/pick-text";
 
 export function PickSummary({ pick }: { pick: DailyPick }): ReactNode {
   const { name, producer, colour } = pick.wine;
+  const { title, subtitle } = getWineHeading(pick.wine);
   return (
     <View className="flex-row items-center gap-3">
       <LabelArt wine={{ name, producer, colour }} />
@@ -17,10 +18,10 @@ export function PickSummary({ pick }: { pick: DailyPick }): ReactNode {
           {joinDetails(formatPickDate(pick), pick.isStretch && "Something new")}
         </Text>
         <Text variant="subheading" numberOfLines={2}>
-          {name}
+          {title}
         </Text>
         <Text variant="secondary" numberOfLines={1}>
-          {describeOrigin(pick.wine)}
+          {subtitle}
         </Text>
       </View>
       <MatchRing score={pick.score} />

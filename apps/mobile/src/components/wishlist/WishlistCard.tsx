@@ -1,4 +1,3 @@
-import { formatWineTitle } from "@corkwell/domain/wine";
 import type { WishlistItem, WishlistSource } from "@corkwell/schemas/wishlist";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -9,7 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { LabelArt } from "@/components/ui/LabelArt";
 import { Text } from "@/components/ui/Text";
 import { formatDay, joinDetails } from "@/lib/cellar/wine-text";
-import { describeOrigin } from "@/lib/today/pick-text";
+import { getWineHeading } from "@/lib/today/pick-text";
 
 const SOURCE_STYLES: Record<WishlistSource, { label: string; icon: IconName }> = {
   daily_pick: { label: "Wine of the Day", icon: "white-balance-sunny" },
@@ -27,6 +26,7 @@ interface WishlistCardProps {
 
 export function WishlistCard({ item, onPurchase, onRemove }: WishlistCardProps): ReactNode {
   const { label, icon } = SOURCE_STYLES[item.source];
+  const { title, subtitle } = getWineHeading(item.wine);
   // On a wishlist, a null vintage means any vintage and must not print as "NV".
   const wine = { ...item.wine, vintage: item.wine.vintage ?? undefined };
   return (
@@ -35,15 +35,15 @@ export function WishlistCard({ item, onPurchase, onRemove }: WishlistCardProps):
         <LabelArt wine={wine} />
         <View className="flex-1 gap-0.5">
           <Text variant="subheading" numberOfLines={3}>
-            {wine.vintage ? formatWineTitle(wine) : wine.name}
+            {title}
           </Text>
           <Text variant="secondary" numberOfLines={2}>
-            {describeOrigin(item.wine)}
+            {subtitle}
           </Text>
         </View>
         <IconButton
           icon="close"
-          label={`Remove ${wine.name}`}
+          label={`Remove ${title}`}
           color="muted"
           className="-mr-1 -mt-1 self-start"
           onPress={() => onRemove(item)}
@@ -56,7 +56,7 @@ export function WishlistCard({ item, onPurchase, onRemove }: WishlistCardProps):
         </Text>
         <Button
           label="I bought it"
-          accessibilityLabel={`I bought it: ${wine.name}`}
+          accessibilityLabel={`I bought it: ${title}`}
           variant="tonal"
           size="small"
           onPress={() => onPurchase(item)}
