@@ -1,44 +1,49 @@
 import Fuse from "fuse.js";
 import { getCountryName } from "./countries";
-import { memoizeByIdentity } from "./memoize";
-import { normalizeText, tokenizeText } from "./text";
+import { tokenizeText } from "./text";
 import { formatVintage, type WineDescription } from "./wine";
 
 const MIN_CORRECTABLE_WORD_LENGTH = 4;
 /** In a shorter word, one different letter usually makes another word: "rose" and "Mosel". */
 const MIN_WRONG_LETTER_WORD_LENGTH = 5;
-const MAX_CORRECTION_CANDIDATE_COUNT = 60;
-/** Fuse scores are edits per letter. This admits one swap of adjacent letters in five. */
-const MAX_CORRECTION_SCORE = 0.4;
+const MAX_CORRECTION_CANDIDATE_COUNT = 25;
+/** Fuse scores are edits per letter. This admits one edit in three letters. */
+const MAX_CORRECTION_SCORE = 0.34;
 
 export interface SearchableBottle extends WineDescription {
   bin: string;
 }
 
-interface VocabularyEntry {
+interface Term {
+  /** A normalized word. Spellings that differ before normalization are separate terms. */
   word: string;
   letterMask: number;
+  rowIndexes: readonly number[];
 }
 
+/** An inverted index: a keystroke scans the distinct words instead of the rows. */
 export interface SearchIndex<Row> {
-  rows: readonly { bottle: Row; searchText: string }[];
-  vocabulary: readonly VocabularyEntry[];
+  rows: readonly Row[];
+  terms: readonly Term[];
+  /** The terms that each word of the previous query matched. A keystroke changes only one word. */
+  previousMatches: Map<string, readonly Term[]>;
 }
 
-const getSearchText = memoizeByIdentity((bottle: SearchableBottle) =>
-  normalizeText(
-    [
-      bottle.name,
-      bottle.producer,
-      formatVintage(bottle.vintage),
-      bottle.region,
-      getCountryName(bottle.country ?? ""),
-      bottle.colour,
-      bottle.grapes?.join(" "),
-      bottle.bin,
-    ].join(" "),
-  ),
-);
+function listSearchWords(bottle: SearchableBottle): string[] {
+  const { name, producer, vintage, region, country, colour, grapes, bin } = bottle;
+  return [
+    name,
+    producer,
+    formatVintage(vintage),
+    region,
+    getCountryName(country ?? ""),
+    colour,
+    grapes?.join(" "),
+    bin,
+  ]
+    .join(" ")
+    .split(" ");
+}
 
 /** Returns a bit set of the letters in `word`. */
 function getLetterMask(word: string): number {
@@ -55,52 +60,78 @@ function isCorrectable(word: string): boolean {
 }
 
 export function buildSearchIndex<Row extends SearchableBottle>(
-  bottles: readonly Row[],
+  rows: readonly Row[],
 ): SearchIndex<Row> {
-  const rows = bottles.map((bottle) => ({ bottle, searchText: getSearchText(bottle) }));
-  const words = new Set(
-    rows
-      .map((row) => row.searchText)
-      .join(" ")
-      .split(" "),
+  const rowIndexesBySpelling = new Map<string, number[]>();
+  rows.forEach((row, rowIndex) => {
+    for (const spelling of listSearchWords(row)) {
+      const rowIndexes = rowIndexesBySpelling.get(spelling);
+      if (rowIndexes) rowIndexes.push(rowIndex);
+      else rowIndexesBySpelling.set(spelling, [rowIndex]);
+    }
+  });
+  const terms = [...rowIndexesBySpelling].flatMap(([spelling, rowIndexes]) =>
+    tokenizeText(spelling).map((word) => ({ word, letterMask: getLetterMask(word), rowIndexes })),
   );
-  const vocabulary = [...words]
-    .filter(isCorrectable)
-    .map((word) => ({ word, letterMask: getLetterMask(word) }));
-  return { rows, vocabulary };
+  return { rows, terms, previousMatches: new Map() };
 }
 
 /**
- * Returns the words that start like `typedWord` and lack at most one of its letters, those that
- * lack none first. Fuse is too slow without a JIT to score the whole vocabulary.
+ * Returns the terms that start like `typedWord` and lack at most one of its letters, those that
+ * lack none first. Fuse is too slow without a JIT to score every term.
  */
-function listCorrectionCandidates(
-  vocabulary: readonly VocabularyEntry[],
-  typedWord: string,
-): string[] {
+function listCorrectionCandidates(terms: readonly Term[], typedWord: string): Term[] {
   const typedMask = getLetterMask(typedWord);
-  const completeMatches: string[] = [];
-  const partialMatches: string[] = [];
-  for (const { word, letterMask } of vocabulary) {
+  const completeMatches: Term[] = [];
+  const partialMatches: Term[] = [];
+  for (const term of terms) {
+    const { word, letterMask } = term;
     const missingMask = typedMask & ~letterMask;
     const lacksSeveralLetters = (missingMask & (missingMask - 1)) !== 0;
     if (lacksSeveralLetters || word.length < typedWord.length - 2) continue;
     if (word[0] !== typedWord[0] && !word.slice(0, 5).includes(typedWord.slice(2, 4))) continue;
-    if (missingMask === 0) completeMatches.push(word);
-    else if (typedWord.length >= MIN_WRONG_LETTER_WORD_LENGTH) partialMatches.push(word);
+    if (missingMask === 0) completeMatches.push(term);
+    else if (typedWord.length >= MIN_WRONG_LETTER_WORD_LENGTH) partialMatches.push(term);
   }
-  return completeMatches.concat(partialMatches).slice(0, MAX_CORRECTION_CANDIDATE_COUNT);
+  return completeMatches.concat(partialMatches);
 }
 
-/** Returns the words of `vocabulary` that are the fewest edits away from `typedWord`. */
-function findCorrections(vocabulary: readonly VocabularyEntry[], typedWord: string): string[] {
-  if (!isCorrectable(typedWord)) return [];
-  const results = new Fuse(listCorrectionCandidates(vocabulary, typedWord), {
+/** Returns the terms that are the fewest edits away from `typedWord`. */
+function findCorrections(terms: readonly Term[], typedWord: string): Term[] {
+  const candidates = listCorrectionCandidates(terms, typedWord);
+
+  // Fuse counts a swap of adjacent letters, the most common typo, as two edits.
+  const swappedWords = [...typedWord]
+    .slice(1)
+    .map(
+      (letter, index) =>
+        typedWord.slice(0, index) + letter + typedWord.charAt(index) + typedWord.slice(index + 2),
+    );
+  const swapMatches = candidates.filter(({ word }) =>
+    swappedWords.some((swapped) => word.startsWith(swapped)),
+  );
+  if (swapMatches.length > 0) return swapMatches;
+
+  const words = candidates.slice(0, MAX_CORRECTION_CANDIDATE_COUNT).map(({ word }) => word);
+  const results = new Fuse(words, {
     includeScore: true,
     ignoreLocation: true,
     threshold: MAX_CORRECTION_SCORE,
   }).search(typedWord);
-  return results.filter(({ score }) => score === results[0]?.score).map(({ item }) => item);
+  const closestTerms = results
+    .filter(({ score }) => score === results[0]?.score)
+    .flatMap(({ refIndex }) => candidates[refIndex] ?? []);
+
+  // Fuse also matches the start of a longer word, which is a fallback for a half-typed query.
+  const wholeWordTerms = closestTerms.filter(({ word }) => word.length <= typedWord.length + 1);
+  return wholeWordTerms.length > 0 ? wholeWordTerms : closestTerms;
+}
+
+function findMatchingTerms(terms: readonly Term[], typedWord: string): Term[] {
+  const exactMatches = terms.filter(({ word }) => word.includes(typedWord));
+  return exactMatches.length === 0 && isCorrectable(typedWord)
+    ? findCorrections(terms, typedWord)
+    : exactMatches;
 }
 
 /**
@@ -108,19 +139,23 @@ function findCorrections(vocabulary: readonly VocabularyEntry[], typedWord: stri
  * ignored, and a word that no bottle contains is treated as a typo.
  */
 export function searchBottles<Row>(index: SearchIndex<Row>, query: string): Row[] {
-  let matchingRows = index.rows;
-  for (const word of tokenizeText(query)) {
-    const containsWord = (row: { searchText: string }): boolean => row.searchText.includes(word);
-    const exactRows = matchingRows.filter(containsWord);
-    if (exactRows.length > 0 || index.rows.some(containsWord)) {
-      matchingRows = exactRows;
-      continue;
+  const matches = new Map(
+    tokenizeText(query).map((word) => [
+      word,
+      index.previousMatches.get(word) ?? findMatchingTerms(index.terms, word),
+    ]),
+  );
+  index.previousMatches = matches;
+
+  const matchedWordCounts = new Uint16Array(index.rows.length);
+  [...matches.values()].forEach((terms, wordIndex) => {
+    for (const { rowIndexes } of terms) {
+      // One letter matches tens of thousands of entries, and `for...of` is slow without a JIT.
+      for (let offset = 0; offset < rowIndexes.length; offset++) {
+        const rowIndex = rowIndexes[offset] as number;
+        if (matchedWordCounts[rowIndex] === wordIndex) matchedWordCounts[rowIndex] = wordIndex + 1;
+      }
     }
-    const corrections = findCorrections(index.vocabulary, word);
-    if (corrections.length === 0) return [];
-    matchingRows = matchingRows.filter(({ searchText }) =>
-      corrections.some((correction) => searchText.includes(correction)),
-    );
-  }
-  return matchingRows.map((row) => row.bottle);
+  });
+  return index.rows.filter((_, rowIndex) => matchedWordCounts[rowIndex] === matches.size);
 }

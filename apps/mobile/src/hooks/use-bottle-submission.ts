@@ -5,10 +5,12 @@ import { useServices } from "@/contexts/ServicesProvider";
 import { useSnackbar } from "@/contexts/SnackbarProvider";
 import {
   getChangedFields,
+  getSupplementaryFields,
   parseFormValues,
   type BottleFormValues,
 } from "@/lib/bottle-form/bottle-form-values";
 import { FIELD_LABELS } from "@/lib/bottle-form/field-labels";
+import type { CellarActions } from "@/lib/sync/cellar-actions";
 import type { BottleInput } from "@/lib/sync/operations";
 import { useBottleCapacity } from "./use-bottle-capacity";
 import { useCellarCommand } from "./use-cellar-command";
@@ -47,23 +49,24 @@ export function useBottleSubmission(): BottleSubmission {
     return photoUri && fields.labelImageKey === null ? photos.keepPhoto(photoUri) : null;
   }
 
+  async function addToExistingBottle(
+    actions: CellarActions,
+    bottle: Bottle,
+    draft: BottleDraft,
+  ): Promise<string> {
+    const photoUri = bottle.labelImageKey === null ? await keepUnsentPhoto(draft) : null;
+    await actions.updateBottle(bottle, getSupplementaryFields(bottle, draft.fields), photoUri);
+    await actions.addStock(bottle, draft.fields.quantity);
+    return bottle.id;
+  }
+
   return {
     addBottle: (draft, existingBottle, onSaved) =>
       runCommand(async (actions) => {
-        const { quantity, labelImageKey } = draft.fields;
-        if (!requireCapacity(quantity)) return;
-
-        if (existingBottle?.labelImageKey === null) {
-          await actions.updateBottle(
-            existingBottle,
-            labelImageKey ? { labelImageKey } : {},
-            await keepUnsentPhoto(draft),
-          );
-        }
-        if (existingBottle) await actions.addStock(existingBottle, quantity);
-        const bottleId =
-          existingBottle?.id ??
-          (await actions.createBottle(draft.fields, await keepUnsentPhoto(draft)));
+        if (!requireCapacity(draft.fields.quantity)) return;
+        const bottleId = existingBottle
+          ? await addToExistingBottle(actions, existingBottle, draft)
+          : await actions.createBottle(draft.fields, await keepUnsentPhoto(draft));
 
         haptics.playSuccess();
         setSavedBottleId(bottleId);

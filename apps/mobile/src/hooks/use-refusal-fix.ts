@@ -1,4 +1,5 @@
 import { bottleFieldsSchema, type Bottle } from "@corkwell/schemas/bottles";
+import { differenceInHours } from "date-fns/differenceInHours";
 import { format } from "date-fns/format";
 import { router } from "expo-router";
 import { openBottleForm } from "@/lib/bottle-form/open-bottle-form";
@@ -9,6 +10,9 @@ import { findTypedRating, getTypedFields, type Refusal } from "@/lib/sync/refusa
 import { useUser } from "./use-account";
 import { useCellarActions, useCellarSync, useSyncState } from "./use-cellar";
 import { useCompanions } from "./use-companions";
+
+/** Two opens of a last bottle this close in time are taken to record the same pour. */
+const SAME_POUR_HOURS = 24;
 
 export interface RefusalFix {
   label: string;
@@ -45,12 +49,17 @@ export function useRefusalFix(refusal: Refusal): RefusalFix | null {
   }
 
   function findRatingFix(bottle: Bottle, rating: RatingValues): RefusalFix | null {
-    const latestOpening = view.openings.find(({ bottleId }) => bottleId === bottle.id);
-    if (latestOpening && isAwaitingRating(latestOpening, userId)) {
+    const sharedOpening = view.openings.find(
+      (opening) =>
+        opening.bottleId === bottle.id &&
+        isAwaitingRating(opening, userId) &&
+        Math.abs(differenceInHours(opening.openedAt, cause.createdAt)) < SAME_POUR_HOURS,
+    );
+    if (sharedOpening) {
       return {
         label: "Add my rating to that pour",
         async applyFix() {
-          await actions.rateOpening(latestOpening.id, rating);
+          await actions.rateOpening(sharedOpening.id, rating);
           await discardEntries(entries);
         },
       };

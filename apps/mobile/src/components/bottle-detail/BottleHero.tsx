@@ -4,6 +4,7 @@ import type { Bottle } from "@corkwell/schemas/bottles";
 import { LinearGradient } from "expo-linear-gradient";
 import { useState, type ReactNode } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { HeroTitle } from "@/components/cellar/HeroTitle";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { LabelArt } from "@/components/ui/LabelArt";
 import { Text } from "@/components/ui/Text";
@@ -12,7 +13,6 @@ import { COLOUR_LABELS, joinDetails } from "@/lib/cellar/wine-text";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { HERO_GRADIENT } from "@/theme/tokens";
 
-const MAX_LARGE_TITLE_LENGTH = 32;
 const NARROW_SCREEN_WIDTH = 360;
 
 export function BottleHero({ bottle }: { bottle: Bottle }): ReactNode {
@@ -40,12 +40,7 @@ export function BottleHero({ bottle }: { bottle: Bottle }): ReactNode {
       </Pressable>
       <View className="flex-1 gap-1">
         {bottle.producer ? <Text variant="overline">{bottle.producer}</Text> : null}
-        <Text
-          role="heading"
-          variant={isNarrow || title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
-        >
-          {title}
-        </Text>
+        <HeroTitle title={title} />
         <View>
           {styleText ? <Text variant="secondary">{styleText}</Text> : null}
           {originText ? <Text variant="secondary">{originText}</Text> : null}

@@ -43,7 +43,7 @@ export function ColourField({
             swatch={WINE_COLOUR_SWATCHES[colour]}
             selected={colour === value}
             onPress={() => onChange(colour)}
-            className="min-w-[30%] grow"
+            className="min-w-[104px] grow basis-[30%]"
           />
         ))}
       </ChipRow>

@@ -128,7 +128,7 @@ export const StockFields = withForm({
           {(field) => (
             <field.TextField
               label={FIELD_LABELS.notes}
-              placeholder="Where it came from, or what you’re saving it for"
+              placeholder="Where it’s from, or what it’s for"
               multiline
             />
           )}

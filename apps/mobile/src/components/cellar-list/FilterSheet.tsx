@@ -42,7 +42,7 @@ function OptionRow({ option, isSelected, onToggle }: OptionRowProps): ReactNode 
       <Text variant={isSelected ? "strong" : "body"} className="flex-1">
         {option.label}
       </Text>
-      <Text variant="secondary">{option.matchCount}</Text>
+      <Text variant="secondary">{formatCount(option.matchCount, "wine")}</Text>
     </Pressable>
   );
 }

@@ -68,7 +68,7 @@ export function BottleRow({
     >
       <LabelArt wine={bottle} localUri={photoUri} />
       <View className="flex-1 gap-0.5">
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

@@ -66,7 +66,9 @@ interface ParticipantPickerProps {
 
 export function ParticipantPicker({ selectedIds, onChange }: ParticipantPickerProps): ReactNode {
   const user = useUser();
-  const companions = useCompanions().data ?? [];
+  const companions = [...(useCompanions().data ?? [])].sort(
+    (left, right) => Number(right.relation === "household") - Number(left.relation === "household"),
+  );
   return (
     <View className="gap-2">
       <View>

@@ -152,3 +152,24 @@ export function getChangedFields(
     ),
   );
 }
+
+/** Returns what "add to existing" keeps of `typed`: its notes, and details that `existing` lacks. */
+export function getSupplementaryFields(
+  existing: BottleFields,
+  typed: BottleInput,
+): Partial<BottleInput> {
+  const { labelImageKey, pricePaid, currency, windowFrom, windowTo, placeId, bin } = typed;
+  const notes = bottleFieldsSchema.shape.notes.safeParse(
+    `${existing.notes}\n\n${typed.notes}`,
+  ).data;
+  const lacksWindow = existing.windowFrom === null && existing.windowTo === null;
+  const lacksLocation =
+    existing.quantity === 0 || (existing.placeId === null && existing.bin === "");
+  return {
+    ...(labelImageKey && existing.labelImageKey === null && { labelImageKey }),
+    ...(pricePaid !== null && existing.pricePaid === null && { pricePaid, currency }),
+    ...((windowFrom ?? windowTo) && lacksWindow && { windowFrom, windowTo }),
+    ...((placeId ?? bin) && lacksLocation && { placeId, bin }),
+    ...(notes && !existing.notes.includes(typed.notes) && { notes }),
+  };
+}

@@ -1,5 +1,4 @@
 import { filterBottles, getRegionKey, type CellarFilter } from "@corkwell/domain/cellar-filter";
-import { countBottles } from "@corkwell/domain/cellar-stock";
 import { groupItems } from "@corkwell/domain/collections";
 import { getWindowStatus } from "@corkwell/domain/window-status";
 import type { Bottle } from "@corkwell/schemas/bottles";
@@ -44,7 +43,7 @@ export const FACETS: Record<FacetName, Facet> = {
 export interface FacetOption {
   value: string | null;
   label: string;
-  /** What the list would hold with this value and the other filters: bottles, or finished wines. */
+  /** The number of rows with this value that the other filters admit. */
   matchCount: number;
 }
 
@@ -60,8 +59,7 @@ export function listFacetOptions(
   const groups = groupItems(view.bottles, (bottle) => getValue(bottle, currentYear));
   return [...groups]
     .flatMap(([value, bottles]) => {
-      const matches = filterBottles(bottles, otherFilters, currentYear);
-      const matchCount = filter.stock === "finished" ? matches.length : countBottles(matches);
+      const matchCount = filterBottles(bottles, otherFilters, currentYear).length;
       return bottles[0]
         ? [{ value, label: getLabel(bottles[0], currentYear, view), matchCount }]
         : [];

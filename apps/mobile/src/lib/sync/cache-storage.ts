@@ -16,6 +16,11 @@ interface CacheManifest extends Omit<CellarCache, TableName> {
   recordCount: number;
 }
 
+export type BatchStorage = Pick<
+  KeyValueStorage,
+  "getAllKeys" | "multiGet" | "multiSet" | "multiRemove"
+>;
+
 export interface CacheStorage {
   /** Returns `EMPTY_CACHE` if the stored cache is absent, corrupt or of another version. */
   loadCache(): Promise<CellarCache>;
@@ -52,7 +57,7 @@ function serializeManifest(cache: CellarCache): string {
   return JSON.stringify(manifest);
 }
 
-export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
+export function createCacheStorage(storage: BatchStorage): CacheStorage {
   let storedCache = EMPTY_CACHE;
 
   async function readCache(keys: readonly string[]): Promise<CellarCache> {

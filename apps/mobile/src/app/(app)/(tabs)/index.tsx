@@ -6,9 +6,9 @@ import { useMemo, type ReactNode } from "react";
 import { BottleList } from "@/components/cellar-list/BottleList";
 import { CellarToolbar } from "@/components/cellar-list/CellarToolbar";
 import { EmptyCellar } from "@/components/cellar-list/EmptyCellar";
-import { ScanButton } from "@/components/cellar-list/ScanButton";
 import { CellarGate } from "@/components/sync/CellarGate";
 import { SyncNotice } from "@/components/sync/SyncNotice";
+import { FloatingButton } from "@/components/ui/FloatingButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/TabHeader";
@@ -22,7 +22,7 @@ function summarizeCellar(bottles: readonly Bottle[]): string {
   const readyCount = countBottles(
     bottles.filter((bottle) => getWindowStatus(bottle, currentYear) === "ready"),
   );
-  return `${formatCount(countBottles(bottles), "bottle")} · ${readyCount.toLocaleString("en")} ready to drink`;
+  return `${formatCount(countBottles(bottles), "bottle")} · ${readyCount.toLocaleString("en")} ready`;
 }
 
 export default function CellarScreen(): ReactNode {
@@ -72,7 +72,7 @@ export default function CellarScreen(): ReactNode {
     <Screen header={header} offlineMessage={null} scroll={false}>
       <CellarToolbar list={list} />
       <BottleList list={list} />
-      <ScanButton />
+      <FloatingButton icon="line-scan" label="Scan a label" onPress={() => router.push("/scan")} />
     </Screen>
   );
 }
