@@ -6,6 +6,7 @@ import { createChatService, type ChatService } from "./ai/chat-service";
 import { createLabelService, type LabelService } from "./ai/label-service";
 import { systemClock } from "./clock";
 import type { CoreServices } from "./core-services";
+import { createCellarFileReader, type CellarFileReader } from "./imports/cellar-file-reader";
 import { createLogger } from "./logger";
 import { createMailService, type MailService } from "./mail/mail-service";
 import { createMediaStorage, type MediaStorage } from "./media/media-storage";
@@ -20,6 +21,7 @@ export interface AiService {
 
 export interface Services extends CoreServices {
   ai: AiService;
+  cellarFiles: CellarFileReader;
   mail: MailService;
   media: MediaStorage;
   realtime: RealtimeService;
@@ -27,7 +29,11 @@ export interface Services extends CoreServices {
 }
 
 export type ServiceOverrides = Partial<
-  Pick<Services, "clock" | "logger" | "rateLimiter" | "mail" | "media" | "receipts"> & AiService
+  Pick<
+    Services,
+    "clock" | "logger" | "rateLimiter" | "cellarFiles" | "mail" | "media" | "receipts"
+  > &
+    AiService
 >;
 
 /** Migrates the database and builds the real implementation of each service not in `overrides`. */
@@ -52,6 +58,7 @@ export async function createServices(
       labels: overrides.labels ?? createLabelService(),
       chat: overrides.chat ?? createChatService(config, logger),
     },
+    cellarFiles: overrides.cellarFiles ?? createCellarFileReader(),
     mail: overrides.mail ?? createMailService(config),
     media: overrides.media ?? (await createMediaStorage(config.MEDIA_DIRECTORY)),
     realtime: await createRealtimeService(core),
@@ -62,5 +69,6 @@ export async function createServices(
 export async function closeServices(services: Services): Promise<void> {
   await services.realtime.close();
   await services.ai.labels.close();
+  await services.cellarFiles.close();
   await services.database.destroy();
 }

@@ -11,6 +11,7 @@ import {
 import { createTemporaryDatabase, dropDatabase } from "../../dev/databases";
 import { createFakeReceiptVerifier } from "../../dev/fake-receipt-verifier";
 import { extractLinkToken } from "../../dev/smtp-sink";
+import { createSourceCellarFileReader } from "../../dev/source-cellar-file-reader";
 import { createApp } from "../../src/app";
 import { parseConfig } from "../../src/config";
 import type { App } from "../../src/http/openapi";
@@ -51,6 +52,7 @@ export function setUpTestServer(overrides: ServiceOverrides = {}, environment = 
     });
     services = await createServices(config, {
       clock,
+      cellarFiles: createSourceCellarFileReader(),
       mail: { sendMail: async (message) => void sentMail.push(message) },
       receipts: createFakeReceiptVerifier(clock),
       ...overrides,
