@@ -11,6 +11,7 @@ import { readJsonLines } from "./support/json-lines";
 const MAX_ANSWER_WORD_COUNT = 180;
 const dataDirectory = join(process.argv[2]!, "evaluation", "sommelier");
 const conversationDirectory = join(import.meta.dirname, "conversations");
+const pairingDirectory = join(import.meta.dirname, "pairings");
 
 type CellarRow = Partial<NewBottle> & { styleId?: string; placeName?: string };
 interface PairingRow {
@@ -68,14 +69,18 @@ function printDetail(hasPassed: boolean, question: string, reply: string): void 
   }
 }
 
-async function evaluatePairings({ client, styleIdsByBottleId }: Household): Promise<Measure[]> {
-  const rows = readJsonLines<PairingRow>(dataDirectory, "pairings.jsonl");
+async function evaluatePairings(
+  { client, styleIdsByBottleId }: Household,
+  directory: string,
+  fileName: string,
+): Promise<Measure[]> {
+  const rows = readJsonLines<PairingRow>(directory, fileName);
   const hits = {
-    measure: "Pairings: recommended style among the first three",
+    measure: `${fileName}: recommended style among the first three`,
     count: 0,
     total: rows.length,
   };
-  const violations = { measure: "Pairings: avoided style cited", count: 0, total: rows.length };
+  const violations = { measure: `${fileName}: avoided style cited`, count: 0, total: rows.length };
   for (const { dish, recommendedStyleIds, avoidedStyleIds } of rows) {
     const { message } = await sendMessage(client, `What should I open with ${dish}?`);
     const citedStyleIds = message.citedBottleIds.map((id) => styleIdsByBottleId.get(id)!);
@@ -109,16 +114,13 @@ async function evaluateQuestions({ client }: Household): Promise<Measure> {
   return { measure: "Questions passed", count, total: rows.length };
 }
 
-async function evaluateConversations({ client }: Household): Promise<Measure> {
+async function evaluateConversations({ client }: Household, fileName: string): Promise<Measure> {
   const result = {
-    measure: "Conversation turns with the expected kind and text",
+    measure: `${fileName}: turns with the expected kind and text`,
     count: 0,
     total: 0,
   };
-  for (const { turns } of readJsonLines<ConversationRow>(
-    conversationDirectory,
-    "conversations.jsonl",
-  )) {
+  for (const { turns } of readJsonLines<ConversationRow>(conversationDirectory, fileName)) {
     let conversationId: string | undefined;
     for (const { text, expectedKind, expectedText = "" } of turns) {
       const { message } = await sendMessage(client, text, conversationId);
@@ -137,10 +139,15 @@ async function evaluateConversations({ client }: Household): Promise<Measure> {
 const backend = await startBackendProcess();
 try {
   const household = await createHousehold(backend.url, dataDirectory);
+  const pairingHousehold = await createHousehold(backend.url, pairingDirectory);
+  const conversationHousehold = await createHousehold(backend.url, conversationDirectory);
   const measures = [
-    ...(await evaluatePairings(household)),
+    ...(await evaluatePairings(household, dataDirectory, "pairings.jsonl")),
     await evaluateQuestions(household),
-    await evaluateConversations(await createHousehold(backend.url, conversationDirectory)),
+    ...(await evaluatePairings(pairingHousehold, pairingDirectory, "tuning.jsonl")),
+    ...(await evaluatePairings(pairingHousehold, pairingDirectory, "holdout.jsonl")),
+    await evaluateConversations(conversationHousehold, "conversations.jsonl"),
+    await evaluateConversations(conversationHousehold, "informal.jsonl"),
   ];
   printTable(
     "Sommelier",

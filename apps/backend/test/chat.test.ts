@@ -1,4 +1,5 @@
 import { getUsageMonth } from "@corkwell/domain/plans";
+import { getWineKey } from "@corkwell/domain/wine";
 import { chatResponseSchema, type ChatResponse } from "@corkwell/schemas/chat";
 import { describe, expect, it } from "vitest";
 import type { ApiClient } from "../dev/api-client";
@@ -67,6 +68,34 @@ describe("POST /ai/chat", () => {
     await client.request("DELETE", `/bottles/${bottle.id}`);
 
     expect(await getCitedBottleIds(client, "steak")).toEqual([]);
+  });
+
+  it("stops citing a bottle that left with a member", async () => {
+    const [owner, member] = await Promise.all([server.signUp(), server.signUp()]);
+    const bottle = await member.createBottle(MALBEC);
+    server.clock.advanceTime({ minutes: 1 });
+    await member.joinHousehold(owner);
+    expect(await getCitedBottleIds(owner, "steak")).toEqual([bottle.id]);
+
+    await member.fetchBody("POST", "/household/leave");
+
+    expect(await getCitedBottleIds(owner, "steak")).toEqual([]);
+  });
+
+  it("includes the community rating in the match score", async () => {
+    const client = await server.signUp();
+    const ratedWine = { ...MALBEC, producer: "Bodega Norton" };
+    await server.services.database
+      .insertInto("communityRatings")
+      .values({ wineKey: getWineKey(ratedWine), averageScore: 5, householdCount: 10 })
+      .execute();
+    const ratedBottle = await client.createBottle(ratedWine);
+    const unratedBottle = await client.createBottle(MALBEC);
+
+    const { citedBottles } = (await sendMessage(client, "steak")).message;
+
+    const scores = new Map(citedBottles.map(({ bottleId, matchScore }) => [bottleId, matchScore]));
+    expect(scores.get(ratedBottle.id)).toBeGreaterThan(scores.get(unratedBottle.id)!);
   });
 
   it("never cites another household's bottle", async () => {

@@ -8,7 +8,7 @@ import {
 } from "./support/mock-language-model";
 import { setUpTestServer, type TestServer } from "./support/test-server";
 
-const BUILT_IN_OPENING = /^With steak, open the \*\*Malbec\*\*/;
+const BUILT_IN_OPENING = /^With the steak, open the \*\*Malbec\*\*/;
 const POLL_OPTIONS = { timeout: 10_000 };
 
 const model = await startMockLanguageModel();

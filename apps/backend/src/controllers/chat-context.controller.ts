@@ -7,6 +7,7 @@ import { setImmediate } from "node:timers/promises";
 import type { Database } from "../database/connection";
 import type { CoreServices } from "../services/core-services";
 import { serializeBottle } from "./bottles.controller";
+import { getCommunityRatings } from "./community-ratings.controller";
 import { listPlaces } from "./places.controller";
 import type { Actor } from "./sessions.controller";
 import { getTasteProfile } from "./taste.controller";
@@ -53,7 +54,13 @@ async function loadCellar(
     .orderBy("version")
     .orderBy("id")
     .execute();
-  const changedIds = new Set(changedRows.map(({ id }) => id));
+  const departedRows = await database
+    .selectFrom("departedBottles")
+    .select("id")
+    .where("householdId", "=", householdId)
+    .where("version", ">", snapshot.version)
+    .execute();
+  const changedIds = new Set([...changedRows, ...departedRows].map(({ id }) => id));
   const wines = snapshot.wines.filter(({ bottle }) => !changedIds.has(bottle.id));
   for (const [index, row] of changedRows.entries()) {
     if (row.quantity > 0) wines.push(createCellarWine(serializeBottle(row)));
@@ -96,6 +103,8 @@ export async function loadChatContext(
     loadRatings(database, userId),
     getTasteProfile(database, userId),
   ]);
+  const wineKeys = new Set(cellar.map(({ wineKey }) => wineKey));
+  const communityRatings = await getCommunityRatings(database, [...wineKeys]);
   return {
     cellar,
     placeNamesById: new Map(places.map(({ id, name }) => [id, name])),
@@ -106,6 +115,7 @@ export async function loadChatContext(
       ? convertCurrency(profile.budgetMax, profile.currency, "EUR")
       : null,
     currentYear: clock.getNow().getUTCFullYear(),
-    scoreTaste: (identity) => scoreTasteMatch(profile, identity).score,
+    scoreTaste: (identity, wineKey = "") =>
+      scoreTasteMatch(profile, identity, communityRatings.get(wineKey)).score,
   };
 }

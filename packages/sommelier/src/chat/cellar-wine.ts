@@ -3,7 +3,7 @@ import { normalizeText } from "@corkwell/domain/text";
 import type { DrinkingWindow } from "@corkwell/domain/window-status";
 import { getWineKey, type WineDescription } from "@corkwell/domain/wine";
 import type { Bottle } from "@corkwell/schemas/bottles";
-import type { QualityLevel } from "../knowledge/types";
+import type { QualityLevel, WineIdentity } from "../knowledge/types";
 import { suggestDrinkingWindow } from "../wine/drinking-window";
 import { identifyWine } from "../wine/identify-wine";
 import type { CellarWine } from "./types";
@@ -16,20 +16,23 @@ const PRICE_BAND_POSITIONS: Record<QualityLevel, number> = {
   top: 1,
 };
 
+export function estimatePriceEur({ style, qualityLevel }: WineIdentity): number {
+  const [minimumEur, maximumEur] = style?.priceBandEur ?? [0, 0];
+  return minimumEur + (maximumEur - minimumEur) * PRICE_BAND_POSITIONS[qualityLevel];
+}
+
 export function createCellarWine(bottle: Bottle): CellarWine {
   const identity = identifyWine(bottle);
   const { style, sweetness, region, country, grapes, qualityLevel } = identity;
   const pricePaidEur =
     bottle.pricePaid === null ? null : convertCurrency(bottle.pricePaid, bottle.currency, "EUR");
-  const [minimumEur, maximumEur] = style?.priceBandEur ?? [0, 0];
   return {
     bottle,
     identity,
     wineKey: getWineKey(bottle),
     identityKey: [style?.id, sweetness, region?.name, country, grapes, qualityLevel].join("|"),
     searchText: createSearchText(bottle),
-    priceEur:
-      pricePaidEur || minimumEur + (maximumEur - minimumEur) * PRICE_BAND_POSITIONS[qualityLevel],
+    priceEur: pricePaidEur || estimatePriceEur(identity),
     window: getDrinkingWindow(bottle),
   };
 }

@@ -2,9 +2,15 @@ import { answerGeneralQuestion, type GeneralAnswer } from "../questions/answer-g
 import { findSafetyAnswer } from "../questions/find-safety-answer";
 import { answerCellarQuestion } from "./answers/cellar-questions";
 import { answerComparison } from "./answers/comparisons";
-import { createGeneralReply } from "./answers/general-questions";
-import { checkPairing, explainRecommendation } from "./answers/pairing-questions";
+import { answerDependentQuestion, createGeneralReply } from "./answers/general-questions";
+import {
+  checkPairing,
+  explainRecommendation,
+  suggestFoodInCategory,
+} from "./answers/pairing-questions";
+import { answerBottleCount, confirmChoice } from "./answers/serving-questions";
 import { answerSimilarWines, answerWineQuestion } from "./answers/wine-questions";
+import { replaceSubject } from "./parsing/follow-ups";
 import { parseMessage } from "./parsing/parse-message";
 import { answerRecommendationRequest } from "./recommendations/answer-request";
 import { classifyRecommendationIntent } from "./recommendations/recommendation-intent";
@@ -24,6 +30,9 @@ const MAX_UNEXPLAINED_ABOUT_BOTTLE = 1;
 const QUESTION_HANDLERS: readonly ((turn: Turn) => Reply | null)[] = [
   answerSmallTalk,
   explainRecommendation,
+  confirmChoice,
+  answerBottleCount,
+  suggestFoodInCategory,
   checkPairing,
   answerComparison,
   answerSimilarWines,
@@ -61,7 +70,7 @@ function routeMessage(turn: Turn, generalAnswer: GeneralAnswer): Reply {
   if (specificReply && !isAboutKindOfWine(specificReply)) return specificReply;
 
   const intent = classifyRecommendationIntent(turn);
-  const isFoodForWine = specificReply !== null && message.template.includes("with WINE");
+  const isFoodForWine = specificReply !== null && /\bwith (WINE|it$|that$)/.test(message.template);
   if (intent === "explicit" && !isFoodForWine) return answerRecommendationRequest(turn);
 
   const isExactMatch = generalConfidence >= EXACT_MATCH_CONFIDENCE;
@@ -80,6 +89,9 @@ function routeMessage(turn: Turn, generalAnswer: GeneralAnswer): Reply {
         (hasFood && generalConfidence < CLOSE_MATCH_CONFIDENCE)));
   if (isRequest) return answerRecommendationRequest(turn);
 
+  const dependentReply = isExactMatch ? null : answerDependentQuestion(turn);
+  if (dependentReply) return dependentReply;
+
   const bottleReply =
     generalConfidence < CLOSE_MATCH_CONFIDENCE
       ? answerWineQuestion(turn, MAX_UNEXPLAINED_ABOUT_BOTTLE)
@@ -97,9 +109,14 @@ function createReply(text: string, state: ChatState, context: ChatContext): Repl
       isFixedWording: true,
     };
   }
+  const message = parseMessage(text, context.currency);
+  const completedQuestion =
+    state.previousQuestion && replaceSubject(state.previousQuestion, message, context.currency);
+  if (completedQuestion)
+    return createReply(completedQuestion, { ...state, previousQuestion: null }, context);
+
   const generalAnswer = answerGeneralQuestion(text);
   const generalConfidence = generalAnswer.kind === "answer" ? generalAnswer.confidence : 0;
-  const message = parseMessage(text, context.currency);
   return routeMessage({ message, state, context, generalConfidence }, generalAnswer);
 }
 
@@ -119,7 +136,13 @@ export function replyToMessage(
   const reply = createReply(text, state, context);
   return {
     content: renderReply(reply, context.currency),
-    state: { ...state, isAwaitingDish: false, cellarQuestion: null, ...reply.stateChanges },
+    state: {
+      ...state,
+      isAwaitingDish: false,
+      previousQuestion: null,
+      generalTopic: null,
+      ...reply.stateChanges,
+    },
     isFixedWording: reply.isFixedWording ?? false,
   };
 }

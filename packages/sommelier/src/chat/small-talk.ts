@@ -9,7 +9,7 @@ const STARTER_PROMPTS = [
 const SMALL_TALK: readonly { pattern: RegExp; text: string; suggestions: string[] }[] = [
   {
     pattern:
-      /^(hi|hello|hey|hiya|good (morning|afternoon|evening))( there| sommelier)?( , how are you)?$/,
+      /^(hi|hello|hey|hiya|yo|howdy|how are you|good (morning|afternoon|evening))( there| sommelier)?( , how are you)?$/,
     text: "Hello. Tell me what you are eating or planning, and I will find you a bottle.",
     suggestions: STARTER_PROMPTS,
   },
@@ -21,9 +21,21 @@ const SMALL_TALK: readonly { pattern: RegExp; text: string; suggestions: string[
   },
   {
     pattern:
-      /^((ok|okay|great|perfect|lovely|cool|brilliant|sounds good|thanks|thank you|thx|ta|cheers|bye|so much|a lot|,)( |$))+$/,
-    text: "My pleasure. Enjoy it.",
+      /^((ok|okay|great|perfect|lovely|cool|brilliant|sounds good|thanks|thank you|thx|ty|ta|cheers|bye|so much|a lot|mate|lol|haha|nice( one)?|awesome|amazing|got it|will do|good night|,)( |$))+$/,
+    text: "Cheers. Ask me any time.",
     suggestions: [],
+  },
+  {
+    pattern:
+      /^(are you|is this|am i talking to) (an? )?(real|human|person|bot|robot|ai|chatgpt)( \w+)?$/,
+    text: "I am Corkwell's built-in sommelier: software, not a person. I work from your cellar, your ratings and a library of wine knowledge.",
+    suggestions: STARTER_PROMPTS,
+  },
+  {
+    pattern:
+      /^((you are|that is|this is) )?(useless|rubbish|wrong|stupid|no help|not helpful|not what i (asked|meant))$/,
+    text: "Sorry about that. Try me again with the dish, the name of the bottle or your question in other words.",
+    suggestions: STARTER_PROMPTS,
   },
 ];
 

@@ -42,8 +42,8 @@ export interface ChatContext {
   /** The usual limit for one bottle, from the taste profile. */
   budgetMaxEur: number | null;
   currentYear: number;
-  /** Returns the user's taste match from 0 to 100. */
-  scoreTaste(identity: WineIdentity): number;
+  /** Returns the user's taste match from 0 to 100. With `wineKey` it includes the community rating. */
+  scoreTaste(identity: WineIdentity, wineKey?: string): number;
 }
 
 export type WineCriterion =
@@ -67,6 +67,8 @@ export interface WineFilter {
 export interface RecommendationRequest extends WineFilter {
   /** Names from the food knowledge. Each group holds adjacent ones, as in "prawn korma". */
   foodNames: string[][];
+  /** `foodNames` by course. Empty unless the request is for several dishes. */
+  courses: string[][][];
   occasionId: OccasionId | null;
   guestCount: number | null;
   budget: Budget | null;
@@ -86,8 +88,10 @@ export interface ChatState {
   focusedWine: WineReference | null;
   /** True after the sommelier has asked what is being served. */
   isAwaitingDish: boolean;
-  /** The template of the previous message if it was about the cellar, for "and whites?". */
-  cellarQuestion: string | null;
+  /** The question that the previous turn answered, which completes "and whites?". */
+  previousQuestion: string | null;
+  /** The topic of the previous reply if that was a general answer. */
+  generalTopic: string | null;
 }
 
 export const INITIAL_CHAT_STATE: ChatState = {
@@ -95,7 +99,8 @@ export const INITIAL_CHAT_STATE: ChatState = {
   listedWines: [],
   focusedWine: null,
   isAwaitingDish: false,
-  cellarQuestion: null,
+  previousQuestion: null,
+  generalTopic: null,
 };
 
 /** A markdown paragraph and the cards that follow it. */

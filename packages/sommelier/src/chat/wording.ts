@@ -11,7 +11,10 @@ const LIST_FORMATS = {
 };
 const MONTH_FORMAT = new Intl.DateTimeFormat("en", { month: "long", timeZone: "UTC" });
 const COMMON_PLACE_NAME =
-  /^((wine|kitchen|dining|living) )?(basement|cellar|kitchen|fridge|cooler|garage|pantry|rack|cupboard|closet|cabinet|room|office)$/i;
+  /^((wine|kitchen|dining|living|utility|spare|garage|basement|hall|big|small) ){0,2}(basement|cellar|kitchen|fridge|cooler|garage|pantry|rack|cupboard|closet|cabinet|room|office|study|hall|shed|attic)$/i;
+const PREPOSITIONAL_PLACE_NAME = /^(under|behind|above|below|beside|by|in|on|at) /i;
+/** Less air than this is optional, so serving advice leaves it out. */
+const MIN_ADVISED_DECANT_MINUTES = 30;
 /** From this age a red has sediment and fades in a decanter. */
 const MATURE_AGE_YEARS = 20;
 
@@ -54,19 +57,23 @@ export function formatBoldName(wine: WineDescription): string {
   return `**${escapeMarkdown(formatWineName(wine))}**`;
 }
 
-export function formatPlaceName(name: string): string {
-  return COMMON_PLACE_NAME.test(name) ? `the ${name.toLowerCase()}` : name;
+/** Returns a phrase such as "in the basement" or "under the stairs". */
+export function formatPlace(name: string): string {
+  if (PREPOSITIONAL_PLACE_NAME.test(name))
+    return name.replace(/^\w+/, (word) => word.toLowerCase());
+  return COMMON_PLACE_NAME.test(name) ? `in the ${name.toLowerCase()}` : `in ${name}`;
 }
 
-/** Returns markdown such as "the basement, bin B4", or "" if the bottle has no place or bin. */
+/** Returns markdown such as "in the basement, bin B4", or "" if the bottle has no place or bin. */
 export function formatLocation({ bottle }: CellarWine, context: ChatContext): string {
-  const placeName = formatPlaceName(context.placeNamesById.get(bottle.placeId ?? "") ?? "");
-  return escapeMarkdown([placeName, bottle.bin && `bin ${bottle.bin}`].filter(Boolean).join(", "));
+  const placeName = context.placeNamesById.get(bottle.placeId ?? "");
+  if (!placeName) return bottle.bin ? escapeMarkdown(`in bin ${bottle.bin}`) : "";
+  return escapeMarkdown(formatPlace(placeName) + (bottle.bin ? `, bin ${bottle.bin}` : ""));
 }
 
 export function describeLocation(wine: CellarWine, context: ChatContext): string | null {
   const location = formatLocation(wine, context);
-  return location ? `You will find it in ${location}.` : null;
+  return location ? `It's ${location}.` : null;
 }
 
 export function formatTemperature({ servingCelsius }: WineStyle, { country }: ChatContext): string {
@@ -91,9 +98,9 @@ export function describeServing(
   label = "it",
 ): string {
   const temperature = formatTemperature(style, context);
-  if (style.decantMinutes === 0) {
+  if (style.decantMinutes < MIN_ADVISED_DECANT_MINUTES) {
     const isChilled = style.servingCelsius[1] <= 12;
-    return `Serve ${label} ${isChilled ? "chilled" : "cool"}, at ${temperature}.`;
+    return `Serve ${label} ${isChilled ? "chilled" : "slightly cool"}, at ${temperature}.`;
   }
   return isMature(vintage, context)
     ? `Decant ${label} off its sediment just before you pour, and serve at ${temperature}.`

@@ -13,17 +13,24 @@ interface FoodBaseProfile {
 
 const RED_MEAT: FoodBaseProfile = {
   priority: 4,
-  points: { "bold-red": 8, "light-red": 6, "crisp-white": -8, "aromatic-white": -6 },
+  points: {
+    "bold-red": 8,
+    "light-red": 6,
+    "crisp-white": -8,
+    "aromatic-white": -6,
+    "rich-white": -6,
+    sparkling: -8,
+  },
   clauses: {
     "bold-red": "its deep fruit stands up to the meat",
-    "light-red": "its savoury red fruit lifts the meat",
+    "light-red": "it is savoury enough for the meat",
   },
 };
 const WHITE_MEAT: FoodBaseProfile = {
   priority: 4,
   points: { "rich-white": 5, "light-red": 5, rose: 2, "bold-red": -2 },
   clauses: {
-    "rich-white": "its round texture suits tender, pale meat",
+    "rich-white": "it has the weight for tender, pale meat",
     "light-red": "its juicy fruit lifts the meat without burying it",
     rose: "it has a red's fruit with a white's lightness",
   },
@@ -46,7 +53,7 @@ export const FOOD_BASES: Record<FoodBase, FoodBaseProfile> = {
   "game-bird": {
     priority: 4,
     points: { "light-red": 8, "bold-red": 3, "crisp-white": -6 },
-    clauses: { "light-red": "its red fruit acts like a fruit sauce with the bird" },
+    clauses: { "light-red": "its red fruit sets off the dark, rich meat" },
   },
   pork: WHITE_MEAT,
   veal: WHITE_MEAT,

@@ -21,6 +21,8 @@ export function removePluralSuffix(word: string): string {
         .replace(/(?<=\w\wo|ch|sh)e$/, "");
 }
 
+/** Dishes that are only a shape after an ingredient, as in "swordfish steak" or "skate wing". */
+export const SHAPE_NAMES = new Set(["steak", "ribs", "wings", "cake", "pudding"]);
 /** In the singular these words describe a wine or a colour. */
 const PLURAL_ONLY_NAMES = new Set(["crisps", "greens", "chips", "spices", "sprouts"]);
 /** Shorter joins produce false foods, such as "meat" from "me at". */
@@ -69,8 +71,8 @@ export function joinSplitFoodNames(tokens: readonly string[]): string[] {
 /** Moves an ingredient out of the middle of a dish's name, as in "Thai green chicken curry". */
 export function moveInfixIngredient(tokens: readonly string[]): readonly string[] {
   for (const { start, end } of findFoodMentions(tokens).slice(0, MAX_INFIX_CANDIDATE_COUNT)) {
-    if (!findFoodMentions(tokens.slice(start, start + 1)).some(({ value }) => getFood(value).base))
-      continue;
+    const [infix] = findFoodMentions(tokens.slice(start, start + 1));
+    if (!infix || !getFood(infix.value).base || SHAPE_NAMES.has(infix.value)) continue;
     const otherTokens = tokens.toSpliced(start, 1);
     const dish = findFoodMentions(otherTokens).find(
       (mention) =>

@@ -25,7 +25,7 @@ const FLAVOUR_CLAUSES: Record<FlavourFamily, string> = {
   spicy: "its peppery side answers",
   earthy: "its earthy side meets",
   smoky: "its smoky note echoes",
-  mineral: "its stony freshness suits",
+  mineral: "its stony, mineral side suits",
   saline: "its saline edge echoes",
   nutty: "its nutty depth matches",
   buttery: "its round texture mirrors",
@@ -63,7 +63,7 @@ const scoreWeight: PairingRule = (dish, { style }) => {
     const noun = isSeafood(dish) ? "the seafood" : "the food";
     return { points, clause: `it is light enough to let ${noun} speak` };
   }
-  return { points, clause: "it has about the same weight as the dish" };
+  return { points };
 };
 
 const scoreRichness: PairingRule = (dish, { style }) => {
@@ -89,7 +89,10 @@ const scoreTannin: PairingRule = (dish, { style }) => {
   if (isRedMeat(dish) && dish.weight >= 4) {
     return style.tannin >= 3 ? { points: 6, clause: "its tannins soften against the meat" } : null;
   }
-  if (style.tannin <= 2) return { points: 1, clause: "its gentle tannins stay out of the way" };
+  if (style.tannin <= 2) {
+    const clause = `its tannins are too gentle to clash with ${getTasteNoun(dish, "umami")}`;
+    return dish.tastes.umami > 0 ? { points: 1, clause } : { points: 1 };
+  }
   const harshness = (style.tannin - 3) * 2 + dish.tastes.umami * 2 - dish.tastes.richness * 2;
   return harshness > 0 ? { points: -harshness, clause: "its tannins may taste hard here" } : null;
 };
@@ -104,12 +107,12 @@ const scoreHeat: PairingRule = ({ tastes: { heat } }, { style, sweetness }) => {
     .reduce((sum, excess) => sum + excess, 0);
   return harshness === 0
     ? { points: 2, clause: "it has no heavy oak or tannin to fan the chilli" }
-    : { points: -3 * heat * harshness, clause: "the chilli will make it taste hot and bitter" };
+    : { points: -3 * heat * harshness, clause: "the chilli may make it taste hot and bitter" };
 };
 
 const scoreSweetness: PairingRule = (dish, { style, sweetness }) => {
   if (dish.base === "dessert") {
-    return sweetness >= 4 ? { points: 6, clause: "it is sweet enough to keep up" } : null;
+    return sweetness >= 4 ? { points: 6, clause: "it is sweet enough to match the dessert" } : null;
   }
   const { sweetness: dishSweetness, heat, salt } = dish.tastes;
   if (sweetness === 1) {
@@ -131,7 +134,7 @@ const scoreChocolate: PairingRule = ({ traits }, { style }) =>
 
 const scoreSalt: PairingRule = ({ tastes }, { style, sweetness }) =>
   tastes.salt >= 2 && sweetness === 1 && style.acidity >= 4 && style.tannin <= 2
-    ? { points: 2, clause: "the salt brings out its fruit" }
+    ? { points: 2, clause: "its acidity is refreshing against the salt" }
     : null;
 
 /** Three rules reward the same acidity, so only a penalty or else the largest reward counts. */

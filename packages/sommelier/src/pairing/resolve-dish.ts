@@ -2,8 +2,8 @@ import { CLASSIC_WINES, type ClassicWineId } from "../knowledge/dishes/classic-w
 import { FOOD_TRAITS, type FoodTastes } from "../knowledge/dishes/food-traits";
 import type { Food, FoodBase, FoodRole } from "../knowledge/dishes/types";
 import { getStyle } from "../wine/lookup";
-import { FOOD_BASES, isLeanSeafood } from "./food-bases";
-import { getFood, isFoodName } from "./food-lookup";
+import { FOOD_BASES, isSeafood } from "./food-bases";
+import { getFood, isFoodName, SHAPE_NAMES } from "./food-lookup";
 import { takeDistinct } from "./take-distinct";
 import type { Dish } from "./types";
 
@@ -14,7 +14,7 @@ const INFLUENCE_BY_ROLE: Record<FoodRole, number> = {
   dish: 0.5,
   method: 0.4,
   ingredient: 0.3,
-  seasoning: 0.3,
+  seasoning: 0.45,
 };
 const CENTRAL_INFLUENCE = 0.7;
 const LISTED_DISH_DISCOUNT = 0.7;
@@ -22,7 +22,8 @@ const PROTEIN_PRIORITY = FOOD_BASES.beef.priority;
 const CLASSIC_RANK_DECAY = 0.88;
 const MAX_TASTE_LEVEL = 2;
 const MAX_NAME_PART_COUNT = 3;
-const SHAPE_NAMES = new Set(["steak", "ribs", "wings", "cake", "pudding"]);
+/** These stand for a dish only if no other dish or ingredient is named. */
+const CATEGORY_NAMES = new Set(["vegan", "vegetarian", "veggie", "plant based"]);
 const BAKING_BASES = new Set<FoodBase | undefined>([
   "dessert",
   "fruit",
@@ -32,7 +33,7 @@ const BAKING_BASES = new Set<FoodBase | undefined>([
 ]);
 /** These replace the meat of the dish that they precede, as in "lentil bolognese". */
 const MEAT_SUBSTITUTE =
-  /^(veg|plant based|tofu|tempeh|seitan|jackfruit|lentils|paneer|halloumi|chickpeas|cauliflower)/;
+  /^(veg|plant based|tofu|tempeh|seitan|jackfruit|lentils|paneer|halloumi|chickpeas|cauliflower|pumpkin|butternut|squash|spinach|aubergine|eggplant|mushrooms)/;
 /** What these components mean when they are the only food mentioned. */
 const STANDALONE_MEANINGS = new Map([
   ["chili", ["chili con carne"]],
@@ -63,7 +64,12 @@ function isProtein({ base }: Food): boolean {
 /** Returns the food that determines the base: in "prawn korma", the prawns. */
 function findBaseFood(mainFood: Food, compound: readonly string[], foods: readonly Food[]): Food {
   if (mainFood.base === "dessert") return mainFood;
-  const substituteName = compound.find((name) => MEAT_SUBSTITUTE.test(name));
+  const hasMeat = compound
+    .map(getFood)
+    .some((food) => food.role === "ingredient" && isProtein(food));
+  const substituteName = compound.find(
+    (name) => MEAT_SUBSTITUTE.test(name) && (!hasMeat || CATEGORY_NAMES.has(name)),
+  );
   if (substituteName) return getFood(substituteName);
   return [...compound.map(getFood), ...foods].find(isProtein) ?? mainFood;
 }
@@ -79,9 +85,18 @@ function findMainName(compounds: readonly string[][]): string | undefined {
   if (highestPriority === -Infinity) return undefined;
   const mainName = names.find((name) => getNamePriority(name) === highestPriority) ?? "";
   const compound = compounds.find((group) => group.includes(mainName)) ?? [];
-  const nextName = compound[compound.indexOf(mainName) + 1];
-  if (!nextName || getFood(mainName).role === "dish") return mainName;
-  return getNamePriority(nextName) === highestPriority ? nextName : mainName;
+  if (getFood(mainName).role === "dish") return mainName;
+  return compound.findLast((name) => getNamePriority(name) === highestPriority);
+}
+
+/** Drops "vegan" from "vegan friends, lentil pie". It stays in "vegan lasagne". */
+function removeCategoryNames(compounds: readonly string[][]): readonly string[][] {
+  const specificCompounds = compounds
+    .map((names) => (names.length > 1 ? names.filter((name) => name !== "dessert") : names))
+    .filter((names) => !names.every((name) => CATEGORY_NAMES.has(name)));
+  return specificCompounds.flat().some((name) => getFood(name).base)
+    ? specificCompounds
+    : compounds;
 }
 
 /** After a savoury ingredient, as in "swordfish steak" or "potato cake", a name is only a shape. */
@@ -126,7 +141,7 @@ function isRedWine(id: ClassicWineId): boolean {
 function rankClassics(foods: readonly WeightedFood[], baseFood: Food): Dish["classics"] {
   const votes = new Map<ClassicWineId, number>();
   for (const { food, influence } of foods) {
-    const isRedCancelled = food !== baseFood && isLeanSeafood({ base: baseFood.base ?? null });
+    const isRedCancelled = food !== baseFood && isSeafood({ base: baseFood.base ?? null });
     food.classics.forEach((id, rank) => {
       if (isRedCancelled && isRedWine(id)) return;
       votes.set(id, (votes.get(id) ?? 0) + influence * CLASSIC_RANK_DECAY ** rank);
@@ -161,9 +176,14 @@ function formatDishName(compound: readonly string[], mainName: string): string {
   const names = takeDistinct(compound.slice(0, mainIndex + (isContinued ? 2 : 1)), getFood).slice(
     -MAX_NAME_PART_COUNT,
   );
-  const name = names
-    .map((part, index) => (index < names.length - 1 ? formatSingular(part) : part))
-    .join(" ");
+  const modifiers = names.slice(0, -1);
+  const isIngredientList =
+    modifiers.every(
+      (part) =>
+        ["ingredient", "seasoning"].includes(getFood(part).role) && !FOOD_ADJECTIVE.test(part),
+    ) && getFood(modifiers[0] ?? mainName).role === "ingredient";
+  const name =
+    `${modifiers.map(formatSingular).join(isIngredientList ? " and " : " ")} ${names.at(-1)}`.trim();
   return (getFood(mainName).role === "cuisine" && !isContinued) || FOOD_ADJECTIVE.test(name)
     ? `${name} food`
     : name;
@@ -178,9 +198,13 @@ function formatSingular(name: string): string {
  * text. Returns null if there are only seasonings and cooking methods.
  */
 export function resolveDish(foodNames: readonly string[][]): Dish | null {
-  const meaning = STANDALONE_MEANINGS.get(foodNames.flat().join());
+  const meaning = STANDALONE_MEANINGS.get(
+    takeDistinct(foodNames.flat().filter(isFoodName), getFood).join(),
+  );
   if (meaning) return resolveDish([meaning]);
-  const compounds = foodNames.map((names) => removeShapeNames(names.filter(isFoodName)));
+  const compounds = removeCategoryNames(
+    foodNames.map((names) => removeShapeNames(names.filter(isFoodName))),
+  );
   const mainName = findMainName(compounds);
   if (!mainName) return null;
   const mainFood = getFood(mainName);

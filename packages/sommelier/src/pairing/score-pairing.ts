@@ -38,7 +38,7 @@ export function isClassicMatch({ classics }: Dish, { style }: StyledIdentity): b
 }
 
 /** Returns the last word of `clause`, so that two reasons do not both end in "the tomato". */
-function getClauseObject(clause: string): string {
+export function getClauseObject(clause: string): string {
   return clause.slice(clause.lastIndexOf(" "));
 }
 
@@ -60,16 +60,19 @@ export function scorePairing(dish: Dish, wine: StyledIdentity): Pairing {
     (sum, { points }) => sum + (points < 0 ? points * penaltyWeight : points),
     0,
   );
-  const merits = results.flatMap(({ points, clause }) => (points >= 0 && clause ? clause : []));
   const [largestPenalty] = results
     .filter(({ points, clause }) => points < 0 && clause)
     .sort((left, right) => left.points - right.points);
+  const drawback = largestPenalty?.clause ?? null;
+  const merits = results
+    .flatMap(({ points, clause }) => (points >= 0 && clause ? clause : []))
+    .filter((clause) => !drawback || getClauseObject(clause) !== getClauseObject(drawback));
   const score = NEUTRAL_SCORE + RULE_WEIGHT * rulePoints + CLASSIC_POINTS * classicStrength;
 
   return {
     score: Math.min(100, Math.max(1, score)),
     reasons: takeDistinct(merits, getClauseObject),
-    drawback: largestPenalty?.clause ?? null,
+    drawback,
     isClassic,
   };
 }

@@ -1,5 +1,7 @@
 import { createLazyGetter } from "@corkwell/domain/memoize";
 import { DISHES } from "../knowledge/dishes";
+import { CHEESES } from "../knowledge/dishes/components/cheeses";
+import { isSeafood } from "./food-bases";
 import { isFromWineRegion } from "./pairing-rules";
 import { resolveDish } from "./resolve-dish";
 import { isClassicMatch, MIN_SUITABLE_SCORE, scorePairing } from "./score-pairing";
@@ -86,19 +88,32 @@ export const FAMILIAR_FOOD_NAMES = [
   "sticky toffee pudding",
 ];
 
+function resolveDishes(names: readonly string[]): Dish[] {
+  return [...new Set(names)].flatMap((name) => resolveDish([[name]]) ?? []);
+}
+
 const getCandidateDishes = createLazyGetter(() =>
-  [...FAMILIAR_FOOD_NAMES, ...DISHES.map(({ names }) => names[0])].flatMap(
-    (name) => resolveDish([[name]]) ?? [],
-  ),
+  resolveDishes([...FAMILIAR_FOOD_NAMES, ...DISHES.map(({ names }) => names[0])]),
 );
+const getCheeses = createLazyGetter(() =>
+  resolveDishes(CHEESES.map(({ names }) => names[0]).filter((name) => name !== "cheese")),
+);
+
+const DISH_GETTERS_BY_CATEGORY = {
+  cheese: getCheeses,
+  dessert: () => getCandidateDishes().filter(({ base }) => base === "dessert"),
+  seafood: () => getCandidateDishes().filter(isSeafood),
+};
+
+export type FoodCategory = keyof typeof DISH_GETTERS_BY_CATEGORY;
 
 function isFamiliar({ name }: Dish): boolean {
   return FAMILIAR_FOOD_NAMES.includes(name);
 }
 
-/** Returns the names of up to `count` foods that suit `wine`, each of a different kind. */
-export function suggestDishes(wine: StyledIdentity, count = 4): string[] {
-  const rankedDishes = getCandidateDishes()
+/** Returns the suitable `dishes` for `wine`, best first. */
+function rankDishes(wine: StyledIdentity, dishes: readonly Dish[]): Dish[] {
+  return dishes
     .filter((dish) => isFamiliar(dish) || isClassicMatch(dish, wine))
     .map((dish) => ({
       dish,
@@ -107,10 +122,28 @@ export function suggestDishes(wine: StyledIdentity, count = 4): string[] {
         (isFamiliar(dish) || isFromWineRegion(dish, wine) ? 0 : UNFAMILIAR_PENALTY),
     }))
     .filter(({ score }) => score >= MIN_SUITABLE_SCORE)
-    .sort((left, right) => right.score - left.score);
+    .sort((left, right) => right.score - left.score)
+    .map(({ dish }) => dish);
+}
+
+/** Returns the names of up to `count` foods that suit `wine`, each of a different kind. */
+export function suggestDishes(wine: StyledIdentity, count: number): string[] {
   return takeDistinct(
-    rankedDishes,
-    ({ dish }) => (dish.base === "dessert" ? dish.traits[0] : dish.base),
+    rankDishes(wine, getCandidateDishes()),
+    ({ base, traits }) => (base === "dessert" ? traits[0] : base),
     count,
-  ).map(({ dish }) => dish.name);
+  ).map(({ name }) => name);
+}
+
+/** Returns the names of up to `count` foods of `category` that suit `wine`. */
+export function suggestDishesInCategory(
+  wine: StyledIdentity,
+  category: FoodCategory,
+  count: number,
+): string[] {
+  const dishes = rankDishes(wine, DISH_GETTERS_BY_CATEGORY[category]());
+  const classicDishes = dishes.filter((dish) => isClassicMatch(dish, wine));
+  return (classicDishes.length > 0 ? classicDishes : dishes)
+    .slice(0, count)
+    .map(({ name }) => name);
 }

@@ -33,7 +33,7 @@ export function describeStock(topic: WineTopic, context: ChatContext): string {
   const total = `You have ${formatBottleCount(stock)} of ${topic.label}`;
   const locations = stock.slice(0, MAX_LOCATION_COUNT).flatMap((wine) => {
     const location = formatLocation(wine, context);
-    return location ? `${stock.length > 1 ? `${wine.bottle.quantity} ` : ""}in ${location}` : [];
+    return location ? `${stock.length > 1 ? `${wine.bottle.quantity} ` : ""}${location}` : [];
   });
   if (locations.length === 0) return `${total}, with no place recorded.`;
   return `${total}${stock.length > 1 ? ":" : ","} ${locations.join("; ")}.`;

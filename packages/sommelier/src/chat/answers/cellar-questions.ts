@@ -4,19 +4,18 @@ import { createPattern } from "../parsing/patterns";
 import type { CellarWine, Paragraph, Reply, Turn } from "../types";
 import { formatWishes, matchesFilter } from "../wine-criteria";
 import { getListingChanges, resolveReference } from "../wine-topics";
-import { escapeMarkdown, formatList, formatPlaceName } from "../wording";
+import { escapeMarkdown, formatList, formatPlace } from "../wording";
 import { findStock } from "./bottle-descriptions";
 import { CELLAR_REPORTS, type CellarScope } from "./cellar-reports";
 
 const OWN_CELLAR_PATTERN = createPattern(
   "(my|our|the) (cellar|collection|stash)|my|our|mine|in stock|in total|left$|(i|we) (still )?(have|own|got|spent|rated?)(?! to)",
-  "(what|which)( \\w+){0,2} (should|do|must) (i|we)|(what|which)( \\w+){0,2} (needs?|to (drink|open))|^anything|^any|how many are",
+  "(what|which)( \\w+){0,2} (should|do|must) (i|we)|(what|which)( \\w+){0,2} (needs?|to (drink|open))|^anything|^(got )?any|how many are",
   "(what|which)( bottles| ones| WINE)? (is|are)(?= (ready|too|past|not))",
 );
 const LABEL_SEARCH_PATTERN = createPattern(
-  "(have|got|own) (any|anything)|how many( \\w+){1,5} (do|have) (i|we) (have|got)$",
+  "(have|got|own) (any|anything)|^anything from \\d{4}|how many( \\w+){1,5} (do|have) (i|we) (have|got)$",
 );
-const NARROWING_PATTERN = /^(and|what about|how about) (the |my )?WINE$/;
 const ANAPHOR_PATTERN = /\b(either|both|any|those|them|it)$/;
 const SUGGESTIONS = [
   "What should I drink soon?",
@@ -58,16 +57,14 @@ function findDiscussedScope({ message, state, context }: Turn): CellarScope | nu
 
 /** Answers questions about the cellar as a whole, or about a colour, origin, place or label in it. */
 export function answerCellarQuestion(turn: Turn): Reply | null {
-  const { message, state, context } = turn;
+  const { message, context } = turn;
   const { template } = message;
   if (message.foodNames.length > 0 || message.occasionId || message.budget) return null;
-  const isNarrowing = state.cellarQuestion !== null && NARROWING_PATTERN.test(template);
-  const question = isNarrowing ? (state.cellarQuestion ?? "") : template;
-  const reports = CELLAR_REPORTS.filter(({ pattern }) => pattern.test(question));
+  const reports = CELLAR_REPORTS.filter(({ pattern }) => pattern.test(template));
   const [report] = reports;
   if (!report) return null;
   const place = findPlace(turn);
-  if (!isNarrowing && !place && !OWN_CELLAR_PATTERN.test(template)) return null;
+  if (!place && !OWN_CELLAR_PATTERN.test(template)) return null;
 
   const labelWords = findUnexplainedWords(message, [
     OWN_CELLAR_PATTERN,
@@ -83,7 +80,7 @@ export function answerCellarQuestion(turn: Turn): Reply | null {
   const qualifier = [
     message.wishes.length > 0 ? ` of ${formatWishes(message.wishes)}` : "",
     labelWords.length > 0 ? ` matching “${labelWords.join(" ")}”` : "",
-    place ? ` in ${escapeMarkdown(formatPlaceName(place.name))}` : "",
+    place ? ` ${escapeMarkdown(formatPlace(place.name))}` : "",
   ].join("");
   const scope = findDiscussedScope(turn) ?? {
     wines: context.cellar.filter(isInScope),
@@ -103,7 +100,7 @@ export function answerCellarQuestion(turn: Turn): Reply | null {
     ),
     stateChanges: {
       ...(paragraph.bottles && getListingChanges([paragraph])),
-      cellarQuestion: question,
+      previousQuestion: message.text,
     },
   };
 }

@@ -22,7 +22,7 @@ const MAX_LISTED_COUNT = 5;
 /** The part of the cellar that a question is about. */
 export interface CellarScope {
   wines: readonly CellarWine[];
-  /** Follows "bottles", as in " of red wine in Basement". Empty for the whole cellar. */
+  /** Follows "bottles", as in " of red wine in the basement". Empty for the whole cellar. */
   qualifier: string;
   context: ChatContext;
 }
@@ -146,9 +146,10 @@ function reportValue({ wines, qualifier }: CellarScope): Paragraph {
 function reportStock({ wines, qualifier, context }: CellarScope): Paragraph {
   const heading = `You have **${formatBottleCount(wines)}**${qualifier}`;
   if (qualifier) {
-    return listWines(heading, wines, (wine) =>
-      [formatBottleCount([wine]), formatLocation(wine, context)].filter(Boolean).join(" in "),
-    );
+    return listWines(heading, wines, (wine) => {
+      const location = formatLocation(wine, context);
+      return formatBottleCount([wine]) + (qualifier.endsWith(location) ? "" : ` ${location}`);
+    });
   }
   const colourCounts = [
     ...groupItems(
@@ -231,7 +232,7 @@ export const CELLAR_REPORTS: readonly CellarReport[] = [
   { pattern: createPattern("worth|(total )?value|spent"), createParagraph: reportValue },
   {
     pattern: createPattern(
-      "how (many|much)|count|do (i|we) (still )?(have|own)|(have (i|we) )?got|show|list|what is in|where (is|are)|summar\\w+|overview|any( \\w+)? left",
+      "how (many|much)|count|do (i|we) (still )?(have|own)|(have (i|we) )?got|show|list|what is in|where (is|are)|summar\\w+|overview|any( \\w+)? left|anything(?= from)",
     ),
     createParagraph: reportStock,
   },

@@ -1,10 +1,11 @@
 import { hasStyle, type StyledIdentity } from "../../pairing/types";
 import { isWithinRegion } from "../../wine/lookup";
+import { parseMessage } from "../parsing/parse-message";
 import { createPattern } from "../parsing/patterns";
 import type { Reply, Turn } from "../types";
 import { createTopicCards, type WineTopic } from "../wine-topics";
 import { escapeMarkdown, formatList, joinSentences } from "../wording";
-import { findFocusedTopic, findTopics, PRONOUN_PATTERN } from "./find-topics";
+import { findFocusedTopic, findTopics, PRONOUN_PATTERN, type TopicSearch } from "./find-topics";
 import {
   describeGrapes,
   describeOrigin,
@@ -98,10 +99,26 @@ function describeProfile(topic: WineTopic): string {
   );
 }
 
+/** Searches each side of "the Talbot or the Morgon" alone, because either may name a label. */
+function findComparedTopics(turn: Turn): TopicSearch {
+  const search = findTopics(turn, [COMPARISON_PATTERN]);
+  const sides = turn.message.text.split(/ (?:or|vs|versus|and) /);
+  if (search.unexplainedWords.length === 0 || sides.length !== 2) return search;
+  const searches = sides.map((text) =>
+    findTopics({ ...turn, message: parseMessage(text, turn.context.currency) }, [
+      COMPARISON_PATTERN,
+    ]),
+  );
+  return {
+    candidateLists: searches.flatMap(({ candidateLists }) => candidateLists),
+    unexplainedWords: searches.flatMap(({ unexplainedWords }) => unexplainedWords),
+  };
+}
+
 export function answerComparison(turn: Turn): Reply | null {
   const { template, foodNames, exclusions } = turn.message;
   if (!COMPARISON_PATTERN.test(template) || foodNames.length + exclusions.length > 0) return null;
-  const { candidateLists, unexplainedWords } = findTopics(turn, [COMPARISON_PATTERN]);
+  const { candidateLists, unexplainedWords } = findComparedTopics(turn);
   const topics = candidateLists.map(([topic]) => topic);
   if (topics.length === 1 && PRONOUN_PATTERN.test(template)) topics.unshift(findFocusedTopic(turn));
   const [first, second] = topics;

@@ -178,3 +178,11 @@ export function findTopics(turn: Turn, questionPatterns: readonly RegExp[]): Top
     findFocusedTopic(turn);
   return { candidateLists: focusedTopic ? [[focusedTopic]] : candidateLists, unexplainedWords };
 }
+
+/** Returns the wine that the message is about, if `patterns` account for all its other words. */
+export function findOnlyTopic(turn: Turn, patterns: readonly RegExp[]): WineTopic | undefined {
+  const { candidateLists, unexplainedWords } = findTopics(turn, patterns);
+  return candidateLists.length === 1 && unexplainedWords.length === 0
+    ? candidateLists[0]?.[0]
+    : undefined;
+}

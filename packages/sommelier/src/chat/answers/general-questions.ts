@@ -1,4 +1,5 @@
-import type { GeneralAnswer } from "../../questions/answer-general-question";
+import { answerGeneralQuestion, type GeneralAnswer } from "../../questions/answer-general-question";
+import { isDependentQuestion } from "../parsing/follow-ups";
 import { getNamingPhrases } from "../parsing/parse-message";
 import type { Reply, Turn } from "../types";
 import { createSubjectTopic } from "../wine-topics";
@@ -26,11 +27,39 @@ function createUnknownReply({ message, state, context }: Turn, nearTopics: strin
           OVERVIEW_ASPECT.describe(topic, context) ?? "",
         ]
       : ["I don't know the answer to that, and I would rather not guess. I can help with these:"];
-  return { kind: "unknown", paragraphs: texts.map((text) => ({ text })), suggestions: nearTopics };
+  return {
+    kind: "unknown",
+    paragraphs: texts.map((text) => ({ text })),
+    suggestions: nearTopics,
+    stateChanges: topic && { focusedWine: topic.reference },
+  };
 }
 
 export function createGeneralReply(turn: Turn, answer: GeneralAnswer): Reply {
-  return answer.kind === "answer"
-    ? { kind: "answer", paragraphs: [{ text: answer.text }], suggestions: [] }
-    : createUnknownReply(turn, answer.nearTopics);
+  if (answer.kind === "unknown") return createUnknownReply(turn, answer.nearTopics);
+  return {
+    kind: "answer",
+    paragraphs: [{ text: answer.text }],
+    suggestions: [],
+    stateChanges: { previousQuestion: turn.message.text, generalTopic: answer.topic },
+  };
+}
+
+/** Answers "for how long?" together with the general question that came before it. */
+export function answerDependentQuestion({ message, state }: Turn): Reply | null {
+  const { previousQuestion, generalTopic } = state;
+  if (!generalTopic || !isDependentQuestion(message)) return null;
+  const answer = answerGeneralQuestion(`${previousQuestion}, ${message.text}`);
+  if (answer.kind === "unknown") return null;
+  const isRepeat = answer.topic === generalTopic;
+  return {
+    // A repeated answer costs no turn.
+    kind: isRepeat ? "clarification" : "answer",
+    paragraphs: [
+      ...(isRepeat ? [{ text: "This is all I have on that:" }] : []),
+      { text: answer.text },
+    ],
+    suggestions: [],
+    stateChanges: { previousQuestion, generalTopic: answer.topic },
+  };
 }

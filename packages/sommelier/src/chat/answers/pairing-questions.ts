@@ -1,5 +1,7 @@
+import { isDeepStrictEqual } from "node:util";
 import { resolveDish } from "../../pairing/resolve-dish";
 import { MIN_SUITABLE_SCORE, scorePairing } from "../../pairing/score-pairing";
+import { suggestDishesInCategory, type FoodCategory } from "../../pairing/suggest-dishes";
 import { hasStyle, type Dish, type Pairing } from "../../pairing/types";
 import { createPattern } from "../parsing/patterns";
 import {
@@ -11,8 +13,8 @@ import { buildRequest } from "../recommendations/request";
 import { resolveRequest } from "../recommendations/score-request";
 import type { Reply, Turn } from "../types";
 import { createTopicCards, type WineTopic } from "../wine-topics";
-import { describeRating, describeWindowCaveat, joinSentences } from "../wording";
-import { findTopics } from "./find-topics";
+import { describeRating, describeWindowCaveat, formatList, joinSentences } from "../wording";
+import { findOnlyTopic } from "./find-topics";
 import { describeTaste } from "./wine-descriptions";
 
 const MIN_GOOD_SCORE = 68;
@@ -24,8 +26,20 @@ const PAIRING_CHECK_PATTERN = createPattern(
   "(?<=^|, |and |but )(does|do|would|will|is|are|can|could|should)(?= .* with )",
 );
 const PAIRING_VERB_PATTERN = createPattern(
-  "go|work|pair|match|good|ok|okay|fine|alright|drink|serve|open|have",
+  "go|goes|works?|pairs?|match|matches|good|ok|okay|fine|alright|drink|serve|open|have",
 );
+
+const CATEGORY_QUESTION_PATTERN = createPattern(
+  "^(what|which) ((kind|sort|type) of )?FOOD(?=( \\w+){0,5} with)",
+);
+const CATEGORIES_BY_FOOD_NAME = new Map<string, FoodCategory>([
+  ["cheese", "cheese"],
+  ["dessert", "dessert"],
+  ["pudding", "dessert"],
+  ["fish", "seafood"],
+  ["seafood", "seafood"],
+]);
+const CATEGORY_DISH_COUNT = 4;
 
 function describeVerdict({ label }: WineTopic, dish: Dish, pairing: Pairing): string {
   if (pairing.score < MIN_SUITABLE_SCORE) {
@@ -54,23 +68,31 @@ export function explainRecommendation(turn: Turn): Reply | null {
     criteria.some(({ kind }) => kind === "trait"),
   );
   if (!state.request || hasTrait || !REASON_PATTERN.test(message.template)) return null;
-  const { candidateLists, unexplainedWords } = findTopics(turn, [REASON_PATTERN]);
-  const topic = candidateLists[0]?.[0];
-  if (!topic || !hasStyle(topic.identity) || unexplainedWords.length > 0) return null;
+  const topic = findOnlyTopic(turn, [REASON_PATTERN]);
+  if (!topic || !hasStyle(topic.identity)) return null;
 
   const { identity, cellarWine } = topic;
-  const { dish, occasion, formality } = resolveRequest(state.request);
+  const { courses, foodNames } = state.request;
+  // A menu lists one wine for each course, in the order of the courses.
+  const courseIndex = state.listedWines.findIndex((reference) =>
+    isDeepStrictEqual(reference, topic.reference),
+  );
+  const { dish, occasion, formality } = resolveRequest({
+    ...state.request,
+    foodNames: courses[courseIndex] ?? foodNames,
+  });
   const text = joinSentences(
     dish ? describeVerdict(topic, dish, scorePairing(dish, identity)) : describeTaste(topic),
     !dish &&
       occasion?.styles.includes(identity.style.quizStyle) &&
       `That style suits ${occasion.label}.`,
-    context.scoreTaste(identity) >= MIN_FAVOURITE_TASTE_SCORE && "It is also close to your taste.",
+    context.scoreTaste(identity, topic.wineKey) >= MIN_FAVOURITE_TASTE_SCORE &&
+      "It is also close to your taste.",
     cellarWine && describeRating(cellarWine, context),
     cellarWine && describeWindowCaveat(cellarWine, context),
     cellarWine &&
       formality === "casual" &&
-      "I left your prized and too-young bottles for another day.",
+      "For an everyday meal I leave prized and too-young bottles aside.",
   );
   return {
     kind: "answer",
@@ -92,9 +114,8 @@ export function checkPairing(turn: Turn): Reply | null {
   if (/\b(anything|something|what|which)\b/.test(message.text)) return null;
   const dish = resolveDish(message.foodNames);
   if (!dish) return null;
-  const { candidateLists, unexplainedWords } = findTopics(turn, [PAIRING_VERB_PATTERN]);
-  const topic = candidateLists.length === 1 ? candidateLists[0]?.[0] : undefined;
-  if (!topic || !hasStyle(topic.identity) || unexplainedWords.length > 0) return null;
+  const topic = findOnlyTopic(turn, [PAIRING_VERB_PATTERN]);
+  if (!topic || !hasStyle(topic.identity)) return null;
   return {
     kind: "answer",
     paragraphs: [
@@ -108,5 +129,25 @@ export function checkPairing(turn: Turn): Reply | null {
       focusedWine: topic.reference,
       request: { ...buildRequest(message, state, context), wishes: [] },
     },
+  };
+}
+
+/** Answers "what cheese goes with Sauternes?". */
+export function suggestFoodInCategory(turn: Turn): Reply | null {
+  const { template, foodNames } = turn.message;
+  const category = CATEGORIES_BY_FOOD_NAME.get(foodNames.join());
+  if (!category || !CATEGORY_QUESTION_PATTERN.test(template)) return null;
+  const topic = findOnlyTopic(turn, [CATEGORY_QUESTION_PATTERN, PAIRING_VERB_PATTERN]);
+  if (!topic || !hasStyle(topic.identity)) return null;
+  const names = suggestDishesInCategory(topic.identity, category, CATEGORY_DISH_COUNT);
+  const text =
+    names.length > 0
+      ? `Try ${topic.label} with ${formatList(names, "or")}.`
+      : `I would not serve ${category} with ${topic.label}.`;
+  return {
+    kind: "answer",
+    paragraphs: [{ text, ...createTopicCards([topic]) }],
+    suggestions: ["What food goes with it?", "How do I serve it?"],
+    stateChanges: { focusedWine: topic.reference },
   };
 }

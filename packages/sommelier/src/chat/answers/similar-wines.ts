@@ -2,6 +2,7 @@ import { takeDistinct } from "../../pairing/take-distinct";
 import { hasStyle } from "../../pairing/types";
 import { hasSameGrape, measureWineDistance } from "../../pairing/wine-distance";
 import { CATALOG_ENTRIES } from "../catalog-entries";
+import { estimatePriceEur } from "../cellar-wine";
 import { formatPurchase } from "../recommendations/recommendation-wording";
 import { CHEAPER_PATTERN, INEXPENSIVE_PATTERN } from "../recommendations/request";
 import type { CellarWine, Paragraph, Turn } from "../types";
@@ -27,7 +28,7 @@ function isSameCuvee({ wineKey, identity }: Candidate, topic: WineTopic): boolea
 export function describeSimilarWines(topic: WineTopic, { message, context }: Turn): Paragraph[] {
   const { identity, reference, label } = topic;
   if (!hasStyle(identity)) return [];
-  const priceEur = topic.priceEur ?? identity.style.priceBandEur[0];
+  const priceEur = topic.priceEur ?? estimatePriceEur(identity);
   const rankCandidates = <Wine extends Candidate>(
     wines: readonly Wine[],
   ): { wine: Wine; distance: number }[] =>

@@ -102,7 +102,7 @@ export const WINE_ASPECTS: readonly WineAspect[] = [
   },
   {
     pattern: createPattern(
-      "ready( to (drink|open))?( yet)?|drinking window|peak|mature|too (young|old|early|late)|past its( \\w+)?|over the hill",
+      "ready( to (drink|open))?( yet)?|drinking window|peak|mature|too (young|old|early|late)|past (it|its \\w+)|over the hill|^(until )?when( then)?$",
       "still (good|ok|okay|drinkable)|(how long|when)(?= .*(keep|age|cellar|hold|wait|drink))|(?<!where .*)keep(ing)?( or drink)?|drink or|age|ageing|aging|wait|hold",
       "(?<=when .*)drink|(drink|open)(?= .*(now|yet)$)|lay (it )?down",
     ),

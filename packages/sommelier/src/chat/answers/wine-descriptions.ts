@@ -43,7 +43,7 @@ const ACIDITY_WORDS: Record<Level, string> = {
 const TANNIN_WORDS: Record<Level, string> = {
   1: "barely any",
   2: "gentle",
-  3: "moderate",
+  3: "medium",
   4: "firm",
   5: "powerful",
 };
@@ -158,7 +158,7 @@ export function describeOrigin({ label, identity, grape, region }: WineTopic): s
   }
   const path = identity.region ? getRegionPath(identity.region).slice(region ? 1 : 0) : [];
   const names = [
-    ...path.map(({ name }) => name),
+    ...path.filter((_, index) => index === 0 || index === path.length - 1).map(({ name }) => name),
     ...(identity.country ? [formatCountry(identity.country)] : []),
   ];
   return names.length > 0

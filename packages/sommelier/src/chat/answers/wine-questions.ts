@@ -50,7 +50,7 @@ function answerAspects(
       },
     ],
     suggestions: [...otherQuestions.slice(0, SUGGESTION_COUNT - 1), SIMILAR_QUESTION],
-    stateChanges: { focusedWine: topic.reference },
+    stateChanges: { focusedWine: topic.reference, previousQuestion: aspects[0]?.question ?? null },
   };
 }
 

@@ -12,21 +12,19 @@ interface Span {
 export type ClauseMention = Span &
   ({ type: "food"; name: string } | { type: "wine"; criterion: WineCriterion });
 
-const NEGATION_AT_END = new RegExp(
-  `${
-    createPattern(
-      "no|(?<!why )not|non|never|nothing|without|neither|except|avoid\\w*|skip|minus|less|too|hates?|dislikes?|loathes?",
-      "(anything|everything) but|instead of|(other|rather) than|apart from|allergic|(bored|sick|tired) of|gone off",
-    ).source
-  }$`,
+export const NEGATION_PATTERN = createPattern(
+  "no|(?<!why )not|non|never|nothing|without|neither|except|avoid\\w*|skip|minus|less|too|hates?|dislikes?|loathes?",
+  "(anything|everything) but|instead of|(other|rather) than|apart from|allergic|(bored|sick|tired) of|gone off",
 );
+const NEGATION_AT_END = new RegExp(`${NEGATION_PATTERN.source}$`);
 /** Words that may stand between a negation and what it negates: "does not really like". */
 const NEGATION_SCOPE_WORDS = createWordSet(
   "or nor and a an any the very so that really much more overly anything something wine wines",
   "like want fancy drink do eat having have stand keen on into fan of to in mood for huge",
 );
 const WINE_NOUNS = createWordSet("wine wines bottle bottles one ones");
-const INDEFINITE_PRONOUNS = createWordSet("something anything nothing");
+/** After these words a nationality describes the wine: "something French", "no Italian". */
+const QUANTIFIERS = createWordSet("something anything nothing any no not");
 const RECIPE_NOUNS = createWordSet(
   "sauce jus reduction glaze dressing marinade gravy vinegar braised poached",
 );
@@ -71,9 +69,11 @@ function findFoods(tokens: readonly string[], wines: readonly Span[]): ClauseMen
         wine.start === index &&
         !foods.some(({ start }) => start === wine.start || start === wine.end),
     );
+  const isFoodNounAt = (index: number): boolean =>
+    tokens[index] === "food" || foods.some(({ start }) => start === index);
   const isWineAdjective = ({ start, end, value }: Mention<string>): boolean => {
     const { base, role } = getFood(value);
-    if (role === "cuisine" && INDEFINITE_PRONOUNS.has(tokens[start - 1] ?? "")) {
+    if (role === "cuisine" && QUANTIFIERS.has(tokens[start - 1] ?? "") && !isFoodNounAt(end)) {
       return wines.some((wine) => wine.start === start);
     }
     return base === undefined && isWineNounAt(end);

@@ -30,6 +30,49 @@ const COUNTED_NUMBER_WORD = new RegExp(
   "g",
 );
 
+const SHORTHAND_WORDS = new Map(
+  Object.entries({
+    abt: "about",
+    tho: "though",
+    shld: "should",
+    shud: "should",
+    cld: "could",
+    wld: "would",
+    smth: "something",
+    sth: "something",
+    smthg: "something",
+    summat: "something",
+    "2nite": "tonight",
+    "2night": "tonight",
+    tonite: "tonight",
+    plz: "please",
+    u: "you",
+    ur: "your",
+    wiv: "with",
+    wiht: "with",
+    wtih: "with",
+    wth: "with",
+    wit: "with",
+    wich: "which",
+    wanna: "want to",
+    gonna: "going to",
+    gimme: "give me",
+    dunno: "do not know",
+    idk: "do not know",
+    gf: "girlfriend",
+    bf: "boyfriend",
+    hubby: "husband",
+    inlaws: "in laws",
+    choc: "chocolate",
+    pud: "pudding",
+    rec: "recommendation",
+    recs: "recommendations",
+    zin: "zinfandel",
+    lam: "lamb",
+    champers: "champagne",
+  }),
+);
+
 const ABBREVIATIONS: readonly [RegExp, string][] = [
   [/[’‘`]/g, "'"],
   [/\b(?:can'?t|cannot)\b/g, "can not"],
@@ -46,12 +89,14 @@ const ABBREVIATIONS: readonly [RegExp, string][] = [
   [/ w[/ ]/g, " with "],
   [/ (?:'?n'?|\+) |&/g, " and "],
   [/^w[ao]t(?= )|\bwa?ht\b/g, "what"],
-  [/\b(?:wiht|wtih|wth|wit)\b/g, "with"],
-  [/\bwich\b/g, "which"],
+  [/\bid(?= (?:rather|like|prefer|love)\b)/g, "i would"],
+  [/\bill(?= (?:go|take|have|open|try|do)\b)/g, "i will"],
+  [/\bnot too (?:sweet\W+(?:\w+ )?not too dry|dry(?:\W+(?:\w+ )?not too sweet)?)\b/g, "off-dry"],
+  [/(?<=\b(?:for|with) )stake\b/g, "steak"],
+  [/(?<=\b(?:for|with) )muscles\b/g, "mussels"],
   [/(?<=\b(?:for|with) )desert\b|\bdesert(?= wine)/g, "dessert"],
   [/\b(?:cab|cabernet) sa[u]?v\b|\bcab\b(?! franc)/g, "cabernet sauvignon"],
   [/\bsau?v blanc\b/g, "sauvignon blanc"],
-  [/\bzin\b/g, "zinfandel"],
   [/\bpinot\b(?![ -](?:n|g|b|meunier)\w+)/g, "pinot noir"],
   [/\b(?:a )?tenner\b/g, "10 max"],
 ];
@@ -61,7 +106,9 @@ export function expandAbbreviations(text: string): string {
   return ABBREVIATIONS.reduce(
     (expandedText, [pattern, replacement]) => expandedText.replace(pattern, replacement),
     text.toLowerCase().replace(/[^\S\n]+/g, " "),
-  ).replace(COUNTED_NUMBER_WORD, (word) => String(NUMBER_WORDS[word]));
+  )
+    .replace(/[\p{L}\d]+/gu, (word) => SHORTHAND_WORDS.get(word) ?? word)
+    .replace(COUNTED_NUMBER_WORD, (word) => String(NUMBER_WORDS[word]));
 }
 
 /** Returns the normalized, spelling-corrected tokens of each clause of `text`. */

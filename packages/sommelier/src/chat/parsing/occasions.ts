@@ -43,8 +43,8 @@ const OCCASION_DEFINITIONS = {
   },
   special: {
     pattern: createPattern(
-      "(?<!nothing |not |no )special( occasion)?|impress\\w*|splurge|splash out|go big|treat (myself|ourselves)",
-      "(money|price|cost) (is )?no object|no budget|push the boat out",
+      "(?<!nothing |not |no |[^i]s )special( occasion)?|impress\\w*|splurge|splash out|go big|treat (myself|ourselves)",
+      "(money|price|cost) (is )?no object|no budget|push the boat out|not( \\w+){0,2} look cheap",
     ),
     label: "a special evening",
     formality: "special",
@@ -104,7 +104,7 @@ const OCCASION_DEFINITIONS = {
   },
   afterDinner: {
     pattern: createPattern("after dinner|nightcap|digestif"),
-    label: "after dinner",
+    label: "a nightcap",
     formality: "neutral",
     styles: ["fortified", "sweet"],
   },
@@ -119,7 +119,7 @@ const OCCASION_DEFINITIONS = {
   },
   coldEvening: {
     pattern: createPattern(
-      "(cold|rainy|snowy|cosy|cozy) (day|evening|night|weather)|winter|by the fire",
+      "(cold|rainy|snowy|cosy|cozy) (day|evening|night|weather)|winter|by the fire|co[sz]y|(freezing|cold|chilly) out(side)?",
     ),
     label: "a cold evening",
     formality: "neutral",

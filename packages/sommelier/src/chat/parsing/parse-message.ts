@@ -1,6 +1,8 @@
+import { getFood } from "../../pairing/food-lookup";
 import type { Budget, WineCriterion, WineFilter } from "../types";
 import { extractBudget } from "./budget";
-import { findClauseMentions, isNegated } from "./clause-mentions";
+import { findClauseMentions, isNegated, type ClauseMention } from "./clause-mentions";
+import { splitCourses } from "./courses";
 import { expandAbbreviations, tokenizeClauses } from "./message-tokens";
 import {
   findGuestCount,
@@ -26,6 +28,8 @@ export interface ParsedMessage extends WineFilter {
   /** `text` with each food replaced by FOOD and each wine name or colour by WINE. */
   template: string;
   foodNames: string[][];
+  /** `foodNames` by course. Empty unless the message describes several dishes. */
+  courses: string[][][];
   winePhrases: WinePhrase[];
   budget: Budget | null;
   occasionId: OccasionId | null;
@@ -36,6 +40,25 @@ interface ParsedClause {
   template: string;
   foodNames: string[][];
   winePhrases: WinePhrase[];
+}
+
+/** True for "sausage" in "chicken and sausage gumbo", where both ingredients belong to the dish. */
+function isSecondIngredient(
+  tokens: readonly string[],
+  mentions: readonly ClauseMention[],
+  index: number,
+): boolean {
+  const [first, second, dish] = [mentions[index - 1], mentions[index], mentions[index + 1]];
+  return (
+    first?.type === "food" &&
+    second?.type === "food" &&
+    dish?.type === "food" &&
+    tokens.slice(first.end, second.start).join() === "and" &&
+    second.end === dish.start &&
+    getFood(first.name).role === "ingredient" &&
+    ["ingredient", "seasoning"].includes(getFood(second.name).role) &&
+    ["dish", "method"].includes(getFood(dish.name).role)
+  );
 }
 
 function parseClause(tokens: readonly string[]): ParsedClause {
@@ -51,7 +74,7 @@ function parseClause(tokens: readonly string[]): ParsedClause {
     if (type === "food") {
       templateTokens.fill("FOOD", start, end);
       if (isMentionNegated) continue;
-      if (!isContinuation) foodNames.push([]);
+      if (!isContinuation && !isSecondIngredient(tokens, mentions, index)) foodNames.push([]);
       foodNames.at(-1)?.push(mention.name);
       continue;
     }
@@ -91,6 +114,12 @@ function groupWishes(phrases: readonly WinePhrase[]): WineCriterion[][] {
   return groups;
 }
 
+function findFoodNames(normalizedText: string): string[][] {
+  return normalizedText
+    .split(",")
+    .flatMap((clause) => parseClause(clause.trim().split(" ")).foodNames);
+}
+
 export function parseMessage(rawText: string, userCurrency: string): ParsedMessage {
   const { budget, remainingText } = extractBudget(expandAbbreviations(rawText), userCurrency);
   const clauseTokens = tokenizeClauses(remainingText);
@@ -102,6 +131,7 @@ export function parseMessage(rawText: string, userCurrency: string): ParsedMessa
     text,
     template: clauses.map(({ template }) => template).join(" , "),
     foodNames: clauses.flatMap((clause) => clause.foodNames),
+    courses: splitCourses(text, findFoodNames),
     winePhrases,
     wishes: groupWishes(winePhrases.filter((phrase) => !phrase.isNegated)),
     exclusions: winePhrases.filter((phrase) => phrase.isNegated).map(({ criteria }) => criteria),

@@ -20,5 +20,6 @@ export const FILLER_WORDS = createWordSet(
   "good great nice lovely decent best right ideal perfect usually typically generally exactly",
   "like want need fancy think know tell let say wondering going something anything kind sort type",
   "even ever anyway huh honestly basically roughly mostly normally curious remind quick question",
+  "yo mate dude though btw tbh haha omg ugh thing stuff",
   "not no nah instead rather either both only all up out",
 );

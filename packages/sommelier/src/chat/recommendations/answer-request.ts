@@ -1,21 +1,41 @@
 import { resolveDish } from "../../pairing/resolve-dish";
+import { findStock } from "../answers/bottle-descriptions";
 import type { ParsedMessage } from "../parsing/parse-message";
 import { createPattern } from "../parsing/patterns";
-import type { Reply, Turn } from "../types";
+import type { RecommendationRequest, Reply, Turn } from "../types";
+import { resolveReference } from "../wine-topics";
+import { recommendMenu } from "./recommend-menu";
 import { recommendWines } from "./recommend-wines";
 import { buildRequest } from "./request";
 
 const DISH_INTRODUCTION = createPattern(
   "with(?! (it|that|this|those|friends|my|our|the (family|kids)|(\\w+ )?(oak|tannins?|acidity|WINE))\\b)",
-  "with (my|our) \\w+ s|(am|are) (having(?! (people|friends|guests|a drink|a glass))|making|cooking|eating)",
+  "with (my|our) \\w+ s|(^|am |are )(having(?! (people|friends|guests|a drink|a glass))|making|cooking|eating)",
 );
+
+const LISTED_CHOICE_PATTERN = createPattern("(which|one) of (those|these|them|the two)|which one");
 
 function hasUnknownDish({ template, occasionId, budget }: ParsedMessage): boolean {
   return DISH_INTRODUCTION.test(template) && !occasionId && !budget;
 }
 
+/** Answers "which of those with oysters?". Returns null if no listed wine in stock suits. */
+function recommendListedWine(
+  request: RecommendationRequest,
+  { message, state, context }: Turn,
+): Reply | null {
+  if (!LISTED_CHOICE_PATTERN.test(message.text) || state.listedWines.length < 2) return null;
+  const topics = state.listedWines.flatMap(
+    (reference) => resolveReference(reference, context) ?? [],
+  );
+  const cellar = topics.flatMap((topic) => findStock(topic, context));
+  const reply = recommendWines(request, { ...context, cellar });
+  return reply.paragraphs.some(({ bottles }) => bottles) ? reply : null;
+}
+
 /** Recommends wines, or asks what is in a dish that cannot be resolved. */
-export function answerRecommendationRequest({ message, state, context }: Turn): Reply {
+export function answerRecommendationRequest(turn: Turn): Reply {
+  const { message, state, context } = turn;
   const request = buildRequest(message, state, context);
   const isDishMissing =
     message.foodNames.length > 0 ? !resolveDish(request.foodNames) : hasUnknownDish(message);
@@ -36,12 +56,6 @@ export function answerRecommendationRequest({ message, state, context }: Turn): 
       stateChanges: { request: { ...request, foodNames: message.foodNames }, isAwaitingDish: true },
     };
   }
-  if (!/\b(which|one) of (those|these|them)\b/.test(message.text))
-    return recommendWines(request, context);
-  const listedIds = state.listedWines.flatMap((reference) =>
-    "bottleId" in reference ? reference.bottleId : [],
-  );
-  const cellar = context.cellar.filter(({ bottle }) => listedIds.includes(bottle.id));
-  const reply = recommendWines(request, { ...context, cellar });
-  return reply.paragraphs.some(({ bottles }) => bottles) ? reply : recommendWines(request, context);
+  if (request.courses.length > 0) return recommendMenu(request, context);
+  return recommendListedWine(request, turn) ?? recommendWines(request, context);
 }

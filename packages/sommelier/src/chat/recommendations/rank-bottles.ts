@@ -10,7 +10,7 @@ const EVERYDAY_PRICE_EUR = 20;
 const WINDOW_POINTS: Record<WindowStatus, number> = {
   ready: 0,
   unknown: 0,
-  past: -6,
+  past: -12,
   too_young: -14,
 };
 /** A window estimated from the style is less certain than one that the user saved. */
@@ -19,7 +19,7 @@ const DRINK_SOON_POINTS = 1.5;
 const POINTS_PER_RATING_STAR = 4;
 const NEUTRAL_RATING = 3.5;
 /** Points for each doubling of the price above an everyday bottle's. */
-const POINTS_PER_PRICE_DOUBLING = { casual: -3, neutral: -0.75, special: 3 };
+const POINTS_PER_PRICE_DOUBLING = { casual: -3, neutral: -0.75, special: 5 };
 const BELOW_BUDGET_POINTS = -15;
 const TOO_FEW_BOTTLES_POINTS = -5;
 
@@ -34,14 +34,14 @@ export interface BottleRanking {
   hasReservedBottle: boolean;
 }
 
-function isReserved(
-  { priceEur, window }: CellarWine,
-  request: ResolvedRequest,
-  currentYear: number,
-): boolean {
+function isTooYoung({ window }: CellarWine, currentYear: number): boolean {
+  return getWindowStatus(window, currentYear) === "too_young";
+}
+
+function isReserved(wine: CellarWine, request: ResolvedRequest, currentYear: number): boolean {
   if (request.formality !== "casual") return false;
-  const isPrized = priceEur >= PRIZED_PRICE_EUR && !request.budget?.minEur;
-  return isPrized || getWindowStatus(window, currentYear) === "too_young";
+  const isPrized = wine.priceEur >= PRIZED_PRICE_EUR && !request.budget?.minEur;
+  return isPrized || isTooYoung(wine, currentYear);
 }
 
 function scoreBottle(wine: CellarWine, request: ResolvedRequest, context: ChatContext): number {
@@ -58,6 +58,20 @@ function scoreBottle(wine: CellarWine, request: ResolvedRequest, context: ChatCo
     priceDoublings * POINTS_PER_PRICE_DOUBLING[formality] +
     (priceEur < (budget?.minEur ?? 0) ? BELOW_BUDGET_POINTS : 0) +
     (wine.bottle.quantity < request.neededBottleCount ? TOO_FEW_BOTTLES_POINTS : 0)
+  );
+}
+
+/**
+ * A bottle that is too young by its saved window is offered only if nothing else suits. One that is
+ * too young by an estimate may be offered, after the ready ones.
+ */
+function selectReadyMatches(matches: readonly BottleMatch[], currentYear: number): BottleMatch[] {
+  const readyMatches = matches.filter(
+    ({ wine }) => !(hasOwnWindow(wine.bottle) && isTooYoung(wine, currentYear)),
+  );
+  const getRank = ({ wine }: BottleMatch): number => Number(isTooYoung(wine, currentYear));
+  return selectBestMatches(readyMatches.length > 0 ? readyMatches : matches).sort(
+    (left, right) => getRank(left) - getRank(right),
   );
 }
 
@@ -86,5 +100,5 @@ export function rankBottles(request: ResolvedRequest, context: ChatContext): Bot
     const score = match.score + scoreBottle(wine, request, context);
     matches.push({ identity: match.identity, pairing: match.pairing, score, wine, wineKey });
   }
-  return { matches: selectBestMatches(matches), hasReservedBottle };
+  return { matches: selectReadyMatches(matches, context.currentYear), hasReservedBottle };
 }

@@ -79,7 +79,7 @@ function describeCellarGap(
 }
 
 /** Relaxes the budget and then the wishes until the catalog has something to offer. */
-function findPurchases(
+export function findPurchases(
   request: ResolvedRequest,
   context: ChatContext,
 ): { matches: CatalogMatch[]; caveat: string | null } {
@@ -95,7 +95,7 @@ function findPurchases(
   return { matches: rankCatalog({ ...request, wishes: [] }, context), caveat };
 }
 
-function createRecommendation(
+export function createRecommendation(
   paragraphs: Paragraph[],
   suggestions: string[],
   request: RecommendationRequest,

@@ -1,4 +1,5 @@
 import { resolveDish } from "../../pairing/resolve-dish";
+import { NEGATION_PATTERN } from "../parsing/clause-mentions";
 import { findUnexplainedWords } from "../parsing/parse-message";
 import { createPattern } from "../parsing/patterns";
 import type { Turn } from "../types";
@@ -30,9 +31,11 @@ const CHOICE_REQUEST = createPattern(
   `${WHICH_WINE} (should|shall|can|could|do|would|to)( i| we| you)? (${CHOICE_VERB}|try)`,
   `${WHICH_WINE} (goes|pairs|works|for)|(wine|WINE|bottle) for`,
   "recommend\\w*|suggest\\w*|surprise me|(pick|choose|find|give|get) (me|us|a|one|something)|looking for|in the mood",
-  "what (does|would) then|what is (a|the) (good|nice|best|safe (bet|choice))|would work",
+  "what (does|would) then|what is (a|the) (good|nice|best|safe (bet|choice))|would work|that works",
 );
-const VAGUE_REQUEST = createPattern("something|anything|ideas?|(what|how) about|why not|^any");
+const VAGUE_REQUEST = createPattern(
+  "something|anything|ideas?|what if|(what|how) about|why not|^any",
+);
 const REFINEMENTS = [
   ALTERNATIVE_PATTERN,
   CHEAPER_PATTERN,
@@ -49,8 +52,8 @@ const COOKING_QUESTION = createPattern(
 );
 /** Asks for a fact or reports a problem, even if it names a food. */
 const FACT_QUESTION = createPattern(
-  "why(?! not (a )?WINE$)|how(?! about)|^if|wine is too|what (happens|happened|makes|causes|was|went|does(?! then))|what( \\w+){1,2} do|difference|mean|means|way to",
-  "(?<=^|, )(when|where|who|is|are|does|did|should|will|must|(can|could|do|would)(?! you (recommend|suggest|pick|find|help)| (i|we) have (any|anything|something|a)))(?! there (a|any)(thing| wine| WINE| bottle))",
+  "why(?! not (a )?WINE$)|how(?! about)|^if|wine is too|what (happens|happened|makes|causes|was|went|does(?! then))|what(?! if)( \\w+){1,2} do|difference|mean|means|way to",
+  "(?<=^|, )(when|where|who|is|are|does|did|should|will|must|(can|could|do|would)(?! not| you (recommend|suggest|pick|find|help)| (i|we) have (any|anything|something|a)))(?! there (a|any)(thing| wine| WINE| bottle))",
   "what (actually |exactly |even )?(is|are)(?! (a |an |the |some )?(good|nice|best|great|decent|right|ideal|perfect|safe|being))|which( \\w+){1,2} (is|are)(?! (the )?(good|best|better))",
   "(tastes?|looks?) (like|of)|tasted|smell\\w*|smelt|stinks?|reeks?|whiff|opened|spill\\w*|spilt|stains?|cork\\w*|sediment|crystals|froze",
 );
@@ -58,11 +61,11 @@ const MEAL_STATEMENT = createPattern(
   "having|making|cooking|doing|eating|serving|grilling|roasting|ordered|ordering",
 );
 const MEAL_ANNOUNCEMENT = createPattern(
-  "(having|eating|serving|ordered|ordering)( \\w+){0,2} FOOD",
+  "(having|eating|serving|doing|ordered|ordering)( \\w+){0,2} FOOD|^FOOD(?= ,)",
 );
 const MEAL_WORDS = createPattern(
-  "made|dinner|lunch|supper|meal|food|dish|homemade|open|drinks?|likes|loves|prefers?|starter|main",
-  "wife|husband|partner|(boy|girl)?friends?|mum|mom|mother|dad|father|brother|sister|guests?|boss|family|parents",
+  "made|dinner|lunch|supper|meal|food|dish|homemade|open|drinks?|likes|loves|prefers?|starter|main|(no idea|not sure|not know) what( \\w+){1,4}",
+  "wife|husband|partner|(boy|girl)?friends?|mum|mom|mother|dad|father|brother|sister|guests?|boss|family|parents|nan|gran|grand(ma|pa|mother|father)|mates",
 );
 
 /** How many words may go unrecognized in a statement that is still taken as a request. */
@@ -90,11 +93,14 @@ export function classifyRecommendationIntent({
   const isUnknownDish = winePhrases.length === 0 && generalConfidence < 1;
   if (isUnknownDish && DIRECT_PAIRING_REQUEST.test(template)) return "explicit";
   if (COOKING_QUESTION.test(template)) return "none";
+  if (MEAL_STATEMENT.test(template) && /\b(what|which) wine$/.test(template)) return "explicit";
   const hasChoiceClause = template
     .split(" , ")
     .some((clause) => CHOICE_REQUEST.test(clause) && !FACT_QUESTION.test(clause));
   if (hasDish && (hasChoiceClause || state.isAwaitingDish)) return "explicit";
   if (FACT_QUESTION.test(template)) return "none";
+
+  if (message.courses.length > 0) return "explicit";
 
   const hasConstraint =
     Boolean(budget ?? occasionId ?? guestCount) || message.exclusions.length > 0;
@@ -110,6 +116,7 @@ export function classifyRecommendationIntent({
     MEAL_STATEMENT,
     MEAL_WORDS,
     ...REFINEMENTS,
+    ...(message.exclusions.length > 0 ? [NEGATION_PATTERN] : []),
   ]);
   const isFollowUp = state.request !== null;
   if (unexplainedCount === 0)

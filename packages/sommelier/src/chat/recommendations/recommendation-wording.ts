@@ -1,6 +1,7 @@
 import { convertPriceBand, formatMoney, formatPriceBand } from "@corkwell/domain/money";
 import type { WineColour } from "@corkwell/domain/wine";
-import { CLASSIC_WINES } from "../../knowledge/dishes/classic-wines";
+import { CLASSIC_WINES, type ClassicWine } from "../../knowledge/dishes/classic-wines";
+import { getClauseObject } from "../../pairing/score-pairing";
 import type { Dish, Pairing } from "../../pairing/types";
 import type { ChatContext, Paragraph } from "../types";
 import { formatWishes } from "../wine-criteria";
@@ -18,6 +19,7 @@ import type { BottleMatch } from "./rank-bottles";
 import type { CatalogMatch } from "./rank-catalog";
 import type { ResolvedRequest, WineMatch } from "./score-request";
 
+const LISTED_CLASSIC_COUNT = 3;
 const COLOUR_NOUNS: Record<WineColour, string> = {
   red: "a red",
   white: "a white",
@@ -31,8 +33,16 @@ export function joinClauses(clauses: readonly string[]): string | null {
   return clauses.length === 0 ? null : `${clauses.slice(0, 2).join(", and ")}.`;
 }
 
+/** Leaves out a match that overlaps an earlier one, as red Burgundy does Pinot Noir. */
 export function describeClassics({ classics }: Dish): string | null {
-  const names = classics.slice(0, 4).map(({ id }) => CLASSIC_WINES[id].name);
+  const wines = classics.map(({ id }): ClassicWine => CLASSIC_WINES[id]);
+  const names = wines
+    .filter(
+      (wine) =>
+        wine === wines.find(({ styleIds }) => styleIds.some((id) => wine.styleIds.includes(id))),
+    )
+    .slice(0, LISTED_CLASSIC_COUNT)
+    .map(({ name }) => name);
   return names.length < 2 ? null : `The classic matches are ${formatList(names)}.`;
 }
 
@@ -40,31 +50,46 @@ export function describeDrawback(pairing: Pairing | null): string | null {
   return pairing?.drawback && !pairing.isClassic ? `The catch: ${pairing.drawback}.` : null;
 }
 
-/** Leaves out the reasons that were given for `earlierMatches`. */
-function describeReasons(
-  { pairing, identity }: WineMatch,
-  earlierMatches: readonly WineMatch[],
-): string {
+function formatAromas({ identity }: WineMatch): string {
+  return formatList(identity.style.aromas.slice(0, 2));
+}
+
+export function describeReasons(match: WineMatch): string {
+  if (!match.pairing) return match.identity.style.description;
+  const { reasons, isClassic } = match.pairing;
+  const clauses = isClassic ? [...reasons, "it is a classic match"] : reasons;
+  return joinClauses(clauses) ?? `It brings ${formatAromas(match)} flavours to the dish.`;
+}
+
+/** Says what an alternative adds, without a reason that was given for `earlierMatches`. */
+function describeAlternative(match: WineMatch, earlierMatches: readonly WineMatch[]): string {
+  const { pairing, identity } = match;
+  const sameStyleCount = earlierMatches.filter(
+    (other) => other.identity.style === identity.style,
+  ).length;
+  if (sameStyleCount > 0)
+    return sameStyleCount === 1 ? "It is another take on the same style." : "";
   const givenText = earlierMatches
-    .map((match, index) => describeReasons(match, earlierMatches.slice(0, index)))
+    .map((other, index) =>
+      index === 0
+        ? describeReasons(other)
+        : describeAlternative(other, earlierMatches.slice(0, index)),
+    )
     .join(" ");
-  const reasons = pairing?.reasons.filter((reason) => !givenText.includes(reason)) ?? [];
-  const reasonCount = earlierMatches.length === 0 ? 2 : 1;
-  const aromas = formatList(identity.style.aromas.slice(0, 3));
-  if (!pairing) return identity.style.description;
-  return (
-    joinClauses(reasons.slice(0, reasonCount)) ??
-    `It works for the same reasons, with flavours of ${aromas}.`
-  );
+  const reason = pairing?.reasons.find((clause) => !givenText.includes(getClauseObject(clause)));
+  if (!reason) return identity.style.description;
+  return earlierMatches.length === 1 && !reason.startsWith("it ")
+    ? `It tastes of ${formatAromas(match)}, and ${reason}.`
+    : `${reason}.`;
 }
 
 /** Returns an opening such as "with the roast lamb, ", or "". */
-function formatPurpose({ dish, occasion }: ResolvedRequest): string {
-  if (dish) return `with ${dish.name}, `;
+export function formatPurpose({ dish, occasion }: ResolvedRequest): string {
+  if (dish) return `with ${dish.name.endsWith(" food") ? "" : "the "}${dish.name}, `;
   return occasion ? `for ${occasion.label}, ` : "";
 }
 
-function describeBottleCount(
+export function describeBottleCount(
   { guestCount, neededBottleCount: bottleCount }: ResolvedRequest,
   quantity = Infinity,
 ): string | null {
@@ -73,8 +98,12 @@ function describeBottleCount(
   return `For ${guestCount} people, allow ${formatCount(bottleCount, "bottle")}${shortfall}.`;
 }
 
-function createBottleCards({ wine, score }: BottleMatch): Paragraph["bottles"] {
-  return [{ wine, matchScore: Math.min(99, Math.max(1, Math.round(score))) }];
+/** The card shows the taste match, which is the same number wherever the wine appears. */
+export function createBottleCards(
+  { wine }: BottleMatch,
+  context: ChatContext,
+): Paragraph["bottles"] {
+  return [{ wine, matchScore: context.scoreTaste(wine.identity, wine.wineKey) }];
 }
 
 function describeFirstBottle(
@@ -86,7 +115,7 @@ function describeFirstBottle(
 
   const choiceText = joinSentences(
     `${formatPurpose(request)}open the ${formatBoldName(wine.bottle)}.`,
-    describeReasons(match, []),
+    describeReasons(match),
     describeDrawback(pairing),
     describeRating(wine, context),
     describeWindowCaveat(wine, context),
@@ -96,7 +125,7 @@ function describeFirstBottle(
     describeServing(identity.style, wine.bottle.vintage, context),
     describeBottleCount(request, wine.bottle.quantity),
   );
-  return [{ text: choiceText }, { text: servingText, bottles: createBottleCards(match) }];
+  return [{ text: choiceText }, { text: servingText, bottles: createBottleCards(match, context) }];
 }
 
 function introduceAlternative(
@@ -121,10 +150,10 @@ export function describeBottles(
     const earlierMatches = matches.slice(0, index);
     const text = joinSentences(
       `${introduceAlternative(match, earlierMatches)} ${formatBoldName(match.wine.bottle)}.`,
-      describeReasons(match, earlierMatches),
+      describeAlternative(match, earlierMatches),
       describeWindowCaveat(match.wine, context),
     );
-    return { text, bottles: createBottleCards(match) };
+    return { text, bottles: createBottleCards(match, context) };
   });
 }
 
@@ -155,7 +184,7 @@ export function describePurchases(
         ? joinSentences(
             `${formatPurpose(request)}buy the ${purchase}.`,
             match.wine.description,
-            match.pairing && describeReasons(match, []),
+            joinClauses(match.pairing?.reasons ?? []),
             describeDrawback(match.pairing),
             request.occasionId !== "gift" && describeServing(match.identity.style, null, context),
             describeBottleCount(request),
@@ -170,7 +199,7 @@ export function describePurchases(
 
 /** Returns a noun phrase such as "red wine under €20 that suits oysters". */
 export function formatRequest(
-  { wishes, budget, dish }: ResolvedRequest,
+  { wishes, exclusions, budget, dish }: ResolvedRequest,
   context: ChatContext,
 ): string {
   const limit =
@@ -179,7 +208,9 @@ export function formatRequest(
     budget && !budget.maxEur && "grander",
     formatWishes(wishes),
     limit && `under ${formatMoney(limit.max, limit.currency)}`,
-    dish ? `that suits ${dish.name}` : "that fits",
+    dish
+      ? `that suits ${dish.name}`
+      : (wishes.length === 0 || exclusions.length > 0) && "that fits",
   ]
     .filter(Boolean)
     .join(" ");

@@ -9,6 +9,7 @@ import type {
   RecommendationRequest,
   WineCriterion,
   WineFilter,
+  WineReference,
 } from "../types";
 import { isWineName } from "../wine-criteria";
 import { resolveReference } from "../wine-topics";
@@ -27,7 +28,7 @@ export const PRICIER_PATTERN = createPattern(
   "pricier|fancier|nicer|posher|more (expensive|special)|something better",
 );
 export const INEXPENSIVE_PATTERN = createPattern(
-  "cheap|inexpensive|affordable|bargain|on a budget|good value",
+  "(?<!(not|nothing|look|too) )cheap(est)?|inexpensive|affordable|bargain|on a budget|good value",
 );
 export const ALTERNATIVE_PATTERN = createPattern(
   "(something|anything|what) else|(any )?other (ideas?|options?|suggestions?)|(any )?others|another( one)?",
@@ -40,6 +41,7 @@ const INEXPENSIVE_MAX_EUR = 15;
 
 const EMPTY_REQUEST: RecommendationRequest = {
   foodNames: [],
+  courses: [],
   occasionId: null,
   guestCount: null,
   budget: null,
@@ -117,6 +119,20 @@ function getCarriedRequest(message: ParsedMessage, state: ChatState): Recommenda
   return isNewOccasion || isFreshStart || message.occasionId === "gift" ? EMPTY_REQUEST : previous;
 }
 
+/** "Something else" rejects every listed wine, and "something lighter" the focused one. */
+function listRejectedWines(
+  { text, foodNames, winePhrases }: ParsedMessage,
+  state: ChatState,
+): WineReference[] {
+  if (ALTERNATIVE_PATTERN.test(text)) return state.listedWines;
+  const isComparative = winePhrases.some(
+    (phrase) =>
+      phrase.criteria[0]?.kind === "trait" &&
+      (/^\w+er\b/.test(phrase.text) || ["less", "more"].includes(phrase.previousWord)),
+  );
+  return isComparative && foodNames.length === 0 && state.focusedWine ? [state.focusedWine] : [];
+}
+
 /** Combines `message` with what the conversation has already established. */
 export function buildRequest(
   message: ParsedMessage,
@@ -126,14 +142,15 @@ export function buildRequest(
   const { text } = message;
   const previous = getCarriedRequest(message, state);
   const focusedTopic = state.focusedWine && resolveReference(state.focusedWine, context);
-  const rejectedWineKeys = ALTERNATIVE_PATTERN.test(text)
-    ? state.listedWines.flatMap((reference) => resolveReference(reference, context)?.wineKey ?? [])
-    : [];
+  const rejectedWineKeys = listRejectedWines(message, state).flatMap(
+    (reference) => resolveReference(reference, context)?.wineKey ?? [],
+  );
   const isShopping =
     SHOPPING_PATTERN.test(text) || message.occasionId === "gift" || previous.isShopping;
   return {
     ...mergeFilters(previous, message),
     foodNames: mergeFoodNames(previous.foodNames, message.foodNames),
+    courses: message.foodNames.length > 0 ? message.courses : previous.courses,
     occasionId: message.occasionId ?? previous.occasionId,
     guestCount: message.guestCount ?? previous.guestCount,
     budget: message.budget ?? getRelativeBudget(text, focusedTopic?.priceEur) ?? previous.budget,

@@ -14,12 +14,15 @@ const TASTE_WEIGHT_WITH_DISH = 0.15;
 const TASTE_WEIGHT_WITHOUT_DISH = 0.35;
 const NEUTRAL_TASTE_SCORE = 65;
 const SCORE_WITHOUT_DISH = 76;
+const UNEXPECTED_KIND_POINTS = -12;
 const OCCASION_POINTS = [16, 12, 10];
 /** Someone who asks for a white with steak accepts a weaker match than the best one. */
 const WISH_TOLERANCE = 12;
 
 export interface ResolvedRequest extends RecommendationRequest {
   dish: Dish | null;
+  /** Dishes that the same wine must also suit. */
+  otherDishes: readonly Dish[];
   occasion: Occasion | null;
   formality: Occasion["formality"];
   /** 0 if the number of guests is unknown. */
@@ -41,6 +44,7 @@ export function resolveRequest(request: RecommendationRequest): ResolvedRequest 
   return {
     ...request,
     dish,
+    otherDishes: [],
     occasion,
     neededBottleCount: Math.ceil((request.guestCount ?? 0) / guestsPerBottle),
     formality: isCasual ? "casual" : (occasion?.formality ?? "neutral"),
@@ -48,7 +52,7 @@ export function resolveRequest(request: RecommendationRequest): ResolvedRequest 
 }
 
 function scoreWithoutDish(
-  { style }: StyledIdentity,
+  { style, sweetness }: StyledIdentity,
   { occasion, wishes }: ResolvedRequest,
 ): number | null {
   const occasionPoints = OCCASION_POINTS[occasion?.styles.indexOf(style.quizStyle) ?? -1] ?? 0;
@@ -58,7 +62,12 @@ function scoreWithoutDish(
     wishes
       .flat()
       .some(({ kind, value }) => value === "sweet" || !["trait", "country"].includes(kind));
-  return isAfterDinnerWine && !isRequested ? null : SCORE_WITHOUT_DISH + occasionPoints;
+  if (isAfterDinnerWine && !isRequested) return null;
+  // "Something sweet" means a dessert wine, whereas "bubbles" means a dry white or rosé one.
+  const isExpectedKind = wishes.flat().some(({ value }) => value === "sweet")
+    ? sweetness >= 4
+    : style.colour !== "sparkling" || (sweetness <= 2 && style.tannin === 1);
+  return SCORE_WITHOUT_DISH + occasionPoints + (isExpectedKind ? 0 : UNEXPECTED_KIND_POINTS);
 }
 
 /** Scores a kind of wine, whether owned or for sale. Returns null if it does not suit. */
@@ -69,9 +78,15 @@ export function matchWine(
 ): WineMatch | null {
   if (!hasStyle(identity) || !matchesFilter(identity, request)) return null;
   const pairing = request.dish && scorePairing(request.dish, identity);
-  const baseScore = pairing ? pairing.score : scoreWithoutDish(identity, request);
+  const baseScore = pairing
+    ? Math.min(
+        pairing.score,
+        ...request.otherDishes.map((dish) => scorePairing(dish, identity).score),
+      )
+    : scoreWithoutDish(identity, request);
   const isRestricted =
-    request.wishes.length > 0 || request.exclusions.flat().some(({ kind }) => kind === "colour");
+    request.wishes.length + request.otherDishes.length > 0 ||
+    request.exclusions.flat().some(({ kind }) => kind === "colour");
   const minScore = MIN_SUITABLE_SCORE - (isRestricted ? WISH_TOLERANCE : 0);
   if (baseScore === null || baseScore < minScore) return null;
   const tasteWeight = pairing ? TASTE_WEIGHT_WITH_DISH : TASTE_WEIGHT_WITHOUT_DISH;

@@ -1,7 +1,9 @@
+import { hasSameGrape } from "../../pairing/wine-distance";
 import type { WineMatch } from "./score-request";
 
 const RECOMMENDATION_COUNT = 3;
-const SAME_STYLE_PENALTY = 5;
+const SAME_STYLE_PENALTY = 8;
+const SAME_GRAPE_PENALTY = 4;
 const SAME_FAMILY_PENALTY = 2;
 const SAME_COLOUR_PENALTY = 4;
 
@@ -11,10 +13,13 @@ function getSimilarityPenalty(match: KeyedMatch, selectedMatch: KeyedMatch): num
   if (match.wineKey === selectedMatch.wineKey) return Infinity;
   const { style } = match.identity;
   const selectedStyle = selectedMatch.identity.style;
+  // Another colour counts as variety only if it is an established match for the dish.
+  const isNewColour = style.colour !== selectedStyle.colour && (match.pairing?.isClassic ?? true);
   return (
     (style === selectedStyle ? SAME_STYLE_PENALTY : 0) +
+    (hasSameGrape(match.identity, selectedMatch.identity) ? SAME_GRAPE_PENALTY : 0) +
     (style.quizStyle === selectedStyle.quizStyle ? SAME_FAMILY_PENALTY : 0) +
-    (style.colour === selectedStyle.colour ? SAME_COLOUR_PENALTY : 0)
+    (isNewColour ? 0 : SAME_COLOUR_PENALTY)
   );
 }
 

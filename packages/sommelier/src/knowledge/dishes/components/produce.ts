@@ -532,7 +532,7 @@ export const PRODUCE: readonly FoodEntry[] = [
     classics: ["sweet-muscat", "demi-sec", "moscato", "sauternes"],
   },
   {
-    names: ["dessert", "pudding"],
+    names: ["dessert", "pudding", "candy"],
     base: "dessert",
     weight: 3,
     traits: [],

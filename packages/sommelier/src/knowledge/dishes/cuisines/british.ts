@@ -2,7 +2,15 @@ import type { FoodEntry } from "../types";
 
 export const BRITISH_DISHES: readonly FoodEntry[] = [
   {
-    names: ["fish and chips", "fish n chips", "battered fish", "fish supper", "fried fish"],
+    names: [
+      "fish and chips",
+      "fish n chips",
+      "battered fish",
+      "fish supper",
+      "chippy tea",
+      "chippy",
+      "fried fish",
+    ],
     base: "white-fish",
     weight: 3,
     traits: ["fried", "salt"],
