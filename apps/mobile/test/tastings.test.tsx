@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createSession, USER_ID } from "./support/account-fixtures";
 import { advanceTime, fillField, pressButton, renderApp } from "./support/render-app";
+import { renderRecap, renderRoom, ROOM_PATH } from "./support/render-tastings";
 import { createHttpError } from "./support/stub-api";
 import {
   createListItem,
@@ -11,32 +12,11 @@ import {
   WINE_IDS,
 } from "./support/tasting-fixtures";
 
-const ROOM_PATH = `/tastings/${TASTING_ID}`;
 const DRAFT_FIELDS = { status: "draft", currentWineId: null };
 const LABEL_IMAGE_KEY = "00000000-0000-4000-8000-000000000720";
 
 function performAction(element, actionName) {
   fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
-}
-
-async function renderRoom(tastingFields = {}, routes = {}) {
-  const app = await renderApp(ROOM_PATH, { routes });
-  await advanceTime(1);
-  const socket = app.services.sockets.openedSockets.at(-1);
-  async function emitEvent(event) {
-    act(() => socket.emitMessage({ tastingId: TASTING_ID, sequence: 1, ...event }));
-    await advanceTime(1);
-  }
-  act(() => socket.emitOpen());
-  await emitEvent({ type: "join", tasting: createTasting(tastingFields) });
-  return { ...app, socket, emitEvent };
-}
-
-function renderRecap(recap, plan = "glass", routes = {}) {
-  return renderApp(`${ROOM_PATH}/recap`, {
-    account: { household: { plan } },
-    routes: { "GET /tastings/:id/recap": recap, ...routes },
-  });
 }
 
 describe("Tastings tab", () => {
