@@ -89,7 +89,7 @@ describe.each([
   {
     name: "WineOfTheDay",
     summary: "92 match · Fri 8 Jan",
-    detail: PICK.reason,
+    detail: PICK.description,
     url: "corkwell:///today",
     emptyText: "A new wine is waiting",
   },

@@ -19,6 +19,7 @@ const pickContentSchema = z.object({
   region: z.string(),
   score: z.int().min(0).max(100),
   reason: z.string().describe("Two or three sentences of plain text."),
+  description: z.string().describe("The first sentence of reason."),
   wine: wishlistWineSchema,
   parts: z.array(scorePartSchema).describe("Their points add up to score."),
   priceNote: z.string(),

@@ -98,7 +98,7 @@ export function createPickContent(pick: DailyPick | undefined, time: Date): Widg
     caption: subtitle,
     // The date keeps the widget accurate if the system delays its next update.
     footnote: joinDetails(`${pick.score} match`, formatPickDate(pick)),
-    body: pick.reason,
+    body: pick.description,
   });
 }
 

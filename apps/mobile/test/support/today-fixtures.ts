@@ -13,6 +13,7 @@ export function createDailyPick(fields: Partial<DailyPick> = {}): DailyPick {
     region: "Sicily",
     score: 92,
     reason: "A pale red from a volcano. You asked for light reds.",
+    description: "A pale red from a volcano.",
     wine: {
       name: "Etna Rosso",
       producer: "Benanti",

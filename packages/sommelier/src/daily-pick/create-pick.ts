@@ -46,6 +46,7 @@ export function createPick(request: PickRequest): GeneratedPick {
       region: wine.region,
       score,
       reason,
+      description: wine.description,
       wine: createWishlistWine(wine),
       parts: explainTasteMatch(request.profile, identity, request.communityRatings.get(wineKey)),
       priceNote,

@@ -2,7 +2,7 @@ import { memoizeByIdentity } from "@corkwell/domain/memoize";
 import { tokenizeText } from "@corkwell/domain/text";
 import type { CatalogEntry } from "../chat/catalog-entries";
 import { findFoodMentions } from "../pairing/food-lookup";
-import { suggestDishes } from "../pairing/suggest-dishes";
+import { FAMILIAR_FOOD_NAMES, suggestDishes } from "../pairing/suggest-dishes";
 import { sampleItem } from "./random";
 import { getSeason, isInSeason, type Season } from "./season";
 import type { PickRequest } from "./types";
@@ -24,10 +24,12 @@ function hasPairingAdvice(description: string): boolean {
   return findFoodMentions(tokenizeText(pairingText)).length > 0;
 }
 
-/** Ignores the wine's origin, because a regional dish would need an explanation of its own. */
+/** Omits regional dishes, each of which would need an explanation of its own. */
 const listDishes = memoizeByIdentity(({ wine, identity }: CatalogEntry): string[] => {
   if (hasPairingAdvice(wine.description)) return [];
-  return suggestDishes({ ...identity, region: null, country: null }, DISH_COUNT);
+  return suggestDishes(identity, 4 * DISH_COUNT)
+    .filter((name) => FAMILIAR_FOOD_NAMES.includes(name))
+    .slice(0, DISH_COUNT);
 });
 
 /** Returns a phrase such as "a winter evening", or null if the wine does not suit the season. */

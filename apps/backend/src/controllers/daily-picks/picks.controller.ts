@@ -11,7 +11,9 @@ import { generatePicks } from "./generation.controller";
 import { getPickDate, getReleaseTime, shiftDate } from "./pick-dates";
 
 const PAGE_SIZE = 30;
-const GENERATION_RATE_LIMIT: RateLimit = { name: "daily-pick", maxCount: 30, periodSeconds: 60 };
+const MAX_COMPARED_BOTTLE_COUNT = 1000;
+/** Applies to generating a pick and to comparing bottles. Reading a stored pick is not limited. */
+const COMPUTATION_RATE_LIMIT: RateLimit = { name: "daily-pick", maxCount: 60, periodSeconds: 60 };
 
 function serializePick(
   { userId, date, content }: Omit<DailyPickRow, "catalogId">,
@@ -30,30 +32,38 @@ function getPickRow(database: Database, userId: string, date: string): Promise<D
     .executeTakeFirstOrThrow(() => createNotFoundError("Daily pick", date));
 }
 
-/** Reads a stored pick with one query, and generates the pick if the job has not. */
+interface LatestPick {
+  timeZone: string;
+  latestDate: string | null;
+  content: DailyPickRow["content"] | null;
+}
+
+/** Every app launch runs this query, so it is a prepared statement. */
+async function getLatestPick(pool: CoreServices["pool"], userId: string): Promise<LatestPick> {
+  const { rows } = await pool.query<LatestPick>({
+    name: "get-latest-pick",
+    text: `
+      select time_zone as "timeZone", date as "latestDate", content
+      from users left join (
+        select date, content from daily_picks where user_id = $1 order by date desc limit 1
+      ) latest_pick on true
+      where id = $1`,
+    values: [userId],
+  });
+  if (!rows[0]) throw createNotFoundError("User", userId);
+  return rows[0];
+}
+
+/** Generates the pick if the job has not. */
 export async function getCurrentPick(
-  { database, clock, rateLimiter }: CoreServices,
+  { database, pool, clock, rateLimiter }: CoreServices,
   userId: string,
 ): Promise<DailyPick> {
-  const { timeZone, latestDate, content } = await database
-    .selectFrom("users")
-    .leftJoinLateral(
-      ({ selectFrom }) =>
-        selectFrom("dailyPicks")
-          .select(["date", "content"])
-          .where("userId", "=", userId)
-          .orderBy("date", "desc")
-          .limit(1)
-          .as("latestPick"),
-      (join) => join.onTrue(),
-    )
-    .select(["timeZone", "date as latestDate", "content"])
-    .where("id", "=", userId)
-    .executeTakeFirstOrThrow();
+  const { timeZone, latestDate, content } = await getLatestPick(pool, userId);
   const date = getPickDate(clock.getNow(), timeZone);
   if (content && latestDate === date) return serializePick({ userId, date, content }, timeZone);
 
-  await rateLimiter.countRequest(GENERATION_RATE_LIMIT, userId);
+  await rateLimiter.countRequest(COMPUTATION_RATE_LIMIT, userId);
   await generatePicks(database, [userId], date);
   return serializePick(await getPickRow(database, userId, date), timeZone);
 }
@@ -89,10 +99,11 @@ export async function listPicks(
 
 /** Computed on request, because the stock changes after the pick is generated. */
 export async function findSimilarBottleId(
-  { database, clock }: CoreServices,
+  { database, clock, rateLimiter }: CoreServices,
   actor: Actor,
   date: string,
 ): Promise<string | null> {
+  await rateLimiter.countRequest(COMPUTATION_RATE_LIMIT, actor.userId);
   const { catalogId, content } = await getPickRow(database, actor.userId, date);
   const bottles = await database
     .selectFrom("bottles")
@@ -102,7 +113,9 @@ export async function findSimilarBottleId(
     .where("colour", "=", content.wine.colour)
     .where("quantity", ">", 0)
     .where("deletedAt", "is", null)
-    .orderBy("id")
+    .orderBy("version", "desc")
+    .orderBy("id", "desc")
+    .limit(MAX_COMPARED_BOTTLE_COUNT)
     .execute();
   return findSimilarBottle(catalogId, bottles, clock.getNow().getUTCFullYear())?.id ?? null;
 }

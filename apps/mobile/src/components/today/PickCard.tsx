@@ -16,7 +16,7 @@ import { formatPickDate, getWineHeading, isPickExpired } from "@/lib/today/pick-
 import { PickLink } from "./PickLink";
 import { PickSheet } from "./PickSheet";
 
-const MAX_LARGE_TITLE_LENGTH = 26;
+const MAX_LARGE_TITLE_LENGTH = 18;
 
 export function PickCard({ pick, now }: { pick: DailyPick; now: Date }): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -14,7 +14,7 @@ export function SpendingCard({ bottles }: { bottles: readonly Bottle[] }): React
   if (totals.length === 0) return null;
   return (
     <Card className="pb-2">
-      <SectionTitle title="Money spent" detail="On bottles in your cellar" className="mb-1" />
+      <SectionTitle title="Money spent" detail="On bottles in stock" className="mb-1" />
       {totals.map(({ currency, amount, bottleCount }) => (
         <Pressable
           key={currency}
