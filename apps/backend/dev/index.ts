@@ -14,6 +14,7 @@ import { ensureDatabase, getDevDatabaseUrl } from "./databases";
 import { createFakeReceiptVerifier } from "./fake-receipt-verifier";
 import { seedDemoData } from "./seeds";
 import { startSmtpSink, type SmtpSink } from "./smtp-sink";
+import { createSourceCellarFileReader } from "./source-cellar-file-reader";
 import { createSourceTextRecognizer } from "./source-text-recognizer";
 import { unlimitedRateLimiter } from "./unlimited-rate-limiter";
 
@@ -48,6 +49,7 @@ async function main(): Promise<void> {
     SMTP_URL: smtpSink.url,
   });
   const services = await createServices(config, {
+    cellarFiles: createSourceCellarFileReader(),
     labels: createLabelService(createSourceTextRecognizer()),
     rateLimiter: unlimitedRateLimiter,
     receipts: createFakeReceiptVerifier(systemClock),
