@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { signUpDevClient } from "../apps/backend/dev/api-client";
 import { startBackendProcess } from "../apps/backend/dev/backend-process";

@@ -16,7 +16,9 @@ export function getCountryCurrency(code: string): string {
 }
 
 export function listCountries(): { code: string; name: string }[] {
+  // Hermes builds a new collator for every localeCompare call.
+  const collator = new Intl.Collator("en");
   return Object.entries(countries)
     .map(([code, { name }]) => ({ code, name }))
-    .sort((left, right) => left.name.localeCompare(right.name));
+    .sort((left, right) => collator.compare(left.name, right.name));
 }
