@@ -20,8 +20,10 @@ const environmentSchema = z
 
 export type Config = z.infer<typeof environmentSchema>;
 
+/** An empty variable counts as unset, as in an environment file with the line `PORT=`. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const result = environmentSchema.safeParse({ ...environment });
+  const variables = Object.entries(environment).filter(([, value]) => value !== "");
+  const result = environmentSchema.safeParse(Object.fromEntries(variables));
   if (!result.success) throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`);
   return result.data;
 }

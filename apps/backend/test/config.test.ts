@@ -19,3 +19,7 @@ it("applies defaults and removes the trailing slash of PUBLIC_URL", () => {
 it.each(Object.keys(ENVIRONMENT))("names %s when it is missing", (name) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(name);
 });
+
+it("treats an empty variable as unset", () => {
+  expect(parseConfig({ ...ENVIRONMENT, PORT: "", LLM_BASE_URL: "" }).PORT).toBe(3000);
+});

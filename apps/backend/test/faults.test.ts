@@ -7,6 +7,7 @@ import { createLogger } from "../src/services/logger";
 import { createMailService } from "../src/services/mail/mail-service";
 import { startDatabaseProxy } from "./support/tcp-proxy";
 import { createAppTransport, setUpTestServer } from "./support/test-server";
+import { TASTING_INPUT } from "./tastings/fixtures";
 
 const server = setUpTestServer({ logger: createLogger("silent") });
 
@@ -46,6 +47,12 @@ describe("database outage", () => {
       .poll(async () => (await client.request("GET", "/me")).status, { timeout: 10_000 })
       .toBe(200);
   });
+});
+
+it("limits how long an idle transaction holds its locks", async () => {
+  const { rows } = await server.services.pool.query("show idle_in_transaction_session_timeout");
+
+  expect(rows).toEqual([{ idle_in_transaction_session_timeout: "2min" }]);
 });
 
 describe("SMTP", () => {
@@ -101,4 +108,15 @@ it("logs the route of a request without its token", async () => {
 
   expect(JSON.parse(lines[0])).toMatchObject({ route: "/auth/link", status: 200 });
   expect(lines.join()).not.toContain("secret");
+});
+
+it.each([
+  ["9999-12-31T23:59:59-01:00", "Timestamp is after 9999"],
+  ["tomorrow", "Invalid ISO datetime"],
+])("names the cause when it refuses the timestamp %s", async (startsAt, expectedMessage) => {
+  const client = await server.signUp();
+
+  const { body } = await client.request("POST", "/tastings", { ...TASTING_INPUT, startsAt });
+
+  expect(body.error.fields).toEqual({ startsAt: expectedMessage });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 import { importFile } from "../dev/import-client";
+import { createSourceCellarFileReader } from "../dev/source-cellar-file-reader";
 import { setUpTestServer } from "./support/test-server";
 
 const server = setUpTestServer();
@@ -74,6 +75,24 @@ describe("import", () => {
     expect((await importFile(client, TWO_WINES, { dryRun: "true" })).duplicateCount).toBe(1);
   });
 
+  it("refuses more empty lines than a spreadsheet has rows", async () => {
+    const content = TWO_WINES + "\n".repeat(2_000_000);
+
+    await expect(importFile(await server.signUp(), content)).rejects.toThrow("too_many_rows");
+  });
+
+  it("refuses a file whose reading times out", async () => {
+    const reader = createSourceCellarFileReader(1);
+    onTestFinished(reader.close);
+
+    const reading = reader.readFile(Buffer.from(TWO_WINES), {
+      currentYear: 2027,
+      userCurrency: "EUR",
+    });
+
+    await expect(reading).rejects.toMatchObject({ status: 413 });
+  });
+
   it("refuses a repeated importId", async () => {
     const client = await server.signUp();
     const query = { importId: randomUUID() };
@@ -134,6 +153,15 @@ describe("undo", () => {
     await undoLatestImport(client);
 
     expect(await listBottles(client)).toMatchObject([{ quantity: 2 }]);
+  });
+
+  it("does not restore a quantity over the plan limit", async () => {
+    const client = await server.signUp();
+    const { id } = await client.createBottle({ quantity: 100 });
+    await importFile(client, `Name,Quantity,Corkwell ID\nBarolo,0,${id}`);
+    await client.createBottle({ quantity: 100 });
+
+    await expect(undoLatestImport(client)).rejects.toThrow("bottle_limit_reached");
   });
 
   it("restores a field that a re-import changed", async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 import { setUpTestServer } from "./support/test-server";
 
@@ -56,6 +57,23 @@ it("starts a full sync for another household's cursor", async () => {
     bottles: [bottle],
     isFullSync: true,
   });
+});
+
+it.each([
+  ["the cursor is ahead of the household", { version: 0 }],
+  ["the sync epoch has changed", { syncEpoch: randomUUID() }],
+])("starts a full sync after a restore if %s", async (_, restoredFields) => {
+  const client = await server.signUp();
+  const { householdId } = await client.createBottle();
+  const { cursor } = await getChanges(client);
+
+  await server.services.database
+    .updateTable("households")
+    .set(restoredFields)
+    .where("id", "=", householdId)
+    .execute();
+
+  expect(await getChanges(client, cursor)).toMatchObject({ isFullSync: true });
 });
 
 it("refuses a malformed cursor", async () => {

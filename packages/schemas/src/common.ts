@@ -24,8 +24,9 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const cursorQuerySchema = z.object({ cursor: createTextSchema(300).optional() });
 
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .refine((timestamp) => Date.parse(timestamp) >= 0, "Timestamp is before 1970");
+  .datetime({ offset: true, abort: true })
+  .refine((timestamp) => Date.parse(timestamp) >= 0, "Timestamp is before 1970")
+  .refine((timestamp) => new Date(timestamp).getUTCFullYear() <= 9999, "Timestamp is after 9999");
 
 export const countrySchema = z
   .string()

@@ -8,6 +8,8 @@ const ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "wi
 const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_HEADER_ROW_NUMBER = 30;
 const MAX_COLUMN_COUNT = 300;
+/** The row count of an Excel sheet, all of which a CSV file can contain as empty rows. */
+const MAX_LINE_COUNT = 1_048_576;
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
 const HTML_START = /^\s*<(!doctype|\?xml|!--|html|head|meta|body|table|div)/i;
 
@@ -82,6 +84,14 @@ export function decodeText(bytes: Uint8Array): string {
   return iconv.decode(Buffer.from(bytes), encoding.replace(/-sig$/i, ""));
 }
 
+function normalizeLineBreaks(text: string): string {
+  // The extra two elements are the empty text after a final line break and the first excess line.
+  const lines = text.split(/\r\n?|\n/, MAX_LINE_COUNT + 2);
+  if (lines.length === MAX_LINE_COUNT + 2)
+    throw new TableError("too_many_rows", `The file has more than ${MAX_LINE_COUNT} lines`);
+  return lines.join("\n");
+}
+
 function extractTable(allRows: string[][], options: TableOptions): Pick<Table, "headers" | "rows"> {
   const headerRow = findHeaderRow(allRows, options);
   if (!headerRow)
@@ -103,7 +113,7 @@ function extractTable(allRows: string[][], options: TableOptions): Pick<Table, "
 /** Reads a CSV, TSV or xlsx file. Throws a TableError that names the cause if it is no table. */
 export async function readTable(bytes: Uint8Array, options: TableOptions): Promise<Table> {
   if (!ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length))) {
-    const text = decodeText(bytes).replace(/\r\n?/g, "\n");
+    const text = normalizeLineBreaks(decodeText(bytes));
     return { ...extractTable(parseText(text, options), options), sheetName: null, sheetNames: [] };
   }
   const sheets = (await readWorkbook(bytes)).filter(({ rows }) => findHeaderRow(rows, options));

@@ -1,19 +1,8 @@
 import { unzipSync } from "fflate";
-import { createRequire } from "node:module";
-import { Piscina } from "piscina";
+import readExcelFile from "read-excel-file/node";
 import { TableError } from "./table-error";
 
 const MAX_UNCOMPRESSED_BYTES = 200 * 1024 * 1024;
-const MAX_HEAP_MEGABYTES = 512;
-const TIMEOUT_MS = 30_000;
-
-/** A small workbook can declare billions of cells, so it is read in a thread with a heap limit. */
-const readerPool = new Piscina<Blob, { sheet: string; data: unknown[][] }[]>({
-  filename: createRequire(import.meta.url).resolve("read-excel-file/node"),
-  minThreads: 0,
-  maxThreads: 1,
-  resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
-});
 
 export interface Sheet {
   name: string;
@@ -39,9 +28,7 @@ function formatCell(cell: unknown): string {
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     assertUncompressedSize(bytes);
-    const sheets = await readerPool.run(new Blob([new Uint8Array(bytes)]), {
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
+    const sheets = await readExcelFile(Buffer.from(bytes));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map((row) => row.map(formatCell)),

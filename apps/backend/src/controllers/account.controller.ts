@@ -1,13 +1,14 @@
 import { getEffectivePlanState, PLAN_LIMITS } from "@corkwell/domain/plans";
-import type { Account, Household } from "@corkwell/schemas/accounts";
+import type { Account, Household, UserUpdate } from "@corkwell/schemas/accounts";
 import type { Database } from "../database/connection";
 import type { CoreServices } from "../services/core-services";
 import { countAiTurns, countBottles } from "./plan-limits.controller";
 import type { Actor } from "./sessions.controller";
+import { invalidateOpenings } from "./sync.controller";
 import { getUser } from "./users.controller";
 
 /** Lists the members, the longest-standing first. */
-export async function listMembers(
+export async function listHouseholdMembers(
   database: Database,
   householdId: string,
 ): Promise<Household["members"]> {
@@ -32,7 +33,7 @@ export async function getHousehold(
       .selectAll()
       .where("id", "=", householdId)
       .executeTakeFirstOrThrow(),
-    listMembers(database, householdId),
+    listHouseholdMembers(database, householdId),
   ]);
   const { plan, planStatus, planRenewsAt } = getEffectivePlanState(household, clock.getNow());
   return {
@@ -56,4 +57,20 @@ export async function getAccount(services: CoreServices, actor: Actor): Promise<
     countAiTurns(database, actor.householdId, clock.getNow()),
   ]);
   return { user, household, usage: { bottleCount, aiTurnCount, ...PLAN_LIMITS[household.plan] } };
+}
+
+export async function updateAccount(
+  services: CoreServices,
+  actor: Actor,
+  update: UserUpdate,
+): Promise<Account> {
+  if (Object.keys(update).length > 0) {
+    await services.database
+      .updateTable("users")
+      .set(update)
+      .where("id", "=", actor.userId)
+      .execute();
+  }
+  if (update.displayName) await invalidateOpenings(services, actor.userId);
+  return getAccount(services, actor);
 }

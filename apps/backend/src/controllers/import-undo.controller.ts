@@ -1,3 +1,4 @@
+import { countBottles } from "@corkwell/domain/cellar-stock";
 import { isWindowOrdered, type BottleFields } from "@corkwell/schemas/bottles";
 import type { ImportRecord } from "@corkwell/schemas/imports";
 import { isDeepStrictEqual } from "node:util";
@@ -9,6 +10,7 @@ import { editBottleRow, listBottleRows, saveBottleRows } from "./bottle-batches.
 import { TOMBSTONE_FIELDS } from "./bottles.controller";
 import { writeCellar, type CellarWrite } from "./cellar-writes.controller";
 import { listPlaces, markPlacesChanged } from "./places.controller";
+import { assertBottleCapacity } from "./plan-limits.controller";
 import type { Actor } from "./sessions.controller";
 
 /** Returns the household's latest import, unless it is undone. */
@@ -95,7 +97,10 @@ export function undoImport(services: CoreServices, actor: Actor, importId: strin
       const row = rowsById.get(update.id);
       return row ? [restoreFields(write, row, update, placeIds)] : [];
     });
-    await saveBottleRows(write, [...removedRows, ...restoredRows]);
+    const changedRows = [...removedRows, ...restoredRows];
+    const storedRows = changedRows.flatMap(({ id }) => rowsById.get(id) ?? []);
+    await assertBottleCapacity(write, countBottles(changedRows) - countBottles(storedRows));
+    await saveBottleRows(write, changedRows);
     await deleteEmptyPlaces(write, undoLog.addedPlaceIds);
     await transaction
       .updateTable("latestImports")

@@ -4,13 +4,12 @@ import { PLAN_LIMITS } from "@corkwell/domain/plans";
 import { getWineKey } from "@corkwell/domain/wine";
 import type { ImportOptions, ImportResult } from "@corkwell/schemas/imports";
 import { MAX_PLACE_COUNT } from "@corkwell/schemas/places";
-import { readCellarFile, type CellarFile } from "@corkwell/spreadsheets/cellar/read-cellar-file";
 import { writeCellarCsv } from "@corkwell/spreadsheets/cellar/write-cellar-csv";
-import { TableError } from "@corkwell/spreadsheets/table-error";
 import { randomUUID } from "node:crypto";
 import type { BottleRow } from "../database/schema/cellar";
 import { ApiError } from "../http/api-error";
 import type { CoreServices } from "../services/core-services";
+import type { Services } from "../services/services";
 import { listBottleRows, saveBottleRows } from "./bottle-batches.controller";
 import { serializeBottle } from "./bottles.controller";
 import { claimOperation, writeCellar, type CellarWrite } from "./cellar-writes.controller";
@@ -18,24 +17,6 @@ import { planImport, type ImportPlan } from "./import-plan.controller";
 import { listPlaces, markPlacesChanged } from "./places.controller";
 import { assertBottleCapacity } from "./plan-limits.controller";
 import type { Actor } from "./sessions.controller";
-
-async function readUpload(
-  { clock }: CoreServices,
-  actor: Actor,
-  bytes: Uint8Array,
-  options: ImportOptions,
-): Promise<CellarFile> {
-  try {
-    return await readCellarFile(bytes, {
-      ...options,
-      currentYear: clock.getNow().getFullYear(),
-      userCurrency: actor.currency,
-    });
-  } catch (error) {
-    if (!(error instanceof TableError)) throw error;
-    throw new ApiError(error.code === "too_many_rows" ? 413 : 422, error.code, error.message);
-  }
-}
 
 function countChanges(
   plan: ImportPlan,
@@ -82,12 +63,16 @@ async function applyPlan(write: CellarWrite, plan: ImportPlan, importId: string)
 
 /** Imports the whole file in one transaction, or only reports the outcome if `options.dryRun`. */
 export async function importCellar(
-  services: CoreServices,
+  services: Services,
   actor: Actor,
   bytes: Uint8Array,
   options: ImportOptions,
 ): Promise<ImportResult> {
-  const file = await readUpload(services, actor, bytes, options);
+  const file = await services.cellarFiles.readFile(bytes, {
+    ...options,
+    currentYear: services.clock.getNow().getUTCFullYear(),
+    userCurrency: actor.currency,
+  });
   return writeCellar(services, actor.householdId, async (write) => {
     const { transaction, householdId } = write;
     const storedRows = await listBottleRows(transaction, householdId);
@@ -125,12 +110,10 @@ export async function importCellar(
     return {
       ...fileSummary,
       ...countChanges(plan),
-      bottles: changedRows
-        .slice(0, options.listLimit)
-        .map((row) => ({
-          ...serializeBottle(row),
-          placeName: placeNames.get(row.placeId ?? "") ?? null,
-        })),
+      bottles: changedRows.slice(0, options.listLimit).map((row) => ({
+        ...serializeBottle(row),
+        placeName: placeNames.get(row.placeId ?? "") ?? null,
+      })),
       newPlaceNames: plan.newPlaces.map(({ name }) => name),
       reviewCount: plan.addedRows.filter(({ colour }) => colour === null).length,
       duplicateCount: countDuplicates(plan.addedRows, storedRows),

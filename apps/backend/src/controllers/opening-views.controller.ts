@@ -4,11 +4,13 @@ import type { Database } from "../database/connection";
 import type { OpeningRow } from "../database/schema/cellar";
 import { createNotFoundError } from "../http/api-error";
 import { pickWineSummary } from "./bottles.controller";
+import { excludeBlocked } from "./discover/visibility";
 import type { Actor } from "./sessions.controller";
 
-/** Adds the participants and ratings to `rows`. Deleted accounts are left out. */
+/** Adds participants and ratings to `rows`. Omits deleted accounts and blocked users' ratings. */
 export async function serializeOpenings(
   database: Database,
+  viewerId: string,
   rows: OpeningRow[],
 ): Promise<Opening[]> {
   if (rows.length === 0) return [];
@@ -18,7 +20,8 @@ export async function serializeOpenings(
     .leftJoin("ratings", (join) =>
       join
         .onRef("ratings.openingId", "=", "participants.openingId")
-        .onRef("ratings.userId", "=", "participants.userId"),
+        .onRef("ratings.userId", "=", "participants.userId")
+        .on(excludeBlocked(viewerId, "ratings.userId")),
     )
     .select([
       "participants.openingId",
@@ -70,7 +73,7 @@ export function findOpeningRow(database: Database, id: string): Promise<OpeningR
 /** An opening is visible to its household and to its participants. */
 export async function getOpening(database: Database, actor: Actor, id: string): Promise<Opening> {
   const row = await findOpeningRow(database, id);
-  const [opening] = await serializeOpenings(database, row ? [row] : []);
+  const [opening] = await serializeOpenings(database, actor.userId, row ? [row] : []);
   const isVisible =
     row?.householdId === actor.householdId || opening?.participantIds.includes(actor.userId);
   if (!opening || !isVisible) throw createNotFoundError("Opening", id);

@@ -5,13 +5,13 @@ import type { Database } from "../database/connection";
 import { ApiError, createNotFoundError } from "../http/api-error";
 import { clampToNow } from "../services/clock";
 import type { CoreServices } from "../services/core-services";
-import { findBottleRow, getBottleRow, pickWineSummary } from "./bottles.controller";
+import { getBottleRow, pickWineSummary } from "./bottles.controller";
 import { claimOperation, lockCellar, writeCellar } from "./cellar-writes.controller";
 import { refreshLearnedVector } from "./learned-vector.controller";
 import { findOpeningRow, getOpening } from "./opening-views.controller";
 import { getPlaceRow } from "./places.controller";
 import type { Actor } from "./sessions.controller";
-import { adjustQuantity } from "./stock.controller";
+import { adjustQuantity, returnOpenedBottle } from "./stock.controller";
 import { listCompanions } from "./users.controller";
 
 export async function assertCompanions(
@@ -94,9 +94,7 @@ export async function undoOpening(
         `undoneAt ${undoneAt.toISOString()} is more than 24 hours after openedAt ${row.openedAt.toISOString()}`,
       );
     }
-    const bottle = await findBottleRow(transaction, householdId, row.bottleId);
-    if (!bottle) throw createNotFoundError("Bottle", row.bottleId);
-    await adjustQuantity(write, bottle, 1, undoneAt);
+    await returnOpenedBottle(write, actor, row, undoneAt);
     await transaction
       .updateTable("openings")
       .set({ undone: true, version })

@@ -1,4 +1,5 @@
 import {
+  BOTTLE_DEFAULTS,
   MAX_QUANTITY,
   type Bottle,
   type BottleFields,
@@ -6,12 +7,14 @@ import {
   type StockMove,
 } from "@corkwell/schemas/bottles";
 import { max } from "date-fns/max";
-import type { BottleRow } from "../database/schema/cellar";
+import { randomUUID } from "node:crypto";
+import type { BottleRow, OpeningRow } from "../database/schema/cellar";
 import { ApiError, createNotFoundError, createValidationError } from "../http/api-error";
 import { clampToNow } from "../services/clock";
 import type { CoreServices } from "../services/core-services";
-import { findBottleRow, serializeBottle } from "./bottles.controller";
+import { findBottleRow, pickWineSummary, serializeBottle } from "./bottles.controller";
 import { claimOperation, writeCellar, type CellarWrite } from "./cellar-writes.controller";
+import { clampBroughtQuantity, moveBroughtQuantity } from "./membership/brought-stock.controller";
 import { resolvePlaceId } from "./places.controller";
 import { assertBottleCapacity } from "./plan-limits.controller";
 import type { Actor } from "./sessions.controller";
@@ -59,6 +62,40 @@ export function adjustQuantity(
   return applyChanges(write, row, { quantity }, changedAt);
 }
 
+/** Adds a row for the bottle of `opening` if its own row is full or has left with a member. */
+export async function returnOpenedBottle(
+  write: CellarWrite,
+  actor: Actor,
+  opening: OpeningRow,
+  returnedAt: Date,
+): Promise<void> {
+  const { transaction, householdId, version } = write;
+  const row = await transaction
+    .selectFrom("bottles")
+    .selectAll()
+    .where("id", "=", opening.bottleId)
+    .where("householdId", "=", householdId)
+    .executeTakeFirst();
+  if (row && row.quantity < MAX_QUANTITY) {
+    await adjustQuantity(write, row, 1, returnedAt);
+    return;
+  }
+  await transaction
+    .insertInto("bottles")
+    .values({
+      ...BOTTLE_DEFAULTS,
+      ...pickWineSummary(opening),
+      id: randomUUID(),
+      householdId,
+      version,
+      quantity: 1,
+      currency: actor.currency,
+      createdAt: returnedAt,
+      updatedAt: returnedAt,
+    })
+    .execute();
+}
+
 /** A replay succeeds even if the row has been deleted since the first attempt. */
 async function startStockOperation(
   { transaction }: CellarWrite,
@@ -87,6 +124,7 @@ export function addStock(
     );
     if (isReplay) return serializeBottle(row);
     await assertBottleCapacity(write, addition.quantity);
+    await clampBroughtQuantity(write, row);
     const addedAt = clampToNow(services.clock, addition.addedAt);
     return serializeBottle(await adjustQuantity(write, row, addition.quantity, addedAt));
   });
@@ -102,6 +140,7 @@ async function transferStock(
   const { quantity } = move;
   const destination = { placeId: await resolvePlaceId(write, move.placeId), bin: move.bin };
   if (target && !target.deletedAt) {
+    await moveBroughtQuantity(write, source, target, quantity);
     return [
       await adjustQuantity(write, source, -quantity, movedAt),
       await adjustQuantity(write, target, quantity, movedAt),
@@ -111,7 +150,13 @@ async function transferStock(
     return [await applyChanges(write, source, destination, movedAt)];
 
   const remainder = await adjustQuantity(write, source, -quantity, movedAt);
-  const splitRow = { ...remainder, ...destination, id: move.targetBottleId, quantity };
+  const splitRow = {
+    ...remainder,
+    ...destination,
+    id: move.targetBottleId,
+    quantity,
+    broughtQuantity: 0,
+  };
   await write.transaction
     .insertInto("bottles")
     .values(splitRow)
@@ -122,6 +167,7 @@ async function transferStock(
         .where("bottles.householdId", "=", write.householdId),
     )
     .execute();
+  await moveBroughtQuantity(write, source, splitRow, quantity);
   return [remainder, splitRow];
 }
 

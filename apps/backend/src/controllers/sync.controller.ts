@@ -8,7 +8,9 @@ import type { Database } from "../database/connection";
 import type { BottleRow, OpeningRow } from "../database/schema/cellar";
 import type { Tables } from "../database/schema/tables";
 import { decodeCursor, encodeCursor } from "../http/cursor";
+import type { CoreServices } from "../services/core-services";
 import { serializeBottle } from "./bottles.controller";
+import { writeCellar } from "./cellar-writes.controller";
 import { serializeOpenings } from "./opening-views.controller";
 import { listPlaces } from "./places.controller";
 import type { Actor } from "./sessions.controller";
@@ -19,7 +21,7 @@ const GUEST_OPENING_COUNT = 100;
 const NIL_UUID = "00000000-0000-0000-0000-000000000000";
 
 const syncPositionSchema = z.object({
-  householdId: idSchema,
+  syncEpoch: idSchema,
   version: z.int().min(0),
   id: idSchema,
   /** Revision of the list that is sent whole when it changes: places or guest openings. */
@@ -28,29 +30,31 @@ const syncPositionSchema = z.object({
 type SyncPosition = z.infer<typeof syncPositionSchema>;
 
 interface SyncStart {
+  householdId: string;
   position: SyncPosition;
   isFullSync: boolean;
   pageSize: number;
   placesVersion: number;
 }
 
-/** A cursor of another household, or one ahead of a restored database, starts a full sync. */
+/** A cursor of another household, or one from before a restore, starts a full sync. */
 async function getSyncStart(
   database: Database,
   householdId: string,
   cursor: string | undefined,
 ): Promise<SyncStart> {
   const position = cursor ? decodeCursor(cursor, syncPositionSchema) : null;
-  const { version, placesVersion } = await database
+  const { version, placesVersion, syncEpoch } = await database
     .selectFrom("households")
-    .select(["version", "placesVersion"])
+    .select(["version", "placesVersion", "syncEpoch"])
     .where("id", "=", householdId)
     .executeTakeFirstOrThrow();
-  if (position?.householdId === householdId && position.version <= version) {
-    return { position, isFullSync: false, pageSize: PAGE_SIZE, placesVersion };
+  if (position?.syncEpoch === syncEpoch && position.version <= version) {
+    return { householdId, position, isFullSync: false, pageSize: PAGE_SIZE, placesVersion };
   }
   return {
-    position: { householdId, version: 0, id: NIL_UUID, revision: "" },
+    householdId,
+    position: { syncEpoch, version: 0, id: NIL_UUID, revision: "" },
     isFullSync: true,
     pageSize: FIRST_PAGE_SIZE,
     placesVersion,
@@ -60,11 +64,11 @@ async function getSyncStart(
 async function listChangedRows<Table extends "bottles" | "departedBottles" | "openings">(
   database: Database,
   table: Table,
-  { position, pageSize }: SyncStart,
+  { householdId, position, pageSize }: SyncStart,
 ): Promise<Selectable<Tables[Table]>[]> {
   const { rows } = await sql<Selectable<Tables[Table]>>`
     select * from ${sql.table(table)}
-    where household_id = ${position.householdId}
+    where household_id = ${householdId}
       and (version, id) > (${position.version}, ${position.id})
     order by version, id
     limit ${pageSize + 1}
@@ -148,8 +152,35 @@ export async function getOpeningChanges(
   const { rows, ...page } = createPage(start, fetchedRows, revision);
   return {
     ...page,
-    openings: await serializeOpenings(database, rows),
+    openings: await serializeOpenings(database, actor.userId, rows),
     guestOpenings:
-      revision === start.position.revision ? null : await serializeOpenings(database, guestRows),
+      revision === start.position.revision
+        ? null
+        : await serializeOpenings(database, actor.userId, guestRows),
   };
+}
+
+/** Stamps the openings of `userId`, so that other phones fetch the user's name and ratings again. */
+export async function invalidateOpenings(services: CoreServices, userId: string): Promise<void> {
+  const openingIds = services.database
+    .selectFrom("openingParticipants")
+    .select("openingId")
+    .where("userId", "=", userId);
+  const households = await services.database
+    .selectFrom("openings")
+    .select("householdId")
+    .distinct()
+    .where("id", "in", openingIds)
+    .execute();
+  for (const { householdId } of households) {
+    if (!householdId) continue;
+    await writeCellar(services, householdId, ({ transaction, version }) =>
+      transaction
+        .updateTable("openings")
+        .set({ version })
+        .where("householdId", "=", householdId)
+        .where("id", "in", openingIds)
+        .execute(),
+    );
+  }
 }

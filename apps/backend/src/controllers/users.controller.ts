@@ -1,5 +1,5 @@
 import { getCountryCurrency } from "@corkwell/domain/countries";
-import type { Companion, SignUpProfile, User, UserUpdate } from "@corkwell/schemas/accounts";
+import type { Companion, SignUpProfile, User } from "@corkwell/schemas/accounts";
 import { randomUUID } from "node:crypto";
 import type { Database } from "../database/connection";
 import { generateCode } from "../services/tokens";
@@ -51,15 +51,6 @@ export async function createUser(
   return id;
 }
 
-export async function updateUser(
-  database: Database,
-  userId: string,
-  update: UserUpdate,
-): Promise<void> {
-  if (Object.keys(update).length === 0) return;
-  await database.updateTable("users").set(update).where("id", "=", userId).execute();
-}
-
 /** Lists the other members of the household and the mutual follows of `userId`. */
 export async function listCompanions(
   database: Database,
@@ -71,10 +62,8 @@ export async function listCompanions(
     .where("id", "!=", userId)
     .where("deletedAt", "is", null);
   const mutualFollows = otherUsers
-    .innerJoin("userFollows as outgoing", "outgoing.targetId", "users.id")
-    .innerJoin("userFollows as incoming", "incoming.followerId", "users.id")
-    .where("outgoing.followerId", "=", userId)
-    .where("incoming.targetId", "=", userId);
+    .innerJoin("friendships", "friendId", "users.id")
+    .where("friendships.userId", "=", userId);
   const users = await otherUsers
     .where("householdId", "=", householdId)
     .union(mutualFollows)

@@ -7,6 +7,9 @@ import type { Tables } from "./schema/tables";
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+/** Releases the row locks of a process that froze or lost its network during a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -17,6 +20,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,
   });
   // An "error" event without a listener ends the process. The pool listens only to idle clients.

@@ -9,6 +9,7 @@ import { createTastingTables } from "./migrations/006-tastings";
 import { createDiscoverTables } from "./migrations/007-discover";
 import { createBillingTables } from "./migrations/008-billing";
 import { createImportTables } from "./migrations/009-imports";
+import { addSyncEpochs } from "./migrations/010-sync-epochs";
 
 /** Append only: a released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "007-discover": { up: createDiscoverTables },
   "008-billing": { up: createBillingTables },
   "009-imports": { up: createImportTables },
+  "010-sync-epochs": { up: addSyncEpochs },
 };
 
 /** Kysely holds an advisory lock while it migrates, so processes can start concurrently. */

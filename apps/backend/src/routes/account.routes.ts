@@ -5,9 +5,9 @@ import {
   userUpdateSchema,
 } from "@corkwell/schemas/accounts";
 import { createRoute } from "@hono/zod-openapi";
-import { getAccount } from "../controllers/account.controller";
+import { getAccount, updateAccount } from "../controllers/account.controller";
 import { changePassword } from "../controllers/auth.controller";
-import { listCompanions, updateUser } from "../controllers/users.controller";
+import { listCompanions } from "../controllers/users.controller";
 import {
   describeJsonBody,
   describeJsonResponses,
@@ -59,8 +59,7 @@ export function registerAccountRoutes(app: App, services: Services): void {
 
   app.openapi(updateRoute, async (context) => {
     const actor = context.get("actor");
-    await updateUser(services.database, actor.userId, context.req.valid("json"));
-    return context.json(await getAccount(services, actor), 200);
+    return context.json(await updateAccount(services, actor, context.req.valid("json")), 200);
   });
 
   app.openapi(passwordRoute, async (context) => {

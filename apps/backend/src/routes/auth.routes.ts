@@ -11,7 +11,7 @@ import { html } from "hono/html";
 import { z } from "zod";
 import { sendEmailLink, signInWithPassword, verifyEmailLink } from "../controllers/auth.controller";
 import { endSession, refreshSession } from "../controllers/sessions.controller";
-import { getClientAddress } from "../http/client-address";
+import { getClientNetwork } from "../http/client-address";
 import { renderPage } from "../http/html-page";
 import {
   describeJsonBody,
@@ -98,7 +98,7 @@ const signOutRoute = createRoute({
 
 export function registerAuthRoutes(app: App, services: Services): void {
   const limitClientAddress = (context: Context, limit: RateLimit): Promise<void> =>
-    services.rateLimiter.countRequest(limit, getClientAddress(context, services.config));
+    services.rateLimiter.countRequest(limit, getClientNetwork(context, services.config));
 
   app.openapi(emailLinkRoute, async (context) => {
     await limitClientAddress(context, LINKS_PER_ADDRESS);

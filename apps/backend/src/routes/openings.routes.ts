@@ -8,6 +8,7 @@ import {
   ratingSchema,
 } from "@corkwell/schemas/openings";
 import { createRoute } from "@hono/zod-openapi";
+import { createMiddleware } from "hono/factory";
 import { getOpening } from "../controllers/opening-views.controller";
 import { openBottle, rateOpening, undoOpening } from "../controllers/openings.controller";
 import { getOpeningChanges } from "../controllers/sync.controller";
@@ -15,6 +16,12 @@ import { describeJsonBody, describeJsonResponses, type App } from "../http/opena
 import type { Services } from "../services/services";
 
 const tags = ["Openings"];
+
+/** Many clients send Content-Type with an empty body, which the validator would parse as JSON. */
+const acceptEmptyBody = createMiddleware(async (context, next) => {
+  if ((await context.req.text()) === "") context.req.raw.headers.delete("Content-Type");
+  await next();
+});
 
 const changesRoute = createRoute({
   method: "get",
@@ -48,6 +55,7 @@ const undoRoute = createRoute({
   path: "/openings/{id}/undo",
   tags,
   summary: "Return an opened bottle to the cellar within 24 hours",
+  middleware: acceptEmptyBody,
   request: {
     params: idParamsSchema,
     body: { ...describeJsonBody(openingUndoSchema), required: false },

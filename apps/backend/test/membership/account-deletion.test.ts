@@ -145,6 +145,18 @@ describe("purge", () => {
     });
   });
 
+  it("deletes a shared opening once its last participant is purged", async () => {
+    const [client, friend] = [await server.signUp(), await server.signUp()];
+    await server.createFriendship(client, friend);
+    const bottle = await client.createBottle();
+    const opening = await client.openBottle(bottle.id, { participantIds: [friend.userId] });
+
+    await deleteAndPurge(client);
+    await deleteAndPurge(friend);
+
+    expect(await listTablesContaining([opening.id])).toEqual([]);
+  });
+
   it("deletes a sole member's household and photos", async () => {
     const client = await server.signUp();
     const bottle = await createBottleWithPhoto(client);

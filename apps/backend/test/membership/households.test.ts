@@ -26,6 +26,18 @@ function leaveHousehold(client) {
   return client.fetchBody("POST", "/household/leave");
 }
 
+function addStock(client, bottle, quantity) {
+  return client.fetchBody("POST", `/bottles/${bottle.id}/additions`, {
+    operationId: randomUUID(),
+    quantity,
+  });
+}
+
+function moveStock(client, bottle, targetBottleId, quantity) {
+  const move = { operationId: randomUUID(), targetBottleId, quantity, placeId: null, bin: "B4" };
+  return client.fetchBody("POST", `/bottles/${bottle.id}/moves`, move);
+}
+
 describe("joining", () => {
   it("brings the bottles and merges places of the same name", async () => {
     const { owner, place, memberBottle } = await createSharedHousehold();
@@ -104,6 +116,48 @@ describe("leaving", () => {
 
     expect(await owner.getBottle(memberBottle.id)).toMatchObject({ quantity: 12 });
     expect((await member.getAccount()).usage.bottleCount).toBe(3);
+  });
+
+  it("leaves the stock that replaced brought bottles after they were opened", async () => {
+    const { owner, member, memberBottle } = await createSharedHousehold();
+    await owner.openBottle(memberBottle.id);
+    await addStock(owner, memberBottle, 6);
+
+    await leaveHousehold(member);
+
+    expect((await member.getAccount()).usage.bottleCount).toBe(2);
+  });
+
+  it("takes no more than was brought after a move has split the row", async () => {
+    const { owner, member, memberBottle } = await createSharedHousehold();
+    await addStock(owner, memberBottle, 3);
+    await moveStock(owner, memberBottle, randomUUID(), 2);
+
+    await leaveHousehold(member);
+
+    expect((await member.getAccount()).usage.bottleCount).toBe(3);
+  });
+
+  it("takes brought bottles that were moved into another row", async () => {
+    const { owner, member, memberBottle } = await createSharedHousehold();
+    await moveStock(owner, memberBottle, (await owner.createBottle({ name: "Chablis" })).id, 3);
+
+    await leaveHousehold(member);
+
+    expect((await member.getAccount()).usage.bottleCount).toBe(3);
+  });
+
+  it("lets the household undo the opening of a bottle whose row has left", async () => {
+    const { owner, member, memberBottle } = await createSharedHousehold();
+    const opening = await owner.openBottle(memberBottle.id);
+    await leaveHousehold(member);
+
+    await owner.undoOpening(opening.id);
+
+    expect((await owner.fetchBody("GET", "/bottles")).bottles).toMatchObject([
+      { name: "Barolo" },
+      { name: "Chablis", quantity: 1 },
+    ]);
   });
 
   it("ends access at once", async () => {

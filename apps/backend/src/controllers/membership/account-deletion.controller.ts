@@ -4,32 +4,8 @@ import type { Database } from "../../database/connection";
 import type { CoreServices } from "../../services/core-services";
 import { writeCellar } from "../cellar-writes.controller";
 import type { Actor } from "../sessions.controller";
+import { invalidateOpenings } from "../sync.controller";
 import { updateHouseholdAfterDeparture } from "./households.controller";
-
-/** Stamps the openings of `userId`, so that other phones drop the user's name and ratings. */
-async function invalidateOpenings(services: CoreServices, userId: string): Promise<void> {
-  const openingIds = services.database
-    .selectFrom("openingParticipants")
-    .select("openingId")
-    .where("userId", "=", userId);
-  const households = await services.database
-    .selectFrom("openings")
-    .select("householdId")
-    .distinct()
-    .where("id", "in", openingIds)
-    .execute();
-  for (const { householdId } of households) {
-    if (!householdId) continue;
-    await writeCellar(services, householdId, ({ transaction, version }) =>
-      transaction
-        .updateTable("openings")
-        .set({ version })
-        .where("householdId", "=", householdId)
-        .where("id", "in", openingIds)
-        .execute(),
-    );
-  }
-}
 
 /** Hides the user, ends their sessions and passes the household on. A job purges the rest. */
 export async function deleteAccount(
@@ -60,21 +36,8 @@ export async function deleteAccount(
   await invalidateOpenings(services, userId);
 }
 
-/** An opening stays while a friend's rating refers to it, without its place and photo. */
+/** The household's openings stay for their other participants, without place and photo. */
 async function purgeHousehold(transaction: Database, householdId: string): Promise<void> {
-  await transaction
-    .deleteFrom("openings")
-    .where("householdId", "=", householdId)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom("openingParticipants")
-            .select("userId")
-            .whereRef("openingId", "=", "openings.id"),
-        ),
-      ),
-    )
-    .execute();
   await transaction
     .updateTable("openings")
     .set({ placeName: null })
@@ -113,6 +76,23 @@ async function purgeUser(transaction: Database, userId: string): Promise<void> {
   await transaction.deleteFrom("users").where("id", "=", userId).execute();
 }
 
+/** Deletes the openings that have neither a household nor a participant. */
+async function purgeOrphanedOpenings(transaction: Database): Promise<void> {
+  await transaction
+    .deleteFrom("openings")
+    .where("householdId", "is", null)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom("openingParticipants")
+            .select("userId")
+            .whereRef("openingId", "=", "openings.id"),
+        ),
+      ),
+    )
+    .execute();
+}
+
 export async function purgeDeletedAccounts(services: CoreServices): Promise<void> {
   const { database } = services;
   const users = await database
@@ -130,6 +110,7 @@ export async function purgeDeletedAccounts(services: CoreServices): Promise<void
         .where("householdId", "=", householdId)
         .executeTakeFirst();
       if (!remainingUser) await purgeHousehold(transaction, householdId);
+      await purgeOrphanedOpenings(transaction);
     });
   }
 }

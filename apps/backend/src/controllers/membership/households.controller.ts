@@ -4,7 +4,7 @@ import type { HouseholdRow } from "../../database/schema/accounts";
 import { ApiError, createNotFoundError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
 import { generateCode } from "../../services/tokens";
-import { getHousehold, listMembers } from "../account.controller";
+import { getHousehold, listHouseholdMembers } from "../account.controller";
 import { lockCellar, writeCellar, type CellarWrite } from "../cellar-writes.controller";
 import type { Actor } from "../sessions.controller";
 import { createHousehold } from "../users.controller";
@@ -33,7 +33,7 @@ async function resolveInviteCode(database: Database, inviteCode: string): Promis
 
 /** Rotates the invite code, replaces an owner who is gone, and derives the plan again. */
 export async function updateHouseholdAfterDeparture(write: CellarWrite): Promise<void> {
-  const members = await listMembers(write.transaction, write.householdId);
+  const members = await listHouseholdMembers(write.transaction, write.householdId);
   const { ownerId } = await getHouseholdRow(write);
   const owner = members.find(({ id }) => id === ownerId) ?? members[0];
   await write.transaction
@@ -47,7 +47,7 @@ export async function updateHouseholdAfterDeparture(write: CellarWrite): Promise
 /** Returns a household whose only member is `userId`: `source` itself, or a new one. */
 async function separateMember(source: CellarWrite, userId: string): Promise<CellarWrite> {
   const { transaction, now } = source;
-  const members = await listMembers(transaction, source.householdId);
+  const members = await listHouseholdMembers(transaction, source.householdId);
   if (!members.some(({ id }) => id === userId)) throw createNotFoundError("Member", userId);
   if (members.length === 1) return source;
 
@@ -125,7 +125,7 @@ export async function joinHousehold(
       await resolveInviteCode(transaction, inviteCode),
       now,
     );
-    if ((await listMembers(transaction, householdId)).length >= MAX_MEMBER_COUNT) {
+    if ((await listHouseholdMembers(transaction, householdId)).length >= MAX_MEMBER_COUNT) {
       throw new ApiError(
         409,
         "household_full",

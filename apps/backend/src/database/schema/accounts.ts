@@ -14,6 +14,8 @@ export interface AccountTables {
     version: Generated<number>;
     /** `version` of the latest write that changed a place. */
     placesVersion: Generated<number>;
+    /** Part of every sync cursor. Replaced after a restore, because versions then repeat. */
+    syncEpoch: Generated<string>;
   };
   users: {
     id: string;
