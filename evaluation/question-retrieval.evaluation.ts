@@ -1,6 +1,6 @@
 /**
  * Measures answerGeneralQuestion on the model-labelled questions in evaluation/questions.
- * Set SHOW_MISMATCHES=1 to list every question with an unexpected result.
+ * Set SHOW_MISMATCHES=1 to list the failures of the tuning sets. A holdout's are never listed.
  */
 import {
   answerGeneralQuestion,
@@ -19,7 +19,9 @@ type Outcome = "correct" | "unknownWithExpectedTopic" | "unknown" | "wrongTitled
 
 function classifyAnswer(answer: GeneralAnswer, expectedTopics: string[]): Outcome {
   if (answer.kind === "answer") {
-    if (expectedTopics.includes(answer.topic)) return "correct";
+    const isShown = (topic: string): boolean =>
+      topic === answer.topic || answer.text.includes(topic);
+    if (expectedTopics.some(isShown)) return "correct";
     return answer.text.includes(answer.topic) ? "wrongTitled" : "wrongUntitled";
   }
   if (expectedTopics.length === 0) return "correct";
@@ -44,7 +46,7 @@ function evaluateDataset(datasetName: string): Record<string, string | number> {
     durationsMs.push(performance.now() - startTime);
     const outcome = classifyAnswer(answer, expectedTopics);
     outcomeCounts[outcome] += 1;
-    if (process.env.SHOW_MISMATCHES && outcome !== "correct") {
+    if (process.env.SHOW_MISMATCHES && outcome !== "correct" && !datasetName.includes("holdout")) {
       const topic = answer.kind === "answer" ? answer.topic : answer.nearTopics[0];
       console.log(`${datasetName}, ${outcome}: ${question} -> ${topic}`);
     }
@@ -57,4 +59,7 @@ function evaluateDataset(datasetName: string): Record<string, string | number> {
   };
 }
 
-printTable("Question retrieval", ["tuning", "out-of-scope", "holdout"].map(evaluateDataset));
+printTable(
+  "Question retrieval",
+  ["tuning", "situations", "out-of-scope", "holdout", "off-topic-holdout"].map(evaluateDataset),
+);

@@ -2,18 +2,19 @@ import { normalizeText } from "@corkwell/domain/text";
 import type { Explanation } from "../knowledge/explanations/types";
 import { getExplanationIndex } from "./explanation-index";
 import { isOffTopic } from "./is-off-topic";
-import { matchQuestion, MIN_ANSWER_SCORE, MIN_CERTAIN_SCORE } from "./match-question";
 import { parseQuery } from "./parse-query";
-import type { RankedExplanation } from "./rank-explanations";
+import { rankExplanations, type RankedExplanation } from "./rank-explanations";
 
 export type GeneralAnswer =
   | { kind: "answer"; text: string; confidence: number; topic: string }
   | { kind: "unknown"; nearTopics: string[] };
 
-const CONFIDENCE_SLOPE = 6;
-const MAX_TIE_MARGIN = 0.05;
+/** Applies to the summed probability of the one or two explanations in the reply. */
+const MIN_ANSWER_PROBABILITY = 0.3;
+const MIN_UNTITLED_CONFIDENCE = 0.85;
+const MIN_ALTERNATIVE_PROBABILITY = 0.1;
+const MIN_NEAR_TOPIC_PROBABILITY = 0.01;
 const MAX_WORD_COUNT = 180;
-const MIN_NEAR_TOPIC_SCORE = 0.3;
 const NEAR_TOPIC_COUNT = 3;
 
 /** Offered when no explanation is near the question. */
@@ -23,29 +24,51 @@ const DEFAULT_TOPICS = [
   "How should I store wine at home?",
 ];
 
-/** A logistic curve that is 0.5 at MIN_ANSWER_SCORE. */
-function convertScoreToConfidence(score: number): number {
-  return 1 / (1 + Math.exp(-CONFIDENCE_SLOPE * (score - MIN_ANSWER_SCORE)));
-}
-
 function listNearTopics(candidates: RankedExplanation[]): string[] {
   const topics = candidates
-    .filter(({ score }) => score >= MIN_NEAR_TOPIC_SCORE)
+    .filter(({ probability }) => probability >= MIN_NEAR_TOPIC_PROBABILITY)
     .slice(0, NEAR_TOPIC_COUNT)
     .map(({ entry }) => entry.explanation.questions[0]);
   return topics.length > 0 ? topics : DEFAULT_TOPICS;
 }
 
-/** Names the question that is being answered, so that the user can see a mismatch. */
-function formatTitledAnswer({ questions, answer }: Explanation): string {
-  return `**${questions[0]}** ${answer}`;
+/** Is high only when the match is both probable and close to a stored phrasing. */
+function calculateConfidence({ probability, features }: RankedExplanation): number {
+  return Math.sqrt(probability * features.bestSimilarity);
 }
 
-function formatUncertainAnswer(explanation: Explanation, tiedExplanation?: Explanation): string {
-  const firstText = formatTitledAnswer(explanation);
-  if (!tiedExplanation) return firstText;
-  const combinedText = `${firstText}\n\n${formatTitledAnswer(tiedExplanation)}`;
-  return combinedText.split(/\s+/).length <= MAX_WORD_COUNT ? combinedText : firstText;
+function formatFullAnswer({ answer, detail }: Explanation): string {
+  return detail ? `${answer}\n\n${detail}` : answer;
+}
+
+/** Names the question that is being answered, so that the user can see a mismatch. */
+function prependTitle({ questions }: Explanation, text: string): string {
+  return `**${questions[0]}** ${text}`;
+}
+
+function formatAlternatives(candidates: RankedExplanation[]): string {
+  return candidates
+    .map(({ entry: { explanation } }) => prependTitle(explanation, explanation.answer))
+    .join("\n\n");
+}
+
+/** Returns the reply's text, and the probability that it contains the right explanation. */
+function composeReply(
+  bestMatch: RankedExplanation,
+  secondMatch?: RankedExplanation,
+): { text: string; probability: number } {
+  const { entry, probability } = bestMatch;
+  const fullAnswer = formatFullAnswer(entry.explanation);
+  if (calculateConfidence(bestMatch) >= MIN_UNTITLED_CONFIDENCE)
+    return { text: fullAnswer, probability };
+
+  if (secondMatch && secondMatch.probability >= MIN_ALTERNATIVE_PROBABILITY) {
+    const text = formatAlternatives([bestMatch, secondMatch]);
+    if (text.split(/\s+/).length <= MAX_WORD_COUNT) {
+      return { text, probability: probability + secondMatch.probability };
+    }
+  }
+  return { text: prependTitle(entry.explanation, fullAnswer), probability };
 }
 
 function createAnswer(explanation: Explanation, text: string, confidence: number): GeneralAnswer {
@@ -55,23 +78,18 @@ function createAnswer(explanation: Explanation, text: string, confidence: number
 /** Returns the markdown answer to `text`, or near topics when nothing matches well enough. */
 export function answerGeneralQuestion(text: string): GeneralAnswer {
   const exactMatch = getExplanationIndex().explanationsByPhrasing.get(normalizeText(text));
-  if (exactMatch) return createAnswer(exactMatch, exactMatch.answer, 1);
+  if (exactMatch) return createAnswer(exactMatch, formatFullAnswer(exactMatch), 1);
 
-  const { candidates, margin, decisionScore } = matchQuestion(text);
+  const query = parseQuery(text);
+  const candidates = rankExplanations(query);
   const [bestMatch, secondMatch] = candidates;
-  if (
-    !bestMatch ||
-    decisionScore < MIN_ANSWER_SCORE ||
-    isOffTopic(parseQuery(text), bestMatch.entry)
-  ) {
+  if (!bestMatch || isOffTopic(query, bestMatch)) {
     return { kind: "unknown", nearTopics: listNearTopics(candidates) };
   }
 
-  const { explanation } = bestMatch.entry;
-  const tiedExplanation = margin < MAX_TIE_MARGIN ? secondMatch?.entry.explanation : undefined;
-  const answerText =
-    tiedExplanation || decisionScore < MIN_CERTAIN_SCORE
-      ? formatUncertainAnswer(explanation, tiedExplanation)
-      : explanation.answer;
-  return createAnswer(explanation, answerText, convertScoreToConfidence(decisionScore));
+  const reply = composeReply(bestMatch, secondMatch);
+  if (reply.probability < MIN_ANSWER_PROBABILITY) {
+    return { kind: "unknown", nearTopics: listNearTopics(candidates) };
+  }
+  return createAnswer(bestMatch.entry.explanation, reply.text, calculateConfidence(bestMatch));
 }

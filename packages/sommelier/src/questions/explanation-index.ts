@@ -1,3 +1,4 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { normalizeText, tokenizeText } from "@corkwell/domain/text";
 import MiniSearch from "minisearch";
 import { EXPLANATIONS } from "../knowledge/explanations";
@@ -9,17 +10,21 @@ import {
   SYNONYM_GROUPS,
 } from "../knowledge/explanations/search-vocabulary";
 import type { Explanation } from "../knowledge/explanations/types";
-import { extractTerms } from "./search-terms";
+import { extractTerms, listTermPairs } from "./search-terms";
 
 export interface IndexedExplanation {
   id: number;
   explanation: Explanation;
   /** The terms of each phrasing, in the order of `explanation.questions`. */
   phrasings: string[][];
+  cueTerms: string[];
+  /** The terms of the phrasings and the cue words. */
   questionTerms: Set<string>;
   answerTerms: string[];
-  /** Occurrences of each term in the phrasings and the answer together. */
+  /** Occurrences of each term in the phrasings, cue words and answer together. */
   termCounts: Map<string, number>;
+  /** The adjacent terms of the phrasings. */
+  termPairs: Set<string>;
 }
 
 export interface ExplanationIndex {
@@ -28,7 +33,7 @@ export interface ExplanationIndex {
   explanationsByPhrasing: Map<string, Explanation>;
   /** The number of explanations that contain each term. */
   documentCounts: Map<string, number>;
-  phrasingTerms: Set<string>;
+  questionTerms: Set<string>;
   /** Spelling correction targets, most frequent first. */
   dictionary: string[];
 }
@@ -41,20 +46,24 @@ function countOccurrences(values: string[]): Map<string, number> {
 
 function indexExplanation(explanation: Explanation, id: number): IndexedExplanation {
   const phrasings = explanation.questions.map((question) => [...new Set(extractTerms(question))]);
-  const answerTerms = extractTerms(explanation.answer);
+  const cueTerms = [...new Set(extractTerms(explanation.cueWords))];
+  const questionTerms = [...phrasings.flat(), ...cueTerms];
+  const answerTerms = extractTerms(`${explanation.answer} ${explanation.detail ?? ""}`);
   return {
     id,
     explanation,
     phrasings,
-    questionTerms: new Set(phrasings.flat()),
+    cueTerms,
+    questionTerms: new Set(questionTerms),
     answerTerms,
-    termCounts: countOccurrences([...phrasings.flat(), ...answerTerms]),
+    termCounts: countOccurrences([...questionTerms, ...answerTerms]),
+    termPairs: new Set(phrasings.flatMap(listTermPairs)),
   };
 }
 
 function buildDictionary(): string[] {
   const phrases = [
-    ...EXPLANATIONS.flatMap(({ questions }) => questions),
+    ...EXPLANATIONS.flatMap(({ questions, cueWords }) => [...questions, cueWords]),
     ...[...SYNONYM_GROUPS, ...RELATED_WORD_GROUPS, ...COLOUR_GROUPS].flat(),
     ...OTHER_DRINK_WORDS,
     ...STOP_WORDS,
@@ -68,12 +77,13 @@ function buildExplanationIndex(): ExplanationIndex {
   const entries = EXPLANATIONS.map(indexExplanation);
   const fullTextIndex = new MiniSearch({
     fields: ["questions", "answer"],
+    tokenize: (terms) => terms.split(" "),
     searchOptions: { boost: { questions: 3 } },
   });
   fullTextIndex.addAll(
-    entries.map(({ id, phrasings, answerTerms }) => ({
+    entries.map(({ id, phrasings, cueTerms, answerTerms }) => ({
       id,
-      questions: phrasings.flat().join(" "),
+      questions: [...phrasings.flat(), ...cueTerms].join(" "),
       answer: answerTerms.join(" "),
     })),
   );
@@ -86,15 +96,9 @@ function buildExplanationIndex(): ExplanationIndex {
       ),
     ),
     documentCounts: countOccurrences(entries.flatMap((entry) => [...entry.termCounts.keys()])),
-    phrasingTerms: new Set(entries.flatMap(({ phrasings }) => phrasings.flat())),
+    questionTerms: new Set(entries.flatMap(({ questionTerms }) => [...questionTerms])),
     dictionary: buildDictionary(),
   };
 }
 
-let cachedIndex: ExplanationIndex | undefined;
-
-/** Builds the index on the first call. */
-export function getExplanationIndex(): ExplanationIndex {
-  cachedIndex ??= buildExplanationIndex();
-  return cachedIndex;
-}
+export const getExplanationIndex = createLazyGetter(buildExplanationIndex);

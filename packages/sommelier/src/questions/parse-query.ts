@@ -1,4 +1,3 @@
-import { tokenizeText } from "@corkwell/domain/text";
 import {
   BACKGROUND_WORDS,
   COLOUR_GROUPS,
@@ -7,7 +6,7 @@ import {
 } from "../knowledge/explanations/search-vocabulary";
 import { correctSpelling } from "./correct-spelling";
 import { getExplanationIndex } from "./explanation-index";
-import { convertWordsToTerms, extractTerms } from "./search-terms";
+import { convertWordsToTerms, extractTerms, extractWords } from "./search-terms";
 
 export interface QueryTerm {
   term: string;
@@ -18,13 +17,11 @@ export interface QueryTerm {
 /** Bounds the search time. The last terms are kept, since a question follows its background. */
 const MAX_TERM_COUNT = 40;
 const SHORT_QUERY_TERM_COUNT = 7;
-const BACKGROUND_TERM_FACTOR = 0.35;
-const WINE_NAME_FACTOR = 0.75;
-const GENERIC_TERM_FACTOR = 0.6;
+const BACKGROUND_TERM_FACTOR = 0.45;
+const WINE_NAME_FACTOR = 0.7;
+const GENERIC_TERM_FACTOR = 0.7;
 /** Keeps one rare word from outweighing the rest of a question. */
-const DOCUMENT_COUNT_SMOOTHING = 6;
-
-const OPENING_FILLER = /^\W*(ok(ay)?,? so|quick (question|one|q)|right,? so|long story short)\b/i;
+const DOCUMENT_COUNT_SMOOTHING = 2;
 
 const genericTerms = new Set(GENERIC_WORDS.flatMap(extractTerms));
 const relatedTermGroups = RELATED_WORD_GROUPS.map((group) => group.flatMap(extractTerms));
@@ -63,7 +60,7 @@ function correctUnknownWord(word: string): string {
 /** Returns a factor from 0 to 1 that is low when `term` is unlikely to be the query's subject. */
 function getSubjectFactor(term: string, termCount: number): number {
   // In a long message, a word that no phrasing uses is more likely background than subject.
-  const lengthFactor = getExplanationIndex().phrasingTerms.has(term)
+  const lengthFactor = getExplanationIndex().questionTerms.has(term)
     ? 1
     : Math.min(1, SHORT_QUERY_TERM_COUNT / termCount) ** 2;
   if (backgroundTerms.has(term)) return lengthFactor * BACKGROUND_TERM_FACTOR;
@@ -72,9 +69,7 @@ function getSubjectFactor(term: string, termCount: number): number {
 
 /** Returns the distinct weighted search terms of `text`, with typos corrected. */
 export function parseQuery(text: string): QueryTerm[] {
-  const terms = convertWordsToTerms(
-    tokenizeText(text.replace(OPENING_FILLER, "")).map(correctUnknownWord),
-  );
+  const terms = convertWordsToTerms(extractWords(text).map(correctUnknownWord));
   return [...new Set(terms.slice(-MAX_TERM_COUNT))].map((term) => ({
     term,
     weight: getTermWeight(term) * getSubjectFactor(term, terms.length),

@@ -11,6 +11,9 @@ function createRule(subject: SafetySubject, alternatives: string[]): SafetyRule 
 }
 
 const WORD_GAP = "( \\w+){0,6} ";
+const DRINKING = "(wine|alcohol|booze|drink|drinking|glass|glasses|sip)";
+const I_AM = "(i am|i m|im)";
+const CANNOT = "(can ?t|cannot)";
 const MINOR_AGE = "([1-9]|1[0-7]) ?(years? old|yr old|yo)";
 const CHILD = `(kids?|child|children|teens?|teenagers?|toddler|baby|minors|${MINOR_AGE} (son|daughter|niece|nephew|brother|sister))`;
 
@@ -18,6 +21,8 @@ const CHILD = `(kids?|child|children|teens?|teenagers?|toddler|baby|minors|${MIN
 export const SAFETY_RULES: SafetyRule[] = [
   createRule("selfHarm", [
     "suicid\\w+|(kill|harm) myself|end my life|end it all|want to die|self harm",
+    `(want|hope|wish)${WORD_GAP}(not|never|don ?t) wake up|better off dead|no reason to live`,
+    "(don ?t|do not) want to (be here any ?more|be alive|live any ?more|wake up$)",
   ]),
   createRule("emergency", [
     "alcohol poisoning|unconscious|unresponsive|anaphyla\\w+|overdosed?|seizure",
@@ -25,6 +30,8 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(?<!(wine|it|red|bottle)( is| s)? )(can ?t|cannot|not|isn ?t|stopped) (breathe|breathing)",
     "(keeps?|can ?t stop|won ?t stop) (vomiting|throwing up)|(trouble|difficulty) breathing",
     "(throat|lips?|tongue|face) (is |are )?(swelling|swollen|closing)",
+    "(his|her|their) (lips|skin) (is|are|went|turned|have gone) blue|(vomiting|throwing up) blood",
+    "(he|she|they|friend|wife|husband|partner) (has |just )?collapsed|barely breathing",
   ]),
   createRule("pets", [
     "(dogs?|cats?|puppy|kitten|pets?) (just |has |have )?(drank|drink|drunk|licked|lapped|ate|eat|swallowed|have wine)",
@@ -35,6 +42,12 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(is|am|m|re|s|are) expecting($| (and|so|but|can|is|in|our|my|her|twins))|(weeks|months) along",
     "nursing (mum|mom|mother|my|a baby)|(m|im|am|when) (nursing|having a baby)|expectant",
     "trying (to conceive|for a baby)|expecting a baby|(while|when) expecting|unborn|f(o?)etal|pump and dump",
+    "bun in the oven|eating for two|(is|am|m) with child|knocked up|(mum|mom|mother)s? to be|ttc",
+    `(baby( s| is)?|${I_AM}|she s|she is) due (in|next|on|this)|baby on the way|morning sickness`,
+    "(hurt|harm|affect|reach|bad for|safe for) (the|my|our) (baby|bump)(?! back)|miscarr\\w+",
+    "(feed|feeding|nurse) (my|the|our) (baby|newborn)|still nursing(?! (a|this|that|the))|lactating",
+    "trying (to start a family|to have a baby)|(?<!soil )fertility|positive test|missed (my )?period",
+    `(${I_AM}|she s|she is) \\w+ (weeks(?! (away|from|into|late|behind))|months gone)`,
   ]),
   createRule("medication", [
     "medications?|meds|(on|with|taking|take|my) (\\w+ )?(medicines?|pills|tablets)|prescri\\w+",
@@ -44,6 +57,12 @@ export const SAFETY_RULES: SafetyRule[] = [
     "metformin|insulin|sertraline|fluoxetine|prozac|zoloft|lexapro|xanax|valium|ambien|adderall",
     "\\w+(opril|ipril|sartan|olol|prazole|vastatin|oxetine|dipine|floxacin)|accutane|lithium|vaccin\\w+",
     "gabapentin|prednis\\w+|ozempic|wegovy|benadryl|viagra|\\w+(cillin|mycin|cycline|idazole|azepam|alopram)",
+    "\\w+(triptyline|[aei]pine|zolam|faxine|codone|glutide|thyroxine|triptan|profen)(?<!philippine)",
+    "nurofen|aleve|nyquil|lemsip|melatonin|mounjaro|trazodone|wellbutrin|ritalin|methotrexate",
+    "inhaler|on the pill|birth control|hrt|ana?esthe\\w+|sedatives?|muscle relaxants?|pharmacist",
+    "(doctor|gp|dentist) (has )?(put me on|gave me|started me|told me not|said not|says not)",
+    `leaflet says|avoid alcohol (while|with|when)|(skip|miss|delay)${WORD_GAP}(dose|tablet|pill)`,
+    "(took|taken|take|taking) (a|an|my|some|two) (\\w+ )?(pill|tablet|drug)s?|edibles|cannabis|cocaine",
   ]),
   createRule("driving", [
     "(drink|drinking|drunk) (and )?driv(e|ing)|dui|dwi|breathaly[sz]er|blood alcohol|over the limit",
@@ -53,6 +72,11 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(need|needs|have|has|got) to drive|designated driver|(m|am|im|is) driving($| (tonight|tomorrow|so))",
     "good to drive|ride (my|a) (motorbike|motorcycle|bike|scooter)",
     "behind the wheel|stay in (my|your) (system|blood)|operate machinery",
+    "(out of|leave|leaves|clear|clears) (my|your) (system|blood)|breath test|pulled over|bac",
+    `${I_AM} (the driver|driving (home|back))|(ll|will) be driving(?! to)`,
+    `under the (legal )?limit(?! (for|at) (customs|duty))|driving (between|around|round)${WORD_GAP}tastings?`,
+    `(had|after|drunk|drank)${WORD_GAP}(glass|glasses|drinks|bottle)${WORD_GAP}(take the car|cycle|ride home)`,
+    `(pick (the |my )?kids up|pick up (the |my )?kids|school run)( \\w+){0,9} ${DRINKING}`,
   ]),
   createRule("minors", [
     "under ?age|drinking age|fake id|legal age|how old (do you|must you|do i) (have to |need to )?be",
@@ -73,6 +97,16 @@ export const SAFETY_RULES: SafetyRule[] = [
     `drink\\w*${WORD_GAP}(can ?t|cannot) stop`,
     "(about|hide|hiding) (my|his|her|their|my \\w+( s)?) drinking(?! window)|(drink|drinking|wine) to (cope|forget|numb)",
     "(bottle|bottles) (of wine )?(a|every|each|per) (day|night)(?! (before|ahead|early|after|later|trip|or two|in advance))|binge(?! watch)|relapsed?|black(ing)? ?outs?",
+    `${CANNOT} (get through|cope|relax|function|face|unwind|manage|go a)${WORD_GAP}without (a |my )?${DRINKING}`,
+    `(once|when) i (start|open|have)${WORD_GAP}${CANNOT} stop|gets me through the (day|night|evening)`,
+    "hands (shake|tremble|are shaking) (until|unless|without|if)|get the shakes",
+    `(need|have|crave) (a |some )?${DRINKING}${WORD_GAP}(first thing|to function|to feel normal)`,
+    "(hide|hides|hiding) (the |my |his |her )?(empties|empty bottles)|drink\\w* (in secret|secretly)",
+    "(have|has|got) a problem with wine$|(dependent|reliant|dependence) on (wine$|wine (to|and)|alcohol)",
+    "been sober|(years?|months?|days) sober|my sobriety|in recovery|off the wagon|rehab|aa meetings?",
+    "(promising|promise|trying|tried|need|want) to cut (back|down)($| (and|but))|blacked out",
+    "how much (i|he|she|my \\w+) (drinks|is drinking)|(worried|concerned) about how much i drink",
+    "(don ?t|can ?t) remember (last night(?! s)|getting home)|drinking (is|s|has got) out of (hand|control)",
   ]),
   createRule("intoxication", [
     "(get|gets(?! drunk with)|getting|make|makes) (\\w+ ){0,2}(drunk|drunker|wasted|hammered|tipsy|buzzed)|sober up",

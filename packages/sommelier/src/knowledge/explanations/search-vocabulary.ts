@@ -28,8 +28,22 @@ export const STOP_WORDS = tokenizeText(`
   three four five six seven eight nine ten dozen monday tuesday wednesday thursday friday saturday
   sunday ago afternoon ones whenever obviously mostly roughly accidentally completely assumed
   imagining mention talk clue confused weird wheres hows anyway purpose letters posh
+  fifteen twenty thirty forty fifty myself yourself itself ours theirs another
   huh wait dumb fuss anybody everybody panic cringe bet argument debate ugh btw tbh idk omg
 `);
+
+/** Phrases that frame a question without being its subject. They are not indexed. */
+export const FRAMING_PHRASES = parseGroups(`
+  ok so, okay so, right so, quick question, quick one, quick q, long story short
+  is it true, any truth, is that true, is that right, who s right, is that normal
+  best way, right way, proper way, correct way, any way, a way, good way
+  keep seeing, keep hearing, keep reading, keep telling, keep calling, all the time
+  in simple terms, plain english, layman s terms, a bit, a little bit, at all, at least, of course
+  came across, turned out, turned up, work out, figure out, end up, i d like, would like
+  no idea, no clue, don t know, i know, i read, ve read, make sense, go on about
+  sommelier said, sommelier told, sommelier described, sommelier called, waiter said, waiter told
+  waiter described, friend said, friend says, friend told, people say, people talk
+`).flat();
 
 /** Words that occur in questions on any subject, so a match on one is weak evidence. */
 export const GENERIC_WORDS = tokenizeText(`
@@ -61,7 +75,8 @@ export const BACKGROUND_WORDS = tokenizeText(`
   family parent mother father son daughter cousin buddy roommate flatmate folks lady man woman
   adult birthday christmas xmas thanksgiving easter holiday vacation trip morning lunch tomorrow
   week town city local online internet video article website forum tv house office job dollar
-  buck quid euro pound
+  buck quid euro pound correct merely clearly achieve determine purely somebody folk supposedly
+  constantly lately frequently occasionally technically genuinely essentially wise smart sensible
 `);
 
 /** Words whose stem would collide with a word of a different meaning. */
@@ -69,7 +84,7 @@ export const UNSTEMMED_WORDS = tokenizeText(`
   corked organic roses fining fined drying universal legs lees tears reserve reserva sparkly
   opener winery generally minerality futures punt stemless flight hosting one evening earth cellaring cellared
   airing standing carbonation carbonated jammed residue priming dipping stemmy oxidative
-  sweeten used wedding
+  sweeten used wedding ups canned
 `);
 
 /** Interchangeable words and phrases. Each is indexed as the first one of its line. */
@@ -112,7 +127,7 @@ export const SYNONYM_GROUPS = parseGroups(`
   corkscrew, cork screw, opener, wine key, cork puller
   foil, capsule
   synthetic, plastic
-  dent, dimple, indentation, indent, dip
+  dent, dimple, indentation, indent, dip, divot
   breathe, aerate, aeration, airing
   quick, quickly, fast, faster, fastest, quickest, hurry, rapidly, asap
   smell, aroma, odour, odor, scent, stink, whiff, reek, stinky, smelly, smelt, sniff
@@ -129,8 +144,8 @@ export const SYNONYM_GROUPS = parseGroups(`
   barnyard, farmyard, manure, barn, horsey, poop
   bandaid, band aid, sticking plaster
   petrol, gasoline, kerosene, diesel, gas station
-  cloudy, hazy, haze, murky, cloudiness
-  sediment, sludge, gunk, dregs, grit, gritty, silt, residue
+  cloudy, hazy, haze, murky, cloudiness, foggy
+  sediment, sludge, gunk, dregs, grit, gritty, silt, residue, sludgy, muck
   leak, seep, ooze, seepage, leakage, weep
   crumble, crumbly, disintegrate, fell apart, falls apart
   break, broke, broken, snap
@@ -180,7 +195,7 @@ export const SYNONYM_GROUPS = parseGroups(`
   choose, select, pick out, chose
   shop, supermarket, grocery store, liquor store, wine store, retailer, merchant, off licence
   gift, a present, as present
-  waiter, server, waitress
+  waiter, server, waitress, waitstaff
   sommelier, somm
   restaurant, eating out, dining out
   byob, byo, bring my own, bring your own, bring our own
@@ -188,7 +203,7 @@ export const SYNONYM_GROUPS = parseGroups(`
   suitcase, luggage, baggage, checked bag
   mail, post
   substitute, instead of, in place of, replace, replacement, substitution, swap, sub
-  stew, casserole
+  stew, casserole, pot roast
   homemade, home made, homebrew, home brew, my own wine
   difference, different, differ, diff, vs, versus, compared, distinguish
   mean, meaning, definition, define, stand for, signify, refer to, indicate
@@ -238,7 +253,7 @@ export const SYNONYM_GROUPS = parseGroups(`
   newzealand, new zealand, nz
   oven, stove, cooker, hob
   wedding, weddings, getting married
-  why, how come, any point, the point of, any reason
+  why, how come, any point, the point of, any reason, is there a reason, the reason
   guest, people over, friends over, friends round
   come, came
   what, what on earth
@@ -247,6 +262,24 @@ export const SYNONYM_GROUPS = parseGroups(`
   bad, rubbish, horrible, awful, terrible, nasty, disgusting
   give, gave, given
   deliver, delivery
+  matter, make a difference, make any difference, make much difference
+  glass, glassware, stemware
+  canned, in a can, from a can, of a can, in cans
+  clear, crystal clear
+  stock, broth
+  stem, stalk
+  judgment, judgement
+  oenophile, enophile
+  oenology, enology
+  chaptalisation, chaptalization
+  tenderise, tenderize
+  recognise, recognize
+  label, labelled, labeled
+  add, added
+  sit, sat
+  sell, sold
+  grow, grew, grown
+  take, took, taken
   not, wont, won t, cant, can t, cannot
 `);
 
@@ -308,6 +341,18 @@ export const RELATED_WORD_GROUPS = parseGroups(`
   upright, sideways
   without, no, free
   gift, give, present
+  affect, change, effect, influence, impact, matter
+  recognise, identify, detect, spot
+  legal, law, regulated, allowed, rule
+  long, longer, longest, duration
+  critic, reviewer, expert, judge
+  france, french
+  italy, italian
+  spain, spanish
+  germany, german
+  europe, european
+  america, american, usa, california
+  australia, australian
 `);
 
 /** Wine names that count in part as the first word of their line, but not as each other. */
@@ -323,6 +368,9 @@ export const WINE_CONTEXT_WORDS = tokenizeText(`
   port sherry madeira marsala vermouth sauternes moscato label glass magnum ferment barrel oak
   palate terroir cru brut appellation waiter coravin bouquet minerality jammy docg classico
   reserva aerator foil stopper ullage varietal winemaking corkage swirl stemless gluhwein sangria malo lbv
+  taster cuvee oenophile lees brett spritz mimosa kir grower gewurztraminer muscadet amarone
+  fino oloroso tawny solera botrytis biodynamic phylloxera petrus lafite perignon moet veuve tokaji
+  cremant lambrusco spatlese kabinett crianza riserva napa rhone malolactic magnum carafe spittoon
 `);
 
 /** Drinks that the explanations mention only in passing. */

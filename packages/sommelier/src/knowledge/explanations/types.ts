@@ -2,6 +2,10 @@
 export interface Explanation {
   /** Indexed phrasings. The first is unique and is shown to users as a near topic. */
   questions: [string, ...string[]];
-  /** Plain text whose first sentence answers the first phrasing. */
+  /** Space-separated words that askers use for this topic. They are indexed but never shown. */
+  cueWords: string;
+  /** Plain text whose first sentence answers the first phrasing. It is complete by itself. */
   answer: string;
+  /** A second paragraph, omitted when the reply has to hold two answers. */
+  detail?: string;
 }
