@@ -30,7 +30,8 @@ module.exports = {
     ["expo-router", { sitemap: false }],
     "expo-font",
     "expo-image",
-    "expo-localization",
+    // The app is in English only. Android would mirror it on a right-to-left device.
+    ["expo-localization", { supportsRTL: false }],
     "expo-web-browser",
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],

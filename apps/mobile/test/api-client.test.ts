@@ -52,11 +52,21 @@ describe("timeouts", () => {
     ["/me", 10_000],
     ["/ai/chat", 30_000],
   ])("gives %s a timeout of %d ms", async (path, expectedTimeoutMs) => {
-    const returnTimeout = async (config) => ({ status: 200, data: config.timeout });
+    const createTimeoutSignal = jest.spyOn(AbortSignal, "timeout");
 
-    expect(await createTransport(server.url, returnTimeout).request({ path })).toBe(
-      expectedTimeoutMs,
-    );
+    await createTransport(server.url, async () => ({ status: 200 })).request({ path });
+
+    expect(createTimeoutSignal).toHaveBeenLastCalledWith(expectedTimeoutMs);
+  });
+
+  it("distinguishes a cancellation from a timeout", async () => {
+    server.injectFaults("/me", ["timeout"]);
+    const controller = new AbortController();
+
+    const response = api.request({ path: "/me", signal: controller.signal });
+    controller.abort();
+
+    await expect(response).rejects.toMatchObject({ kind: "cancelled" });
   });
 
   it("retries a read that timed out", async () => {

@@ -6,6 +6,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { useRequiredContext } from "@/hooks/use-required-context";
@@ -30,6 +31,8 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
   const registerCleanup = useSessionState((state) => state.registerCleanup);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const showSnackbar = useCallback<ShowSnackbar>((options) => {
+    // Paper's Snackbar is a live region, which only Android supports.
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(options.message);
     setSnackbar((previous) => ({ ...options, sequence: (previous?.sequence ?? 0) + 1 }));
   }, []);
 

@@ -37,10 +37,12 @@ interface SignOutActions {
 export function useSignOut(): SignOutActions {
   const { api, storage, unsentEditCounts } = useAccountScope();
   const { images } = useServices();
+  const beginSignOut = useSessionState((state) => state.beginSignOut);
   const endSession = useSessionState((state) => state.endSession);
   const confirm = useConfirm();
 
   async function signOut(): Promise<void> {
+    beginSignOut();
     // Signing out works offline: a session that was not revoked expires on the backend.
     await Promise.allSettled([revokeSession(api), storage.destroyEntries(), images.clearCache()]);
     await endSession("signOut");

@@ -11,6 +11,9 @@ import { TodayProvider } from "@/contexts/TodayProvider";
 
 export const unstable_settings = { anchor: "(tabs)" };
 
+/** From iOS 26 the back swipe can start anywhere by default, which conflicts with ScoreSlider. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export default function SignedInLayout(): ReactNode {
   const user = useSessionState((state) => state.session?.user);
   const [wasOpenedSignedOut] = useState(!user);
@@ -24,7 +27,7 @@ export default function SignedInLayout(): ReactNode {
             {/* Sheets render in this host, so that their content can use the providers above. */}
             <SheetHost>
               <OnboardingGate>
-                <Stack screenOptions={{ headerShown: false }} />
+                <Stack screenOptions={SCREEN_OPTIONS} />
               </OnboardingGate>
             </SheetHost>
           </TastingsProvider>

@@ -1,11 +1,12 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { ThemeScope, usePaletteName } from "@/theme/ThemeScope";
 import { SCRIM_COLOR } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
@@ -39,18 +40,11 @@ function SheetPanel({
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.value / ENTRY_OFFSET }));
   useRegisterOpenSheet();
+  useHardwareBack(onClose);
 
   useEffect(() => {
     offset.value = withTiming(0, SLIDE_TIMING);
   }, [offset]);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { Button } from "./Button";
 import { Text } from "./Text";
+
+const MAX_HEIGHT_FRACTION = 0.8;
 
 export interface ConfirmOptions {
   title: string;
@@ -24,17 +26,21 @@ export function ConfirmDialog({
   destructive = false,
   onAnswer,
 }: ConfirmDialogProps): ReactNode {
+  // Not a percentage: on iOS it would resolve against a Paper wrapper that fits the content.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+
   return (
     <Portal>
       <Modal
         visible
         onDismiss={() => onAnswer(false)}
         overlayAccessibilityLabel="Dismiss"
-        contentContainerStyle={{ margin: 24, maxHeight: "85%", borderRadius: 28 }}
+        contentContainerStyle={{ margin: 24, borderRadius: 28 }}
       >
         <View
           role="alertdialog"
-          className="shrink gap-5 rounded-[28px] border border-divider bg-surface p-6"
+          className="gap-5 rounded-[28px] border border-divider bg-surface p-6"
+          style={{ maxHeight }}
         >
           <ScrollView
             alwaysBounceVertical={false}

@@ -1,12 +1,13 @@
 import type { WineDescription } from "@corkwell/domain/wine";
 import { useQueryClient } from "@tanstack/react-query";
 import { Image } from "expo-image";
-import { useEffect, useMemo, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useApi } from "@/contexts/AccountProvider";
 import { useServices } from "@/contexts/ServicesProvider";
 import { useSessionState } from "@/contexts/SessionProvider";
 import { ACCOUNT_QUERY_KEY } from "@/hooks/use-account";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { mergeClassNames } from "@/lib/class-names";
 import { TypesetLabel } from "./TypesetLabel";
 
@@ -29,7 +30,11 @@ function StoredPhoto({ labelImageKey, isThumbnail, onSettled }: StoredPhotoProps
     [images, uri, accessToken],
   );
 
+  const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
+
   function handleError(): void {
+    setHasFailed(true);
     // If accessToken has expired, this request refreshes it, and the new source loads the photo.
     void queryClient.refetchQueries(
       { queryKey: ACCOUNT_QUERY_KEY, stale: true },
@@ -40,6 +45,8 @@ function StoredPhoto({ labelImageKey, isThumbnail, onSettled }: StoredPhotoProps
 
   return (
     <Image
+      // expo-image never retries a failed source, so it is remounted when the network returns.
+      key={String(hasFailed && !isOnline)}
       testID="label-photo"
       source={source}
       recyclingKey={uri}

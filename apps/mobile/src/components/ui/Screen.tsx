@@ -24,7 +24,7 @@ interface ScreenProps extends PropsWithChildren {
   onRefresh?(): unknown;
   /** Replaces the text of the offline banner. Null hides the banner. */
   offlineMessage?: string | null;
-  /** Draws under the status bar; the content then applies the top inset. */
+  /** Draws under the status bar; `header` then applies the top inset. */
   edgeToEdge?: boolean;
   contentClassName?: string;
   footerClassName?: string;
@@ -48,8 +48,6 @@ export function Screen({
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const contentBottomInset = footer ? 0 : bottomInset;
 
-  const offlineBanner = offlineMessage !== null && <OfflineBanner message={offlineMessage} />;
-  const isHeaderInContent = edgeToEdge && !header;
   const footerBar = footer ? (
     <View
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
@@ -66,7 +64,7 @@ export function Screen({
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: edgeToEdge ? 0 : insets.top }}>
       {header}
-      {!isHeaderInContent && offlineBanner}
+      {offlineMessage !== null && <OfflineBanner message={offlineMessage} />}
       {scroll ? (
         <>
           <KeyboardAwareScrollView
@@ -81,7 +79,6 @@ export function Screen({
             </View>
           </KeyboardAwareScrollView>
           <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
-            {isHeaderInContent && offlineBanner}
             {footerBar}
           </KeyboardStickyView>
         </>

@@ -39,6 +39,5 @@ export function convertAxiosError({ response, code, message }: AxiosError): ApiE
     return new ApiError({ kind: "http", status: response.status, message, ...errorBody });
   }
   if (code === AxiosError.ERR_CANCELED) return new ApiError({ kind: "cancelled", message });
-  if (code === AxiosError.ETIMEDOUT) return new ApiError({ kind: "timeout", message });
   return new ApiError({ kind: "network", message });
 }

@@ -1,5 +1,5 @@
 import axios, { isAxiosError, type AxiosAdapter } from "axios";
-import { convertAxiosError, hasErrorCode } from "./api-error";
+import { ApiError, convertAxiosError, hasErrorCode } from "./api-error";
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const AI_TIMEOUT_MS = 30_000;
@@ -40,10 +40,13 @@ export function createTransport(apiUrl: string, adapter?: AxiosAdapter): Transpo
     baseURL: baseUrl,
     adapter,
     allowAbsoluteUrls: false,
-    transitional: { clarifyTimeoutError: true },
   });
 
   async function sendRequest<Response>(request: ApiRequest): Promise<Response> {
+    const timeoutMs =
+      request.timeoutMs ?? (isAiRequest(request) ? AI_TIMEOUT_MS : DEFAULT_TIMEOUT_MS);
+    // Not axios's `timeout`: React Native on Android reports its expiry as a network error.
+    const timeoutSignal = AbortSignal.timeout(timeoutMs);
     try {
       const response = await httpClient.request<Response>({
         method: request.method,
@@ -51,12 +54,17 @@ export function createTransport(apiUrl: string, adapter?: AxiosAdapter): Transpo
         params: request.query,
         data: request.body,
         headers: request.headers,
-        timeout: request.timeoutMs ?? (isAiRequest(request) ? AI_TIMEOUT_MS : DEFAULT_TIMEOUT_MS),
         responseType: request.responseType,
-        signal: request.signal,
+        signal: request.signal ? AbortSignal.any([request.signal, timeoutSignal]) : timeoutSignal,
       });
       return response.data;
     } catch (error) {
+      if (timeoutSignal.aborted) {
+        throw new ApiError({
+          kind: "timeout",
+          message: `${request.path} exceeded ${timeoutMs} ms`,
+        });
+      }
       throw isAxiosError(error) ? convertAxiosError(error) : error;
     }
   }

@@ -21,7 +21,7 @@ import { createStoryCaptureService } from "./story-capture";
 import { createUploadsService } from "./uploads";
 
 /** Builds the services whose native modules both a release build and Expo Go contain. */
-export function createExpoServices(apiUrl: string): Omit<AppServices, "billing" | "widgets"> {
+export function createExpoServices(apiUrl: string): Omit<AppServices, "appStore" | "widgets"> {
   return {
     transport: createTransport(apiUrl),
     appearance: createAppearanceService(),

@@ -14,6 +14,8 @@ export interface SessionState {
   endReason: SessionEndReason | null;
   restoreSession(): Promise<void>;
   saveSession(session: Session): Promise<void>;
+  /** From this call on, the session ends as "signOut" even if the backend reports it expired. */
+  beginSignOut(): void;
   /** Removes the session and runs every registered cleanup, also when one of them fails. */
   endSession(reason: SessionEndReason): Promise<void>;
   /** Returns a function that unregisters `cleanup`. */
@@ -24,6 +26,7 @@ export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(secureStorage: SecureStorage): SessionStore {
   const cleanups = new Set<SessionCleanup>();
+  let isSigningOut = false;
 
   return createStore<SessionState>((setState) => ({
     isRestored: false,
@@ -45,7 +48,13 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
       await secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
     },
 
-    async endSession(reason) {
+    beginSignOut() {
+      isSigningOut = true;
+    },
+
+    async endSession(reportedReason) {
+      const reason = isSigningOut ? "signOut" : reportedReason;
+      isSigningOut = false;
       const pendingCleanups = [...cleanups].map(async (cleanup) => cleanup(reason));
       setState({ session: null, endReason: reason });
       await Promise.allSettled([secureStorage.removeItem(SESSION_KEY), ...pendingCleanups]);
