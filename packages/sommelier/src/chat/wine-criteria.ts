@@ -20,7 +20,7 @@ export function formatColour(colour: WineColour): string {
   return colour === "rose" ? "rosé" : colour;
 }
 
-export function matchesCriterion(identity: WineIdentity, { kind, value }: WineCriterion): boolean {
+function matchesCriterion(identity: WineIdentity, { kind, value }: WineCriterion): boolean {
   switch (kind) {
     case "colour":
       return identity.colour === value;

@@ -26,7 +26,7 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
 }
 
-export function capitalizeText(text: string): string {
+function capitalizeText(text: string): string {
   return text.replace(/^(\*\*)?\p{Ll}/u, (start) => start.toUpperCase());
 }
 

@@ -9,7 +9,7 @@ export interface SuggestedWindow {
   reason: string;
 }
 
-export function getAgeing({ ageing }: WineStyle, qualityLevel: QualityLevel): Ageing {
+function getAgeing({ ageing }: WineStyle, qualityLevel: QualityLevel): Ageing {
   const lowerAgeing = qualityLevel === "top" ? ageing.premium : undefined;
   return ageing[qualityLevel] ?? lowerAgeing ?? ageing.standard;
 }

@@ -1,17 +1,15 @@
 import { createLazyGetter } from "@corkwell/domain/memoize";
 import { tokenizeText } from "@corkwell/domain/text";
 import { COUNTRIES } from "../knowledge/countries";
-import { WINE_TERMS } from "../knowledge/label-vocabulary";
 import { REGIONS } from "../knowledge/regions/index";
 import { STYLES } from "../knowledge/styles/index";
-import type { Country, Grape, Producer, Region, WineStyle, WineTerm } from "../knowledge/types";
+import type { Country, Grape, Producer, Region, WineStyle } from "../knowledge/types";
 import { getGrapeIndex, listNames } from "./lookup";
 import { createPhraseIndex, findMentions, type Mention } from "./phrase-index";
 import { getVocabularyIndex, listRegionPhrases } from "./vocabulary-index";
 
 const getRegionIndex = createLazyGetter(() => createPhraseIndex(REGIONS, listRegionPhrases));
 const getCountryIndex = createLazyGetter(() => createPhraseIndex(COUNTRIES, listNames));
-const getTermIndex = createLazyGetter(() => createPhraseIndex(WINE_TERMS, listNames));
 const getStyleIndex = createLazyGetter(() => createPhraseIndex(STYLES, (style) => [style.name]));
 
 export function findRegionMentions(text: string): Mention<Region>[] {
@@ -24,10 +22,6 @@ export function findGrapeMentions(text: string): Mention<Grape>[] {
 
 export function findCountryMentions(text: string): Mention<Country>[] {
   return findMentions(getCountryIndex(), tokenizeText(text));
-}
-
-export function findTermMentions(text: string): Mention<WineTerm>[] {
-  return findMentions(getTermIndex(), tokenizeText(text));
 }
 
 export function findStyleMentions(text: string): Mention<WineStyle>[] {

@@ -81,7 +81,7 @@ function formatCountry(code: string): string {
   return `${COUNTRIES_WITH_ARTICLE.has(code) ? "the " : ""}${getCountryName(code)}`;
 }
 
-export function formatStructure({ style, sweetness }: StyledIdentity): string {
+function formatStructure({ style, sweetness }: StyledIdentity): string {
   const tannin = style.colour === "red" ? ` and ${TANNIN_WORDS[style.tannin]} tannins` : "";
   return `${SWEETNESS_WORDS[sweetness]} and ${BODY_WORDS[style.body]}, with ${ACIDITY_WORDS[style.acidity]} acidity${tannin}`;
 }
