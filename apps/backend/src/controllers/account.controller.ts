@@ -5,7 +5,7 @@ import type { CoreServices } from "../services/core-services";
 import { countAiTurns, countBottles } from "./plan-limits.controller";
 import type { Actor } from "./sessions.controller";
 import { invalidateOpenings } from "./sync.controller";
-import { getUser } from "./users.controller";
+import { getUser, updateUser } from "./users.controller";
 
 /** Lists the members, the longest-standing first. */
 export async function listHouseholdMembers(
@@ -64,13 +64,7 @@ export async function updateAccount(
   actor: Actor,
   update: UserUpdate,
 ): Promise<Account> {
-  if (Object.keys(update).length > 0) {
-    await services.database
-      .updateTable("users")
-      .set(update)
-      .where("id", "=", actor.userId)
-      .execute();
-  }
+  await updateUser(services.database, actor.userId, update);
   if (update.displayName) await invalidateOpenings(services, actor.userId);
   return getAccount(services, actor);
 }

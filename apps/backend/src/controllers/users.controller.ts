@@ -1,5 +1,5 @@
 import { getCountryCurrency } from "@corkwell/domain/countries";
-import type { Companion, SignUpProfile, User } from "@corkwell/schemas/accounts";
+import type { Companion, SignUpProfile, User, UserUpdate } from "@corkwell/schemas/accounts";
 import { randomUUID } from "node:crypto";
 import type { Database } from "../database/connection";
 import { generateCode } from "../services/tokens";
@@ -49,6 +49,15 @@ export async function createUser(
     })
     .execute();
   return id;
+}
+
+export async function updateUser(
+  database: Database,
+  userId: string,
+  update: UserUpdate,
+): Promise<void> {
+  if (Object.keys(update).length === 0) return;
+  await database.updateTable("users").set(update).where("id", "=", userId).execute();
 }
 
 /** Lists the other members of the household and the mutual follows of `userId`. */
