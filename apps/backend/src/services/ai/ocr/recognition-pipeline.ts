@@ -18,6 +18,8 @@ interface BandReading extends LineReading {
 /** Longer side of the detector input. The coarse pass keeps large and script lines whole. */
 const FINE_DETECTION_SIDE = 640;
 const COARSE_DETECTION_SIDE = 352;
+/** Fraction of the longer side below which the coarse pass is less accurate than the fine one. */
+const MIN_HEADLINE_HEIGHT = 0.04;
 const DETECTOR_STRIDE = 32;
 /** Reading time is proportional to a band's aspect ratio, so this sum bounds the time per pass. */
 const MAX_TOTAL_ASPECT_RATIO = 140;
@@ -86,29 +88,36 @@ function overlapsBand(first: LineBand, second: LineBand): boolean {
   return containsPoint(first, second.center) || containsPoint(second, first.center);
 }
 
-/** Reads each coarse band where the fine pass read nothing or read badly, and keeps the better. */
-async function refineReadings(
-  models: OcrModels,
-  raster: Raster,
-  fineReadings: BandReading[],
-  coarseBands: LineBand[],
-): Promise<BandReading[]> {
-  let readings = fineReadings;
-  const findOverlaps = (band: LineBand): BandReading[] =>
-    readings.filter((reading) => overlapsBand(band, reading.band));
+/** Runs on the worker that would otherwise be idle during the fine detection. */
+async function readHeadlines(models: OcrModels, raster: Raster): Promise<BandReading[]> {
+  const minThickness = MIN_HEADLINE_HEIGHT * Math.max(raster.width, raster.height);
+  const bands = await detectBands(models, raster, COARSE_DETECTION_SIDE);
+  return readBands(
+    models,
+    raster,
+    bands.filter((band) => band.thickness >= minThickness && !isVertical(band)),
+  );
+}
 
-  const doubtfulBands = coarseBands.filter((band) => {
-    const reliableReadings = findOverlaps(band).filter(
-      ({ confidence }) => confidence >= RELIABLE_CONFIDENCE,
-    );
-    return (
-      sumBy(reliableReadings, (reading) => reading.band.length) < band.length - 0.6 * band.thickness
-    );
-  });
-  for (const coarseReading of await readBands(models, raster, doubtfulBands)) {
-    const overlaps = findOverlaps(coarseReading.band);
-    if (scoreReading(coarseReading) > sumBy(overlaps, scoreReading)) {
-      readings = [...readings.filter((reading) => !overlaps.includes(reading)), coarseReading];
+/** Returns a headline that is the same line as `band` and needs no second reading. */
+function findReliableReading(band: LineBand, headlines: BandReading[]): BandReading | undefined {
+  return headlines.find(
+    (headline) =>
+      headline.characterConfidences.every((confidence) => confidence >= RELIABLE_CONFIDENCE) &&
+      headline.text !== "" &&
+      containsPoint(band, headline.band.center) &&
+      containsPoint(headline.band, band.center) &&
+      headline.band.length >= band.length - band.thickness / 3,
+  );
+}
+
+/** Replaces the readings under each headline with that headline, if it was read better. */
+function mergeReadings(fineReadings: BandReading[], headlines: BandReading[]): BandReading[] {
+  let readings = fineReadings;
+  for (const headline of headlines) {
+    const overlaps = readings.filter((reading) => overlapsBand(headline.band, reading.band));
+    if (scoreReading(headline) > sumBy(overlaps, scoreReading)) {
+      readings = [...readings.filter((reading) => !overlaps.includes(reading)), headline];
     }
   }
   return readings;
@@ -167,9 +176,9 @@ export async function recognizeLines(
   raster: Raster,
   isKnownUpright = false,
 ): Promise<TextLine[]> {
-  const [fineBands, coarseBands] = await Promise.all([
+  const [fineBands, headlines] = await Promise.all([
     detectBands(models, raster, FINE_DETECTION_SIDE),
-    detectBands(models, raster, COARSE_DETECTION_SIDE),
+    readHeadlines(models, raster),
   ]);
   const recognizeUpright = async (): Promise<TextLine[] | null> => {
     const rotation = isKnownUpright ? 0 : await findUprightRotation(models, raster, fineBands);
@@ -179,11 +188,13 @@ export async function recognizeLines(
   const sidewaysLines = isSideways(fineBands) && (await recognizeUpright());
   if (sidewaysLines) return sidewaysLines;
 
-  const fineReadings = await Promise.all(fineBands.map((band) => readLine(models, raster, band)));
-  const invertedLines = isMostlyUnreliable(fineReadings) && (await recognizeUpright());
+  const fineReadings = await Promise.all(
+    fineBands.map((band) => findReliableReading(band, headlines) ?? readLine(models, raster, band)),
+  );
+  const readings = mergeReadings(fineReadings, headlines);
+  const invertedLines = isMostlyUnreliable(readings) && (await recognizeUpright());
   if (invertedLines) return invertedLines;
 
-  const readings = await refineReadings(models, raster, fineReadings, coarseBands);
   return readings
     .filter((reading) => scoreReading(reading) > 0)
     .map((reading) => toTextLine(reading, raster))
