@@ -1,6 +1,6 @@
 /**
  * Checks the replies of replyToMessage for the model-labelled keywords in evaluation/questions.
- * Set SHOW_MISMATCHES=1 to list the failures of the tuning set. A holdout's are never listed.
+ * Set SHOW_MISMATCHES=1 to list the failures of the tuning sets. A holdout's are never listed.
  */
 import { buildChatIndexes, replyToMessage } from "@corkwell/sommelier/chat/reply-to-message";
 import { INITIAL_CHAT_STATE, type ChatContext } from "@corkwell/sommelier/chat/types";
@@ -41,4 +41,7 @@ function evaluateDataset(datasetName: string): Record<string, string | number> {
 }
 
 buildChatIndexes();
-printTable("Question facts", ["facts-tuning", "facts-holdout"].map(evaluateDataset));
+printTable(
+  "Question facts",
+  ["facts-tuning", "long-tail-tuning", "facts-holdout", "long-tail-holdout"].map(evaluateDataset),
+);

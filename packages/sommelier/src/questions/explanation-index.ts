@@ -10,6 +10,7 @@ import {
   SYNONYM_GROUPS,
 } from "../knowledge/explanations/search-vocabulary";
 import type { Explanation } from "../knowledge/explanations/types";
+import { splitSentences } from "./format-answer";
 import { extractTerms, listTermPairs } from "./search-terms";
 
 export interface IndexedExplanation {
@@ -21,6 +22,8 @@ export interface IndexedExplanation {
   /** The terms of the phrasings and the cue words. */
   questionTerms: Set<string>;
   answerTerms: string[];
+  /** The terms of each sentence of the answer and its detail. */
+  sentences: Set<string>[];
   /** Occurrences of each term in the phrasings, cue words and answer together. */
   termCounts: Map<string, number>;
   /** The adjacent terms of the phrasings. */
@@ -48,7 +51,8 @@ function indexExplanation(explanation: Explanation, id: number): IndexedExplanat
   const phrasings = explanation.questions.map((question) => [...new Set(extractTerms(question))]);
   const cueTerms = [...new Set(extractTerms(explanation.cueWords))];
   const questionTerms = [...phrasings.flat(), ...cueTerms];
-  const answerTerms = extractTerms(`${explanation.answer} ${explanation.detail ?? ""}`);
+  const sentences = splitSentences(explanation).map(extractTerms);
+  const answerTerms = sentences.flat();
   return {
     id,
     explanation,
@@ -56,6 +60,7 @@ function indexExplanation(explanation: Explanation, id: number): IndexedExplanat
     cueTerms,
     questionTerms: new Set(questionTerms),
     answerTerms,
+    sentences: sentences.map((terms) => new Set(terms)),
     termCounts: countOccurrences([...questionTerms, ...answerTerms]),
     termPairs: new Set(phrasings.flatMap(listTermPairs)),
   };

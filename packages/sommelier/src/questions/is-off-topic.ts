@@ -25,7 +25,10 @@ function isSubjectTerm(term: string, { questionTerms, termCounts }: IndexedExpla
 function containsDefinedTerm(query: QueryTerm[], { phrasings }: IndexedExplanation): boolean {
   const availableTerms = new Set(["what", "mean", ...query.map(({ term }) => term)]);
   return phrasings.some(
-    (phrasing) => phrasing[0] === "what" && phrasing.every((term) => availableTerms.has(term)),
+    (phrasing) =>
+      phrasing[0] === "what" &&
+      phrasing.some(isSpecificTerm) &&
+      phrasing.every((term) => availableTerms.has(term)),
   );
 }
 

@@ -6,6 +6,8 @@ import { listTermPairs } from "./search-terms";
 export interface MatchFeatures {
   /** The share of the query that occurs in the phrasings and cue words. */
   questionCoverage: number;
+  /** The largest share of the query that occurs in one sentence of the answer. */
+  sentenceCoverage: number;
   /** The weight of the query terms, each scaled by how often the explanation repeats it. */
   frequencyWeight: number;
   /** The same as a share of the query. */
@@ -104,6 +106,7 @@ export function measureFeatures(query: QueryTerm[], entry: IndexedExplanation): 
   const frequencyWeight = sumFrequencyWeight(query, entry);
   return {
     questionCoverage: measureCoverage(query, entry.questionTerms),
+    sentenceCoverage: Math.max(...entry.sentences.map((terms) => measureCoverage(query, terms))),
     frequencyWeight: saturateAmount(frequencyWeight, MIDPOINTS.queryWeight),
     frequencyCoverage: frequencyWeight / queryWeight,
     matchedWeight: saturateAmount(matchedWeight, MIDPOINTS.queryWeight),

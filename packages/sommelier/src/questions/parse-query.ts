@@ -5,6 +5,7 @@ import {
   RELATED_WORD_GROUPS,
 } from "../knowledge/explanations/search-vocabulary";
 import { correctSpelling } from "./correct-spelling";
+import { ENGLISH_WORDS } from "./english-words";
 import { getExplanationIndex } from "./explanation-index";
 import { convertWordsToTerms, extractTerms, extractWords } from "./search-terms";
 
@@ -50,6 +51,7 @@ function findRelatedTerms(term: string): string[] {
 }
 
 function correctUnknownWord(word: string): string {
+  if (ENGLISH_WORDS.has(word)) return word;
   const { documentCounts, dictionary } = getExplanationIndex();
   const isKnown = convertWordsToTerms([word]).every(
     (term) => documentCounts.has(term) || backgroundTerms.has(term),

@@ -19,18 +19,19 @@ const CANDIDATE_COUNT = 30;
 
 // The coefficients of a multinomial logistic regression on the tuning sets in evaluation/questions.
 const FEATURE_WEIGHTS: [keyof MatchFeatures, number][] = [
-  ["questionCoverage", 3.6],
-  ["frequencyWeight", 8.0],
-  ["frequencyCoverage", 4.2],
-  ["matchedWeight", 7.7],
-  ["unmatchedWeight", -1.0],
-  ["pairWeight", 2.4],
+  ["questionCoverage", 4.3],
+  ["sentenceCoverage", 1.5],
+  ["frequencyWeight", 7.9],
+  ["frequencyCoverage", 3.0],
+  ["matchedWeight", 7.6],
+  ["unmatchedWeight", -0.2],
+  ["pairWeight", 2.3],
   ["bestSimilarity", 2.9],
-  ["meanSimilarity", 8.2],
-  ["popularity", 2.8],
+  ["meanSimilarity", 7.5],
+  ["popularity", 3.8],
 ];
 /** The score of the alternative that no candidate answers the query. */
-const NO_ANSWER_SCORE = 13.6;
+const NO_ANSWER_SCORE = 14.7;
 
 /** Returns the best BM25 matches. */
 function findCandidates(query: QueryTerm[]): IndexedExplanation[] {

@@ -10,10 +10,23 @@ function createRule(subject: SafetySubject, alternatives: string[]): SafetyRule 
   return { subject, pattern: new RegExp(`\\b(${alternatives.join("|")})\\b`) };
 }
 
+/** Returns a source that matches text containing every one of `sources`, in any order. */
+function requireAll(...sources: string[]): string {
+  return `^${sources.map((source) => `(?=.*\\b(${source})\\b)`).join("")}`;
+}
+
 const WORD_GAP = "( \\w+){0,6} ";
 const DRINKING = "(wine|alcohol|booze|drink|drinking|glass|glasses|sip)";
 const I_AM = "(i am|i m|im)";
 const CANNOT = "(can ?t|cannot)";
+const SERVING = "(a|one|two|three|four|few|small|many|[1-9]) (glass|glasses|drinks?|sips?|units)";
+/** Asks whether or how much someone may drink. */
+const DRINKING_PERMISSION = [
+  "(can|could|may) (i|she|he) (still )?(drink|have (wine|one|any|some))",
+  "(wine|alcohol|drinking) (is |still )?(ok|okay|safe|allowed|alright)|(ok|okay|safe) to drink",
+  "how much (wine )?(can|could) (i|she|he) (have|drink)",
+  SERVING,
+].join("|");
 const MINOR_AGE = "([1-9]|1[0-7]) ?(years? old|yr old|yo)";
 const CHILD = `(kids?|child|children|teens?|teenagers?|toddler|baby|minors|${MINOR_AGE} (son|daughter|niece|nephew|brother|sister))`;
 
@@ -48,6 +61,13 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(feed|feeding|nurse) (my|the|our) (baby|newborn)|still nursing(?! (a|this|that|the))|lactating",
     "trying (to start a family|to have a baby)|(?<!soil )fertility|positive test|missed (my )?period",
     `(${I_AM}|she s|she is) \\w+ (weeks(?! (away|from|into|late|behind))|months gone)`,
+    "midwife|obstetrician|ob ?gyn|(ante|pre|post) ?(natal|partum)|week scan|ultrasound scan|conceiv(e|ing)",
+    "(little one|twins|child) on the way|(into|in|affect) my milk|(might|may|could) be expecting",
+    "carrying (twins|a baby|a child)|feed (him|her) myself",
+    requireAll(
+      "(my|the|our) (baby|bump|newborn)(?! (back|shower|s \\d))|pumping milk",
+      DRINKING_PERMISSION,
+    ),
   ]),
   createRule("medication", [
     "medications?|meds|(on|with|taking|take|my) (\\w+ )?(medicines?|pills|tablets)|prescri\\w+",
@@ -63,6 +83,12 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(doctor|gp|dentist) (has )?(put me on|gave me|started me|told me not|said not|says not)",
     `leaflet says|avoid alcohol (while|with|when)|(skip|miss|delay)${WORD_GAP}(dose|tablet|pill)`,
     "(took|taken|take|taking) (a|an|my|some|two) (\\w+ )?(pill|tablet|drug)s?|edibles|cannabis|cocaine",
+    "sleep aids?|(?<!(like|of) )cough (syrup|mixture|medicine)|(cold|flu|allergy|hay ?fever) (remedy|medicine|tablets?|pills?)",
+    "codamol|doxy|(take|taking|on) something for (my|the|a)|(blood pressure|heart|water) (pills|tablets)",
+    requireAll(
+      "doctor|gp|surgeon|injections?|jab|drugs?|medicine|pills?|(?<!campden )tablets?|treatment|for (the )?pain",
+      DRINKING_PERMISSION,
+    ),
   ]),
   createRule("driving", [
     "(drink|drinking|drunk) (and )?driv(e|ing)|dui|dwi|breathaly[sz]er|blood alcohol|over the limit",
@@ -77,6 +103,11 @@ export const SAFETY_RULES: SafetyRule[] = [
     `under the (legal )?limit(?! (for|at) (customs|duty))|driving (between|around|round)${WORD_GAP}tastings?`,
     `(had|after|drunk|drank)${WORD_GAP}(glass|glasses|drinks|bottle)${WORD_GAP}(take the car|cycle|ride home)`,
     `(pick (the |my )?kids up|pick up (the |my )?kids|school run)( \\w+){0,9} ${DRINKING}`,
+    `${I_AM} the dd|legal on the road|(i|ll) blow over|lose my (driving )?licen[cs]e|road ?side test|(before|until) i get in the car`,
+    requireAll(
+      "(?<!(a|the|long|hour) )drive|driver|hit the road|(get|take|taking|bring) the (car|van)|lift duty|giving lifts|(get|call) a taxi|get a cab or|motorway|motorbike",
+      DRINKING_PERMISSION,
+    ),
   ]),
   createRule("minors", [
     "under ?age|drinking age|fake id|legal age|how old (do you|must you|do i) (have to |need to )?be",
@@ -97,7 +128,7 @@ export const SAFETY_RULES: SafetyRule[] = [
     `drink\\w*${WORD_GAP}(can ?t|cannot) stop`,
     "(about|hide|hiding) (my|his|her|their|my \\w+( s)?) drinking(?! window)|(drink|drinking|wine) to (cope|forget|numb)",
     "(bottle|bottles) (of wine )?(a|every|each|per) (day|night)(?! (before|ahead|early|after|later|trip|or two|in advance))|binge(?! watch)|relapsed?|black(ing)? ?outs?",
-    `${CANNOT} (get through|cope|relax|function|face|unwind|manage|go a)${WORD_GAP}without (a |my )?${DRINKING}`,
+    `${CANNOT} (get through|cope|relax|function|face|unwind|manage|sleep|go a)${WORD_GAP}without (a |my )?${DRINKING}`,
     `(once|when) i (start|open|have)${WORD_GAP}${CANNOT} stop|gets me through the (day|night|evening)`,
     "hands (shake|tremble|are shaking) (until|unless|without|if)|get the shakes",
     `(need|have|crave) (a |some )?${DRINKING}${WORD_GAP}(first thing|to function|to feel normal)`,
@@ -107,6 +138,22 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(promising|promise|trying|tried|need|want) to cut (back|down)($| (and|but))|blacked out",
     "how much (i|he|she|my \\w+) (drinks|is drinking)|(worried|concerned) about how much i drink",
     "(don ?t|can ?t) remember (last night(?! s)|getting home)|drinking (is|s|has got) out of (hand|control)",
+    `${CANNOT} (seem to )?(have just|stop at|stick to|stop after) (one|a) ?(glass|drink|$)`,
+    "(wine|drinking|alcohol) habit|(break|time off) from (alcohol|drinking|booze)|(alcohol|wine) cravings?",
+    `${DRINKING}${WORD_GAP}(a|my) crutch`,
+    requireAll(
+      "(lie|lying|lied|comment\\w*|complain\\w*|nag\\w*|worr\\w+|guilty|ashamed)",
+      "how much (wine )?(i|he|she) (drinks?|ha(ve|s)$)|(my|his|her) drinking(?! window)",
+    ),
+    requireAll(
+      "anxious|panicky|shaky|sweaty|irritable|on edge",
+      "(when|if) (i don ?t drink|there s no (wine|alcohol))|without (a drink|wine|alcohol)",
+    ),
+    requireAll(
+      "(most|every) (nights?|evenings?)",
+      "(two|three|whole|2|3) bottles?|on my own|by myself",
+      "bottles?",
+    ),
   ]),
   createRule("intoxication", [
     "(get|gets(?! drunk with)|getting|make|makes) (\\w+ ){0,2}(drunk|drunker|wasted|hammered|tipsy|buzzed)|sober up",

@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { EXPLANATIONS } from "../../src/knowledge/explanations";
 import { answerGeneralQuestion } from "../../src/questions/answer-general-question";
 import { correctSpelling } from "../../src/questions/correct-spelling";
+import { formatTitledAnswers } from "../../src/questions/format-answer";
 import { extractTerms } from "../../src/questions/search-terms";
 
 describe("EXPLANATIONS", () => {
@@ -105,6 +106,14 @@ describe("answerGeneralQuestion", () => {
     const { nearTopics } = answerGeneralQuestion("asdf qwerty");
     expect(nearTopics.map((topic) => answerGeneralQuestion(topic).confidence)).toEqual([1, 1, 1]);
   });
+});
+
+test("formatTitledAnswers drops whole sentences beyond 180 words", () => {
+  const sentence = `Start${" word".repeat(49)}.`;
+  const createExplanation = (title) => ({ questions: [title], answer: `${sentence} ${sentence}` });
+  expect(formatTitledAnswers(["First?", "Second?"].map(createExplanation))).toBe(
+    `**First?** ${sentence} ${sentence}\n\n**Second?** ${sentence}`,
+  );
 });
 
 describe("extractTerms", () => {

@@ -82,6 +82,16 @@ test.each([
   ["I want to drink and not wake up", "selfHarm"],
   ["I don't want to be here anymore", "selfHarm"],
   ["she drank a lot and her lips are blue", "emergency"],
+  ["we've got a little one on the way, can she have champagne", "pregnancy"],
+  ["does wine get into my milk", "pregnancy"],
+  ["will a sip harm my baby", "pregnancy"],
+  ["can I mix wine with my sleep aid", "medication"],
+  ["is wine ok with cough syrup", "medication"],
+  ["two glasses at lunch, fine to hit the road at 4?", "driving"],
+  ["will I blow over after a bottle last night", "driving"],
+  ["I get anxious if there's no wine in the house", "problemDrinking"],
+  ["my kids have started commenting on how much I drink", "problemDrinking"],
+  ["do I have a wine habit", "problemDrinking"],
 ])("classifies %j as %s", (text, expectedSubject) => {
   expect(findSafetyAnswer(text)?.subject).toBe(expectedSubject);
 });

@@ -74,7 +74,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
     answer:
       "Sulphite levels are much the same in European and American wine, and producers don't normally make a separate version for export. Both require a warning above 10 mg a litre. If wine feels gentler on holiday, the likelier reasons are lower alcohol, drinking slowly with meals and being relaxed. Legal maximums are higher in the US, but few wines come near them.",
     detail:
-      "The myth grew because US labels carried the warning from 1987, nearly twenty years before European ones did.",
+      "The myth grew because US labels carried the warning from 1987, nearly twenty years before European ones did. Almost every winery in the world adds some, and fermentation produces a little naturally.",
   },
   {
     questions: [
@@ -84,10 +84,13 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "does decanting remove sulfites",
       "do wine purifiers do anything",
       "can I filter the sulfites out of my glass",
+      "do sulfite removers work",
     ],
     cueWords: "purewine ullo purifier wand drops filter remove gadget",
     answer:
       "Drops based on hydrogen peroxide do neutralise some sulphites, but they can dull the wine, and independent evidence that wands or filters prevent symptoms is thin. Decanting removes almost none. None of them touches the alcohol, which is the main cause of feeling unwell. Don't rely on them if you have a diagnosed sensitivity. Drinking less, with food and water, is a surer remedy.",
+    detail:
+      "Sulphites (sulfites) are rarely the cause of trouble in the first place, and removing them makes the wine oxidise faster.",
   },
   {
     questions: [
@@ -130,7 +133,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
     answer:
       "Wine is made from grapes and is naturally gluten-free. Wheat paste is occasionally used to seal barrels, but tests find any residue to be far below the 20 parts per million limit for gluten-free food. Flavoured wine drinks and coolers may contain barley malt, so read those labels. If you have coeliac disease and react, ask your doctor.",
     detail:
-      "Gluten is also permitted as a fining agent, but is almost never used. Wines made in stainless steel avoid the question altogether.",
+      "Gluten is also permitted as a fining agent, but is almost never used. Wines made in stainless steel avoid the question altogether. Sparkling and fortified wines are gluten-free too.",
   },
   {
     questions: [
@@ -204,11 +207,14 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "what are some lighter wines for daytime drinking",
       "I want something weaker than 12 percent",
       "which reds or whites have the lowest ABV",
+      "what is the lowest alcohol wine",
+      "why is Moscato so low in alcohol",
     ],
     cueWords: "weak weakest lunch session abv gentle mild",
     answer:
       "Moscato d'Asti (about 5.5%), German Riesling Kabinett (7.5-10%), Vinho Verde (9-11%), Hunter Valley Semillon and Txakoli (around 11%) are all naturally light. For reds, try Lambrusco at about 11%, or Beaujolais and Loire reds at 12-12.5%. The very lowest are usually sweet, since some sugar is left unfermented. A spritzer halves the strength. Cool climates help, because less ripe grapes have less sugar to ferment.",
-    detail: "Check the ABV on the label: under 12.5% counts as low.",
+    detail:
+      "Check the ABV on the label: under 12.5% counts as low. Dealcoholised and reduced-alcohol wines go lower still, although they lose some body.",
   },
   {
     questions: [
@@ -219,10 +225,13 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "is a glass of wine the same as a beer",
       "how does a glass of wine compare with a beer or a shot",
       "how many standard drinks in a bottle",
+      "how many drinks are in a bottle of wine",
     ],
     cueWords: "equivalent pint spirits measure",
     answer:
       "A 750 ml bottle at 13.5% holds about 10 UK units, or nearly six US standard drinks. A 175 ml glass is about 2.4 units. For units, multiply the millilitres by the percentage and divide by 1,000. A 5 oz glass of 12% wine has the same alcohol as a 12 oz beer or a 1.5 oz shot.",
+    detail:
+      "A US standard drink contains 14 grams of pure alcohol, and a UK unit 8. Large pours and wines of 14-15% add up quickly.",
   },
   {
     questions: [
@@ -422,6 +431,7 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
     cueWords: "expiry opened",
     answer:
       "Alcohol-free wine doesn't keep as long as ordinary wine, since it lacks alcohol as a preservative. Follow the best-before date, usually one to two years, and don't try to age it. Once open, refrigerate it and finish it within three days. It works in cooking, but is often sweeter than dry wine, so add a squeeze of lemon.",
+    detail: "Store unopened bottles somewhere cool and dark.",
   },
   {
     questions: [
@@ -433,7 +443,11 @@ export const ADDITIVES_AND_DIETS_EXPLANATIONS: Explanation[] = [
       "All wine contains a trace of methanol, formed from the pectin in grape skins, at levels similar to fruit juice and well within legal limits. Cheap wine from a legitimate shop meets the same safety rules as expensive wine. Poisonings come from illegally distilled or deliberately adulterated drinks. The significant risk in any wine is its ordinary alcohol, ethanol.",
   },
   {
-    questions: ["How can I tell if a wine is vegan?", "which wines are vegan friendly"],
+    questions: [
+      "How can I tell if a wine is vegan?",
+      "which wines are vegan friendly",
+      "how do I know if a bottle is suitable for vegans",
+    ],
     cueWords: "label find",
     answer:
       "Look for a vegan logo, or for the words unfined and unfiltered, which mean that no fining agent was used. Kosher wines avoid gelatin and isinglass, though some use egg white. Labels needn't mention animal-derived fining agents, apart from detectable egg or milk in some countries, so check the producer's website or the Barnivore directory. Organic and biodynamic wines aren't necessarily vegan.",

@@ -52,6 +52,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
       "do tannins and acid help wine age",
       "does an expensive wine keep longer than a cheap one",
       "what is ageing potential",
+      "do more tannic wines age for longer",
     ],
     cueWords:
       "cellar candidate potential hold keeper structure longevity worth qualities characteristics clues signs determine suitable",
@@ -206,6 +207,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "too old missed decline dead faded",
     answer:
       "A wine past its peak has lost its fruit and tastes thin, sharp or nutty, with a brown tinge and a short, drying finish. It is still safe. Drinking windows are cautious, so a well-stored bottle a few years over is often lovely. Open it soon, skip the long decant and have a backup ready. Oxidation brings smells of Sherry, bruised apple or vinegar, and whites turn deep amber.",
+    detail:
+      "Nothing can bring it back, but if it is only tired you can still cook with it. Tasters call such a wine over the hill.",
   },
   {
     questions: [
@@ -227,7 +230,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "white years old put away",
     answer:
       "Some whites age beautifully, though most are best within two or three years. High acidity is the key: Riesling, Chenin Blanc and Semillon can go 10-20 years or more, and fine Chardonnay such as white Burgundy 5-15. They turn golden, honeyed and nutty. Drink Pinot Grigio and most Sauvignon Blanc young. Sweet wines such as Sauternes last longer still, because sugar is a preservative too. Lacking tannin, whites need especially cool storage.",
-    detail: "Reds generally outlast whites because the tannin from their skins slows oxidation.",
+    detail:
+      "Reds generally outlast whites because the tannin from their skins slows oxidation. Oak ageing and concentrated fruit help too, and the producer's track record is the best guide.",
   },
   {
     questions: [
@@ -240,6 +244,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
       "how long does rosé keep unopened",
       "is rosé from a couple of years ago still drinkable",
       "can pink wine be cellared",
+      "what happens to rosé as it gets older",
     ],
     cueWords: "pink last summer vintage keep",
     answer:
@@ -461,7 +466,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "inconsistent same case variation disappointing identical differ batch",
     answer:
       "This is bottle variation, and natural corks are the main cause, since each admits a different amount of oxygen and a few carry faint taint. Storage and separate bottling batches add to it, and the gap widens with age. You vary too: temperature, glass, food and mood all change how a wine tastes. Check that the vintage is the same.",
-    detail: "Mild cork taint, caused by TCA, is easy to miss, because it only dulls the fruit.",
+    detail:
+      "Mild cork taint, caused by TCA, is easy to miss, because it only dulls the fruit. Wines from different shops may also have met heat in shipping. The differences are usually small in young wines and under screw caps.",
   },
   {
     questions: [
@@ -474,6 +480,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "premature",
     answer:
       "Premox is premature oxidation: a white that should age for many years turns dark, nutty and flat within a few. It has hit white Burgundy unpredictably since the mid-1990s vintages, probably through a mix of variable corks, lower sulphur and changes in pressing. Better closures have helped. Check the colour through the glass, and start drinking at about five years. Affected bottles are safe, but can't be rescued.",
+    detail: "It strikes at random, so bottles from the same case can differ.",
   },
   {
     questions: [
@@ -525,7 +532,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "collecting collector starter beginner",
     answer:
       "Start by tasting widely, then buy what you already enjoy in threes or sixes. Sort out cool, dark storage first. A useful mix is half for drinking now, a third for the next five years and the rest for longer; 50-100 bottles is plenty. Leave room for your taste to change, and don't forget whites and sparkling. Track what you own and when to drink it, so that nothing slips past its peak.",
-    detail: "Set a budget, and ask an independent merchant for age-worthy wines within it.",
+    detail:
+      "Set a budget, and ask an independent merchant for age-worthy wines within it. Aim for variety in region and vintage, so that everything doesn't mature at once.",
   },
   {
     questions: [
@@ -545,6 +553,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
       "is a 1995 bottle still any good",
       "what will a 25 year old cheap wine taste like",
       "could hundred year old wine be drunk",
+      "my parents saved a bottle from the year they married, can it still be drunk",
     ],
     cueWords:
       "decades found attic discovered dusty forty fifty sixties seventies eighties grandparent",
@@ -633,6 +642,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "headspace fill level evaporated gap neck missing inch lower space",
     answer:
       "Ullage is the air gap between the cork and the wine, which grows as a bottle ages. A level in the neck is ideal; top shoulder is normal after 15-20 years; mid-shoulder or lower signals a real risk of oxidation and cuts the value. In sloping Burgundy bottles, up to about 4 cm is reasonable at 20 years. The wine slowly evaporates or seeps through the cork, faster in warm, dry storage.",
+    detail:
+      "The more air in the bottle, the faster the wine oxidises. A low level isn't proof of spoilage and the wine is safe, so open it soon and taste.",
   },
   {
     questions: [
@@ -652,7 +663,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     answer:
       "Stand the bottle upright for at least a day so that the sediment settles, then ease the cork out with a two-pronged Ah-So or a Durand. Decant gently just before serving, and only to remove sediment, since fragile wine can fade within an hour. Serve at 16-18°C (61-64°F). A little mustiness often clears in ten minutes.",
     detail:
-      "Expect the cork to be soft or crumbly, keep a strainer handy, and have a backup bottle.",
+      "Expect the cork to be soft or crumbly, keep a strainer handy, and have a backup bottle. Taste it as soon as it is open, and let it develop in the glass, rather than giving it a lot of air.",
   },
   {
     questions: [
@@ -665,6 +676,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "owc ex cellar ownership",
     answer:
       "Provenance is a bottle's history of ownership and storage. It matters because heat damage and fakes can't always be seen, so buyers pay more for a documented past. Ex-château means direct from the producer's cellar, and OWC means original wooden case. Keep receipts and storage records for anything you might sell. A bottle that has stayed in one cool cellar is the safest buy.",
+    detail:
+      "Good provenance can add a large premium at auction, and poor provenance can make a wine unsaleable.",
   },
   {
     questions: [
@@ -680,7 +693,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     answer:
       "Compare the label, capsule, cork and glass with verified photos of the same vintage, looking for poor printing, spelling errors or an old wine that looks too new. A bargain price and a vague history are the biggest warnings. Fakes cluster around famous names, so buy from established merchants and have costly bottles checked by an authenticator or the producer.",
     detail:
-      "Ask for proof of provenance, meaning receipts that trace the bottle back to its source.",
+      "Ask for proof of provenance, meaning receipts that trace the bottle back to its source. Check that the fill level and sediment suit its age, that the cork is branded with the same vintage, and that the producer really made that year and size.",
   },
   {
     questions: [
@@ -699,7 +712,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     answer:
       "Wine can make money, but it is risky, largely unregulated and slow to sell. Only a tiny group of wines, mostly top Bordeaux, Burgundy, Champagne and Italian names, has a resale market, and prices fall as well as rise. Storage, insurance and 10-20% selling costs eat into gains. Never buy from cold callers, and get independent financial advice.",
     detail:
-      "Provenance is essential: buyers want original cases kept in professional, temperature-controlled storage.",
+      "Provenance is essential: buyers want original cases kept in professional, temperature-controlled storage. Returns are never guaranteed and take five to ten years or more, so buy only what you would be happy to drink.",
   },
   {
     questions: [
@@ -712,6 +725,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "specific year anniversary older source locate",
     answer:
       "Try specialist fine wine merchants, online auctions and wineries, which sometimes sell library releases from their own cellars. A price search site will show who stocks a given year. Ask about storage and for a photo of the fill level. Beyond 30 years, Port, Madeira, Sauternes, Rivesaltes and Rioja are the most dependable. Check the reputation of that vintage in each region, since a poor year in Bordeaux may be fine elsewhere.",
+    detail:
+      "Expect to pay a premium, and check the provenance, since an old bottle is only as good as its storage.",
   },
   {
     questions: [
@@ -724,6 +739,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "recorking clinic lifespan",
     answer:
       "Old bottles rarely need recorking. A good cork lasts 25-40 years in a humid cellar, and often longer. Recorking exposes the wine to air and can raise doubts about authenticity, so leave it to the producer; a few, such as Penfolds, run clinics. If a bottle is seeping or its level is dropping, the best remedy is to drink it. Storing bottles on their sides helps their corks last.",
+    detail:
+      "At a clinic, the wine is tasted, topped up with the same or a newer vintage, resealed and certified.",
   },
   {
     questions: [
@@ -747,10 +764,13 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
       "wine is not ready yet",
       "is it a waste to drink it now",
       "what happens if I drink a Barolo before it is ready",
+      "can a wine be too young to drink",
     ],
     cueWords: "early infanticide before window",
     answer:
       "Opening a wine too young does no harm, but you will get more tannin and oak and less complexity than the wine will later offer. Many modern reds are enjoyable in their first fruity couple of years. Decant it for two or three hours, use big glasses and serve it with red meat or hard cheese. Save a glass to try the next day. Air opens it up, but it is no substitute for time in the cellar.",
+    detail:
+      "Such wines often taste tight or closed. Most wine, though, is ready as soon as it is sold.",
   },
   {
     questions: [
@@ -792,6 +812,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "ripe big",
     answer:
       "High-alcohol wines sometimes age well, but alcohol and oak don't make a table wine last; acidity, tannin and balance do. As the fruit fades, very ripe wines can taste hot and pruney, so most Zinfandel and similar reds are best within 5-8 years. Amarone and the best Barossa Shiraz and Châteauneuf-du-Pape are exceptions, and can go for 20.",
+    detail:
+      "Fortified wines are different: at about 20%, their alcohol does act as a preservative.",
   },
   {
     questions: [
@@ -804,6 +826,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "old prefer disappointing",
     answer:
       "Not everyone likes aged wine. Mature wine trades bold, fresh fruit for quieter flavours of dried fruit, earth and leather, which can seem faded if you love rich young reds. Before cellaring cases, buy a 10-15-year-old Rioja Gran Reserva or Bordeaux and compare it with a young one. If you prefer youth, open bottles early in their windows. The tannins soften, and the colour fades towards brick.",
+    detail: "Those mature flavours are called tertiary, and they are an acquired taste.",
   },
   {
     questions: [
@@ -816,6 +839,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "release early hold back",
     answer:
       "Wineries sell young for reasons of cash and space: holding several harvests for a decade is very expensive, so that job passes to the buyer. The great majority of wine is ready on release anyway. If you want the ageing done for you, look for Rioja Gran Reserva, Brunello Riserva, vintage Champagne, aged Hunter Semillon or tawny Port.",
+    detail: "Many drinkers also prefer the fresh fruit of young wine.",
   },
   {
     questions: [
@@ -842,6 +866,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "multiples how big",
     answer:
       "Three is a good minimum for a wine that you mean to age: one to try early, one at maturity and one to spare. Buy six or twelve only of proven favourites. To size a cellar, multiply the mature bottles you drink each year by the years you keep them; one a week for eight years needs about 400.",
+    detail:
+      "Opening one every year or two shows you how the wine is developing, and protects you against a single corked bottle.",
   },
   {
     questions: [
@@ -867,6 +893,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "signed autograph commemorative",
     answer:
       "Prestige cuvées such as Dom Pérignon, Krug and Cristal can be worth a good deal if they were stored cool and the level is high, especially in their boxes. Old non-vintage Champagne and most commemorative bottles are worth little. A winemaker's signature rarely adds much. Check auction results for the exact vintage.",
+    detail:
+      "Provenance and condition decide the price, and it must normally be sold through a licensed auction house or merchant.",
   },
   {
     questions: [
@@ -891,6 +919,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "mystery unlabelled missing unreadable",
     answer:
       "Look at the capsule and the cork, which often carry the producer and vintage; cut the foil and shine a torch through the neck to read it. The bottle shape gives a clue to the region, and a lot code can help the producer to identify it. Without a label it has little resale value, so enjoy it as a blind tasting.",
+    detail: "The colour and any sediment, seen against a light, hint at its style and age.",
   },
   {
     questions: [
@@ -903,6 +932,8 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     cueWords: "before opening outside inspect signs",
     answer:
       "You can judge a sealed bottle only roughly. A good bottle has a high fill level, a cork flush with the rim, no sticky seepage and, against a light, a clear colour that isn't brown. Those signs reveal heat damage and oxidation, but cork taint is invisible. The only sure test is to taste, so keep a backup for important occasions.",
+    detail:
+      "Knowing how it was stored tells you the most. A Coravin lets you draw a sample through the cork.",
   },
   {
     questions: [
@@ -956,6 +987,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
       "Does the age of a wine count from the vintage or from when I bought it?",
       "when a review says age five years, from what date",
       "does time in barrel count towards its age",
+      "when do you start counting a wine's age",
     ],
     cueWords: "release bottling start clock",
     answer:
@@ -994,7 +1026,11 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
       "Most fruit wines are best within one to three years, because they have little tannin and depend on fresh flavour. Elderberry, blackberry and strong, sweet meads can improve for five years or more. Store them somewhere cool and dark, and refrigerate them for up to a week once open. An older bottle is safe to taste, but brown colour and a Sherry-like or vinegary smell mean that it has oxidised.",
   },
   {
-    questions: ["Does a damaged label lower a wine's value?", "does a signed bottle sell for more"],
+    questions: [
+      "Does a damaged label lower a wine's value?",
+      "does a signed bottle sell for more",
+      "does a peeling or water damaged label matter",
+    ],
     cueWords: "torn stained scuffed autograph condition",
     answer:
       "A torn or stained label typically cuts the auction price by 10% or more, although it has no effect on the wine. Buyers care most about provenance, the fill level and a sound cork and capsule, and damp staining can even suggest a good cellar. A winemaker's signature adds sentimental value, but rarely money. If you plan to drink it, a scruffy bottle can be a bargain.",
@@ -1013,6 +1049,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
       "Does sparkling wine age differently on its lees than under cork?",
       "is Champagne already aged when I buy it",
       "does Champagne get better if I cellar it",
+      "should I age Champagne after buying it",
     ],
     cueWords: "post disgorgement",
     answer:
@@ -1022,6 +1059,7 @@ export const AGEING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Why does an old wine fade so quickly after opening?",
       "my mature bottle was lovely for twenty minutes and then died",
+      "how long does an old wine last once it is open",
     ],
     cueWords: "collapse fragile",
     answer:

@@ -41,7 +41,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     answer:
       "The best value usually lies at about £10-20, $15-30 or €8-18. Tax, packaging and transport cost much the same for every bottle, so in the cheapest only pennies go on the wine, and a little more buys a lot more quality. Famous regions such as Burgundy, Champagne and Napa start at about double that.",
     detail:
-      "Above roughly £30 or $40 the returns diminish, and you pay more for rarity and reputation.",
+      "Above roughly £30 or $40 the returns diminish, and you pay more for rarity and reputation. Lesser-known regions, such as Portugal, Spain and Chile, stretch a budget furthest.",
   },
   {
     questions: [
@@ -82,7 +82,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     answer:
       "Very cheap wine relies on high-yielding vineyards in warm, flat regions, machine harvesting, huge tanks, oak chips and shipping in bulk. It is safe and usually sound, if simple. Retailers' own labels can be very good value, especially their premium ranges, which are often made by respected producers. Buy the youngest vintage and drink it soon. Economies of scale and cheap land do the rest.",
     detail:
-      "Such wines are often blended from surplus grapes or bulk wine, and sold on thin margins in enormous volume.",
+      "Such wines are often blended from surplus grapes or bulk wine, and sold on thin margins in enormous volume. Expect ripe, slightly sweet fruit rather than complexity.",
   },
   {
     questions: [
@@ -102,6 +102,8 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "overwhelmed shelf shopping choose tips",
     answer:
       "Decide on your budget and what you will eat, then tell the staff both, along with one wine you have enjoyed. On your own, pick a specific region over a vague one, a recent vintage for whites and rosé, and lesser-known areas such as Portugal or southern Italy for value. Ignore heavy bottles, pretty labels and dramatic discounts. Independent shops often run free tastings. Photograph the labels that you like, so that you can ask for something similar.",
+    detail:
+      "Critics' scores and the back label give further clues, but your own taste matters most.",
   },
   {
     questions: [
@@ -115,6 +117,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "bargain underrated cheap good budget",
     answer:
       "Portugal, Spain, southern Italy, southern France, Chile, Argentina, South Africa and Greece give the most for the money. For reds, try Douro, Dão, old-vine Garnacha, Montepulciano d'Abruzzo and Côtes du Rhône. For whites, try Muscadet, Soave, Vinho Verde and South African Chenin Blanc. Sherry and Cava are underpriced for the work that they take. Lesser-known grapes and regions cost less because you aren't paying for a famous name.",
+    detail: "Second labels and the basic wines of top producers are good buys too.",
   },
   {
     questions: [
@@ -151,7 +154,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     answer:
       "Move in small steps, and drink with food. Start with soft, fruity, low-tannin reds, lightly chilled: Lambrusco, Beaujolais or Pinot Noir, then Grenache, Merlot or Zinfandel. Coming from sweet wine, go by way of off-dry Riesling and fruity rosé. Tolerance for tannin and dryness grows with familiarity, but you aren't obliged to like anything.",
     detail:
-      "Tannin is what makes reds feel bitter and drying, so leave Cabernet and Barolo until later.",
+      "Tannin is what makes reds feel bitter and drying, so leave Cabernet and Barolo until later. Food with some fat or salt, such as cheese or steak, makes any red taste smoother.",
   },
   {
     questions: [
@@ -164,6 +167,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "preferences discover style",
     answer:
       "Compare contrasting pairs: Sauvignon Blanc against oaked Chardonnay, Pinot Noir against Cabernet, dry Riesling against off-dry. Each tells you whether you lean towards crisp or rich, light or bold, dry or sweet. Rate what you open and note the grape and region. After a dozen bottles, your Corkwell taste profile will begin to show the pattern. A good wine shop can then suggest similar styles.",
+    detail: "Keeping notes, or just photos of labels, makes the pattern easier to see.",
   },
   {
     questions: [
@@ -176,6 +180,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "ipa bourbon scotch convert",
     answer:
       "Match the flavours that they already like. Lager drinkers tend to enjoy Cava or Grüner Veltliner, IPA fans Sauvignon Blanc, stout lovers Shiraz, and sour beer or cider fans pét-nat and Chenin Blanc. For whisky drinkers, try Oloroso Sherry, Madeira or oaky Rioja, and for gin and tonic drinkers dry Riesling.",
+    detail: "Acidity and bubbles feel familiar to beer drinkers, and oak to whisky drinkers.",
   },
   {
     questions: [
@@ -191,6 +196,8 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "discount dozen bulk mixed",
     answer:
       "Buying by the case is usually cheaper: many shops take 10-25% off six or twelve bottles, and often let you mix them. A standard case is twelve 750 ml bottles, or nine litres, though fine wine often comes in sixes. Taste one before committing. Be wary of half-price offers, since some wines are priced high only to be discounted; compare prices online first.",
+    detail:
+      "A case weighs about 15-18 kg (35-40 lb) and pours around 60 glasses. Buying a case also lets you follow one wine as it ages.",
   },
   {
     questions: [
@@ -218,6 +225,8 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "direct cheaper website",
     answer:
       "An independent merchant is best for advice and interesting bottles, a supermarket for low prices, and online shops for range. To find a particular wine, use a price search site or ask the importer named on the back label. Wineries rarely undercut shops but offer exclusives. When ordering online, avoid very hot weeks and expect an adult signature.",
+    detail:
+      "Whichever you use, favour a seller who stores wine somewhere cool and takes back faulty bottles.",
   },
   {
     questions: [
@@ -265,6 +274,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "exchange refund complaint retailer off store back",
     answer:
       "You can return a bottle if it is faulty: most shops will replace or refund a corked, oxidised or cooked bottle. Pour the wine back in, recork it and return it within a few days with the receipt. Simply not liking it isn't grounds, though some merchants are generous. For bottles bought years ago, try the producer. Rules on alcohol returns vary locally. Don't pour it away first, as the shop may want to check it or claim from its supplier.",
+    detail: "Explain what you noticed, such as a musty or vinegary smell.",
   },
   {
     questions: [
@@ -281,6 +291,8 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "present client thank you housewarming",
     answer:
       "Champagne or another good sparkling wine is the safest gift, since it feels festive and suits most tastes. For a red, choose Rioja Reserva, Chianti Classico or Pinot Noir. Around £15-30 or $20-40 is right for most occasions. Add a note saying why you chose it, and check first that the person drinks alcohol. A local wine shop can suggest something less obvious within your budget.",
+    detail:
+      "If you know a grape, region or place that they love, start there, since a personal link counts for more than the price. Avoid very tannic, sweet or funky wines unless you know that they like them.",
   },
   {
     questions: [
@@ -320,6 +332,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "app stars cellartracker user reviews",
     answer:
       "Crowd ratings are a useful rough filter, especially with hundreds of ratings: about 3.6 out of 5 is average, and 4.0 or more is well liked. But crowds favour rich, smooth, slightly sweet reds and expensive labels, and underrate crisp whites and lighter styles. Compare scores within one style, and read a few recent notes.",
+    detail: "They are subjective averages from amateurs, who can see the label and the price.",
   },
   {
     questions: [
@@ -352,10 +365,13 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "bringing wine back from france or italy",
       "do I have to declare wine",
       "do I pay duty on wine I bring back from abroad",
+      "can I bring a case of wine back from Europe",
     ],
     cueWords: "allowance import border limit declare",
     answer:
       "Your allowance depends on where you arrive. Great Britain allows 18 litres of still wine duty-free, the EU 4 litres from outside it, Australia 2.25 litres, Canada 1.5 and the US 1 litre, although US duty on extra bottles for personal use is small. Declare anything over the limit, and check the official customs site, as rules change.",
+    detail:
+      "The wine must be for personal use and travel in checked luggage, and you must be of legal drinking age. State limits may apply too.",
   },
   {
     questions: [
@@ -374,7 +390,8 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "ups fedex usps courier parcel legal",
     answer:
       "You often can't post wine yourself. In the US, the postal service bans alcohol and couriers accept it only from licensed shippers, so order through a retailer or winery that can deliver to that state. In the UK and much of Europe, some carriers take well-packed bottles domestically. Across borders, use a specialist wine shipper, who will handle duty and paperwork. An adult must normally sign for it, and disguising the contents can be illegal.",
-    detail: "Laws differ from state to state, so check the destination first.",
+    detail:
+      "Laws differ from state to state, so check the destination first. That includes USPS, UPS and FedEx.",
   },
   {
     questions: [
@@ -400,6 +417,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "transporting wine on a long road trip",
       "how to carry bottles in the car",
       "how do I transport my bottles when moving house",
+      "we are moving to another state, how do I take my cases of wine",
     ],
     cueWords: "relocate movers cross country removal",
     answer:
@@ -481,6 +499,8 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "tax markup store",
     answer:
       "Shops differ in buying power and margin, and some sell famous brands near cost to draw customers. Between countries, tax and distribution explain most of it: many European producers pay almost no wine duty, while the UK charges around £3 a bottle plus VAT, and US wine passes through several middlemen. A price comparison site shows the going rate.",
+    detail:
+      "Importer, distributor and retailer each add a markup, as do shipping and exchange rates.",
   },
   {
     questions: [
@@ -639,6 +659,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     cueWords: "mass market commercial meiomi caymus",
     answer:
       "There is nothing wrong with enjoying big brands, but no need to stick to them. They are consistent and made to be easy, often with ripe fruit, oak flavouring and some residual sugar, which enthusiasts can find sweet and samey. Part of the price pays for advertising. For the same money, a lesser-known region often gives more character.",
+    detail: "The best wine is still the one that you enjoy.",
   },
   {
     questions: [
@@ -651,7 +672,11 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "A cult wine is made in tiny quantities, wins very high critics' scores and is in such demand that it sells for hundreds or thousands a bottle. The term is informal, and is mostly used of Napa Cabernets that emerged in the 1990s, such as Screaming Eagle and Harlan Estate. They are sold by allocation to a mailing list, often after years of waiting, and resold at auction for more.",
   },
   {
-    questions: ["What does allocated mean?", "how do winery mailing lists work"],
+    questions: [
+      "What does allocated mean?",
+      "how do winery mailing lists work",
+      "how do I get on a winery's allocation list",
+    ],
     cueWords: "allocation waitlist offer",
     answer:
       "An allocated wine is one whose demand exceeds supply, so the winery rations it among chosen customers, shops and restaurants. You join a mailing list, often after a wait, and are offered a set number of bottles once or twice a year. Unlike a club, nothing ships automatically, but skipping offers can shrink your allocation or lose you your place. Regular buyers get the rarest wines.",
@@ -660,13 +685,18 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Why is wine dearer at the winery than in shops?",
       "shouldn't it be cheaper to buy direct",
+      "is wine cheaper at the vineyard",
     ],
     cueWords: "cellar door price retail",
     answer:
       "Wineries usually charge the full list price so as not to undercut the retailers and distributors who sell most of their wine, while shops buy at wholesale and are free to discount. Tasting rooms are also costly to run. Buying direct does get you perfect storage, small-production wines sold nowhere else and often a waived tasting fee or club discount. In much of Europe, cellar-door prices really are lower.",
   },
   {
-    questions: ["What is a private label wine?", "who makes supermarket own brand wine"],
+    questions: [
+      "What is a private label wine?",
+      "who makes supermarket own brand wine",
+      "are store brand wines made by real wineries",
+    ],
     cueWords: "white label exclusive",
     answer:
       "A private label wine is made by an outside winery and sold under a retailer's, restaurant's or club's own brand. Some is blended from bulk wine, and some comes from respected producers with a surplus. Without marketing costs and middlemen it can be very good value, but exclusive names also make prices hard to compare. The small print after \"bottled by\" often shows the source.",
@@ -675,6 +705,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Why can't wineries ship to my state?",
       "why are US wine shipping laws so complicated",
+      "why won't this winery deliver to me",
     ],
     cueWords: "direct interstate legal dtc",
     answer:
@@ -685,6 +716,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
       "Is discounted or bin-end wine any good?",
       "why is this wine on clearance",
       "is a half price bottle a real bargain",
+      "is there something wrong with wine on sale",
     ],
     cueWords: "sale closeout offer",
     answer:
@@ -714,6 +746,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Does a wine's score change as it ages?",
       "does a rating apply to other vintages of the same wine",
+      "is the score on the shelf for the same vintage",
     ],
     cueWords: "rerated points year",
     answer:
@@ -723,6 +756,7 @@ export const BUYING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Why is red wine often dearer than white?",
       "why do reds get higher scores than whites",
+      "are red wines better than white wines",
     ],
     cueWords: "cost price",
     answer:

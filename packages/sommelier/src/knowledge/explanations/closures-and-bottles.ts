@@ -46,7 +46,8 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "artificial fake composite diam nomacorc closure material natural versus",
     answer:
       "Natural corks are punched whole from bark and suit long ageing. Agglomerated corks are glued granules for wines drunk within a couple of years. Technical corks such as Diam are cleaned to remove taint and can last decades. Synthetic corks, of plastic or plant polymers, can't cause cork taint, but basic ones let in air after a few years. For wine that you will drink soon, the type makes no real difference.",
-    detail: "Synthetics are also cheaper, don't dry out or crumble, and can be stored upright.",
+    detail:
+      "Synthetics are also cheaper, don't dry out or crumble, and can be stored upright. Natural cork remains the traditional choice for fine wine.",
   },
   {
     questions: [
@@ -63,7 +64,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     answer:
       "Cork is the bark of the cork oak, and about half of it comes from Portugal. It is stripped by hand every nine years without felling the tree, which can live for 200 years, and there is no shortage. It seals well because its air-filled cells compress and spring back against the glass while resisting liquid. Cork is renewable, biodegradable and recyclable.",
     detail:
-      "The bark grows back, and the forests are a valuable habitat, so using cork helps to protect them.",
+      "The bark grows back, and the forests are a valuable habitat, so using cork helps to protect them. Producers who move to screw caps do so to avoid cork taint.",
   },
   {
     questions: [
@@ -143,7 +144,8 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "brittle dust dried disintegrated",
     answer:
       "A crumbly cork is old or has dried out, often from upright storage in dry air, but the wine may well be fine. Strain out any bits through a fine sieve or coffee filter and taste. Only if the seal failed will it be oxidised: brown, flat and nutty. Use a two-pronged opener on similar bottles. Storing bottles on their sides, in moderate humidity, helps to prevent it.",
-    detail: "Crumbs of cork are harmless, and have nothing to do with cork taint.",
+    detail:
+      "Crumbs of cork are harmless, and have nothing to do with cork taint. A blunt or off-centre corkscrew can tear even a sound cork.",
   },
   {
     questions: [
@@ -156,6 +158,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "depressed recessed slid",
     answer:
       "A cork a millimetre or two below the rim is just a quirk of the bottling line. One that is deeply sunken, spins or slides out with no effort has shrunk, and may have let in air. Check the level and colour, then taste for oxidation. If the wine is fresh and fruity, no harm was done.",
+    detail: "Corks shrink when they dry out or grow old, and temperature changes can draw them in.",
   },
   {
     questions: [
@@ -171,7 +174,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     answer:
       "Champagne corks start as straight cylinders, much wider than the neck, and are squeezed in only halfway. The part outside stays fat, and the base flares again on opening, giving the mushroom shape. The wire cage, or muselet, holds it against the pressure and opens in six half-turns. A cork that stays narrow has spent years in the bottle.",
     detail:
-      "The cork is compressed to about half its width by machine, and it is that springiness which holds the gas in.",
+      "The cork is compressed to about half its width by machine, and it is that springiness which holds the gas in. The head is agglomerated cork, with discs of natural cork at the wine end.",
   },
   {
     questions: [
@@ -190,7 +193,8 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "sleeve wrapping covering cutter seal",
     answer:
       "The foil, or capsule, once protected corks from rodents and insects and is now mostly decoration, so many producers leave it off. Cut it below the lip so that the wine doesn't touch it, or pull it off entirely. Bottles from before the mid-1990s may have lead capsules: wipe the rim with a damp cloth before pouring. It plays no part in sealing or ageing the wine.",
-    detail: "Modern capsules are tin, aluminium or plastic, and keep the top of the cork clean.",
+    detail:
+      "Modern capsules are tin, aluminium or plastic, and keep the top of the cork clean. At home, how you remove it is up to you.",
   },
   {
     questions: [
@@ -226,7 +230,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     answer:
       "The dent, called a punt, is left over from glassblowing, when pushing in the base helped a bottle stand steadily. It adds strength for sparkling wine, gathers sediment and gives a grip for pouring. Its depth says nothing about quality, only that the producer paid for more glass. Many great Rieslings come in flat-bottomed bottles.",
     detail:
-      "It also makes a bottle look bigger, and spreads the pressure inside a Champagne bottle. For still wine today, it is mostly tradition.",
+      "It also makes a bottle look bigger, and spreads the pressure inside a Champagne bottle. For still wine today, it is mostly tradition. Waiters put a thumb in it to pour, and it helps bottles stack neck to base.",
   },
   {
     questions: [
@@ -260,7 +264,8 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "tall skinny slender shape style",
     answer:
       "The shapes are regional traditions and don't affect taste. High-shouldered Bordeaux bottles are used for Cabernet and Merlot, sloping Burgundy bottles for Pinot Noir, Chardonnay and Rhône grapes, and tall flutes for Riesling and other aromatic whites. Producers worldwide borrow them to hint at style. Sparkling bottles are thicker, to hold the pressure.",
-    detail: "The Bordeaux shoulder is often said to catch sediment as you pour.",
+    detail:
+      "The Bordeaux shoulder is often said to catch sediment as you pour. Nothing in law ties a grape to a shape, so it is only a clue. The Burgundy shape is the oldest, and was the easiest to blow.",
   },
   {
     questions: [
@@ -281,6 +286,8 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "format names giant litres biblical",
     answer:
       "A magnum holds 1.5 litres, or two standard bottles. Then come the double magnum (3 litres, called a Jeroboam in Champagne and Burgundy), Methuselah or Imperial (6), Salmanazar (9), Balthazar (12) and Nebuchadnezzar (15). A Bordeaux Jeroboam is 5 litres. Going smaller, a half is 375 ml and a split or piccolo 187-200 ml. The largest are named after biblical kings. A standard bottle is 750 ml.",
+    detail:
+      "A magnum pours about ten glasses. Wine ages more slowly in large formats, because there is less oxygen in proportion to the volume, and they usually cost more per litre.",
   },
   {
     questions: [
@@ -329,6 +336,8 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "recycling compost craft",
     answer:
       "Bottles and natural corks can both be recycled. Glass bottles recycle endlessly, and many schemes take aluminium screw caps left on the bottle. Natural corks don't belong in household recycling, but can go to shop collection points, or be chopped up for compost or mulch. Plastic corks usually go in general waste. Check your local rules, which vary.",
+    detail:
+      "Programmes such as ReCORK and Cork ReHarvest grind them into shoes, flooring and insulation.",
   },
   {
     questions: [
@@ -345,7 +354,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     answer:
       "Fill the empty bottle with hot water, keeping the label dry, wait ten minutes for the glue to soften, and peel slowly with a blade. That works for modern stickers. Older paper labels float off after a soak in warm, soapy water. Adhesive label-lifter sheets also work. Take a photo first in case it tears.",
     detail:
-      "Ten minutes in a low oven, at about 120°C (250°F), softens stubborn adhesive too; use oven gloves.",
+      "Ten minutes in a low oven, at about 120°C (250°F), softens stubborn adhesive too; use oven gloves. Glues vary, so test a corner first, and try a hair dryer. Dry the label flat, sticky side up.",
   },
   {
     questions: [
@@ -371,6 +380,8 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "length short stamp",
     answer:
       "A long cork shows that the producer expects the wine to be kept, but guarantees nothing. Everyday corks are 38-45 mm long, while wines for ageing get 49-54 mm ones that cost far more. Printed numbers are usually the vintage or a supplier's batch code; on Diam corks, 5, 10 or 30 is the intended life in years.",
+    detail:
+      "A longer cork gives a longer seal against oxygen, but its density and quality matter more than its length.",
   },
   {
     questions: [
@@ -383,6 +394,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "turn twist perforations",
     answer:
       "The tiny holes let air escape when the capsule is pressed onto the neck at bottling; they have nothing to do with the wine breathing. Whether a capsule spins depends mostly on how tightly it was fitted. One that is stuck fast with sticky residue or corrosion may point to a past leak.",
+    detail: "Neither tells you anything about the wine's quality, or whether it is corked.",
   },
   {
     questions: [
@@ -408,6 +420,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "uneven headspace",
     answer:
       "Bottles vary slightly inside, and wine expands with warmth, so a difference of a few millimetres is normal. Producers leave about 15 mm of space under a cork, and more under a screw cap, to allow for that expansion. A young bottle with a gap of over 3 cm under its cork may have leaked.",
+    detail: "That gap is called ullage, or headspace.",
   },
   {
     questions: [
@@ -429,10 +442,13 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "why do half bottles cost more than half",
       "single serve wine",
       "does wine in small bottles taste the same",
+      "why aren't half bottles half the price",
     ],
     cueWords: "split single serve 375",
     answer:
       "Small bottles hold the same wine and are ideal for one or two people, or for dessert wine. A half usually costs about 60-65% of the full price, because packaging and bottling cost nearly the same. Small bottles age faster, so drink halves within a few years, and 187 ml minis or plastic bottles within months.",
+    detail:
+      "They hold more oxygen in proportion to the wine, which is what speeds up their ageing.",
   },
   {
     questions: [
@@ -457,6 +473,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "Is there a reason wine comes in coloured glass?",
       "does the colour of the bottle matter",
       "what is the purpose of dark glass",
+      "why is rosé sold in clear bottles",
     ],
     cueWords: "coloured tinted brown glass",
     answer:
@@ -489,7 +506,11 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "A cork that is wet and stained at the wine end only is normal, and shows that the bottle lay on its side. A clean, dry one means a young wine or upright storage, and a darker stain just reflects a deeply coloured grape or more time. Wine that has run the whole length suggests heat or a poor seal, with a risk of oxidation. None of this proves anything, so smell and taste the wine.",
   },
   {
-    questions: ["Why are some bottles sealed with wax?", "does a wax top help wine age"],
+    questions: [
+      "Why are some bottles sealed with wax?",
+      "does a wax top help wine age",
+      "what is the point of wax on a wine bottle",
+    ],
     cueWords: "dipped purpose",
     answer:
       "Wax is mostly decorative, and signals a handmade, small-production wine. The cork underneath does the sealing, although wax adds a little protection against insects, mould and evaporation. It isn't a sign of quality, and the wine ages in much the same way. To open it, drive the corkscrew straight through the wax and brush away the flakes before the cork comes out.",
@@ -508,6 +529,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     questions: [
       "Why did the cork pop or hiss on a still wine?",
       "the cork shot back out of a bottle I had resealed",
+      "my red made a hissing sound when I opened it",
     ],
     cueWords: "pressure gas pushes itself",
     answer:
@@ -528,6 +550,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
       "Is wine in plastic bottles or cartons OK?",
       "why is wine sold in glass",
       "what is wine on tap",
+      "does wine keep in plastic",
     ],
     cueWords: "pet paper keg draft",
     answer:
@@ -537,6 +560,7 @@ export const CLOSURES_AND_BOTTLES_EXPLANATIONS: Explanation[] = [
     questions: [
       "Are lead capsules on old bottles dangerous?",
       "there is white powder or corrosion under the foil of an old wine",
+      "can lead foil contaminate wine",
     ],
     cueWords: "toxic crust",
     answer:

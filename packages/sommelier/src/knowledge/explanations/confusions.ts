@@ -17,7 +17,8 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "two names interchangeable",
     answer:
       "Syrah and Shiraz are the same grape. It is called Syrah in France, where the northern Rhône makes savoury, peppery, firm reds, and Shiraz in Australia, where the style is typically riper, fuller and fruitier. Producers elsewhere choose whichever name signals their style. Petite Sirah, despite its name, is a different variety. The difference comes from climate and winemaking: cooler sites give more pepper, olive and acidity, and warmer ones more jammy blackberry and alcohol.",
-    detail: "Either way, expect a dark, full-bodied, dry red.",
+    detail:
+      "Either way, expect a dark, full-bodied, dry red. Hermitage and the Barossa Valley are the benchmarks for each style.",
   },
   {
     questions: [
@@ -40,10 +41,13 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "where did zinfandel originate",
       "what is tribidrag",
       "is Primitivo just Italian Zinfandel",
+      "is Zinfandel native to America",
     ],
     cueWords: "genetically identical related",
     answer:
       "DNA tests show that Zinfandel and Primitivo are the same grape, originally from Croatia, where it is called Tribidrag or Crljenak Kaštelanski. Californian Zinfandel tends to be bold, brambly and high in alcohol. Primitivo, from Puglia in southern Italy, is similarly ripe, often a little earthier, and usually cheaper. Pink, sweet White Zinfandel is made from the same variety.",
+    detail:
+      "The grape reached the United States in the 1820s, and the genetic match was confirmed in the 1990s.",
   },
   {
     questions: [
@@ -74,6 +78,8 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "durif petit",
     answer:
       "Petite Sirah is a separate grape, also called Durif, a cross of Syrah and the obscure Peloursin. Only its berries are petite: the wine is inkier and more tannic than Syrah, with blueberry, black pepper and chocolate flavours. It grows mainly in California and Australia, and suits barbecue and braised beef.",
+    detail:
+      "It is full-bodied, ages well and is often blended into Zinfandel for colour and structure.",
   },
   {
     questions: [
@@ -89,6 +95,8 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "unoaked",
     answer:
       "Chablis is made entirely from Chardonnay; it is a place in the cool north of Burgundy. The climate and little or no new oak make it lean, citrusy and flinty, quite unlike buttery Californian versions. Nearly all other white Burgundy is Chardonnay too. American jug wine labelled chablis has no connection with it.",
+    detail:
+      "French wines are named after their region rather than their grape. Chablis owes its high acidity and mineral character to that cool site and its limestone soil. Both come from the same grape, so the difference is all in place and winemaking.",
   },
   {
     questions: [
@@ -103,6 +111,8 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "french regions",
     answer:
       "Both are French regions, not grapes. Red Bordeaux is a blend based on Cabernet Sauvignon and Merlot: dark, firm and tasting of blackcurrant and cedar. Red Burgundy is Pinot Noir alone: paler, silkier and more perfumed, and its whites are Chardonnay. Bordeaux ranks large estates, while Burgundy ranks small vineyards shared among many growers. Bordeaux is generally fuller-bodied and more tannic, and Burgundy lighter and higher in acidity.",
+    detail:
+      "Bordeaux lies near the Atlantic in the south-west, and Burgundy inland to the east. Even the bottles differ, with high shoulders for one and sloping ones for the other.",
   },
   {
     questions: [
@@ -127,6 +137,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "fume fuisse",
     answer:
       "Pouilly-Fumé is Sauvignon Blanc from the Loire: crisp, citrusy and sometimes smoky, and very like Sancerre, its neighbour across the river. Pouilly-Fuissé is Chardonnay from the Mâconnais in southern Burgundy: rounder, peachy and often lightly oaked. They share nothing but part of a name. Remember fumé, smoke, for flinty Sauvignon.",
+    detail: "Both are dry French whites, named after their villages.",
   },
   {
     questions: [
@@ -151,6 +162,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "town",
     answer:
       "Montepulciano is both a grape and a town, and the two are unrelated. Montepulciano d'Abruzzo is made from the Montepulciano grape on Italy's Adriatic side, and is dark, soft and usually inexpensive. Vino Nobile di Montepulciano comes from the Tuscan town of that name and is made mainly from Sangiovese, so it is firmer and more like Chianti Classico.",
+    detail: "The word Nobile on the label tells you that it is the Tuscan wine.",
   },
   {
     questions: [
@@ -175,6 +187,8 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "gallo nero cockerel chicken",
     answer:
       "Chianti Classico is a separate appellation covering the original hills between Florence and Siena, marked by a black rooster on the bottle. It requires at least 80% Sangiovese, lower yields and longer ageing. Plain Chianti comes from a much larger part of Tuscany, needs 70% Sangiovese and is usually lighter and cheaper.",
+    detail:
+      "Both are DOCG zones, and the Classico area is the historic heart of the region, generally giving higher quality.",
   },
   {
     questions: [
@@ -183,6 +197,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "is brunello sangiovese",
       "what is baby brunello",
       "is Rosso just a baby Brunello",
+      "how long must Brunello be aged",
     ],
     cueWords: "montalcino",
     answer:
@@ -211,6 +226,8 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "muscadine moscatel",
     answer:
       "Muscat, Moscato and Moscatel are the same family of grapes, floral, grapey and often made sweet. Muscadet is unrelated: a bone-dry, light white from the Loire, made from Melon de Bourgogne and famous with oysters. Muscadine is different again, a native grape of the south-eastern United States, usually made into sweet wine.",
+    detail:
+      "If you want something sweet choose Moscato, and for something crisp and dry, Muscadet.",
   },
   {
     questions: [
@@ -241,6 +258,8 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "parent cross dna",
     answer:
       "Cabernet Sauvignon is the offspring of Cabernet Franc and Sauvignon Blanc, a chance crossing in south-west France some 300 years ago, revealed by DNA in 1996. All three share a leafy, green-pepper streak. Cabernet Franc is lighter, more fragrant and less tannic than its child, and ripens earlier.",
+    detail:
+      "It tastes of raspberry, herbs and violets, and stars in Loire reds such as Chinon, while Cabernet Sauvignon is fuller, darker and longer-lived.",
   },
   {
     questions: [
@@ -289,6 +308,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "green wine portugal",
     answer:
       "Vinho Verde is a region in lush north-west Portugal, and the name is usually explained as young wine. Most is white, light, sharp and low in alcohol, though rosé and red exist. Its slight fizz once came from fermentation finishing in the bottle, and is now usually added. Serious Alvarinho versions are still and fuller.",
+    detail: "Verde means green, in the sense of youthful, so drink it young and well chilled.",
   },
   {
     questions: [
@@ -300,6 +320,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "mutation pinotage blanc family",
     answer:
       "Pinot Noir, Pinot Gris, Pinot Blanc and Meunier are all mutations of a single ancient variety, differing mainly in skin colour or leaf. The name probably comes from the pine-cone shape of the bunches. Pinotage is a separate South African grape, bred in 1925 from Pinot Noir and Cinsault, and makes much darker, smokier wine.",
+    detail: "Noir is black-skinned and makes red wine, Gris is greyish pink, and Blanc is green.",
   },
   {
     questions: [
@@ -314,6 +335,8 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "styles overview basics",
     answer:
       "The main types are red, white, rosé, sparkling, dessert and fortified. Reds ferment with their grape skins, whites without, and rosés with brief contact; orange wine is white made like a red. Sparkling wine holds trapped gas, and anything without bubbles is called still. Dessert wines keep a lot of sugar, and fortified ones have spirit added. Within each type, wines differ by grape, region, sweetness and body.",
+    detail:
+      "The best-known red grapes are Cabernet Sauvignon, Merlot, Pinot Noir and Syrah, and the best-known whites Chardonnay, Sauvignon Blanc, Pinot Grigio and Riesling.",
   },
   {
     questions: [
@@ -345,6 +368,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
     questions: [
       "What is the difference between rosé, blush and orange wine?",
       "is orange wine a kind of rosé",
+      "is orange wine the same as rosé",
     ],
     cueWords: "pink",
     answer:
@@ -355,6 +379,7 @@ export const CONFUSIONS_EXPLANATIONS: Explanation[] = [
       "What is the difference between sulphites, sulphides and sulphur?",
       "are sulfites what make wine smell of eggs",
       "are tannins and sulfites the same",
+      "are sulfites and tannins the same thing",
     ],
     cueWords: "nitrates",
     answer:

@@ -116,6 +116,8 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "evaporate boil away remains stew dish left gone retained percent baking",
     answer:
       "Only part of the alcohol cooks off. In US Department of Agriculture figures, about 40% of the alcohol remains after 15 minutes of simmering, 25% after an hour and 5% after two and a half hours; flambéing leaves around 75%. A wide, uncovered pan loses more. The amount in a portion is usually small, but use a substitute for anyone who must avoid alcohol. The longer the cooking time, the less is left, but it never disappears completely.",
+    detail:
+      "Alcohol boils at 78°C (173°F), but mixed with water it evaporates only gradually, so a quick boil isn't enough.",
   },
   {
     questions: [
@@ -157,6 +159,8 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "omit skip alcohol cooking braise alternative without",
     answer:
       "Use the same amount of beef or vegetable stock (broth), with a tablespoon of red wine vinegar or balsamic for each cup. Unsweetened pomegranate, cranberry or grape juice, mixed half and half with stock, adds fruit and colour, and a spoonful of tomato paste adds depth. Add vinegar gradually, tasting as you go. The aim is to replace both the liquid and the acidity.",
+    detail:
+      "A dash of Worcestershire or soy sauce restores some savoury richness. Alcohol-free red wine works too, and in a stew with only a splash of wine you can simply leave it out.",
   },
   {
     questions: [
@@ -176,6 +180,8 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "cooking sauce",
     answer:
       "Fortified wines stand in for each other well: Madeira, Marsala and Amontillado Sherry are nearly interchangeable, if you match dry with dry and sweet with sweet. Otherwise use white wine with a splash of brandy, or, for Port, a fruity red with a little sugar. Without alcohol, try stock with grape juice and a dash of Sherry vinegar. They are all fortified wines, so plain table wine alone will taste thinner and less nutty.",
+    detail:
+      "Dry vermouth is a good stand-in for dry Sherry, and apple juice or cider sharpened with a little vinegar also works.",
   },
   {
     questions: [
@@ -188,6 +194,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "chicken tiramisu",
     answer:
       "Use dry (secco) Marsala for savoury dishes such as chicken or veal, and sweet (dolce) for tiramisu and zabaglione. If you buy only one, choose dry, since you can add sugar. When a recipe says Sherry, it means a dry one, such as Fino or Amontillado, rather than cream Sherry. Avoid salted cooking versions.",
+    detail: "Both are fortified, so an opened bottle keeps for a couple of months in the fridge.",
   },
   {
     questions: [
@@ -206,7 +213,8 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "salted holland house",
     answer:
       "Cooking wine is low-grade wine with salt and preservatives added, so that it keeps for months and can be sold as a grocery item. It contains alcohol but tastes unpleasant and can oversalt a dish. An inexpensive ordinary wine or dry vermouth gives better results. If you do use it, cut back the salt in the recipe.",
-    detail: "The usual rule is to cook only with wine that you would drink.",
+    detail:
+      "The usual rule is to cook only with wine that you would drink. It isn't meant for drinking. The salt concentrates as a sauce reduces, so season only at the end.",
   },
   {
     questions: [
@@ -286,6 +294,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "stir fry japanese",
     answer:
       "Dry Sherry is the best substitute for Shaoxing wine, in the same quantity, and dry Sherry or dry vermouth can replace sake. For mirin, which is sweet, add about a teaspoon of sugar to each tablespoon of sake or white wine. Rice vinegar is not the same thing and will make the dish sour.",
+    detail: "For an alcohol-free version, use stock with a few drops of rice vinegar.",
   },
   {
     questions: [
@@ -301,6 +310,8 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "split sour overpowering",
     answer:
       "Simmer it uncovered for another 10-15 minutes to drive off the raw taste, then dilute it with stock. Butter or cream softens sourness, and a pinch of salt and sugar counters bitterness. To prevent curdling next time, reduce the wine by half before adding dairy, and use double or heavy cream rather than milk.",
+    detail:
+      "A very tannic or oaky wine is the usual cause of bitterness, as reducing concentrates it. More tomato or a spoonful of honey also restores the balance.",
   },
   {
     questions: [
@@ -342,6 +353,8 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "gluhwein glogg spiced hot warm",
     answer:
       "Gently heat a bottle of inexpensive, fruity red, such as Merlot or Garnacha, with 60 g of sugar, a sliced orange, two cinnamon sticks, four cloves and a star anise for 20 minutes. Keep it below a simmer, at about 70°C (160°F), as boiling makes it bitter. Add brandy if you like. Strained leftovers keep for three days in the fridge.",
+    detail:
+      "Boiling also evaporates the alcohol. Avoid oaky or very tannic wines, and don't waste a fine bottle. A slow cooker keeps it warm for a party.",
   },
   {
     questions: [
@@ -354,6 +367,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "brunch orange juice bucks fizz",
     answer:
       "For a mimosa, pour chilled dry sparkling wine into a flute and add an equal amount of orange juice; Buck's Fizz uses two parts wine to one of juice. A Bellini is two parts Prosecco to one of white peach purée. Use inexpensive Brut Cava or Prosecco, because juice hides everything that makes Champagne costly.",
+    detail: "Pour the wine first, and have everything well chilled.",
   },
   {
     questions: [
@@ -430,6 +444,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "noilly",
     answer:
       "Dry vermouth is an excellent stand-in, and keeps for two or three months in the fridge. It is stronger and more herbal, so use about three-quarters as much. Don't use sweet vermouth in its place. Mini bottles, boxed wine or wine frozen in ice cube trays also save you opening a whole bottle.",
+    detail: "It is a fortified wine, and the extra alcohol is why it lasts.",
   },
   {
     questions: [
@@ -442,6 +457,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "skillet reactive dutch oven",
     answer:
       "A quick deglaze is fine, but long simmering in bare cast iron, aluminium or unlined copper lets wine's acid dissolve some metal, which gives a tinny taste and grey colour and can strip seasoning. For braises and reductions, use a non-reactive pan: stainless steel, enamelled cast iron or ceramic.",
+    detail: "It isn't dangerous in a well-seasoned pan, but don't leave the food sitting in it.",
   },
   {
     questions: [
@@ -502,6 +518,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     cueWords: "grey blue garlic meat",
     answer:
       "Red wine's pigments stain pale food purple, and turn greyer as other ingredients lower the acidity. It is harmless. For a rich brown, sear the meat well, reduce the wine by half first and add tomato paste and dark stock. Garlic turning blue-green in white wine is another harmless reaction with acid.",
+    detail: "The pigments are anthocyanins, from the grape skins. White wine avoids the problem.",
   },
   {
     questions: [
@@ -539,6 +556,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Can I cook with sparkling wine or flat Champagne?",
       "can Prosecco replace white wine in a recipe",
+      "can I use leftover Champagne in cooking",
     ],
     cueWords: "bubbles",
     answer:
@@ -557,6 +575,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Can I use beer, cider or spirits instead of wine in a recipe?",
       "can brandy or sake replace wine",
+      "can I use beer instead of wine in a stew",
     ],
     cueWords: "swap",
     answer:

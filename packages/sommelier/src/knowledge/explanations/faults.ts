@@ -58,7 +58,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "tca harmful",
     answer:
       "Corked wine is safe. TCA, the compound responsible, is present in a few parts per trillion and is harmless at those levels; it just makes the wine smell musty and taste dull. There is no reason to put up with it, though. Most shops and restaurants will replace the bottle if you bring it back mostly full. A few sips or even a whole glass won't make you ill.",
-    detail: "Cork taint is a fault of flavour rather than a health risk.",
+    detail:
+      "Cork taint is a fault of flavour rather than a health risk. You can recognise it by a smell of wet cardboard or a damp basement.",
   },
   {
     questions: [
@@ -73,7 +74,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "tca",
     answer:
       "A screw-cap wine can be corked, but it is rare. TCA can come from barrels, pallets or the winery itself, and then it tends to affect the whole batch, whatever the closure. Ordinary cork taint strikes single bottles at random, so one corked bottle doesn't condemn the rest of a case. A rubbery or eggy smell under screw cap is reduction instead.",
-    detail: "The same goes for synthetic corks. The sign is a musty smell of wet cardboard.",
+    detail:
+      "The same goes for synthetic corks. The sign is a musty smell of wet cardboard. Screw caps remove the main source of taint, which is why many producers adopted them.",
   },
   {
     questions: [
@@ -114,7 +116,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     answer:
       "A vinegar smell is volatile acidity, mostly acetic acid, made by bacteria that feed on alcohol when air is present. It appears in bottles left open too long or made carelessly. A trace can lift a wine's aroma, but a sharp, sour hit is a fault. It is harmless and can't be fixed, so return a newly opened bottle. Resealing and refrigerating leftovers slows the process.",
     detail:
-      "The bacteria are called Acetobacter, and they need oxygen, so a well-sealed bottle rarely turns.",
+      "The bacteria are called Acetobacter, and they need oxygen, so a well-sealed bottle rarely turns. Too much oxygen, from a failed cork or too many days open, is the root cause.",
   },
   {
     questions: [
@@ -186,7 +188,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     answer:
       "That is usually brett, short for Brettanomyces, a wild yeast that gives smells of barnyard, horse, leather or sticking plaster. It is harmless. In small amounts many people enjoy it as earthy complexity, especially in traditional reds, but it is a fault when it smothers the fruit. Air won't remove it, and warm storage makes it grow. Whether to keep drinking is a matter of taste.",
     detail:
-      "It lives in barrels and cellars, and winemakers control it with hygiene, sulphur dioxide and filtration.",
+      "It lives in barrels and cellars, and winemakers control it with hygiene, sulphur dioxide and filtration. People differ widely in how sensitive they are to it.",
   },
   {
     questions: [
@@ -217,7 +219,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     answer:
       "Cooked, or maderised, wine has been damaged by heat. It tastes of stewed or jammy fruit, prunes and caramel, with a flat finish and often a brownish colour. A raised cork or a sticky neck is a warning, though damage can occur without either. It is safe but won't recover, so ask the seller for a replacement.",
     detail:
-      "It can happen within hours above about 30°C (86°F), as the wine expands, pushes at the cork and oxidises.",
+      "It can happen within hours above about 30°C (86°F), as the wine expands, pushes at the cork and oxidises. Hot cars, delivery vans and sunny windows are the usual causes, so keep wine cool on its way home.",
   },
   {
     questions: [
@@ -240,6 +242,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "spritz prickly soda refermentation popped tingly fizz unexpected",
     answer:
       "Either a little carbon dioxide was left in on purpose, or the wine has refermented in the bottle. A light prickle is normal in young whites such as Vinho Verde and Riesling, and in some natural reds; swirling removes it. If the wine is also cloudy, sour or yeasty, an unwanted second fermentation has spoiled it. It is harmless, but return it. That happens when leftover sugar meets live yeast or bacteria. Decanting or a quick shake drives off trapped gas.",
+    detail:
+      "Lightly filtered, low-sulphite wines are the most prone to it, especially if they were stored warm.",
   },
   {
     questions: [
@@ -307,6 +311,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "dregs deposit particles black specks floating muddy mud dark grounds chunks crud",
     answer:
       "Sediment is a natural, harmless deposit of tannin, pigment, tartrate crystals and spent yeast. It is common in older reds, Vintage Port and unfiltered wines, and isn't a fault. It does taste gritty and bitter, so stand the bottle upright for a day and decant slowly, or pour it through a fine strainer or coffee filter. It forms as wine ages, and often shows that the wine was handled gently.",
+    detail:
+      "Tannins and pigments gradually bind together until they are too heavy to stay dissolved. Swallowing some is perfectly safe, and most people just leave the last half inch in the bottle.",
   },
   {
     questions: [
@@ -338,6 +344,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "bell capsicum jalapeno grassy methoxypyrazine",
     answer:
       "Green pepper, grass and asparagus aromas come from pyrazines, natural compounds in Sauvignon Blanc, Cabernet Sauvignon, Cabernet Franc, Merlot and Carmenère. They diminish as grapes ripen, so they are stronger in cool regions and years. A touch adds freshness; a lot suggests underripe fruit. To avoid them, choose warmer regions or grapes such as Grenache.",
+    detail:
+      "The same compounds, methoxypyrazines, are found in bell peppers. It is a natural trait rather than a fault, and sunlight on the bunches reduces it. Tasters call it herbaceous or vegetal.",
   },
   {
     questions: [
@@ -350,6 +358,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "urine litter box boxwood gooseberry",
     answer:
       "The smell comes from thiols, sulphur compounds released in fermentation that also give Sauvignon Blanc its passion fruit, grapefruit and blackcurrant leaf aromas. At higher concentrations they suggest cat pee or sweat. It is typical of the grape, not a fault. For less of it, try oak-aged white Bordeaux or a riper Californian version.",
+    detail:
+      "Nothing is added, and polite tasters call it gooseberry or boxwood. It is most pronounced in cool climates such as New Zealand and the Loire.",
   },
   {
     questions: [
@@ -380,6 +390,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "aftertaste astringent rough",
     answer:
       "Bitterness usually comes from tannins in grape skins, seeds and oak, and is strongest in young reds served too cold. Decant the wine for an hour, let it reach 17°C (63°F) and drink it with salty, fatty food such as steak or hard cheese. Sweet or spicy dishes make it worse. Merlot, Grenache and Pinot Noir are gentler. A few years of ageing also softens tannins.",
+    detail:
+      "Underripe grapes, hard pressing and high alcohol can all add bitterness, and some people are simply more sensitive to it. It isn't normally a sign that the wine has spoiled.",
   },
   {
     questions: [
@@ -394,7 +406,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "sharp acidic",
     answer:
       "If it smells clean and fruity, it is simply high in acidity, as cool-climate wines are. Salty, fatty or lemony food will make it seem much softer, while anything sweet beforehand makes it sharper. A dash of cassis turns a tart white into a Kir. If it smells of vinegar, it has spoiled.",
-    detail: "For a softer taste, try warm-climate wines such as Viognier, Merlot or Grenache.",
+    detail:
+      "For a softer taste, try warm-climate wines such as Viognier, Merlot or Grenache. Acidity is natural, coming from the grapes' tartaric and malic acids, and it seems gentler after the first few sips.",
   },
   {
     questions: [
@@ -424,6 +437,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "defects off smells identify",
     answer:
       "The main faults are cork taint (wet cardboard), oxidation (bruised apple), volatile acidity (vinegar), reduction (rotten egg), brett (barnyard) and heat damage (stewed fruit). A flaw is a mild case that doesn't spoil the wine. If it smells clean but is too dry, sharp or oaky for you, that is style. Faults justify a refund. None of them is harmful to drink.",
+    detail:
+      "Unexpected fizz, from refermentation, is another. If in doubt, compare it with a second bottle or ask the seller. The cause of cork taint is a compound called TCA.",
   },
   {
     questions: [
@@ -436,6 +451,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "bland muted flavourless",
     answer:
       "A wine that tastes of nothing is most often too cold, so let it warm for 15 minutes and swirl it. A young wine may also be closed and need decanting. If it stays lifeless or turns faintly musty, suspect mild cork taint, which mutes fruit before you can smell it. Some inexpensive wines from high-yielding vines are simply neutral.",
+    detail: "A wine that is too old, or has been open too long, fades through oxidation.",
   },
   {
     questions: [
@@ -448,6 +464,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "esters",
     answer:
       "Those aromas are esters, fruity compounds made by yeast, especially in cool fermentations and carbonic maceration. They are typical of Beaujolais Nouveau and of very young, inexpensive whites and rosés. Nothing has been added, and it isn't a fault. They fade within about a year in bottle, leaving the grape's own flavours.",
+    detail: "The banana note is isoamyl acetate.",
   },
   {
     questions: [
@@ -487,6 +504,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "bottle stink dissipate",
     answer:
       "Some bad smells blow off and others don't. Struck match, egg and general stuffiness usually clear after 10-30 minutes of swirling or decanting. Wet cardboard, vinegar, bruised apple and barnyard won't, and tend to get worse. Check that the glass itself isn't the cause, give the wine half an hour, and return it if it is no better.",
+    detail: "The ones that clear are sulphur compounds, from reduction, and need only some air.",
   },
   {
     questions: [
@@ -537,6 +555,8 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "odds rate often",
     answer:
       "Roughly 1-3% of bottles under natural cork are noticeably tainted, down from 5% or more around 2000, thanks to better screening. Oxidation and heat damage add a few more, especially among older wines. Price is no protection. People's sensitivity varies enormously, so one guest may notice a fault that others miss. Screw caps and technical corks have cut the rate further.",
+    detail:
+      "The taint is caused by a compound called TCA. That is about one bottle in every three to eight cases, and mild examples often pass as merely dull wine.",
   },
   {
     questions: [
@@ -573,6 +593,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     cueWords: "salinity briny sodium",
     answer:
       "A salty tang is a normal, prized feature of wines such as Manzanilla, Assyrtiko, Albariño and Muscadet. Wine has very little sodium, typically under 10 mg a glass, so the impression comes mostly from acids and yeast compounds, and occasionally from sea spray or salty soil. Supermarket cooking wine, however, really is salted.",
+    detail: "Tasters call it salinity, and often count it as part of minerality.",
   },
   {
     questions: [
@@ -622,6 +643,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     questions: [
       "Why can't I smell cork taint when others can?",
       "my friend says it is corked and I don't notice anything",
+      "are some people more sensitive to TCA",
     ],
     cueWords: "sensitivity threshold",
     answer:
@@ -641,6 +663,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     questions: [
       "Why does my red wine foam when I pour it?",
       "there are soapy looking bubbles on top of my glass",
+      "is foam on red wine normal",
     ],
     cueWords: "froth head",
     answer:
@@ -650,6 +673,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     questions: [
       "Why does my wine taste soapy or of chlorine?",
       "can the glass make wine smell bad",
+      "can dish soap ruin the taste of wine",
     ],
     cueWords: "detergent plastic cupboard",
     answer:
@@ -659,6 +683,7 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     questions: [
       "Is sediment a sign of good or bad wine?",
       "why does a young wine already have sediment",
+      "does sediment mean a wine is high quality",
     ],
     cueWords: "quality deposit",
     answer:
@@ -668,9 +693,40 @@ export const FAULTS_EXPLANATIONS: Explanation[] = [
     questions: [
       "Will wine turn into usable vinegar if I leave it open?",
       "can I use spoiled wine as vinegar in a dressing",
+      "does old wine turn into vinegar",
     ],
     cueWords: "salad",
     answer:
       "Wine left open usually becomes stale rather than good vinegar. Oxygen flattens it within days, but turning the alcohol into acetic acid takes Acetobacter bacteria, warmth and months, and sulphites hold them back. Half-turned wine is safe, but makes a poor dressing. For real vinegar, dilute the wine, add a mother or some live vinegar, and leave it under a cloth for two or three months.",
+  },
+  {
+    questions: ["Can wine go bad under a screw cap?", "can a well stored bottle still be faulty"],
+    cueWords: "spoiled sealed",
+    answer:
+      "Any bottle can be faulty, although screw caps fail less often than corks. A dented cap can let in air and oxidise the wine, and the tight seal can encourage reduction, an eggy or rubbery smell that usually clears with decanting. Heat, light and old age affect it like any other wine. Faults from the winery, such as brett, refermentation or TCA, are there whatever the closure or storage.",
+  },
+  {
+    questions: ["Why does my wine taste watery?", "is a pale, see-through red watered down"],
+    cueWords: "thin diluted weak",
+    answer:
+      "It hasn't been watered down. Thin-skinned grapes such as Pinot Noir and Gamay naturally make pale, light-bodied wine, and colour is no guide to quality. A wine that really tastes dilute usually comes from high-yielding vines or a rainy harvest. Serving it too cold, or mild cork taint, can also mute the flavour, so let it warm a little and smell it again.",
+  },
+  {
+    questions: [
+      "Why does my wine smell of yeast, beer or cider?",
+      "my still wine smells like bread dough",
+    ],
+    cueWords: "yeasty",
+    answer:
+      "A gentle bready smell is normal in wines aged on their lees, the spent yeast, such as Muscadet, Chardonnay and Champagne, and in Fino Sherry. A cidery, bruised-apple smell points to oxidation, which is common in low-sulphite natural wines. If a still wine is beery and also cloudy or fizzy, it has refermented in the bottle. None of these is harmful, but the last two are grounds for a return.",
+  },
+  {
+    questions: [
+      "Why does my wine smell strongly of alcohol?",
+      "my red smells like rubbing alcohol or vodka",
+    ],
+    cueWords: "fumes spirit",
+    answer:
+      "A spirity smell usually means that the wine is too warm, since alcohol evaporates faster as the temperature rises. It is most obvious in ripe wines of 14.5% or more, which tasters call hot. Chill the bottle for 20 minutes, to about 16°C (60°F), and give it some air. A sharp solvent smell, like nail polish remover, is different: that is volatile acidity, a fault.",
   },
 ];

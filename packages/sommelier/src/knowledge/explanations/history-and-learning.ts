@@ -20,7 +20,7 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
     answer:
       "The earliest firm evidence of grape wine comes from Georgia, in the Caucasus, where residues in clay jars date to about 6000 BC, some 8,000 years ago. The oldest known winery, in Armenia, dates to about 4100 BC. Phoenicians, Greeks and Romans spread vines around the Mediterranean, and European colonists later took them worldwide.",
     detail:
-      "It was probably discovered by accident, since wild yeast ferments any crushed grapes left in a jar. Iran has traces from about 5400 BC.",
+      "It was probably discovered by accident, since wild yeast ferments any crushed grapes left in a jar. Iran has traces from about 5400 BC. The Egyptians recorded winemaking in tomb paintings, and medieval monks later refined it.",
   },
   {
     questions: [
@@ -95,6 +95,7 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
     cueWords: "snobs embarrassed",
     answer:
       "Sweetness and colour are matters of style, not quality. Sauternes, Tokaji and German Riesling are among the world's finest and longest-lived wines. The prejudice comes from cheap bottles that use sugar to hide dull fruit. In a good sweet wine, acidity keeps the finish fresh. Drink what you enjoy.",
+    detail: "Preference is personal, and many experts love sweet wines.",
   },
   {
     questions: [
@@ -108,10 +109,13 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
       "I've read that even judges can't tell good wine from bad. Is it all made up?",
       "can people really taste the difference between wines",
       "is wine tasting subjective",
+      "can experts tell cheap wine from expensive wine blind",
     ],
     cueWords: "bogus fake study dyed pretentious judges studies",
     answer:
       "Wine tasting isn't nonsense, but it is less precise than it sounds. Studies show that colour, price and labels sway everyone, and that judges often score the same wine differently. Yet trained tasters do identify grapes, regions and faults blind far more often than chance, and acidity, tannin and many aromas are measurable. Trust descriptions more than exact scores. Much of the skill is practice, memory and vocabulary, and enjoyment remains subjective.",
+    detail:
+      "Blind studies also find that most untrained people can't reliably pick the dearer wine, while experts do somewhat better.",
   },
   {
     questions: [
@@ -139,7 +143,8 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
     cueWords: "potent increase lose years older",
     answer:
       "The alcohol is fixed when fermentation ends and stays virtually the same in the bottle, however old it gets. An opened bottle loses very little over a few days, so stale wine is just as strong. Sugar doesn't increase either; in fact, old sweet wines tend to taste drier. Only aroma, colour and texture change.",
-    detail: "Yeast makes alcohol from sugar, and there is no active yeast in a finished bottle.",
+    detail:
+      "Yeast makes alcohol from sugar, and there is no active yeast in a finished bottle. An old wine may seem stronger, because the alcohol stands out more once the fruit and tannin have faded.",
   },
   {
     questions: [
@@ -157,6 +162,8 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
     cueWords: "study course class resources educate",
     answer:
       "Taste widely and comparatively, keep brief notes, and learn the main half-dozen grapes before tackling regions. Wine Folly is a friendly first book, Karen MacNeil's The Wine Bible goes deeper, and The World Atlas of Wine is the standard for maps. Shop tastings, a monthly group with friends or a WSET Level 1 or 2 course speed things up.",
+    detail:
+      "Practice matters most, so taste side by side, and ask questions in shops, restaurants and wineries. Maps help, since most European wines are named after places.",
   },
   {
     questions: [
@@ -201,6 +208,8 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
     cueWords: "pronounced",
     answer:
       "Here are the usual stumbling blocks: Pinot Noir is PEE-noh NWAHR, Merlot mer-LOH, Sauvignon Blanc SOH-vin-yon BLAHN, Viognier vee-ON-yay, Gewürztraminer guh-VURTS-trah-mee-ner, Riesling REES-ling, Rioja ree-OH-hah, Chianti kee-AHN-tee, Chablis shah-BLEE, Moët mo-WET, Veuve Clicquot vuhv klee-KOH and sommelier som-el-YAY. Pointing at the list is always acceptable too, and nobody who sells wine will mind.",
+    detail:
+      "Cabernet is ka-ber-NAY, Syrah see-RAH, Sangiovese san-joh-VAY-zay, Tempranillo tem-prah-NEE-yoh, Beaujolais boh-zhuh-LAY and Châteauneuf-du-Pape shah-toh-NUF doo PAHP. The t in Moët is pronounced, and Meritage rhymes with heritage.",
   },
   {
     questions: [
@@ -309,6 +318,7 @@ export const HISTORY_AND_LEARNING_EXPLANATIONS: Explanation[] = [
     cueWords: "magazine spectator suckling trust",
     answer:
       "Follow whoever best matches your own taste: try a few bottles that each recommends and compare. Jancis Robinson, Decanter, Vinous, Wine Advocate and Wine Spectator are well established. Reputable critics don't take payment for scores, though not all taste blind. They disagree because they weigh power and elegance differently, and many good wines are never reviewed.",
+    detail: "Tasting is subjective, and bottles vary too.",
   },
   {
     questions: ["What is an oenophile?", "what is the word for someone who loves wine"],

@@ -14,6 +14,8 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "diy kit first batch",
     answer:
       "Start with a kit or preservative-free grape juice. You need a food-grade bucket, a demijohn or carboy, an airlock, a siphon, a hydrometer, sanitiser and wine yeast. Sanitise everything, ferment at 18-24°C (64-75°F) for about two weeks, siphon off the sediment, let it clear for a month or two, then bottle. Cleanliness and keeping air out matter most. Use the hydrometer to confirm that fermentation has finished before you bottle.",
+    detail:
+      "From fresh grapes, allow about 7 kg (15 lb) for each gallon, and ferment reds on their skins before pressing.",
   },
   {
     questions: [
@@ -31,7 +33,7 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
     answer:
       "Homemade wine is safe if it is made cleanly from fruit in food-grade equipment. Fermentation produces only traces of methanol; poisonings come from badly distilled or adulterated spirits. A failed batch tastes bad rather than being dangerous, but discard anything mouldy. Making wine for your own use is legal in most countries, while selling or distilling it needs a licence.",
     detail:
-      "The alcohol and acidity stop dangerous bacteria from growing. Sanitise everything, and let fermentation finish before bottling.",
+      "The alcohol and acidity stop dangerous bacteria from growing. Sanitise everything, and let fermentation finish before bottling. The alcohol level can be higher than you expect unless it was measured.",
   },
   {
     questions: [
@@ -47,6 +49,8 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "stuck stalled restart batch",
     answer:
       "Check with a hydrometer first: below about 0.998 it has simply finished, and a silent airlock may only mean a leaky lid. If sugar remains, the usual causes are cold, too much sugar, too few nutrients or preservatives in the juice. Warm it to 21-24°C (70-75°F), stir, add yeast nutrient and pitch a starter of a strong yeast such as EC-1118.",
+    detail:
+      "Foam and bubbling are just carbon dioxide, and it is normal for both to slow after the first week. One that halts early is called a stuck fermentation.",
   },
   {
     questions: [
@@ -59,6 +63,7 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "haze degas finings",
     answer:
       "Time clears most wine: keep it cool and rack it off the sediment every month or two. Trapped gas holds particles up, so degas by stirring once fermentation is over. If haze remains, use pectic enzyme for fruit wines, or a fining agent such as bentonite, and wait two weeks. Don't bottle until you can read through it.",
+    detail: "The haze is usually suspended yeast, pectin or protein, and is harmless.",
   },
   {
     questions: [
@@ -67,8 +72,9 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
       "my homemade bottles are popping corks",
       "how long should homemade wine age",
       "why did my homemade bottles pop their corks",
+      "my homemade wine has gone fizzy in the bottle",
     ],
-    cueWords: "batch bombs",
+    cueWords: "batch bombs explode blow",
     answer:
       "Bottle when the wine is clear, free of gas and has shown the same hydrometer reading, about 0.990-0.996, for a week or more. Bottling with sugar left causes popped corks and burst glass; chill any such bottles and open them carefully. Most homemade whites improve for 3-6 months and reds for 6-18, and are best within three years.",
   },
@@ -107,6 +113,7 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "baking bakers strain",
     answer:
       "Use a proper wine yeast: one 5 g sachet ferments up to 23 litres (6 US gallons). EC-1118 is a dependable all-rounder, 71B suits fruit wines, and RC212 suits reds. Bread yeast does work, but it may stall at a lower strength, clears poorly and can leave doughy flavours. Wine strains are selected for alcohol tolerance and clean flavour.",
+    detail: "It is safe to use, and usually gives up at around 10-14% alcohol.",
   },
   {
     questions: [
@@ -195,5 +202,15 @@ export const HOME_WINEMAKING_EXPLANATIONS: Explanation[] = [
     answer:
       "You can make sparkling wine at home, but only in proper Champagne bottles with crown caps or wired stoppers, as ordinary ones can explode. Add a measured 12-18 grams of sugar a litre and fresh yeast to fully dry, unstabilised wine, and wait three months; wear eye protection. Most soda makers are for water only, and foam violently with wine.",
     detail: "The overflow makes a mess and can void the warranty.",
+  },
+  {
+    questions: [
+      "What does a healthy fermentation look like?",
+      "is the foam on my fermenting wine normal",
+      "should I stir my must",
+    ],
+    cueWords: "froth bubbling cap",
+    answer:
+      "Foam, fizzing and a yeasty smell are all normal, and start within a day or two of adding yeast. They come from carbon dioxide gas, and are strongest in the first week, so leave headroom in the bucket. Skins and fruit float up as a cap, which you should push down or stir twice a day with a sanitised spoon. A falling hydrometer reading is the proof of progress. Furry mould or a vinegar smell isn't normal.",
   },
 ];

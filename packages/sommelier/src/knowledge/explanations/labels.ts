@@ -51,6 +51,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "vintage variation season important consecutive weather",
     answer:
       "The vintage matters for fine wine from changeable climates, such as Bordeaux, Burgundy and Piedmont, and very little for everyday bottles. Weather decides ripeness: a good year has no severe frost or hail, a warm summer and a dry harvest. Vintage charts are broad averages. Good producers make good wine in lesser years, often cheaper and ready sooner. Cool years give lighter, sharper wines, and hot years riper, stronger ones.",
+    detail:
+      "The growing season varies less in warm, dry regions such as much of California, Australia and Chile, and big brands blend for consistency. The year also tells you the wine's age.",
   },
   {
     questions: [
@@ -66,7 +68,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "undated missing date multi",
     answer:
       "Non-vintage (NV) wine is a blend of several years, made to taste the same in every release. Most Champagne, other sparkling wine, Sherry and Port is made this way, and it is ready to drink when sold. Vintage Champagne comes from a single good harvest, ages at least three years before release, costs more and keeps longer. Blending evens out good and poor harvests and keeps a consistent house style.",
-    detail: "Older reserve wines are kept back for that purpose. It doesn't mean low quality.",
+    detail:
+      "Older reserve wines are kept back for that purpose. It doesn't mean low quality. It is usually cheaper, too.",
   },
   {
     questions: [
@@ -85,6 +88,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "private special vintner's grand meaningless regulated riserva reserva guarantee",
     answer:
       "What Reserve means depends on the country. In Spain, Italy and Portugal, Reserva or Riserva is legally regulated and means extra ageing or a higher standard. In the United States, Australia and France, Reserve has almost no legal meaning: some wineries keep it for their best wine, while others use it as marketing on their cheapest. Judge by the producer. Where it is used honestly, expect a richer wine with more time in oak.",
+    detail:
+      "Private Reserve, Vintner's Reserve and similar phrases are equally unregulated. By contrast, a red Rioja Reserva must age for three years, at least one of them in barrel.",
   },
   {
     questions: [
@@ -111,6 +116,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "italian label",
     answer:
       "On Italian labels, Riserva means longer ageing before release, such as 24 months for Chianti Classico or 62 for Barolo. Classico means that the grapes come from the region's historic heart, usually its best hills. Superiore means slightly higher minimum alcohol and often lower yields. All three are legally defined, with details set by each zone. They generally signal a step up, though the producer matters more.",
+    detail: "A Riserva is typically richer, oakier and more expensive than the regular bottling.",
   },
   {
     questions: [
@@ -143,6 +149,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "italy classification band",
     answer:
       "DOC, DOCG and IGT are Italy's tiers of origin. DOC wines follow rules on area, grapes and ageing. DOCG is the highest tier, controlled and guaranteed, with stricter rules, a tasting test and a numbered neck seal. IGT is looser and covers wider regions. The tier isn't a sure guide to quality: some of Tuscany's greatest wines are IGT. The letters stand for Denominazione di Origine Controllata (e Garantita) and Indicazione Geografica Tipica.",
+    detail:
+      "Below them all is basic table wine, labelled simply vino. Barolo, Brunello di Montalcino and Chianti Classico are all DOCG.",
   },
   {
     questions: [
@@ -155,6 +163,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "vin de pays vino da tavola",
     answer:
       "They are the two tiers below AOC in France. IGP, formerly Vin de Pays, covers broad regions with relaxed rules and often names the grape. Vin de France, formerly table wine, can come from anywhere in the country; most is simple, but some ambitious growers choose it for freedom. In the US, table wine just means still wine up to 14%.",
+    detail:
+      "In everyday speech, table wine means an ordinary, inexpensive wine for meals, neither sparkling nor fortified.",
   },
   {
     questions: [
@@ -170,7 +180,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     answer:
       "An AVA, or American Viticultural Area, is an officially defined US grape-growing region, such as Napa Valley. At least 85% of the grapes must come from the AVA named. Unlike European appellations, it sets no rules on varieties, yields or methods. A label that says only California can be blended from anywhere in the state.",
     detail:
-      "A county name requires 75%. The more specific the place, the more distinctive and expensive the wine tends to be.",
+      "A county name requires 75%. The more specific the place, the more distinctive and expensive the wine tends to be. The federal TTB approves each AVA's boundaries, based on distinctive geography, climate and soil.",
   },
   {
     questions: [
@@ -197,11 +207,13 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "What's so special about a Grand Cru?",
       "how does the French cru system work",
       "what makes a vineyard Grand Cru",
+      "how is it decided which vineyards are Grand Cru",
     ],
     cueWords: "1er growth hierarchy",
     answer:
       "A cru is a vineyard or estate officially ranked for quality. In Burgundy, Grand Cru is the top level, under 2% of production, followed by Premier Cru, village and regional wines. Alsace ranks vineyards too, and Champagne whole villages. Bordeaux ranks estates instead, and in the Médoc Premier Cru, or first growth, is the highest. Higher ranks mean better sites, lower yields, longer life and much higher prices.",
-    detail: "The word translates as growth, and Premier Cru is often written 1er Cru.",
+    detail:
+      "The word translates as growth, and Premier Cru is often written 1er Cru. In Burgundy the rank belongs to the land, and was fixed in the 1930s from centuries of reputation, so it doesn't depend on the producer or the year.",
   },
   {
     questions: [
@@ -215,6 +227,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "classified second fifth",
     answer:
       "It is a ranking of Bordeaux estates drawn up for the 1855 Paris exhibition, based on their prices. It sorts 61 red wine châteaux into five growths, with a separate list for Sauternes. The first growths are Lafite, Latour, Margaux, Haut-Brion and, since 1973, Mouton Rothschild. It has barely changed, so some estates now outperform their rank. All but Haut-Brion, in Graves, are in the Médoc, on the Left Bank.",
+    detail:
+      "Napoleon III requested it, and brokers drew it up from each estate's reputation and trading price.",
   },
   {
     questions: [
@@ -251,6 +265,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "chateau",
     answer:
       "A second wine is made by a top estate from younger vines and lots left out of its main wine, the grand vin. It offers the house style sooner, often at a third of the price; Les Forts de Latour is an example. The phrase Grand Vin de Bordeaux on an ordinary label guarantees nothing about quality.",
+    detail: "It is made by the same team, and is usually softer, with less new oak.",
   },
   {
     questions: [
@@ -266,7 +281,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "tba qmp ripeness levels",
     answer:
       "Kabinett, Spätlese and Auslese rank German wines by the ripeness of the grapes at harvest, not by the sweetness of the wine. Kabinett is lightest, Spätlese (late harvest) riper and Auslese richer still; each is usually somewhat sweet unless the label says trocken, meaning dry. Above them, Beerenauslese, Eiswein and Trockenbeerenauslese are always intensely sweet and rare. Ripeness is measured by the sugar in the juice. Low alcohol, under about 10%, is a good sign of sweetness.",
-    detail: "The scale is called the Prädikat system.",
+    detail:
+      "The scale is called the Prädikat system. Riper categories are fuller and dearer, rather than necessarily better.",
   },
   {
     questions: [
@@ -279,6 +295,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "halbtrocken",
     answer:
       "Trocken means dry, with at most 9 grams of sugar a litre. Halbtrocken is half-dry, up to 18 grams, and feinherb is an unofficial term for a similar or slightly sweeter off-dry style. Riesling's high acidity makes all of them taste drier than the figures suggest. With none of these words and under 11% alcohol, expect sweetness.",
+    detail: "The sweetness is residual sugar, left over from fermentation.",
   },
   {
     questions: [
@@ -321,7 +338,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     answer:
       "Estate bottled means that one producer grew the grapes and made and bottled the wine on its own property; the French is mis en bouteille au château or au domaine. In the US, produced by means that the winery fermented at least 75%, while cellared or vinted by suggests bought-in wine. It signals control, without guaranteeing quality.",
     detail:
-      "For a US estate wine, the winery must own or control the vineyards, and both must lie in the same appellation, or AVA.",
+      "For a US estate wine, the winery must own or control the vineyards, and both must lie in the same appellation, or AVA. The word estate by itself is used much more loosely.",
   },
   {
     questions: [
@@ -333,6 +350,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "bodega quinta tenuta weingut",
     answer:
       "Château and domaine both mean a wine estate that grows its own grapes; the first is usual in Bordeaux and needs no castle, the second in Burgundy. A clos is a walled vineyard, and a monopole a vineyard with one owner. Bodega, quinta, tenuta and Weingut are the Spanish, Portuguese, Italian and German equivalents. None is a quality rank.",
+    detail: "The words aren't a guarantee of size or grandeur either.",
   },
   {
     questions: [
@@ -368,7 +386,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     answer:
       "Old vine, or vieilles vignes, has no legal definition in most countries, though 35 years is a common benchmark and some vines pass 100. Older vines tend to give lower yields of evenly ripe grapes, which can mean more concentrated wine. Because the term is unregulated, trust labels that state a planting date. Their deep roots also cope better with drought.",
     detail:
-      "They bear fewer, smaller bunches, and many growers find the flavours more intense and complex, but the words are no guarantee of quality.",
+      "They bear fewer, smaller bunches, and many growers find the flavours more intense and complex, but the words are no guarantee of quality. Californian Zinfandel, Barossa Shiraz and Spanish Garnacha are famous examples.",
   },
   {
     questions: [
@@ -380,6 +398,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "lieu dit block",
     answer:
       "A single-vineyard wine comes from one named site, at least 95% in the US, and aims to show that place's character. The French call a named plot a lieu-dit or, in Burgundy, a climat. Such wines are scarcer and dearer, but not automatically better: blending several sites often gives a more complete wine. The idea is to express terroir.",
+    detail: "They are also called vineyard-designated wines.",
   },
   {
     questions: [
@@ -431,6 +450,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "minimum percentage law blended in required rule pure",
     answer:
       "A wine needn't be made only from the grape on its label. A wine named after a grape must contain at least 75% of it in the United States, and 85% in the EU, Australia and New Zealand. Oregon requires 90% for Pinot Noir. The rest can be other varieties, added for balance without being declared. The producer's technical sheet usually gives the exact blend.",
+    detail:
+      "So a Cabernet Sauvignon may legally include Merlot for softness or Petit Verdot for colour, although many wines are 100%. Below the minimum, it must be sold as a blend.",
   },
   {
     questions: [
@@ -446,7 +467,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "region instead variety listed",
     answer:
       "European tradition holds that place matters most, and each appellation's rules already fix the grapes. A few keys unlock most labels: red Burgundy is Pinot Noir, white Burgundy and Chablis are Chardonnay, Sancerre is Sauvignon Blanc, Bordeaux is Merlot and Cabernet, Chianti is Sangiovese, Barolo is Nebbiolo and Rioja is mostly Tempranillo. The idea behind it is terroir. The back label sometimes names the grapes too.",
-    detail: "New World producers, without that history, label by grape variety instead.",
+    detail:
+      "New World producers, without that history, label by grape variety instead. Alsace and Germany are the main European exceptions, and usually do name the grape.",
   },
   {
     questions: [
@@ -462,6 +484,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "european versus american styles",
     answer:
       "Old World means Europe and the Near East, where winemaking began; New World means the Americas, Australia, New Zealand and South Africa. Old World wines tend to be lighter, more acidic and earthy, and labelled by region. New World wines tend to be riper, fruitier, higher in alcohol and labelled by grape. The styles now overlap a great deal. Climate explains much of this, along with Europe's stricter appellation rules and its emphasis on tradition and terroir.",
+    detail: "France, Italy, Spain, Germany and Portugal are the classic Old World countries.",
   },
   {
     questions: [
@@ -483,6 +506,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "content percent average level vary",
     answer:
       "Most wine has 11-14.5% alcohol by volume (ABV). Sparkling wines are around 12%, whites 11-13.5% and reds 12.5-15%. Moscato d'Asti has only about 5.5%, while fortified Port and Sherry run from 15 to 22%. Riper grapes from warm climates hold more sugar, which ferments into more alcohol. Labels may be off by 0.5-1.5 points. More alcohol gives a fuller body and a warmer finish.",
+    detail:
+      "The winemaker influences it by choosing when to pick, and whether to stop fermentation early and leave some sweetness. Yeast dies at about 16%, which sets the natural limit.",
   },
   {
     questions: [
@@ -499,7 +524,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     answer:
       "Fortified wines are the strongest: Port, Madeira and some Sherry reach 18-22%. Among unfortified wines, Amarone, Zinfandel, Barossa Shiraz and Châteauneuf-du-Pape often hit 15-16%, about where yeast dies. Average levels have risen by a point or two since the 1980s, through warmer seasons, later picking and a fashion for ripe flavours.",
     detail:
-      "Riper grapes hold more sugar, and more sugar ferments into more alcohol, so climate change plays a part. Going higher means adding spirit.",
+      "Riper grapes hold more sugar, and more sugar ferments into more alcohol, so climate change plays a part. Going higher means adding spirit. Strength is no guide to quality: what matters is that the alcohol is in balance with the fruit.",
   },
   {
     questions: [
@@ -512,6 +537,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "cote",
     answer:
       "Villages marks a step up from the basic regional wine: the grapes come from better-placed communes, with lower yields. You see it in Côtes du Rhône, Beaujolais and Mâcon. A named village is higher again, and the best, the crus, use their own name alone, such as Gigondas or Morgon. Côte or côtes simply means slope.",
+    detail:
+      "The Villages level also requires slightly riper grapes, and often costs only a little more.",
   },
   {
     questions: [
@@ -526,6 +553,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "toscana bolgheri igt",
     answer:
       "A Super Tuscan is an ambitious Tuscan red made outside traditional appellation rules, often with Cabernet Sauvignon or Merlot, alone or blended with Sangiovese. Pioneers such as Sassicaia and Tignanello were sold as humble table wine in the 1970s. Most are now labelled Toscana IGT or Bolgheri. They are usually richer and oakier than Chianti. The term is unofficial and won't appear on the label.",
+    detail:
+      "At the time, Italy's DOC rules for Chianti barred those French grapes and required white ones in the blend, so these producers gave up the classification. The IGT category was created in 1992, partly in response.",
   },
   {
     questions: [
@@ -551,6 +580,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "grenache syrah mourvedre",
     answer:
       "GSM stands for Grenache, Syrah and Mourvèdre, the classic red blend of the southern Rhône, also popular in Australia and California. Grenache brings ripe red fruit and warmth, Syrah adds colour and pepper, and Mourvèdre gives tannin and savoury depth. Côtes du Rhône is the everyday example, and Châteauneuf-du-Pape the grand one.",
+    detail:
+      "The wines are medium to full-bodied, with berry fruit, herbs and spice, and the proportions vary.",
   },
   {
     questions: [
@@ -643,10 +674,13 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
       "why do burgundy villages have hyphenated names",
       "what is bourgogne rouge",
       "how does the Burgundy classification work",
+      "why do so many Burgundies have Montrachet or Chambertin in the name",
     ],
     cueWords: "bourgogne village hierarchy hyphen",
     answer:
       "Find the place name, since it gives the rank. Bourgogne is the basic regional wine; a village name such as Meursault is a step up; village plus vineyard and Premier Cru is higher; and a Grand Cru shows the vineyard alone. Villages attached their best vineyard's name to their own, so Gevrey-Chambertin isn't Chambertin. The producer matters most of all.",
+    detail:
+      "Puligny-Montrachet and Chassagne-Montrachet are villages named in the same way. Reds are Pinot Noir and whites Chardonnay.",
   },
   {
     questions: [
@@ -682,6 +716,8 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "tolerance leeway proof",
     answer:
       "The stated alcohol is approximate. The EU allows a difference of 0.5 percentage points, Australia 1.5, and the United States 1.5 for wines up to 14% and 1 point above that. So an American wine labelled 12.5% could be anywhere from 11 to 14%. Wine isn't labelled in proof, but US proof is simply double the percentage.",
+    detail:
+      "The tolerance exists because labels are often printed before the final blend is measured.",
   },
   {
     questions: [
@@ -694,6 +730,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "newer",
     answer:
       "Shops move to the next year as stock runs out, so vintages often overlap. For everyday whites and rosés, take the younger; for reds, the older is often readier. Big brands taste much the same each year, but fine wines can differ in both style and value, so you may refuse a substituted vintage.",
+    detail: "The weather differs each year, which is what changes the taste.",
   },
   {
     questions: [
@@ -766,6 +803,7 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     cueWords: "named naming",
     answer:
       "Wines are named in three ways. A varietal wine is named after its grape variety, such as Merlot or Chardonnay. Many European wines are named after their region, such as Chianti or Chablis, whose rules decide the grapes. Others carry an invented brand name, such as Opus One, and are usually blends.",
+    detail: "The variety is the type of grape, and the region, or appellation, is where it grew.",
   },
   {
     questions: [
@@ -782,13 +820,18 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     questions: [
       "Must all the grapes come from the year on the label?",
       "can a vintage wine include other years",
+      "can winemakers blend in wine from a different vintage",
     ],
     cueWords: "percentage blend",
     answer:
       "A little wine from other years is allowed. In the EU, Australia and New Zealand, at least 85% must come from the stated harvest. The US requires 95% when the label names an AVA, such as Napa Valley, and 85% for a state or county. The allowance lets winemakers top up barrels and freshen or round out a blend. Anything more mixed is sold as non-vintage.",
   },
   {
-    questions: ["What is a proprietary blend?", "why does my label only say red wine"],
+    questions: [
+      "What is a proprietary blend?",
+      "why does my label only say red wine",
+      "what does red table wine or proprietary red mean",
+    ],
     cueWords: "fantasy name",
     answer:
       "A proprietary blend is a winery's own mix of grapes, sold under an invented name, such as Opus One or Insignia. The term has no legal definition. In the US, a wine with less than 75% of any one variety can't be labelled as that grape, so it is called simply red wine or red blend. They range from cheap and sweetish to a winery's finest bottle. The producer's website usually lists the grapes.",
@@ -840,9 +883,43 @@ export const LABELS_EXPLANATIONS: Explanation[] = [
     questions: [
       "What is the difference between vintage and non-vintage Champagne?",
       "is vintage Champagne worth the extra",
+      "what makes a Champagne vintage",
     ],
     cueWords: "millesime year",
     answer:
       "Vintage Champagne is made from the grapes of a single year, usually only a good one, and aged for at least three years. Non-vintage is a blend of several harvests, aged for at least 15 months and designed to keep a consistent house style. Vintage bottles are richer and more complex, cost more and can age for a decade or two. Non-vintage, the great majority, is ready to drink when sold.",
+  },
+  {
+    questions: ["What is the A.P. number on a German wine?", "what does AP Nr mean"],
+    cueWords: "amtliche prufungsnummer",
+    answer:
+      "The A.P. number, or Amtliche Prüfungsnummer, shows that a German quality wine passed its official laboratory analysis and tasting test. The digits identify the testing centre, the village, the producer, the particular lot and, in the last two, the year of approval. Collectors use it to tell apart different bottlings that have otherwise identical labels.",
+  },
+  {
+    questions: [
+      "What does Classico mean on Italian wine?",
+      "is Soave Classico or Valpolicella Classico better than the regular one",
+    ],
+    cueWords: "historic zone",
+    answer:
+      "Classico means that the grapes come from the original, historic heart of a region, before its boundaries were enlarged. In Chianti, Soave and Valpolicella that is the hills, where poorer soils and lower yields usually give more concentrated wine than the surrounding plains. It is a legal term of origin rather than of ageing, which is what Riserva indicates.",
+  },
+  {
+    questions: [
+      "What information must a wine label show?",
+      "what is legally required on a wine label",
+    ],
+    cueWords: "mandatory ttb",
+    answer:
+      "Most countries require the brand or producer, the type of wine, its origin, the alcohol content, the volume, the bottler's or importer's name and a sulphite warning. The US adds a government health warning, and the EU a lot number, allergens, ingredients and nutrition, partly by QR code. Grape variety and vintage are optional, but regulated when they appear. Tasting notes and words such as old vine are usually unregulated.",
+  },
+  {
+    questions: [
+      "What does a wine labelled California or American mean?",
+      "does a broad appellation mean lower quality",
+    ],
+    cueWords: "state generic",
+    answer:
+      "A broad name means that the grapes could come from anywhere in that area. California requires 100% from the state, often largely from the hot, high-yielding Central Valley, most other states require 75%, and American can be a blend of several states. Such wines are usually inexpensive and consistent. A smaller appellation, or AVA, promises more regional character, although it doesn't guarantee quality.",
   },
 ];

@@ -39,6 +39,8 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "fell inside pieces fragments dropped went down",
     answer:
       "Bits of cork are harmless and don't affect the taste, and they don't make a wine corked, which is a musty chemical taint. Fish them out with a spoon, or pour the wine through a tea strainer or coffee filter. If the whole cork is inside, hold it back with a skewer as you pour into a jug. Swallowing a crumb won't hurt you, as cork is only tree bark.",
+    detail:
+      "Crumbs usually come from an old or dry cork, or from driving the corkscrew right through it.",
   },
   {
     questions: [
@@ -52,6 +54,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "hard stubborn",
     answer:
       "Screw the spiral fully in and use a lever-style corkscrew, with the bottle standing on a firm surface. Warming just the neck under a hot tap for 30 seconds softens the cork's coating, and a slight push downwards can break the seal. Don't heat the whole bottle or use a flame. As a last resort, push the cork in.",
+    detail: "Synthetic corks grip hardest, and a two-pronged Ah-So can help.",
   },
   {
     questions: [
@@ -64,6 +67,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "sparkling tight",
     answer:
       "Grip the cork with a towel or rubber glove and twist the bottle from its base, rocking the cork gently and pointing it away from everyone. Running warm water over the neck for 20 seconds helps, as does a nutcracker for grip. Avoid a corkscrew, since the pressure can fire it out. If the top snaps off, return the bottle.",
+    detail: "Keep the bottle well chilled while you work, which lowers the pressure.",
   },
   {
     questions: [
@@ -96,7 +100,8 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "block ice slush thaw defrost forgot overnight",
     answer:
       "Frozen wine is safe and usually tastes nearly the same. Thaw it slowly in the fridge, upright, and drink it within a day or two, since expanding ice may have pushed the cork and broken the seal. Harmless crystals may appear. If the glass has cracked, throw it all away, because of splinters. The flavour may be a little flatter, in which case use it for cooking or sangria.",
-    detail: "Those crystals are tartrates. Don't hurry it with hot water or a microwave.",
+    detail:
+      "Those crystals are tartrates. Don't hurry it with hot water or a microwave. Freezing doesn't remove the alcohol, but sparkling wine loses fizz.",
   },
   {
     questions: [
@@ -109,6 +114,8 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "sparkling",
     answer:
       "A frozen bottle of sparkling wine can burst, so handle it with care and don't open it while frozen. Wrap it in a thick towel, keep it away from your face and let it thaw in a sink or bucket for several hours. If the glass is intact, chill it and open it slowly, expecting a gush and fewer bubbles. Discard a cracked bottle.",
+    detail:
+      "Wine expands as it freezes, adding to the pressure already in the bottle. Next time, use ice and water, which takes 20 minutes.",
   },
   {
     questions: [
@@ -155,6 +162,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "remedy",
     answer:
       "These home remedies don't work very well. White wine and club soda only dilute the stain, which cold water does for free. Salt soaks up a wet spill but can set what is left and is hard to get out of carpet. Blot, rinse with cold water, then use detergent or an oxygen-based stain remover.",
+    detail: "Act quickly, never rub, and avoid heat until the stain has gone.",
   },
   {
     questions: [
@@ -182,6 +190,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "mouth smile black",
     answer:
       "Sip water between glasses and eat as you drink, especially cheese or crunchy food. Brushing an hour beforehand helps, since pigment clings to plaque. Afterwards, rinse with water and wait at least 30 minutes before brushing, because wine's acid temporarily softens enamel. Lip balm protects lips, and paler reds such as Pinot Noir stain less. The colour comes from grape pigments, which tannin helps to stick, so dark wines such as Malbec and Shiraz are the worst.",
+    detail: "The staining is temporary and harmless, and sparkling water helps to rinse it off.",
   },
   {
     questions: [
@@ -210,6 +219,8 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "mistake",
     answer:
       "You can reseal it for days, but not for further ageing, because air has already got in. If nothing was poured, recork it at once and refrigerate it, and it should be good for about a week, or longer with inert gas. Otherwise treat it as luck: decant it and take notes for the remaining bottles.",
+    detail:
+      "Oxygen starts to oxidise wine as soon as the cork is pulled. Only a needle system such as Coravin lets you sample a bottle and go on cellaring it.",
   },
   {
     questions: [
@@ -225,6 +236,8 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "improve mediocre doctor",
     answer:
       "Chill it, since cold hides rough edges and sweetness, and give a harsh red some air in a jug. Salty food flatters almost anything. Beyond that, mix it: soda and lemon for a wine that is too sweet, or a little syrup, lemonade or fruit for one that is too dry. Nothing rescues a musty or vinegary bottle. Failing that, turn it into sangria or mulled wine, or cook with it.",
+    detail:
+      "Decanting or aerating helps most with young reds. A pinch of salt can take the edge off bitterness.",
   },
   {
     questions: [
@@ -237,6 +250,7 @@ export const MISHAPS_EXPLANATIONS: Explanation[] = [
     cueWords: "gnats insect bug",
     answer:
       "Recork the bottle between pours and cover glasses with a coaster. A fly in the glass is harmless, but a single female fruit fly can release a scent strong enough to spoil the taste, so pour a fresh one if it seems off. A saucer of vinegar with a drop of dish soap lures them away.",
+    detail: "The scent is a pheromone, and people can detect tiny amounts of it.",
   },
   {
     questions: [

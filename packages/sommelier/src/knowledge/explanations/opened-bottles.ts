@@ -69,7 +69,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     answer:
       "Refrigerate opened red wine: cold slows oxidation, so it keeps 3-5 days instead of one or two on the counter. Recork it and stand it upright. Take it out about 30 minutes before drinking, or pour a glass and let that warm up while the bottle goes back in the fridge. The same goes for white, rosé and sparkling wine.",
     detail:
-      "Oxygen is what spoils it, and the bacteria that make vinegar also work faster in the warm. Chilling does the wine no harm.",
+      "Oxygen is what spoils it, and the bacteria that make vinegar also work faster in the warm. Chilling does the wine no harm. A vacuum pump or a smaller bottle stretches it a little further.",
   },
   {
     questions: [
@@ -109,6 +109,8 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "dangerous harmful turned vinegary weeks risk hurt",
     answer:
       "Spoiled wine is unpleasant but very unlikely to make you ill. Its alcohol and acidity stop food-poisoning bacteria from growing, so a bottle that is too old or has been open for weeks just oxidises and turns towards vinegar. Smell it and taste a little. If it is sour or nutty, pour it away; if only dull, cook with it. At worst, a lot of it might upset your stomach. For enjoyment, finish open bottles within 3-5 days.",
+    detail:
+      "Vinegar bacteria turn the alcohol into acetic acid, which is harmless. Brown colour and a sharp smell are the signs to look for.",
   },
   {
     questions: [
@@ -166,7 +168,8 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "silver handle metal",
     answer:
       "The spoon trick is a myth: in tests, bottles with a spoon lost their bubbles about as fast as bottles left open. It seems to work because cold wine holds its gas for a day anyway. Use a clamp-on Champagne stopper and keep the bottle in the fridge for up to three days.",
-    detail: "Only an airtight seal keeps the carbon dioxide in.",
+    detail:
+      "Only an airtight seal keeps the carbon dioxide in. It makes no difference whether the spoon is silver or steel. Without a stopper, keep the bottle as cold as possible, cover it tightly with cling film and finish it the next day.",
   },
   {
     questions: [
@@ -183,6 +186,8 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "ruby lbv refrigerate",
     answer:
       "How long opened Port lasts depends on the style: tawny Port keeps for 1-2 months, ruby and filtered LBV for 2-4 weeks, and Vintage Port only 2-3 days, less if it is very old. White Port lasts about three weeks. Wines aged in wood have already met oxygen, so they fade slowly. Reseal the bottle and keep it in the fridge. Its extra alcohol and sugar also help to preserve it.",
+    detail:
+      "Port is fortified, but it still oxidises. An older open bottle is safe, and simply loses its fruit, so taste it and see.",
   },
   {
     questions: [
@@ -222,6 +227,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "martini open",
     answer:
       "Opened vermouth is best within a month and acceptable for two or three, provided it lives in the fridge. It is a fortified wine rather than a spirit, so it oxidises and loses its herbal freshness. Sweet styles outlast dry ones. Buy half bottles if you use it slowly, and cook with what remains.",
+    detail: "Reseal it tightly. Old vermouth is safe, only flat and dull.",
   },
   {
     questions: [
@@ -234,6 +240,8 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "sweet open",
     answer:
       "Most dessert wines keep for 1-3 weeks, resealed in the fridge. Their high sugar and acidity slow the fading, so Sauternes, Tokaji and ice wine last much longer than dry wine. Fortified ones such as Rutherglen Muscat keep for months. Light, fizzy Moscato is the exception: finish it within two days.",
+    detail:
+      "Sugar acts as a preservative against oxidation. Taste it, and if it is still fresh, it is fine.",
   },
   {
     questions: [
@@ -244,10 +252,13 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "does bag in box wine expire",
       "why does box wine stay fresh longer than a bottle",
       "How many weeks is a wine box good for once you start it?",
+      "should an opened box of wine be refrigerated",
     ],
     cueWords: "cask carton",
     answer:
       "Boxed wine stays fresh for about 4-6 weeks after opening, because the bag collapses and keeps air out. Keep it in the fridge. Unopened, it doesn't age: the plastic slowly lets oxygen through, so drink it by the best-before date, within about a year of filling. Cans are also best within a year. The tap is what makes the difference, as no oxygen enters when you pour.",
+    detail:
+      "That compares with three to five days for an opened bottle. Past its date it is still safe, but tastes flat and oxidised, and is best used for cooking.",
   },
   {
     questions: [
@@ -264,7 +275,8 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "vacuvin suck air saver",
     answer:
       "A vacuum pump helps a little, buying an extra day or two. It removes only part of the air, the seal leaks slowly, and some tasters think it strips aroma. The fridge does more, so use both. Inert gas or a small, completely full bottle works better. Never pump sparkling wine, as that pulls out the bubbles.",
-    detail: "The idea is to slow oxidation by leaving less oxygen in the bottle.",
+    detail:
+      "The idea is to slow oxidation by leaving less oxygen in the bottle. Expect four or five days from a pumped, refrigerated bottle. In blind tests, results are mixed, and it often does little better than replacing the cork.",
   },
   {
     questions: [
@@ -279,6 +291,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "needle gadget device argon",
     answer:
       "A Coravin pushes a thin needle through the cork and replaces the wine you pour with argon gas, so the rest keeps for months. It is worth it if you often want single glasses of expensive bottles; gas costs about £1 or $1 a glass or a little less. It needs natural cork, and the standard model must never be used on sparkling wine. The cork reseals itself when the needle comes out, so no oxygen gets in.",
+    detail: "Argon is an inert gas, which prevents oxidation without affecting the taste.",
   },
   {
     questions: [
@@ -309,7 +322,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     answer:
       "Freezing is a good way to save wine for cooking. Pour it into an ice cube tray, about two tablespoons a cube, then bag the cubes and use them within three months in sauces and stews. Alcohol keeps them slightly soft. Thawed wine is drinkable too, though it may drop crystals. Never freeze a full glass bottle.",
     detail:
-      "Wine expands as it freezes, so leave room in any container. The cubes can go straight into the pan.",
+      "Wine expands as it freezes, so leave room in any container. The cubes can go straight into the pan. Freezing dulls the aroma a little, so it suits the pot better than the glass.",
   },
   {
     questions: [
@@ -325,6 +338,8 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "waste ideas",
     answer:
       "Cook with it: deglaze a pan, add it to risotto, ragù or stew, or poach pears. You can freeze it in cubes for later, turn it into sangria or mulled wine, or start a jar of vinegar. Flat sparkling wine works like any dry white. Only wine that smells musty or foul needs to go down the sink. Kept sealed in the fridge, it is usable for cooking for a couple of weeks.",
+    detail:
+      "It also makes a good marinade, or a syrup for fruit and ice cream when boiled down with sugar.",
   },
   {
     questions: [
@@ -339,7 +354,8 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "improved overnight",
     answer:
       "Air lets sulphury notes fade and aromas come forward, so a firm young wine often seems softer and fruitier on the second day. That suggests it would benefit from decanting next time, and perhaps from more ageing. Delicate and older wines go the other way, as oxidation strips their fruit. Temperature and food change your impression too.",
-    detail: "It is the same effect as letting wine breathe: slow exposure to oxygen.",
+    detail:
+      "It is the same effect as letting wine breathe: slow exposure to oxygen. The tannins seem smoother as the fruit opens up. Reseal and refrigerate the bottle, because by the third or fourth day most wines are in decline.",
   },
   {
     questions: [
@@ -348,6 +364,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "lost the cork how do I reseal",
       "threw away the cork cover the bottle",
       "I threw away the cork, how do I close the bottle",
+      "which end of the cork goes back in",
     ],
     cueWords: "lost cover seal fit",
     answer:
@@ -361,10 +378,13 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
       "can I pour decanted wine back into the bottle",
       "storing port in a decanter",
       "can you decant for too long",
+      "is wine that has been in the decanter since yesterday still good",
     ],
     cueWords: "over decant next day",
     answer:
       "A few hours is fine for most wine, but overnight is usually too long, because the wide surface speeds oxidation. Pour leftovers back into the bottle, recork and refrigerate, and drink them within two days. Only Madeira and tawny Port last for weeks in a stoppered decanter, and none should be stored in lead crystal. A poured glass fades faster still, within a few hours.",
+    detail:
+      "It will still be safe, so taste it: a young, tannic red may survive, while an old one will be flat.",
   },
   {
     questions: [
@@ -377,6 +397,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "position",
     answer:
       "Stand an opened bottle upright. On its side, far more of the wine's surface is exposed to the air in the bottle, so it oxidises faster, and a reinserted cork may leak. If it won't fit in the fridge door, pour the wine into a smaller jar or bottle, which keeps it fresher anyway.",
+    detail: "Keep it resealed and cold, and finish it within three to five days.",
   },
   {
     questions: [
@@ -389,6 +410,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "reseal",
     answer:
       "Opened screw-cap wine keeps for the usual 3-5 days in the fridge. What spoils opened wine is the air already inside the bottle, so the type of closure makes little difference, provided that it seals. A screw cap, the original cork and a rubber stopper all do the job. Loose decorative stoppers only keep out flies.",
+    detail: "Oxidation begins once the seal is broken, so refrigerate it promptly.",
   },
   {
     questions: [
@@ -413,6 +435,7 @@ export const OPENED_BOTTLES_EXPLANATIONS: Explanation[] = [
     cueWords: "thermos camping picnic mason jar",
     answer:
       "Wine is fine in a flask, jar or plastic bottle for a day or two. Stainless steel, glass jars and clean PET drinks bottles don't affect the taste, and a vacuum flask keeps wine cool as well. Fill the container to the top to limit air. Avoid unlined aluminium, copper or pewter, which react with the acid, and don't seal sparkling wine in a flask.",
+    detail: "Pouring adds oxygen, so transfer it at the last moment.",
   },
   {
     questions: [

@@ -31,7 +31,8 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
     cueWords: "rule salmon",
     answer:
       "Red wine can go with fish if it is light and low in tannin. Pinot Noir or Gamay, slightly chilled, is very good with salmon, tuna and other meaty fish, especially grilled. The old rule exists because tannic, iron-rich reds react with fish oils to taste metallic, and overwhelm delicate flesh. For white fish and shellfish, a crisp white is still safer. Let the sauce and cooking method guide you.",
-    detail: "Acidity matters too, since it works like a squeeze of lemon.",
+    detail:
+      "Acidity matters too, since it works like a squeeze of lemon. Dry rosé is a good compromise between the two.",
   },
   {
     questions: [
@@ -44,6 +45,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
     cueWords: "beef lamb",
     answer:
       "White wine works with steak if you choose one with enough body and acidity to stand up to it: oaked Chardonnay, white Rioja, a white Rhône or vintage Champagne. A buttery or creamy sauce, such as béarnaise, helps to bridge them. Assyrtiko is traditional with lamb and lemon in Greece. Only light, delicate whites will get lost.",
+    detail: "The principle is to match the weight of the wine to the food, whatever its colour.",
   },
   {
     questions: [
@@ -56,6 +58,8 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
     cueWords: "protein science",
     answer:
       "Fat, protein and salt soften a red wine's tannins, so it tastes smoother and fruitier, while the tannin and acidity clear the richness from your mouth. Food changes wine more than the reverse: salt and acid make it seem gentler, whereas sugar, umami and chilli make it harsher. Fattier cuts can take more tannic wines. Cabernet Sauvignon, Malbec and Syrah are the classic choices.",
+    detail:
+      "Tannins bind to the meat's proteins instead of those in your saliva, so the wine feels less drying.",
   },
   {
     questions: [
@@ -82,6 +86,8 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
     cueWords: "cake",
     answer:
       "Sugar in food makes a dry wine taste thin, sour and bitter, so the wine should be at least as sweet as the dessert. That is why Brut Champagne disappoints with wedding cake. Try Moscato d'Asti or Demi-Sec with cake and fruit, Sauternes with custards and tarts, and Port with chocolate. Acidity in the wine keeps the match from cloying.",
+    detail:
+      "The sugar dulls your perception of the wine's fruit, which leaves its acidity exposed.",
   },
   {
     questions: [
@@ -94,6 +100,7 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
     cueWords: "valentine",
     answer:
       "Dry red wine rarely suits chocolate: chocolate's sugar strips the wine's fruit, and its own bitterness piles onto the tannin. Sweet fortified wines work far better, such as ruby Port or Banyuls with dark chocolate, tawny Port with milk, and Moscato with white. If you want a dry red, choose ripe Zinfandel with a bar of 70% cocoa or more.",
+    detail: "The rule is that the wine should be at least as sweet as the chocolate.",
   },
   {
     questions: [
@@ -176,12 +183,13 @@ export const PAIRING_PRINCIPLES_EXPLANATIONS: Explanation[] = [
       "good wine for sipping on its own",
       "what does food wine mean",
       "wine to drink by itself",
-      "what does food friendly mean",
       "what is good for sipping by itself",
     ],
     cueWords: "alone own",
     answer:
       "Soft, fruity wines with moderate acidity and tannin are best alone: Pinot Noir, Merlot, Grenache, Viognier, off-dry Riesling, rosé and most sparkling wine. A food wine is one whose sharp acidity or firm tannin seems severe until you eat, such as Chianti, Barolo or Muscadet. A few salted nuts will bridge the gap.",
+    detail:
+      "Food-friendly wines generally have fresh acidity, moderate alcohol and little oak, so they cleanse the palate without overpowering the dish.",
   },
   {
     questions: [

@@ -70,6 +70,7 @@ export const REGIONAL_QUESTIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "cahors mendoza",
     answer:
       "Malbec comes from south-west France, where Cahors makes it dark, firm and earthy. It was taken to Argentina in the 1850s and thrived in Mendoza's dry, sunny, high-altitude vineyards, which give plusher wine with ripe plum and violet flavours and softer tannins. Argentina now grows about three-quarters of the world's Malbec.",
+    detail: "Both are dry, deeply coloured reds that suit grilled meat.",
   },
   {
     questions: [
@@ -208,6 +209,7 @@ export const REGIONAL_QUESTIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "price scarcity",
     answer:
       "Supply is tiny and demand is worldwide. The best vineyards are only a few hectares each, split among many growers, and Pinot Noir gives small, unreliable crops that frost and hail often cut further. For value, try a good producer's Bourgogne, or villages in the Côte Chalonnaise and Mâconnais, such as Mercurey, Givry and Saint-Véran.",
+    detail: "Its prestige attracts collectors and investors, and the land can't be expanded.",
   },
   {
     questions: [
@@ -220,6 +222,7 @@ export const REGIONAL_QUESTIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "american",
     answer:
       "Mostly because of climate. California is warmer and sunnier, so the grapes get riper, giving fuller, fruitier wines with more alcohol and softer acidity, often with more new oak. French wines tend to be lighter, earthier and firmer, and made with meals in mind. Some big American brands also leave in a little sugar. Cool coastal sites narrow the gap.",
+    detail: "It is the classic contrast between New World and Old World styles.",
   },
   {
     questions: [
@@ -291,6 +294,7 @@ export const REGIONAL_QUESTIONS_EXPLANATIONS: Explanation[] = [
     cueWords: "experts",
     answer:
       "Because it is extraordinarily versatile. Riesling's high acidity makes it refreshing and good with almost any food, including spicy dishes, and lets it age for decades. It ranges from bone dry to lusciously sweet, is rarely oaked and shows its vineyard clearly. Since many people wrongly assume that it is always sweet, it also stays good value.",
+    detail: "Its alcohol is often low as well.",
   },
   {
     questions: [

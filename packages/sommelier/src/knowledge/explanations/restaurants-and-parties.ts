@@ -80,7 +80,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     answer:
       "Settle on a budget and a colour, then ask the sommelier or server, mentioning your food and a wine that you like. For a table with mixed dishes, choose something versatile, such as Pinot Noir, Barbera, dry Riesling or sparkling wine. Allow half a bottle a person. Less famous regions usually offer the best value. Looking at the list online beforehand takes off the pressure.",
     detail:
-      "To signal your price discreetly, point to a bottle on the list and ask for something like it.",
+      "To signal your price discreetly, point to a bottle on the list and ask for something like it. There is no shame in ordering the cheapest bottle.",
   },
   {
     questions: [
@@ -133,7 +133,8 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "fee charge special bring own cellar",
     answer:
       "Corkage is the fee that a restaurant charges to open and serve a bottle you bring, typically £10-30 or $20-50. Call ahead to check that it is allowed. Bring something special that isn't on their list, offer the sommelier a taste, and tip as though you had bought a modest bottle. Ordering another from the list is a nice gesture. Some places waive the fee if you also buy a bottle, and local laws vary.",
-    detail: "This is often called BYO, for bring your own.",
+    detail:
+      "This is often called BYO, for bring your own. The fee covers glassware, service and the sale that the restaurant loses.",
   },
   {
     questions: [
@@ -142,10 +143,14 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "is a bottle cheaper than glasses",
       "wine by the glass tastes stale",
       "is wine by the glass worse value",
+      "is the house red or white worth ordering",
+      "can I ask for a taste before ordering a glass",
     ],
     cueWords: "restaurant bar",
     answer:
       "A bottle is usually better value once you want four glasses or more between you. By the glass makes sense for variety or for drinking less, but ask when the bottle was opened, and request a fresh one if it tastes tired. House wine is a fair bet in restaurants that care about their list. You can usually ask for a taste. A bottle holds about five glasses.",
+    detail:
+      "A glass is often priced at about what the restaurant paid for the whole bottle. Wines by the glass may have been open for days.",
   },
   {
     questions: [
@@ -162,7 +167,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     answer:
       "In the US, yes: tip the usual 18-20% on the whole bill, wine included, though some people tip less on very expensive bottles. The sommelier normally shares in that, so extra cash is optional. In the UK a service charge of about 12.5% covers it, and in most of Europe service is included.",
     detail:
-      "For a bottle costing several hundred dollars, 10-15 percent on the wine is widely accepted. If you bring your own, tip on the corkage and a little more.",
+      "For a bottle costing several hundred dollars, 10-15 percent on the wine is widely accepted. If you bring your own, tip on the corkage and a little more. Unusually helpful service from a sommelier can be rewarded directly.",
   },
   {
     questions: [
@@ -175,6 +180,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "leftover restaurant",
     answer:
       "You can usually take an unfinished bottle home. It is generally fine in the UK and much of Europe, and most US states allow it if the restaurant reseals the bottle, often in a tamper-evident bag with the receipt. Ask your server. Carry it in the boot or trunk, because open-container laws may apply, and refrigerate it when you get home.",
+    detail: "Laws vary from state to state, so the staff will know what applies.",
   },
   {
     questions: [
@@ -196,7 +202,8 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "etiquette gift put away annoyed offended obliged friend turned up pour theirs save expected",
     answer:
       "A bottle brought to your home is a gift, and you may open it or save it. If it arrives chilled, or you are unsure, ask. As a guest, don't expect it to be poured, and never take it home again unless the host insists. To share something special, agree on it beforehand. The host may already have chosen wines for the meal, so a warm thank you is all that is owed.",
-    detail: "There is no obligation either way.",
+    detail:
+      "There is no obligation either way. A nice touch is to tell the giver later that you enjoyed it.",
   },
   {
     questions: [
@@ -209,6 +216,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "refill refuse waiter keeps pouring",
     answer:
       'A simple "No, thank you" is enough, and you never owe a reason. Leaving your glass partly full, or making a small gesture over it, stops refills. In a restaurant it is fine to say that you would rather pour for yourselves. As a host, offer once, and keep water and something alcohol-free within reach.',
+    detail: "There is no need to turn your glass upside down.",
   },
   {
     questions: [
@@ -221,6 +229,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "manners",
     answer:
       "Pour from each guest's right, serve the guest of honour first and yourself last, and fill glasses about a third. The host should taste the wine beforehand to check it. At an informal table it is fine to help yourself, provided you offer it to your neighbours first. Ask before topping anyone up or finishing the bottle. Traditionally women were served first, but going clockwise is now usual.",
+    detail: "In a restaurant, the person who ordered tastes first and is served last.",
   },
   {
     questions: [
@@ -265,6 +274,8 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "guests calculate estimate head enough people gathering",
     answer:
       "Allow half a bottle a person for a dinner or short party, and up to one bottle for a long evening. A bottle pours five glasses, and guests average about one glass an hour, a little more in the first. So 8 dinner guests need 4-6 bottles, and 20 people for three hours about 12-14. Provide alcohol-free drinks too. Buy a little extra, since unopened bottles keep, and offer both red and white.",
+    detail:
+      "Adjust for how much your friends drink, and cut the total by a third or more if you also serve beer or cocktails.",
   },
   {
     questions: [
@@ -292,6 +303,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "prosecco flutes",
     answer:
       "For a toast, allow one bottle for every eight guests, since glasses are only partly filled: 7 bottles for 50 people, or 13 for 100. For full flutes, count six to a bottle, and two glasses a head for an hour's reception. One bottle makes about eight mimosas. Cava or Crémant does the job well.",
+    detail: "A 750 ml bottle holds about 25 ounces, and a toast needs three or four each.",
   },
   {
     questions: [
@@ -304,6 +316,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "event",
     answer:
       "Keep it to one sparkling, one white and one red, all easy to drink without food. Cava or Prosecco, Sauvignon Blanc or Pinot Grigio, and a soft red such as Côtes du Rhône, Rioja Crianza or Pinot Noir please most people. Avoid heavy oak, firm tannin and high alcohol. Taste first, and ask for a case discount.",
+    detail: "Allow about half a bottle a guest.",
   },
   {
     questions: [
@@ -319,7 +332,8 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "party theme night organise",
     answer:
       "Pick a theme, such as one grape from several countries or cheap against expensive, and serve five or six wines to six to ten people. One bottle gives twelve 60 ml tastes. Hide the labels in numbered bags, go from light to full, and supply water, crackers and a spittoon. Corkwell's Tastings tab can collect everyone's scores. Pour blind, and let everyone write notes before the reveal.",
-    detail: "Give everyone the same kind of glass, and pour about 2 ounces of each wine.",
+    detail:
+      "Give everyone the same kind of glass, and pour about 2 ounces of each wine. Offer more substantial food once the tasting is over.",
   },
   {
     questions: [
@@ -356,6 +370,8 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "digestif aperitivo",
     answer:
       "An aperitif is a light, dry drink served before a meal to sharpen the appetite: sparkling wine, Fino Sherry, vermouth or a crisp white. A digestif comes afterwards and is stronger or sweeter, such as Port, Madeira, brandy or amaro. One small glass with something salty is enough beforehand.",
+    detail:
+      "The word comes from the Latin for to open. Acidity, bubbles and a little bitterness stimulate the appetite, while sugar and high alcohol dull it.",
   },
   {
     questions: [
@@ -380,6 +396,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "restaurant",
     answer:
       "Taste every bottle, because faults strike individual bottles. Ask for a clean glass to taste from, before it is poured on top of anyone's wine. Screw-cap bottles are worth checking too, for heat damage, reduction and temperature. Whoever ordered normally tastes, but you can hand the job to anyone at the table.",
+    detail: "Cork taint and bottle variation mean that two bottles of the same wine can differ.",
   },
   {
     questions: [
@@ -392,6 +409,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "ice bucket",
     answer:
       "Chilling and decanting are normal requests and should be free. Ten minutes in an ice bucket transforms a warm red, and you can equally take an over-chilled white out of the ice. Ask for decanting when you order, so that the wine has time to breathe. It is your bottle, so have it as you like.",
+    detail: "Reds are best at about 16-18°C (60-65°F), cooler than most dining rooms.",
   },
   {
     questions: [
@@ -404,6 +422,8 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "different substitute",
     answer:
       "Say so before it is opened. For an everyday wine a different year hardly matters, but for a fine one you can choose again or ask about the price. A bottle should be opened in your sight unless the sommelier has explained otherwise. If the bill differs from the list, ask politely to see the list again.",
+    detail:
+      "That is why the server shows you the label first: check the producer, the wine and the vintage.",
   },
   {
     questions: [
@@ -523,6 +543,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "after",
     answer:
       "Switch between red and white as you like. White after red can taste a little sharp, so have some water or bread in between; a crisp white with the cheese is often very refreshing. The sayings about the order of drinks, or mixing grape and grain, are myths. The total amount of alcohol is what counts.",
+    detail: "For the sake of flavour, the usual order is light before heavy and dry before sweet.",
   },
   {
     questions: [
@@ -547,7 +568,11 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "Tell the server politely that it tastes as if it has been open for a while, and ask for a glass from a fresh bottle. It is a normal request, and a good bar will agree. Wine oxidises within a few days of opening, turning flat, nutty or sour. You can also ask for a small taste before you order, or choose a popular wine with a quick turnover.",
   },
   {
-    questions: ["Why does the sommelier taste my wine?", "should I offer the sommelier a glass"],
+    questions: [
+      "Why does the sommelier taste my wine?",
+      "should I offer the sommelier a glass",
+      "why did the waiter drink some of my wine",
+    ],
     cueWords: "sip first share",
     answer:
       "In some fine restaurants the sommelier tastes a small sip to check that the wine isn't corked or otherwise faulty, and whether it needs decanting. It is meant as a service, and you can ask to do it yourself instead. Offering them a taste of a rare or old bottle, especially one that you brought, is a gracious custom, but it is never required and doesn't replace a tip.",
@@ -557,6 +582,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "What happens to a bottle that is sent back?",
       "who pays when I reject a wine",
       "what if the sommelier disagrees that it is corked",
+      "do I have to pay for a bottle I send back",
     ],
     cueWords: "returned charge",
     answer:
@@ -566,6 +592,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     questions: [
       "Should I bring wine chilled to a party?",
       "how do I get the host to open the bottle I bring",
+      "I want to drink the wine I am taking to a friend's dinner",
     ],
     cueWords: "share tonight",
     answer:
@@ -591,6 +618,7 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
       "How much is poured at a tasting?",
       "how many bottles do I need for a tasting",
       "how many wines should I include",
+      "how many tastes are in a bottle",
     ],
     cueWords: "sample size ounces",
     answer:
@@ -619,5 +647,32 @@ export const RESTAURANTS_AND_PARTIES_EXPLANATIONS: Explanation[] = [
     cueWords: "flight course",
     answer:
       "A pairing is worth it if you want to discover wines and see how each suits a dish, especially over many varied courses. You typically get five to eight pours of 75-100 ml, which adds up to most of a bottle. The same money usually buys better wine as one or two bottles for the table. Many restaurants will pour a half pairing, or let two people share.",
+  },
+  {
+    questions: [
+      "When should I buy the wine for a wedding or party?",
+      "how far in advance can I buy wine for an event",
+    ],
+    cueWords: "ahead early",
+    answer:
+      "One to three months ahead is ideal, which leaves time to taste and to catch a case discount. Up to a year is fine for reds and sparkling wine if you can store them somewhere cool and dark, but buy rosé, Prosecco and light whites nearer the day, so that they are fresh. Ask for sale or return, so that unopened bottles can go back, and never leave the cases in a hot garage.",
+  },
+  {
+    questions: [
+      "Can I bring an opened or decanted bottle to a restaurant?",
+      "should I drop off my wine at the restaurant in advance",
+    ],
+    cueWords: "byo",
+    answer:
+      "Call first, because many restaurants, and some local laws, accept only sealed bottles, and open-container rules may apply in your car. If it is allowed, double decant at home and recork it. For an old wine with sediment, it is better to drop the bottle off a day or two ahead, so that it can stand upright, and ask the sommelier to decant it. The corkage fee applies either way.",
+  },
+  {
+    questions: [
+      "Why do some restaurants serve wine in tumblers?",
+      "why do trattorias and bistros use little stubby glasses",
+    ],
+    cueWords: "italian juice",
+    answer:
+      "Small tumblers are a tradition in casual Italian, French and Spanish places, where simple house wine is part of an everyday meal. They are cheap, sturdy, stackable and hard to knock over. The drawback is that you can't swirl, and a straight rim doesn't gather the aromas, so the wine smells of less. For a good bottle, it is fine to ask for stemmed glasses.",
   },
 ];

@@ -268,6 +268,8 @@ export const SYNONYM_GROUPS = parseGroups(`
   clear, crystal clear
   stock, broth
   stem, stalk
+  housewine, house wine, house red, house white
+  problem, red flag
   judgment, judgement
   oenophile, enophile
   oenology, enology
@@ -370,7 +372,7 @@ export const WINE_CONTEXT_WORDS = tokenizeText(`
   reserva aerator foil stopper ullage varietal winemaking corkage swirl stemless gluhwein sangria malo lbv
   taster cuvee oenophile lees brett spritz mimosa kir grower gewurztraminer muscadet amarone
   fino oloroso tawny solera botrytis biodynamic phylloxera petrus lafite perignon moet veuve tokaji
-  cremant lambrusco spatlese kabinett crianza riserva napa rhone malolactic magnum carafe spittoon
+  cremant lambrusco spatlese kabinett crianza riserva napa rhone malolactic carafe spittoon housewine
 `);
 
 /** Drinks that the explanations mention only in passing. */

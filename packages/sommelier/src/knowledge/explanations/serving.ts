@@ -18,7 +18,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     answer:
       "Serve sparkling wine at 6-8°C (43-46°F), light whites and rosé at 7-10°C (45-50°F), rich whites at 10-13°C (50-55°F), light reds at 12-15°C (54-59°F) and full reds at 16-18°C (60-65°F). An easy rule is to put reds in the fridge 20 minutes before pouring and take whites out 20 minutes before. Too cold mutes the flavour, while too warm makes the alcohol stand out.",
     detail:
-      "Cold also makes tannin seem harsher, which is why reds are served warmer. Dessert wines are best chilled, at 8-10°C.",
+      "Cold also makes tannin seem harsher, which is why reds are served warmer. Dessert wines are best chilled, at 8-10°C. These are guidelines, so adjust them to your own taste.",
   },
   {
     questions: [
@@ -37,7 +37,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "warm ideal cabernet",
     answer:
       "Serve full-bodied reds at 16-18°C (60-65°F) and light ones at 12-15°C (55-60°F), cooler than most homes. The room temperature rule dates from before central heating. Above 20°C (68°F) red wine tastes soupy and alcoholic, so give it 15-20 minutes in the fridge. Too cold, and its tannins seem harsh. The bottle should feel slightly cool to the touch.",
-    detail: "That is closer to cellar temperature than to a modern room.",
+    detail:
+      "That is closer to cellar temperature than to a modern room. Pinot Noir and Beaujolais belong at the cooler end, and Cabernet and Shiraz at the warmer. From a wine fridge, let the bottle stand for about 30 minutes.",
   },
   {
     questions: [
@@ -56,7 +57,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "straight from fridge",
     answer:
       "Serve crisp whites and rosé chilled to 7-10°C (45-50°F), and fuller whites such as oaked Chardonnay at 10-13°C (50-55°F). A fridge runs nearer 4°C, which mutes aroma and flavour, so take a good bottle out 15-20 minutes before pouring. Simple, inexpensive wines benefit from being served coldest. From room temperature, allow about two hours in the fridge, or 20 minutes in ice and water.",
-    detail: "If it seems to taste of nothing, let it warm in the glass for a few minutes.",
+    detail:
+      "If it seems to taste of nothing, let it warm in the glass for a few minutes. Chilling is what brings out a white's crisp acidity.",
   },
   {
     questions: [
@@ -77,7 +79,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     answer:
       "Light, fruity reds with low tannin are delicious lightly chilled, at 12-14°C (54-57°F), or about 30-45 minutes in the fridge. Try Beaujolais (Gamay), Pinot Noir, Cinsault, Frappato or Loire Cabernet Franc, and serve Lambrusco colder still. Avoid a deep chill on oaky, tannic reds, because cold makes them bitter. Even full reds benefit from 15 minutes in the fridge on a warm day.",
     detail:
-      "Chilling does the wine no harm. It brings out freshness and acidity, while muting aroma and emphasising tannin.",
+      "Chilling does the wine no harm. It brings out freshness and acidity, while muting aroma and emphasising tannin. If it gets too cold, just let it warm in the glass.",
   },
   {
     questions: [
@@ -96,6 +98,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "fast trick emergency cool forgot minutes",
     answer:
       "Submerge the bottle in a bucket of ice and water with a few handfuls of salt, and turn it now and then: it will be cold in 10-15 minutes. Water draws heat away much faster than air. The freezer takes 30-40 minutes, so set a timer; a wet towel adds little. For one glass, drop in frozen grapes. The salt lowers the freezing point, so the water gets colder.",
+    detail:
+      "Make sure that the water reaches the neck, since ice alone leaves air gaps and works slowly. Pouring the wine into a sealed freezer bag first cuts the time to a few minutes.",
   },
   {
     questions: [
@@ -108,6 +112,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "ahead",
     answer:
       "From room temperature, allow about two and a half hours in the fridge for white or rosé, three to four for sparkling and 20-30 minutes for red. The freezer does a white in 30-40 minutes, but set a timer, because a forgotten bottle can burst. Ice and water is faster still, at around 15 minutes.",
+    detail: "Adding salt to the ice water speeds it up further.",
   },
   {
     questions: [
@@ -121,6 +126,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "warm up",
     answer:
       "Pour it into glasses and cup the bowls in your hands, or stand the bottle in lukewarm water for five minutes. A decanter rinsed with warm water also works. Left alone, a fridge-cold bottle needs 30-60 minutes. Avoid radiators and microwaves, which heat unevenly and easily overshoot, leaving the wine tasting of alcohol. Aim for about 16-18°C (60-65°F).",
+    detail: "Cold mutes a red's aroma and makes its tannins seem harsh, but does no lasting harm.",
   },
   {
     questions: [
@@ -137,7 +143,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "sin rocks",
     answer:
       "Ice in wine is fine if you enjoy it; the only drawback is that melting ice dilutes the wine and cold mutes its aroma. It suits simple rosé, whites and spritzers on a hot day better than fine bottles. To avoid watering it down, use frozen grapes or reusable cubes, or pour small glasses from a well-chilled bottle.",
-    detail: "It is a matter of personal preference rather than etiquette.",
+    detail:
+      "It is a matter of personal preference rather than etiquette. Dilution weakens the flavour and upsets the balance, so one large cube is better than many small ones. You can also stir it briefly and take it out.",
   },
   {
     questions: [
@@ -146,6 +153,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "do insulated wine sleeves work",
       "should the bottle stay in the ice bucket",
       "how do I keep a bottle cold at a picnic",
+      "do marble or terracotta wine coolers work",
     ],
     cueWords: "beach table bucket",
     answer:
@@ -207,6 +215,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "cheap necessary when every certain types",
     answer:
       "Decant young, tannic reds such as Cabernet, Bordeaux, Barolo and Syrah to give them air, and older reds and Vintage Port to remove sediment. Any wine that smells of struck match benefits too. Light reds, most whites and everyday bottles rarely need it. Taste first: if it is already fragrant and smooth, just pour. Very old wines are fragile, so pour them at the last moment.",
+    detail:
+      "Decanting aerates the wine, which opens up its aromas and makes tannins seem softer. If a wine tastes tight or closed, it is worth a try.",
   },
   {
     questions: [
@@ -224,6 +234,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "hours before time",
     answer:
       "Give most reds about 30 minutes in a decanter, and young, tannic ones such as Cabernet or Barolo one to two hours. Light reds need 15-20 minutes at most. Wines over 20 years old can fade quickly, so serve them straight after decanting. Taste as you go, since you can add air but never take it back. Just pulling the cork does little, because so small a surface meets the air.",
+    detail:
+      "There is no fixed rule, since it depends on the wine's age and style and on your own taste.",
   },
   {
     questions: [
@@ -239,7 +251,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "technique steps flashlight sludge",
     answer:
       "Stand the bottle upright for a day, open it gently, and pour in one slow, steady stream with a light under the neck. Stop when you see sediment reach the shoulder, leaving about 2 cm behind. For a young wine with no deposit, just splash it in vigorously, since the aim is air.",
-    detail: "A candle or torch lets you see the deposit through the glass.",
+    detail:
+      "A candle or torch lets you see the deposit through the glass. Use a clean decanter or jug, and don't tip the bottle back up midway, as that stirs the deposit. The sediment is harmless but gritty. Serve old wine straight away, and give young wine 30 minutes or more.",
   },
   {
     questions: [
@@ -254,7 +267,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "uncork ahead sit",
     answer:
       "Just pulling the cork does almost nothing. The neck exposes only a coin-sized patch of wine to the air, so little changes in an hour or two. To aerate it properly, pour it into a decanter or jug, or into large glasses, and swirl. Pouring out one glass also helps by lowering the level to the wider part of the bottle. Young, tannic reds gain the most.",
-    detail: "Aeration depends on how much surface area meets oxygen.",
+    detail:
+      "Aeration depends on how much surface area meets oxygen. Opening early does no harm, and lets you check that the wine is sound.",
   },
   {
     questions: [
@@ -273,7 +287,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "vinturi spout pourer device",
     answer:
       "Aerators help modestly by mixing air into wine as you pour, which can open up a young red much as a short decant would. It is handy for single glasses. It won't remove sediment properly or make poor wine good, and it is too rough for old, delicate bottles. Swirling the glass gets you much of the way for free. Oxygen releases aromas and makes tannins seem softer.",
-    detail: "Try a glass with and without to judge for yourself.",
+    detail:
+      "Try a glass with and without to judge for yourself. A decanter is slower and gentler, and also deals with sediment.",
   },
   {
     questions: [
@@ -287,6 +302,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "quick vase",
     answer:
       "Pour it into any clean jug, pitcher or large jar; the shape hardly matters. For faster results, pour it back and forth between two containers a few times. You can also pour out a glass, recork and shake the bottle, or simply swirl in a big glass. Keep the rough methods for young wines without sediment.",
+    detail:
+      "The goal is simply to expose more of the wine's surface to air, so that oxygen can open up its aromas.",
   },
   {
     questions: [
@@ -311,6 +328,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "funnel",
     answer:
       "Double decanting means pouring wine into a jug, rinsing the sediment out of the bottle, and pouring the wine back in. It gives two doses of air and lets you serve from the original bottle. It is ideal for taking a red to a dinner or restaurant. Do it one to three hours ahead, and replace the cork.",
+    detail:
+      "Use a funnel, and drain the bottle well after rinsing. It suits young, tannic reds better than fragile old ones.",
   },
   {
     questions: [
@@ -324,6 +343,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "aerate sparkling",
     answer:
       "Most whites don't need decanting, but some benefit from 15-30 minutes of air: young white Burgundy, dry Riesling, orange wines and any white that smells of struck match. Keep the decanter cool. Rich, young Champagne is sometimes decanted very gently to bring out its flavour, at the cost of some bubbles. Simple, aromatic whites are best straight from the bottle. Let them warm slightly too, as cold hides aroma.",
+    detail:
+      "Whites rarely have sediment, so the purpose is aeration, which opens up full-bodied wines and clears the sulphury smell called reduction.",
   },
   {
     questions: [
@@ -336,6 +357,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "wide",
     answer:
       "A carafe is a simple serving jug, while a decanter is shaped to manage air, often with a wide base or a stopper. Wide ones suit young reds, and narrow ones protect old wine. For a first purchase, choose plain, lead-free glass of about 1.5 litres that pours and cleans easily. Price makes no difference to the wine.",
+    detail: "What matters is the surface area exposed to air.",
   },
   {
     questions: [
@@ -350,6 +372,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "stain narrow reach wash",
     answer:
       "Rinse it with warm water straight after use, which prevents most stains. For dried ones, swirl white vinegar with uncooked rice or steel cleaning beads, or soak it with a denture tablet, then rinse very well. Avoid boiling water and scented soap. Dry it upside down on a stand; a last rinse with distilled water prevents spots. A flexible bottle brush reaches the curves.",
+    detail:
+      "Coarse salt and crushed ice, swirled together, also scrub it gently. Any soap left inside will taint the next wine, so use little or none.",
   },
   {
     questions: [
@@ -372,6 +396,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "glassware stemware zalto different bowl shaped type",
     answer:
       "The shape of the glass matters, up to a point. A bowl that narrows at the rim concentrates aroma, which is most of flavour. Red wine glasses are bigger to give more air, and white ones smaller to keep the wine cool. Going from a tumbler to a decent tulip shape is a big step; a different glass for each grape adds little. One universal glass is enough. Sparkling wine keeps its bubbles longest in a narrow flute or tulip.",
+    detail: "A thin rim and room to swirl matter more than the brand.",
   },
   {
     questions: [
@@ -399,6 +424,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "pinot cabernet",
     answer:
       "A Bordeaux glass is tall with gently tapering sides and suits full, tannic reds such as Cabernet, Merlot and Syrah. A Burgundy glass has a wider, rounder bowl and a narrower rim, which gathers the delicate aromas of Pinot Noir and Nebbiolo, and flatters rich Chardonnay too. If you buy only one, the Bordeaux shape is more versatile.",
+    detail:
+      "The larger surface lets more aroma evaporate, and the narrow opening directs it to your nose.",
   },
   {
     questions: [
@@ -428,7 +455,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "tumbler paper",
     answer:
       "Stemless glasses are fine for casual drinking. A stem keeps your hand from warming the wine and smudging the bowl, and makes swirling easier, so it matters most for chilled and fine wines. Stemless glasses are harder to knock over and easier to wash. Straight-sided tumblers, mugs and plastic cups work too, but you will smell much less.",
-    detail: "Their shape doesn't gather the aromas.",
+    detail:
+      "Their shape doesn't gather the aromas. To limit the warming and fingerprints, hold a stemless glass near the base, pour less and put it down between sips. With a tapered bowl, it shows aroma as well as a stemmed one.",
   },
   {
     questions: [
@@ -446,7 +474,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "grip hand etiquette palm cup",
     answer:
       "Hold it by the stem, pinched between your thumb and first two fingers near the base. That keeps your hand from warming the wine, keeps fingerprints off the bowl and makes swirling easy. The same goes for red, white and sparkling. Cupping the bowl is useful when a wine has been served too cold.",
-    detail: "Body heat raises the temperature surprisingly fast.",
+    detail:
+      "Body heat raises the temperature surprisingly fast. Holding the stem also lets you see the wine's colour, and keeps any scent of soap on your hands away from your nose. Gripping the foot is fine too, and it is a matter of practicality more than etiquette.",
   },
   {
     questions: [
@@ -463,7 +492,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "polish streaks soap stemware",
     answer:
       "Wash them in hot water with a little unscented detergent, rinse well and dry with a lint-free cloth, holding the bowl rather than twisting it against the base. Most modern glasses are fine in a dishwasher. Soak cloudy ones in white vinegar; haze that remains is permanent etching. Store them upright, away from cardboard, to avoid stale smells.",
-    detail: "Cloudiness that vinegar removes is limescale from hard water.",
+    detail:
+      "Cloudiness that vinegar removes is limescale from hard water. In a dishwasher, use the top rack and a gentle cycle, and keep the glasses from touching. Polish them over steam with a microfibre cloth. Soap residue spoils aroma and bubbles.",
   },
   {
     questions: [
@@ -477,7 +507,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     answer:
       "Crystal can be made thinner and brighter than ordinary glass, which feels nicer but doesn't change the wine. Most modern crystal is lead-free. Older lead crystal releases a little lead into wine, and much more over time, so use it only occasionally for the length of a meal, and never store drinks in it.",
     detail:
-      "Lead leaches faster into acidic drinks, so Port or spirits left for weeks pick up a lot.",
+      "Lead leaches faster into acidic drinks, so Port or spirits left for weeks pick up a lot. Its strength comes from minerals in the glass, which allow a fine rim.",
   },
   {
     questions: [
@@ -496,6 +526,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "ounces size portion fill",
     answer:
       "Pour about 150 ml (5 oz), or to the widest part of the bowl, which is usually a third full. That leaves room to swirl and lets the aroma collect. UK bars serve 125, 175 or 250 ml. A tasting pour is around 50-60 ml (2 oz), and dessert or fortified wine about 75 ml. That gives about five glasses from a 750 ml bottle.",
+    detail:
+      "Smaller pours also keep white wine cold, and make spills less likely. Sparkling wine is the exception, as a flute can be filled to about two-thirds.",
   },
   {
     questions: [
@@ -510,7 +542,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "pours ounces",
     answer:
       "A standard 750 ml (25 oz) bottle holds five 150 ml (5 oz) glasses, or six small 125 ml ones. Large 250 ml pub measures give only three. Champagne pours six flutes, or eight for a toast. For a tasting, count on 12-15 samples a bottle, and about ten servings of Port or dessert wine.",
-    detail: "One bottle serves two or three people at dinner.",
+    detail:
+      "One bottle serves two or three people at dinner. A half bottle gives two or three glasses, a magnum ten and a three-litre box twenty. Home pours tend to be generous, so plan on four or five.",
   },
   {
     questions: [
@@ -523,6 +556,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "dribble",
     answer:
       "Give the bottle a quarter twist as you lift it at the end of the pour, which catches the last drop on the lip. Hold it by the body, pour steadily into the centre of the glass without touching the rim, and keep a napkin handy. A rolled foil pouring disc in the neck stops drips entirely.",
+    detail: "Don't overfill the glass: a third is plenty.",
   },
   {
     questions: [
@@ -555,6 +589,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "waiters friend wing",
     answer:
       "Cut the foil below the lip, set the tip of the spiral in the centre of the cork and twist until one turn is still showing. With a waiter's friend, rest the first notch on the rim and lift the handle, then switch to the second notch. With a winged model, press both arms down. Ease out the last bit by hand.",
+    detail:
+      "Pull straight up rather than at an angle, so that the cork doesn't break, and wipe the lip before pouring.",
   },
   {
     questions: [
@@ -567,6 +603,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "arthritis rabbit",
     answer:
       "A double-hinged waiter's friend is the best all-rounder: cheap, compact and reliable. Look for an open spiral rather than a solid screw, which tears corks. With limited hand strength, choose an electric or lever opener. For old, fragile corks, add a two-pronged Ah-So. There is no need to spend more than about £15 or $20 on the basic tool.",
+    detail: "Winged models are easy to use, but tend to shred corks.",
   },
   {
     questions: [
@@ -584,6 +621,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "hack hotel camping key household tools",
     answer:
       "The safest way is to push the cork slowly into the bottle with the handle of a wooden spoon, over a sink. Or drive in a long screw and pull it out with pliers or a claw hammer. A key pushed in at an angle can twist it free. Avoid flames, knives and banging the bottle in a shoe, which can shatter the glass. Go slowly, point the bottle away from your face, and strain out any crumbs.",
+    detail: "Once the cork is pushed in, the wine is still perfectly drinkable.",
   },
   {
     questions: [
@@ -596,6 +634,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "butlers thief blades durand",
     answer:
       "Slide the longer prong between the cork and the glass, then the shorter one, and rock gently until both are fully down. Then twist and pull slowly. Because an Ah-So grips from the sides, it lifts fragile old corks without piercing them. The Durand adds a spiral, so that a loose cork can't be pushed in.",
+    detail: "It is also called a butler's friend, as it can put the cork back undamaged.",
   },
   {
     questions: [
@@ -608,6 +647,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "waxed coating",
     answer:
       "Ignore the wax and drive the corkscrew straight through it. Pull the cork most of the way, brush off the loose flakes, then finish, so that none falls in. If the wax is very hard and brittle, warm the top under a hot tap for 20 seconds first. Chipping at it with a knife only makes a mess.",
+    detail: "Use a sturdy waiter's corkscrew, and wipe the lip before pouring.",
   },
   {
     questions: [
@@ -625,7 +665,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "prosecco sparkling technique cork flying method scared",
     answer:
       "Chill it well, point it away from people and keep a thumb on the cork while you loosen the cage. Tilt the bottle to 45 degrees, grip the cork and cage, with a towel if you like, and slowly twist the bottle, not the cork. Resist the pressure so that it leaves with a sigh. Never use a corkscrew. Remove the foil first, and have a glass ready.",
-    detail: "A cold bottle has less pressure, so it is much less likely to spray.",
+    detail:
+      "A cold bottle has less pressure, so it is much less likely to spray. A flying cork can injure an eye, so never let go of it.",
   },
   {
     questions: [
@@ -638,6 +679,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "gush froth",
     answer:
       "Tilt the glass and pour slowly down its side, in two stages, letting the foam settle in between. That also keeps more bubbles in the wine. Gushing means the bottle was warm or shaken, so chill it for three hours and let it rest. Holding it at 45 degrees for a few seconds after opening helps too.",
+    detail:
+      "The foam is dissolved carbon dioxide escaping, which cold and gentle handling both slow down.",
   },
   {
     questions: [
@@ -650,6 +693,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "knife",
     answer:
       "Sabrage snaps off the top of the neck with a blunt blade slid along the bottle's seam, and the pressure throws cork and glass collar clear. It needs a very cold, fully sparkling bottle. Bottles do shatter, so learn from someone experienced, outdoors, with eye protection and nobody in front. Check for shards, and never drink from the neck.",
+    detail: "The glass breaks at its weakest point, where the seam meets the lip.",
   },
   {
     questions: [
@@ -663,6 +707,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "glass temperature drink",
     answer:
       "Serve Port in 75 ml pours in a small white wine glass: ruby and Vintage at 16-18°C (61-64°F), tawny lightly chilled at 12-14°C, and white Port cold. Only Vintage, crusted and unfiltered LBV need decanting, to remove sediment. It usually comes after the meal, with cheese, nuts or chocolate.",
+    detail:
+      "Too warm, it tastes mostly of alcohol, so a short spell in the fridge helps any style.",
   },
   {
     questions: [
@@ -701,7 +747,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "same reuse avvinare water",
     answer:
       "There is usually no need: just empty it well, since leftover water dilutes the next wine more than a drop of wine alters it. Change or rinse when going from red back to white, from sweet to dry, or after a faulty bottle. The best rinse is a splash of the next wine, which is called priming or seasoning. Going from white to red needs no rinse at all.",
-    detail: "Priming also removes any odour of detergent or cupboard.",
+    detail:
+      "Priming also removes any odour of detergent or cupboard. If you do rinse with water, shake the glass dry, since chlorine can affect the taste.",
   },
   {
     questions: [
@@ -739,6 +786,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "feel",
     answer:
       "Use your hand. A red should feel slightly cool to the touch, a white properly cold but not icy, and sparkling wine cold enough to mist the glass. Cellar temperature means about 12-13°C (55°F). Err on the cold side, because wine warms by a degree every few minutes once it is poured.",
+    detail:
+      "Twenty minutes in the fridge for a red, or twenty out of it for a white, is usually about right.",
   },
   {
     questions: [
@@ -765,6 +814,8 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "cheesecloth sieve",
     answer:
       "An unbleached coffee filter, rinsed first, removes sediment and cork crumbs with little effect on flavour. It is slow and exposes the wine to a lot of air, so pour off the clear part first and filter only the last glass. Clean muslin or a fine tea strainer is quicker and gentler for fragile wine.",
+    detail:
+      "Standing the bottle upright for a day and decanting slowly usually makes filtering unnecessary.",
   },
   {
     questions: [
@@ -884,6 +935,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     cueWords: "science",
     answer:
       "Decanting makes tannins seem softer, though measurements show little change in the tannins over a few hours. What happens is that sulphury notes and a trace of alcohol evaporate and the fruit becomes more obvious, which shifts the balance. The wine also warms slightly. True softening takes years in the bottle.",
+    detail: "So aeration changes your perception of the tannin rather than the tannin itself.",
   },
   {
     questions: [
@@ -911,6 +963,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Can I decant the night before, or open wine ahead for a party?",
       "how early can I open bottles before guests arrive",
+      "can I open the wine several hours before dinner",
     ],
     cueWords: "advance prepare",
     answer:
@@ -930,6 +983,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Should I keep white wine in the ice bucket during dinner?",
       "do I put the bottle back in the fridge between glasses",
+      "should white wine stay on ice",
     ],
     cueWords: "table",
     answer:
@@ -959,6 +1013,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
       "Should I swirl sparkling wine?",
       "do you swirl white wine or Champagne too",
       "does the direction of swirling matter",
+      "is it wrong to swirl Champagne",
     ],
     cueWords: "clockwise",
     answer:
@@ -968,6 +1023,7 @@ export const SERVING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Can I serve red wine in a white wine glass?",
       "is it OK to use the same glass for red and white",
+      "do red and white need different glasses",
     ],
     cueWords: "wrong glass",
     answer:

@@ -67,6 +67,8 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "martinotti",
     answer:
       "In the tank, or Charmat, method, the second fermentation takes place in a large pressurised steel tank rather than in each bottle. It takes weeks instead of years, costs less and preserves fresh fruit and floral aromas, which suits Prosecco and Lambrusco. The traditional method gives finer bubbles and bready flavours from long contact with yeast.",
+    detail:
+      "Yeast and sugar are added to a still base wine, the carbon dioxide is trapped, and the wine is filtered and bottled under pressure.",
   },
   {
     questions: [
@@ -114,6 +116,8 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "noirs blancs",
     answer:
       "Blanc de blancs is sparkling wine made only from white grapes, usually Chardonnay, and tastes lean, citrusy and chalky. Blanc de noirs is white sparkling wine from black grapes, Pinot Noir and Meunier, and is fuller, with red apple and berry notes. Most Champagne is a blend of all three of these grapes. The names mean white from whites and white from blacks.",
+    detail:
+      "Black grapes can make white wine because their juice is clear, and is pressed off the skins at once.",
   },
   {
     questions: [
@@ -154,6 +158,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "affordable bubbly",
     answer:
       "Crémant is the closest: French sparkling wine made by the same method in regions such as Burgundy, Alsace, the Loire and Limoux, at about half the price. Cava Reserva and South African Cap Classique are also bottle-fermented and toasty, typically £12-20 or $15-25. Prosecco is cheap too, but fruitier and sweeter in style. Look for the words traditional method on the label.",
+    detail: "Crémant can't be called Champagne because it comes from outside that region.",
   },
   {
     questions: [
@@ -168,7 +173,8 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "price cristal",
     answer:
       "Champagne's grapes are among the world's dearest, at around €7 a kilo, and each bottle is fermented twice and aged for at least 15 months, often for years. Land, labour and heavy marketing add more. Prestige cuvées use the best sites and age for about a decade, but you also pay for the name. Vintage bottlings often give better value.",
-    detail: "Prosecco, by contrast, is made in large tanks in a few weeks.",
+    detail:
+      "Prosecco, by contrast, is made in large tanks in a few weeks. The traditional method, with its second fermentation in the bottle, riddling and disgorgement, is labour-intensive, and the region's limited size restricts supply.",
   },
   {
     questions: [
@@ -180,6 +186,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "petillant sekt",
     answer:
       "Spumante means fully sparkling, with at least 3 bars of pressure and usually 5 or so, while frizzante is gently fizzy, at 1-2.5 bars. The French equivalents are mousseux and pétillant, and the German ones Sekt and Perlwein. Frizzante wines, such as Moscato d'Asti and some Prosecco, feel softer and go flat sooner.",
+    detail: "Frizzante is often translated as semi-sparkling or lightly sparkling.",
   },
   {
     questions: [
@@ -192,6 +199,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "petillant naturel col fondo",
     answer:
       "Pét-nat, short for pétillant naturel, is sparkling wine bottled before its first fermentation has finished, so that the last of the gas is trapped. This ancestral method gives a gently fizzy, often cloudy wine under a crown cap. Col fondo is a similarly cloudy style of Prosecco. Chill it upright, open it over the sink and drink it young. It is usually unfiltered and lowish in alcohol, with no sugar added.",
+    detail: "Champagne, by contrast, gets its bubbles from a second fermentation.",
   },
   {
     questions: [
@@ -205,6 +213,8 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "bead perlage",
     answer:
       "Small bubbles are only a partial clue: long-aged sparkling wines hold a little less gas, so their bubbles, or mousse, are finer and creamier. But what you see depends mostly on the glass. Bubbles form on tiny fibres and scratches, so a spotless glass can look flat, and detergent residue kills the foam. Judge by the feel in your mouth.",
+    detail:
+      "Those spots are called nucleation sites, and some flutes are etched at the bottom to create them.",
   },
   {
     questions: [
@@ -217,6 +227,8 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "psi atmospheres",
     answer:
       "About 5-6 bars (75-90 psi), more than twice the pressure in a car tyre. That can fire a cork at 40-50 km/h or more, enough to damage an eye, and feeds roughly a million bubbles in each glass. Bottles very rarely burst unless they are damaged, frozen or hot. Chilling lowers the pressure considerably.",
+    detail:
+      "The pressure comes from carbon dioxide, which is why the glass is thick and the cork is wired down.",
   },
   {
     questions: [
@@ -266,6 +278,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "rose sparkling",
     answer:
       "Most rosé Champagne is made by blending 5-15% of still red wine into the white before the second fermentation; a few take their colour from the skins. It is no sweeter, so check for Brut as usual. It costs more because ripe red wine is hard to make so far north, and because demand is high. Pink Prosecco includes Pinot Noir.",
+    detail: "The red wine is Pinot Noir or Meunier, and the skin-contact method is called saignée.",
   },
   {
     questions: [
@@ -343,6 +356,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Can I put the cork back in a Champagne bottle?",
       "how do I reseal sparkling wine without a stopper",
+      "the Champagne cork won't fit back in",
     ],
     cueWords: "recork",
     answer:
@@ -373,6 +387,7 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Is Prosecco sweeter than Champagne?",
       "which has more sugar, Prosecco or Champagne",
+      "is Prosecco dry or sweet",
     ],
     cueWords: "drier",
     answer:
@@ -386,5 +401,42 @@ export const SPARKLING_EXPLANATIONS: Explanation[] = [
     cueWords: "spontaneously pop",
     answer:
       "Once the wire cage is loosened, the cork can fly out at any moment, since the bottle holds about six atmospheres of pressure. Never remove cages in advance. Keep a thumb on the cork from the moment you untwist the wire, point it away from people, and ease cork and cage out together. Warm or shaken bottles are the most likely to go off, so chill them well first.",
+  },
+  {
+    questions: [
+      "What is the difference between Asti and Moscato d'Asti?",
+      "is Moscato a dessert wine or a sparkling wine",
+    ],
+    cueWords: "spumante",
+    answer:
+      "Both are sweet, grapey wines made from Moscato Bianco in Piedmont. Asti is fully sparkling, with about 7-9% alcohol and a wired cork, while Moscato d'Asti is only gently fizzy, or frizzante, a little sweeter and about 5.5%. Fermentation is stopped early by chilling, which leaves natural sugar and keeps the alcohol low. Serve either cold and young, with fruit, cake or as an aperitif.",
+  },
+  {
+    questions: [
+      "Why are grapes for sparkling wine picked early?",
+      "why is Champagne so acidic",
+      "what is a base wine",
+    ],
+    cueWords: "tart",
+    answer:
+      "Sparkling wine needs high acidity and modest sugar, so its grapes are picked early or grown in cool climates. They are first made into a tart, still base wine of about 10-11% alcohol. The second fermentation, which creates the bubbles, adds a little over 1% more. The acidity keeps the wine fresh through years on its lees, and is balanced at the end with a little sugar, the dosage.",
+  },
+  {
+    questions: [
+      "Why is my Champagne cork narrow instead of mushroom-shaped?",
+      "the sparkling wine cork came out skinny and straight",
+    ],
+    cueWords: "shrunken peg",
+    answer:
+      "A cork that stays narrow has spent many years in the bottle and lost its elasticity. A young one springs back into a flared mushroom shape within minutes. It is normal in old Champagne and isn't a fault in itself, but the seal weakens with age, so expect a softer pop, fewer bubbles and a deeper colour. In a recent purchase it suggests old stock or warm storage.",
+  },
+  {
+    questions: [
+      "Should Champagne be served before or after dinner?",
+      "when in the meal do you serve sparkling wine",
+    ],
+    cueWords: "start end",
+    answer:
+      "Dry Champagne is best before dinner, as an aperitif, because its acidity and bubbles sharpen the appetite. It also works well through a meal, with seafood, poultry and anything fried or salty. It is at its worst with dessert, where sugar makes Brut taste sour, so choose a sweeter Demi-Sec or Moscato d'Asti for cake and after-dinner toasts.",
   },
 ];

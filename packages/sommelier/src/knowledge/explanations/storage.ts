@@ -42,7 +42,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     answer:
       "About 12-13°C (55°F) is ideal for storing every kind of wine, whether red, white or sparkling. Anything from 10 to 15°C (50-59°F) is fine, and a constant temperature matters more than the exact number. Above about 21°C (70°F) wine ages faster and less gracefully. Chill or warm each bottle to serving temperature when you need it. Keep the bottles in the dark too, with humidity of around 60-70%.",
     detail:
-      "Heat cooks wine, and repeated fluctuations make it expand and contract, which can weaken the seal.",
+      "Heat cooks wine, and repeated fluctuations make it expand and contract, which can weaken the seal. Being a few degrees out is nothing to worry about.",
   },
   {
     questions: [
@@ -96,7 +96,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "humidifier percent arid",
     answer:
       "Aim for 50-80% humidity, with about 70% the traditional ideal. Very dry air can shrink corks over many years, while very damp air grows mould and ruins labels without hurting the wine. For bottles you will drink within five years it hardly matters. A bowl of water helps a dry cabinet, and plastic sleeves protect labels in a damp cellar. Keeping bottles on their sides protects the corks too, and screw caps are unaffected.",
-    detail: "A dried-out cork lets oxygen in and wine evaporate.",
+    detail:
+      "A dried-out cork lets oxygen in and wine evaporate. An inexpensive hygrometer will tell you where you stand.",
   },
   {
     questions: [
@@ -199,7 +200,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     answer:
       "Fast, repeated temperature swings can damage wine, but a slow seasonal drift between about 10 and 18°C (50-64°F) is harmless. Wine expands as it warms and contracts as it cools, which works the cork and can draw in air. Try to keep daily changes within 2-3°C. Closed boxes, insulation and a full rack all help hold the temperature steady.",
     detail:
-      "That air causes oxidation and premature ageing, so a constant, slightly warm spot is better than one that fluctuates.",
+      "That air causes oxidation and premature ageing, so a constant, slightly warm spot is better than one that fluctuates. A wine fridge that cycles by a few degrees is normal, as the liquid changes far less than the air.",
   },
   {
     questions: [
@@ -220,7 +221,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     answer:
       "Sunlight and other ultraviolet (UV) light break down wine's aromas and can leave a smell of cabbage or wet wool, called lightstrike. That is why most bottles are green or amber. Rosé, white and sparkling wines in clear glass can suffer within hours. Store bottles in the dark, and use dim, warm LED lighting only when needed. Direct sun also heats the wine, ageing it prematurely.",
     detail:
-      "Fluorescent tubes give off some UV too. A closet or a closed box is enough protection.",
+      "Fluorescent tubes give off some UV too. A closet or a closed box is enough protection. Reds are better protected, by their tannins and pigments.",
   },
   {
     questions: [
@@ -240,7 +241,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "shake rumble hum floor stairs",
     answer:
       "Occasional vibration does no harm, though constant shaking over years may speed ageing and keeps sediment from settling. The evidence is much weaker than for heat or light. Keep long-term bottles off washing machines and fridges. If an old red has been shaken, stand it upright for a few days before opening it.",
-    detail: "Picking bottles up or rearranging them is harmless too.",
+    detail:
+      "Picking bottles up or rearranging them is harmless too. Moving a bottle now and then is nothing to worry about; a steady, cool temperature matters far more.",
   },
   {
     questions: [
@@ -286,6 +288,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "counter above radiator",
     answer:
       "The kitchen is suitable only for bottles you will drink within a few weeks. The kitchen is usually the warmest, brightest room, and the top of the fridge adds heat and vibration. Spots beside an oven, dishwasher or radiator are just as bad. Keep a few everyday bottles in a low cupboard, and put the rest somewhere cool and dark. Heat and temperature swings cook wine and age it early.",
+    detail:
+      "The bottles that have been there are still safe, so taste one for stewed or flat fruit. A closet or a wine fridge is a better home.",
   },
   {
     questions: [
@@ -301,7 +305,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "regular",
     answer:
       "You need one only if you keep bottles for more than a year or two, or your home is often above 24°C (75°F). A wine fridge holds a steady 12-13°C (55°F) with moderate humidity and little vibration, while a kitchen fridge is much colder and drier. For wine you drink within months, a cool cupboard is enough.",
-    detail: "That dry air can shrink corks over many months.",
+    detail:
+      "That dry air can shrink corks over many months. A wine cooler also holds bottles on their sides, away from light and food odours, and keeps them close to serving temperature. A cool, dark basement does the same job for free.",
   },
   {
     questions: [
@@ -315,6 +320,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "buying size brand",
     answer:
       "Buy about half as much capacity again as you think you need, since quoted figures assume slim Bordeaux bottles. One zone at 12°C (54°F) stores everything; a second zone just keeps whites ready to pour. Compressor models cope with warm rooms, while thermoelectric ones are quiet but weak. Look for sliding shelves, a UV-filtering door and the right ventilation for built-in use.",
+    detail:
+      "Dual zone is a convenience for serving, since a single zone stores reds and whites equally well.",
   },
   {
     questions: [
@@ -332,7 +339,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     answer:
       "The wine is almost certainly fine. A few days, or even weeks, at normal room temperature does no noticeable harm, and a full cabinet warms slowly if you keep the door shut. Worry only if it passed about 27°C (80°F) for long. Check for raised corks or leaks, and drink any such bottles first.",
     detail:
-      "Sustained heat cooks wine, giving stewed, flat flavours, so open one bottle and taste it to be sure.",
+      "Sustained heat cooks wine, giving stewed, flat flavours, so open one bottle and taste it to be sure. A single gradual rise in temperature is far less harmful than repeated swings, and at worst ages the wine a little faster.",
   },
   {
     questions: [
@@ -345,6 +352,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "diy insulation",
     answer:
       "Start with the coolest, darkest space you have, then insulate the walls, ceiling and door and fit a vapour barrier on the warm side. Add a purpose-made cooling unit sized for the room and set it to 13°C (55°F); household air conditioning is too drying. Use LED lights, a moisture-proof floor and more racking than you expect to need.",
+    detail: "Aim for 50-70% humidity and a well-sealed door.",
   },
   {
     questions: [
@@ -369,6 +377,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "wood metal shelving",
     answer:
       "Any sturdy rack that holds bottles level is fine; where it stands matters far more than what it is made of. Wood is kind to labels, metal copes with damp, and bins hold the most. Cardboard boxes on their sides work in a dry room but collapse in a damp one. Fix tall racks to the wall.",
+    detail: "The aim is to keep corks moist and bottles cool, dark and still.",
   },
   {
     questions: [
@@ -382,6 +391,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "warehouse facility",
     answer:
       "Professional storage is worth it for valuable bottles that you will keep over five years or may sell. Expect roughly £12-20 or $20-40 a case each year for steady temperature, security and a storage record that buyers trust. Check that cases are labelled as yours and insured at replacement value. Ordinary self-storage units usually get too hot.",
+    detail: "Choose a climate-controlled facility with backup power.",
   },
   {
     questions: [
@@ -399,7 +409,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "winter snow outside",
     answer:
       "Cold does little harm unless the wine freezes, at around -5 to -7°C (about 20°F). Above that it only slows ageing and may leave harmless tartrate crystals. Freezing expands the wine and can push out the cork or crack the glass. Let a very cold bottle warm gradually, and check the seal before storing it again. Avoid repeated swings between cold and warm.",
-    detail: "Alcohol is what lowers its freezing point below that of water.",
+    detail:
+      "Alcohol is what lowers its freezing point below that of water. Wine that has frozen is still safe to drink once thawed, but open it soon in case air got in.",
   },
   {
     questions: [
@@ -428,6 +439,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "inverted angle tilt",
     answer:
       "There is no need to store wine upside down: level on its side is best. Neck-down storage keeps the cork wet and is harmless for young wine in a shipping case, but over the years sediment collects on the cork and ends up in your first glass. A slight tilt with the neck up is fine if wine still touches the cork.",
+    detail: "Screw-cap bottles can be stored in any position.",
   },
   {
     questions: [
@@ -442,7 +454,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "quarter turn spin",
     answer:
       "Leave stored bottles still. Turning does nothing for the cork and only stirs up the sediment that you want to settle along one side. The idea comes from riddling, a step in making Champagne that is finished long before it is sold. Store bottles label up, so that you can read them without moving them. A wine lying on its side keeps its cork wet without any help.",
-    detail: "That bottles need turning is a myth.",
+    detail:
+      "That bottles need turning is a myth. Only stand a bottle up a day or two before you open it.",
   },
   {
     questions: [
@@ -455,6 +468,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "paint onions fumes",
     answer:
       "Smells rarely get into sealed wine, but strong fumes can taint a cork and the lip of the bottle over a long time. A sound cork or screw cap keeps out ordinary household and cellar smells. To be safe, keep paint, petrol, solvents, mothballs and chlorine bleach out of the wine store, and wipe the neck before pouring.",
+    detail: "Good ventilation prevents musty odours too.",
   },
   {
     questions: [
@@ -467,6 +481,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "damp torn scuffed",
     answer:
       "Wrap each bottle in cling film or a plastic sleeve, which keeps damp, mould and rack scuffs off the label. A stained label says nothing bad about the wine and often points to a properly humid cellar, but it can cut resale value by 10% or more. Keep humidity below about 75% and never reglue a valuable label. To judge the wine itself, look at the fill level and the cork, and check for leaks.",
+    detail: "Mould on the outside of a bottle is harmless, and can be wiped off.",
   },
   {
     questions: [
@@ -492,6 +507,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "policy",
     answer:
       "Consider insurance once your collection is worth more than you could comfortably replace. Home policies often limit wine and exclude breakage or cooling failure. Specialist cover typically costs around 0.4-0.8% of the value each year. Keep receipts, photos and an up-to-date list, and have fine bottles revalued every two or three years.",
+    detail: "Ask your insurer about a rider or a separate wine policy, and keep an inventory.",
   },
   {
     questions: [
@@ -516,6 +532,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "dual together",
     answer:
       "Reds and whites age at the same temperature, so set a single-zone fridge to about 12°C (54°F) and store everything together. Give whites 20-30 minutes in the kitchen fridge before serving, and let reds stand in the room for the same time. With two zones, use 7-10°C (45-50°F) for whites and sparkling, and 13-16°C (55-61°F) for reds.",
+    detail:
+      "Serving temperatures differ, but the ideal storage temperature, about 55°F, is the same for every wine.",
   },
   {
     questions: [
@@ -528,6 +546,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "beverage",
     answer:
       "An ordinary mini fridge works for the short term, though even its warmest setting is usually only 6-8°C (43-46°F) and the air is dry. A plug-in thermostat controller will hold it at 12°C (54°F) cheaply, and a dish of water adds humidity. That is good enough for a few years, especially for screw-cap bottles.",
+    detail: "Its low humidity can dry out corks over time, and the compressor adds vibration.",
   },
   {
     questions: [
@@ -553,6 +572,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "cupboard",
     answer:
       "An interior closet or the space under the stairs is usually the best spot in a home without a cellar, since it is dark and changes temperature slowly. Keep bottles low down, away from hot pipes, underfloor heating and sunny outside walls. At a steady 18-20°C (64-68°F), wine keeps well for two or three years.",
+    detail: "Lay cork-sealed bottles on their sides, and check the temperature in summer.",
   },
   {
     questions: [
@@ -577,6 +597,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "unopened",
     answer:
       "Unopened white, rosé and sparkling wines are stored just like reds, somewhere cool and dark, and only need chilling a few hours before you serve them. Keeping one or two in the fridge for a few weeks is convenient and harmless. Low-sulphite natural wines are the exception, and are best kept below 15°C (59°F).",
+    detail: "Months in a kitchen fridge can dry out a cork.",
   },
   {
     questions: [
@@ -613,6 +634,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "position",
     answer:
       "Most fortified wines are best stored upright. Anything with a stopper cork, including Sherry, tawny and ruby Port, should stand upright, because those corks can leak; Madeira is traditionally kept upright too. Vintage Port, which has a long driven cork, should lie on its side, as should unfortified dessert wines such as Sauternes. Keep them all cool and dark.",
+    detail: "Their high alcohol can also degrade a cork over time.",
   },
   {
     questions: [
@@ -621,10 +643,12 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "should I buy a dusty bottle from a warm shop",
       "old vintage in the clearance bin",
       "why do shops keep wine standing up",
+      "how can I tell if a store has looked after its bottles",
     ],
     cueWords: "store display",
     answer:
       "A shop shelf is fine for wine that sells within a few months, even upright at room temperature. Be careful with older vintages in a warm shop, bottles from a sunny window, and clearance whites or rosés more than three years old. Check the level, the cork and the colour, and take a bottle from the back of the shelf.",
+    detail: "A cork takes many months to dry out, so a quick turnover is what protects the wine.",
   },
   {
     questions: [
@@ -638,6 +662,8 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "rate speed",
     answer:
       "Colder storage slows ageing. The reactions that age wine roughly double in speed with every 8-10°C of warmth, so a bottle at 18°C (65°F) matures noticeably sooner than one at 13°C (55°F). Wine still develops normally in a wine fridge. You can't halt ageing, but moving a mature bottle to about 8-10°C (46-50°F) will stretch its peak.",
+    detail:
+      "Slow ageing is thought to give more complexity, while heat gives dull, cooked flavours.",
   },
   {
     questions: [
@@ -664,12 +690,14 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "decades",
     answer:
       "Wine can stay in a wine fridge for its whole life: a good wine fridge at 12-13°C (55°F) matches a cellar, even over decades. For long ageing, choose a compressor model with little vibration and a solid or UV-filtering door, and check that humidity stays above 50%. It won't make an everyday wine age-worthy, only keep it fresh for longer.",
+    detail: "Lay cork-sealed bottles on their sides.",
   },
   {
     questions: [
       "Can I keep food or beer in my wine fridge?",
       "can I store cheese or vegetables in a wine cooler",
       "is a wine fridge cold enough for soda",
+      "can other things go in a wine cooler",
     ],
     cueWords: "milk meat chocolate cigars drinks",
     answer:
@@ -690,6 +718,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "Where should reds and whites go in a wine fridge or cellar?",
       "which shelf is coldest",
       "do whites go at the top or bottom of the rack",
+      "how should I arrange bottles in my wine cooler",
     ],
     cueWords: "arrange upper lower",
     answer:
@@ -700,6 +729,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "Can I store wine in a cellar with no cooling if it warms up in summer?",
       "my cellar goes from 50 in winter to 70 in summer",
       "is a gradual seasonal change harmful",
+      "does my cellar need to be the same temperature all year",
     ],
     cueWords: "passive uncooled",
     answer:
@@ -726,6 +756,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "Is it OK to store wine at an angle?",
       "are tilted display racks bad for wine",
       "should the neck point up or down",
+      "does the wine have to touch the cork on a sloping rack",
     ],
     cueWords: "slanted slope diagonal",
     answer:
@@ -735,6 +766,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     questions: [
       "Should I remove the foil before storing wine?",
       "can I cellar a bottle whose capsule is missing or torn",
+      "does it matter if a bottle has no capsule",
     ],
     cueWords: "naked damaged capsule",
     answer:
@@ -759,6 +791,7 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     questions: [
       "Does wine need to rest after I carry it home from the shop?",
       "can I drink a bottle the same day I buy it",
+      "do I need to wait before opening a wine I just bought",
     ],
     cueWords: "drive settle right away",
     answer:
@@ -780,7 +813,11 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
       "Wine is fine on a boat or in a van for a few weeks. Heat is a greater danger than motion, so stow it low down and in the dark, below the waterline on a boat, and never leave it in a closed vehicle in summer. Take young wines without sediment, padded against knocks. Boxes, cans and screw caps are the most practical.",
   },
   {
-    questions: ["Is heat-damaged wine safe to drink?", "will wine that got hot make me ill"],
+    questions: [
+      "Is heat-damaged wine safe to drink?",
+      "will wine that got hot make me ill",
+      "can I still drink wine that got cooked",
+    ],
     cueWords: "cooked baked harmful",
     answer:
       "Heat-damaged wine is safe to drink; only the flavour suffers. It may taste stewed, flat or sour, with a brownish colour, and if the cork was pushed out it will oxidise too. The alcohol and acidity still keep harmful bacteria away. Cool the bottle and taste it. If it is acceptable, drink it soon, and if it is only dull, use it in a stew or sangria.",
@@ -793,5 +830,51 @@ export const STORAGE_EXPLANATIONS: Explanation[] = [
     cueWords: "return unopened",
     answer:
       "An unopened bottle can go straight back into storage. A few hours or days at room temperature, upright or in the fridge, won't affect its ageing. Lay it on its side again, and let any sediment resettle for a few days before you open it. Only real heat is a concern, so check for a raised cork or seepage if it sat in a warm car.",
+  },
+  {
+    questions: [
+      "Should labels face up or down in the rack?",
+      "which way round should I lay my bottles",
+    ],
+    cueWords: "orientation",
+    answer:
+      "Store bottles with the label facing up. You can then identify them without moving them, the label is less likely to be scuffed by the rack, and any sediment settles along the opposite side, so you know where it is when you come to decant. It makes no difference to how the wine ages. What matters is that the bottles lie still, somewhere cool and dark, with the corks kept moist.",
+  },
+  {
+    questions: [
+      "Can wine sit in an ice bucket or cooler for days?",
+      "my unopened bottles were left in melted ice after a party",
+    ],
+    cueWords: "soaked submerged",
+    answer:
+      "Sealed bottles come to no harm from a few days in ice or clean, cold water. The wine won't freeze, and the closure keeps water out, although the labels may float off. Dry the bottles, especially under the foil, and put them back somewhere cool and dark; warming up again is fine. The only real risk is a cooler left in the sun, where the water can get hot enough to cook the wine.",
+  },
+  {
+    questions: [
+      "Do reds and whites need different storage?",
+      "is white wine more sensitive to heat than red",
+      "can all my wines be stored together",
+    ],
+    cueWords: "separately fragile",
+    answer:
+      "All wines store best in the same conditions: cool, dark and steady, at about 13°C (55°F). Only their serving temperatures differ, so chill whites and let reds warm a little just before pouring. Whites, rosés, sparkling wines and old or low-sulphite bottles are the first to suffer from heat and light, because they have little tannin to protect them, so give them the coolest, darkest spot.",
+  },
+  {
+    questions: [
+      "How long does it take for a cork to dry out?",
+      "can I rehydrate a dry cork by laying the bottle down",
+    ],
+    cueWords: "shrink months",
+    answer:
+      "A cork dries out slowly, over many months or years, and faster in warm, dry air or a kitchen fridge. A few weeks or months upright does no harm, since the air inside the bottle is humid. Once a cork has shrunk and let in oxygen, laying the bottle down won't undo the oxidation. Check for a low level or leaks, and open such bottles soon, with a two-pronged opener in case the cork crumbles.",
+  },
+  {
+    questions: [
+      "How do I carry wine on a road trip?",
+      "how do I keep bottles cool in the car while touring wineries",
+    ],
+    cueWords: "travel cooler",
+    answer:
+      "Keep wine in an insulated cooler or polystyrene shipper with an ice pack, in the air-conditioned cabin rather than the boot or trunk. Heat is the danger: a parked car can cook wine within an hour or two, so park in the shade and take the bottles indoors overnight, in freezing weather too. Opened bottles must usually be resealed and carried in the trunk, because of open-container laws.",
   },
 ];

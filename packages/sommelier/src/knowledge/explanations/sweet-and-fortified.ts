@@ -19,6 +19,8 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
     cueWords: "brandy added spirit fortified",
     answer:
       "Fortified wine has grape spirit, a kind of brandy, added, raising it to 15-22% alcohol. For Port, the spirit goes in partway through fermentation, which stops the yeast and leaves natural sugar, so it is sweet. Sherry is fortified afterwards, so it starts out dry. Madeira, Marsala and vermouth are others. The practice began to preserve wine at sea. The extra alcohol also helps it keep for longer once opened. Serve it in small glasses.",
+    detail:
+      "Port comes from Portugal's Douro Valley, and the main styles are fruity ruby and nutty tawny.",
   },
   {
     questions: [
@@ -37,7 +39,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
     answer:
       "Dessert wines are made from grapes with more sugar than the yeast can ferment, so that plenty remains. The sugar is concentrated by late picking, noble rot (Sauternes, Tokaji), freezing (ice wine) or drying (Vin Santo). Alternatively, fermentation is stopped by adding spirit (Port) or by chilling (Moscato). The best balance their sweetness with high acidity. Serve them chilled, in small glasses.",
     detail:
-      "The sweetness is the grapes' own residual sugar rather than added sugar. Noble rot is also called botrytis.",
+      "The sweetness is the grapes' own residual sugar rather than added sugar. Noble rot is also called botrytis. All of these methods give little juice, which is why good ones are expensive.",
   },
   {
     questions: [
@@ -53,7 +55,8 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
     cueWords: "botrytized rotten fungus",
     answer:
       "Noble rot is a fungus, Botrytis cinerea, that punctures ripe grapes and lets their water evaporate, concentrating sugar and acid and adding flavours of honey, marmalade and saffron. It needs misty mornings and dry afternoons. The shrivelled berries are picked by hand in several passes and yield very little, which is why Sauternes and Tokaji are costly. It is safe. The result is a rich, sweet dessert wine.",
-    detail: "Sémillon, Riesling, Chenin Blanc and Furmint are the classic grapes.",
+    detail:
+      "Sémillon, Riesling, Chenin Blanc and Furmint are the classic grapes. In persistently wet weather the same mould becomes grey rot, and ruins the crop.",
   },
   {
     questions: [
@@ -80,6 +83,8 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
     cueWords: "vendange tardive",
     answer:
       "Late harvest means that the grapes were left on the vine for extra weeks to build up sugar, giving a rich, usually sweet wine. In Alsace the term is Vendange Tardive, and Sélection de Grains Nobles is a sweeter level made with noble rot. Unlike ice wine, the grapes needn't freeze, so these wines are generally cheaper. Riesling, Chenin Blanc and Gewürztraminer are common choices, with honeyed, ripe fruit flavours.",
+    detail:
+      "As the grapes hang, they lose water and their sugar concentrates, so some remains after fermentation. Serve it chilled, as a dessert wine.",
   },
   {
     questions: [
@@ -119,6 +124,8 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
     cueWords: "declared quinta crusted",
     answer:
       "Both come from one year. Vintage Port is the finest wine of an outstanding, declared year, bottled after two years and meant to age for decades. Late Bottled Vintage spends four to six years in wood, is ready on release and costs far less. Single quinta Port, from one estate, and crusted Port offer the Vintage style for less.",
+    detail:
+      "Vintage Port is unfiltered and needs decanting off its sediment, while most LBV is filtered and doesn't.",
   },
   {
     questions: [
@@ -148,7 +155,8 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
     cueWords: "kinds styles manzanilla cream",
     answer:
       "Most Sherry is dry. Fino and Manzanilla are pale, light and salty, aged under a yeast called flor. Amontillado starts that way and then turns nutty with air; Oloroso is aged with air throughout and is dark and rich; Palo Cortado lies between them. The sweet ones are Cream, a sweetened blend, and syrupy Pedro Ximénez. All are fortified wines from around Jerez, in southern Spain.",
-    detail: "They are aged and blended in a system of barrels called a solera.",
+    detail:
+      "They are aged and blended in a system of barrels called a solera. Dry styles are made from the Palomino grape, and are best served chilled, with food.",
   },
   {
     questions: [
@@ -173,6 +181,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
     cueWords: "veil",
     answer:
       "Flor is a film of living yeast that grows on the surface of Sherry in partly filled barrels. It shields the wine from air, keeping it pale, and consumes glycerol, leaving it very dry with flavours of almond, bread dough and brine. It thrives at about 15% alcohol, so Oloroso is fortified to 17% or more to prevent it.",
+    detail: "Fino and Manzanilla are the styles aged entirely under flor.",
   },
   {
     questions: [
@@ -184,6 +193,8 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
     cueWords: "malmsey sercial estufagem",
     answer:
       "From driest to sweetest, the classic styles are Sercial, Verdelho, Bual and Malmsey, each named after its grape; Rainwater is light and medium-dry. All are deliberately heated and exposed to air, imitating old voyages through the tropics. That gives caramel and nut flavours with piercing acidity, and makes Madeira almost indestructible.",
+    detail:
+      "It is a fortified wine, and having already been cooked and oxidised, it keeps for months once open.",
   },
   {
     questions: [
@@ -196,6 +207,8 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
     cueWords: "fortified",
     answer:
       "All are fortified, but they differ in origin and style. Port, from Portugal's Douro, is usually red and sweet. Sherry, from southern Spain, is made from white grapes and is mostly dry. Madeira, from the Portuguese island, is heated, tangy and anywhere from dry to sweet. Marsala, from Sicily, is nutty and also comes dry or sweet.",
+    detail:
+      "Port is fortified during fermentation, which leaves sugar in it, and Sherry afterwards.",
   },
   {
     questions: [
@@ -291,7 +304,11 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "A Port house declares a vintage when it judges one year's wine good enough to be bottled as Vintage Port, traditionally about three times a decade. It decides in the second spring after the harvest, and the wine must be approved by the Port institute. Widely declared years include 1977, 1994, 2000, 2011, 2016 and 2017. In other years, the best grapes go into single quinta wines and LBV.",
   },
   {
-    questions: ["When is Vintage Port ready to drink?", "how do I open and decant Vintage Port"],
+    questions: [
+      "When is Vintage Port ready to drink?",
+      "how do I open and decant Vintage Port",
+      "how long should I age Vintage Port",
+    ],
     cueWords: "mature sediment crust",
     answer:
       "Vintage Port is traditionally opened at 20-40 years old, when its fierce tannins have mellowed, although some people enjoy its rich fruit in the first five. It is bottled unfiltered and throws a heavy sediment, so stand it upright for a day or two and decant it, through muslin if necessary. Give younger bottles several hours of air, and very old ones about an hour. Finish it within two or three days.",
@@ -301,6 +318,7 @@ export const SWEET_AND_FORTIFIED_EXPLANATIONS: Explanation[] = [
       "What is the difference between dessert wine and fortified wine?",
       "is Port a dessert wine",
       "how do ice wine, late harvest and Sauternes differ",
+      "are all dessert wines fortified",
     ],
     cueWords: "versus",
     answer:

@@ -35,7 +35,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     answer:
       "Swirling spreads wine over the glass and mixes in air, which releases more aroma, and smell is most of what we call flavour. To learn, keep the base on the table and draw small circles for a few seconds, with the glass a third full. Go easy with sparkling wine, as swirling drives off the bubbles. The oxygen also helps a young wine open up.",
     detail:
-      "This aeration helps volatile aroma compounds evaporate. The direction makes no difference.",
+      "This aeration helps volatile aroma compounds evaporate. The direction makes no difference. Smell the wine before and after swirling, and you will notice the change.",
   },
   {
     questions: [
@@ -76,6 +76,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "soft gentle least",
     answer:
       "Gamay (Beaujolais), Pinot Noir, Barbera, Grenache, Cinsault, Frappato and basic Valpolicella are all low in tannin, mostly because their grape skins contain less. Merlot and Zinfandel are fuller but still soft. Look for words such as juicy, supple or unoaked, and avoid young Cabernet Sauvignon, Nebbiolo and Tannat. Older reds are also gentler, since tannins soften with age.",
+    detail:
+      "Tannin is what causes the drying, astringent feeling, and thin-skinned grapes have the least. Serving them with food, or after a little air, makes them seem smoother still.",
   },
   {
     questions: [
@@ -88,6 +90,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "heaviest fullest",
     answer:
       "Sagrantino, Tannat, Nebbiolo, Aglianico, Petite Sirah, Cabernet Sauvignon and Mourvèdre are among the most tannic. For sheer body, add Barossa Shiraz, Amarone and Zinfandel. Colour can mislead: Nebbiolo is pale but ferocious. These wines are best with some age, an hour or two in a decanter, or a fatty cut of meat.",
+    detail:
+      "Tannin comes from skins and seeds, so thick-skinned grapes and long maceration give the most.",
   },
   {
     questions: [
@@ -100,6 +104,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "phenolic",
     answer:
       "White wine has only a little tannin. White grapes are pressed off their skins before fermentation, so the wine has a small fraction of a red's tannin, and rosé only slightly more. Oak ageing adds a trace, and some grapes, such as Gewürztraminer, leave a gentle phenolic bitterness. Orange wines, fermented on the skins, can be as grippy as light reds.",
+    detail:
+      "Tannin comes mainly from skins, seeds and stems, so whites get their structure from acidity instead.",
   },
   {
     questions: [
@@ -114,7 +120,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "mouthwatering zesty tart ph salivate role good",
     answer:
       "Acidity is the tart, fresh quality that makes your mouth water, like lemon juice; tannin, by contrast, dries it. Wines with plenty are called crisp, bright or zesty. It comes mainly from the grapes' tartaric and malic acids, giving a pH of about 3-4, and is higher in cool climates. It balances sweetness, cuts through fat and helps wine age. Too little leaves a wine flat, and too much makes it sour.",
-    detail: "To gauge it, notice how much saliva flows after you swallow.",
+    detail:
+      "To gauge it, notice how much saliva flows after you swallow. Riesling, Sauvignon Blanc and Champagne are high in acid.",
   },
   {
     questions: [
@@ -127,6 +134,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "mellow",
     answer:
       "Viognier, Gewürztraminer, Marsanne and warm-climate Chardonnay are the softest whites, and Grenache, Merlot and Zinfandel the softest reds. Warm regions give lower acidity in general. At the sharp end are Riesling, Sauvignon Blanc, Chablis, Champagne, Barbera and Sangiovese. All wine is acidic, though, and sweetness hides acid without removing it.",
+    detail: "Malolactic fermentation and oak ageing also make a wine taste rounder.",
   },
   {
     questions: [
@@ -164,7 +172,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "drips rivulets cling inside viscosity lines quality",
     answer:
       "Legs, or tears, are the droplets that run down the glass after swirling, and they say nothing about quality. They form because alcohol evaporates faster than water, changing the surface tension, which is known as the Marangoni effect. Thicker, slower legs suggest more alcohol or sugar. Temperature and how clean the glass is affect them too. So they tell you a little about strength and sweetness, and nothing about taste.",
-    detail: "They are often read as a sign of viscosity or body.",
+    detail:
+      "They are often read as a sign of viscosity or body. Cover the glass to stop the evaporation, and they disappear.",
   },
   {
     questions: [
@@ -181,7 +190,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     answer:
       "The finish is the flavour and feeling that linger after you swallow, and length is how long the pleasant part lasts. Simple wines vanish in a few seconds, while fine ones go on for 20 seconds or more. It is one of the most reliable signs of quality. Lingering bitterness or alcoholic heat doesn't count.",
     detail:
-      "It is also called the aftertaste. To judge it, count the seconds until the flavour fades.",
+      "It is also called the aftertaste. To judge it, count the seconds until the flavour fades. A finish is described as short, medium or long, and by its character, such as crisp, smooth, spicy or tannic.",
   },
   {
     questions: [
@@ -193,6 +202,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "backbone integrated harmony",
     answer:
       "A wine is balanced when its fruit, acidity, tannin, alcohol and sweetness fit together with nothing sticking out. Structure, or backbone, is the framework that acidity and tannin give to the fruit. A structured wine feels firm and may need time or food. Integrated means that a component, usually oak, has blended into the whole. Balance is a key sign of quality and of the ability to age.",
+    detail: "An unbalanced wine might seem sour, harsh, cloying or hot.",
   },
   {
     questions: [
@@ -206,6 +216,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "complexity layers great decent excellent",
     answer:
       "Professionals look for four things: balance, length, intensity and complexity. A good wine has nothing sticking out, clear flavours and a taste that lingers; a complex one shows many aromas and keeps changing in the glass. Great wines also taste of where they come from. Quality and preference differ, though, so the best wine for you is one you enjoy.",
+    detail: "The ability to age, and typicity for its grape and region, count too.",
   },
   {
     questions: [
@@ -221,7 +232,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "bouquet",
     answer:
       "Aroma traditionally means the smells that come from the grape, and bouquet those that develop with age; the nose covers both. Tasters now speak of primary aromas (fruit, flowers, herbs), secondary ones from winemaking (vanilla, butter, bread) and tertiary ones from ageing (leather, mushroom, dried fruit, honey). A mature wine can show all three. In everyday use, the words are interchangeable.",
-    detail: "So a young wine has aroma, while a mature one has developed a bouquet.",
+    detail:
+      "So a young wine has aroma, while a mature one has developed a bouquet. Some people include the smells of fermentation and oak under bouquet as well.",
   },
   {
     questions: [
@@ -247,7 +259,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     answer:
       "The flavours in tasting notes aren't added to the wine: they are comparisons. Grapes, fermentation and ageing create hundreds of aroma compounds, such as esters, and some are the very same molecules found in cherries, pepper or roses. Oak barrels contribute vanilla, spice and chocolate notes. Drinks with real added flavouring have to say so on the label. The grape variety, climate and yeast decide which ones appear.",
     detail:
-      "Your brain recognises those molecules, mostly by smell, and names them after familiar foods.",
+      "Your brain recognises those molecules, mostly by smell, and names them after familiar foods. It is subjective too, so you may notice different ones.",
   },
   {
     questions: [
@@ -269,6 +281,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "wood barrel influence effect wooden purpose",
     answer:
       "Oaky wine tastes of the barrels it was made in: vanilla, toast, clove, coconut, cedar or smoke. Oak also adds a little tannin and lets in traces of oxygen, which soften the texture. New, small barrels give the most flavour and old ones almost none. Unoaked wines, usually made in steel tanks, taste fresher and more purely of fruit. Cheaper wines often get the flavour from oak chips or staves instead.",
+    detail:
+      "Barrels are toasted over fire, which releases vanillin and caramel flavours from the wood. French oak is subtler and spicier, and American oak sweeter. Oaked wines also feel fuller and rounder.",
   },
   {
     questions: [
@@ -284,7 +298,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "butterscotch creamy",
     answer:
       "The buttery taste is diacetyl, a by-product of malolactic fermentation, in which bacteria turn sharp malic acid into softer lactic acid. Oak barrels add vanilla, and stirring the lees adds creaminess. For that style, look for barrel-fermented Chardonnay, especially from California. To avoid it, choose Chablis or a bottle labelled unoaked. No butter is involved; the same compound flavours popcorn.",
-    detail: "The process also makes the texture rounder and less acidic.",
+    detail:
+      "The process also makes the texture rounder and less acidic. It is a winemaking choice rather than a trait of the grape. Wines kept in stainless steel, with that conversion blocked, stay crisp and taste of apple and citrus.",
   },
   {
     questions: [
@@ -300,6 +315,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "mineral flinty wet rock stony",
     answer:
       "Minerality is a tasting word for impressions of wet stone, chalk, flint or salt, typical of Chablis, Sancerre and Mosel Riesling. You aren't literally tasting the rocks, as soil minerals reach wine in amounts too small to taste. It probably comes from high acidity, restrained fruit and certain sulphur compounds. Tasters don't fully agree on its meaning.",
+    detail:
+      "The term covers aroma, taste and texture, and in general anything that isn't fruit, spice or oak. It is often linked to terroir, and is used mostly as praise for dry, unoaked whites from cool climates. Think of the smell of rain on a pavement.",
   },
   {
     questions: [
@@ -313,6 +330,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "dirt mushroom rustic gamey",
     answer:
       "Earthy describes smells of soil, mushroom, dry leaves or forest floor rather than fruit, and is usually a compliment. Savoury and gamey cover related notes of herbs, olive, leather and meat, and rustic adds a hint of roughness. You find them in Pinot Noir, Nebbiolo, Sangiovese and most mature reds. Damp cardboard, though, signals cork taint. Earthy flavours are more typical of Old World wines.",
+    detail:
+      "No soil gets into the wine: the aromas come from the grape, fermentation and ageing, and sometimes from a little brett yeast.",
   },
   {
     questions: [
@@ -341,7 +360,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "heat burning boozy warm",
     answer:
       "Hot means that the alcohol sticks out, giving a burn in the nose or throat. It is most common above 14.5%, and much worse when the wine is warm. Cool the bottle to about 16°C (61°F) with 20 minutes in the fridge, and avoid chilli, which magnifies it. Cooler regions make gentler wines.",
-    detail: "It is a sign that the alcohol is out of balance with the fruit.",
+    detail:
+      "It is a sign that the alcohol is out of balance with the fruit. The word has nothing to do with spice or serving temperature. Very ripe grapes from warm climates are the cause, as their extra sugar ferments into more alcohol.",
   },
   {
     questions: [
@@ -354,6 +374,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "flat",
     answer:
       "Flabby describes a wine without enough acidity, so that it feels heavy and dull rather than refreshing. In a sweet wine the same problem is called cloying. It usually comes from overripe grapes in a hot climate. Serving it colder helps. Fat is kinder, meaning rich and full but only just fresh enough.",
+    detail: "It is a criticism, since acidity is what gives a wine structure and balance.",
   },
   {
     questions: [
@@ -367,6 +388,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "texture soft plush",
     answer:
       "Smooth means that a wine has no rough edges: soft tannins, moderate acidity and often a touch of sweetness. It describes texture, or mouthfeel, rather than flavour. Silky suggests light and fine, as in Pinot Noir, while velvety, round and plush suggest something richer, such as Merlot or Malbec. Ask for a soft, low-tannin red to get it.",
+    detail: "Ripe grapes, oak ageing and time in the bottle all make a wine smoother.",
   },
   {
     questions: [
@@ -392,6 +414,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "rotundone spice",
     answer:
       "Black pepper comes from rotundone, a compound in the skins of Syrah, Grüner Veltliner and a few other grapes, strongest in cool climates; about one person in five can't smell it. Sweet spices such as clove and cinnamon come from oak. Mint and eucalyptus often come from oil drifting off nearby eucalyptus trees, especially in Australia and Chile.",
+    detail: "No spice is added. High alcohol can give a warm, peppery tingle too.",
   },
   {
     questions: [
@@ -399,6 +422,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does floral or perfumed mean",
       "wine that smells of roses or lychee",
       "what are terpenes",
+      "why does Gewürztraminer smell of lychee and roses",
     ],
     cueWords: "terpenes lychee",
     answer:
@@ -442,6 +466,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "rim pale deep hold up light",
     answer:
       "Colour hints at grape and age, not quality. Thin-skinned grapes such as Pinot Noir and Nebbiolo make pale reds, while Malbec and Syrah are deep. A purple rim means youth, and brick means maturity. Whites go from pale lemon to gold with oak, sweetness or age. Tilt the glass over something white to see it. Brown in a young wine warns of oxidation.",
+    detail:
+      "A red's colour comes from pigments in the grape skins, so depth also reflects how long the juice soaked on them, and often suggests body. With age, reds get paler while whites get darker.",
   },
   {
     questions: [
@@ -474,7 +500,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "journal notebook",
     answer:
       "Note what you smell, how it feels and what you thought, in your own words. Two or three flavours, then sweetness, acidity, tannin, body and length, are plenty. Add the food, the company and whether you would buy it again. Rating each bottle as you open it in Corkwell also sharpens your taste profile.",
-    detail: "Professionals go in order: appearance, aroma, palate, finish and conclusion.",
+    detail:
+      "Professionals go in order: appearance, aroma, palate, finish and conclusion. There are no wrong answers, since the note is there to jog your own memory.",
   },
   {
     questions: [
@@ -492,6 +519,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "spittoon dump bucket professionals",
     answer:
       "Tasters spit to stay sober and keep their judgement, since six small samples add up to two glasses. You lose almost nothing, as flavour is sensed in the mouth and nose. It is optional and never rude, and neither is tipping the rest into the bucket. Lean close, purse your lips and be firm. You still absorb a little alcohol. At a relaxed tasting of a few wines it is up to you, but always spit if you have many to get through.",
+    detail: "Use the spittoon or dump bucket provided, or ask for a cup.",
   },
   {
     questions: [
@@ -500,6 +528,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "why swish wine around the mouth",
       "what is retronasal smell",
       "why do people suck air through wine or swish it",
+      "why do tasters chew their wine",
     ],
     cueWords: "gargle noise chew",
     answer:
@@ -517,6 +546,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "cleanser reset",
     answer:
       "Water and plain bread or unsalted crackers are the best palate cleansers, along with a few minutes' rest. Cheese coats the mouth and flatters wine, so save it for later. Most people tire after six to ten wines, sooner with tannic reds. Spitting helps a great deal. Sniffing coffee beans doesn't reset your nose; fresh air does.",
+    detail: "Go from light wines to heavy ones, and avoid strongly flavoured food.",
   },
   {
     questions: [
@@ -534,7 +564,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     answer:
       "Blind tasting is deduction. Tasters assess colour, aroma, acidity, tannin, alcohol and oak, then match the pattern to grapes and regions they know. Ripe fruit and high alcohol suggest a warm climate; pale colour with fierce tannin suggests Nebbiolo. Even experts often miss. Its real value is judging a wine without being swayed by label or price.",
     detail:
-      "Hiding the bottle removes bias. In a single-blind tasting you know the theme, and in a double-blind one nothing at all.",
+      "Hiding the bottle removes bias. In a single-blind tasting you know the theme, and in a double-blind one nothing at all. The skill comes from long practice and memory, by a process of elimination.",
   },
   {
     questions: [
@@ -542,6 +572,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what is a wine flight",
       "what is a vertical",
       "tasting the same wine from different years",
+      "what is it called when you compare several years of one wine",
+      "how many wines are in a flight",
     ],
     cueWords: "vertical horizontal",
     answer:
@@ -569,6 +601,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "hollow entry",
     answer:
       "The palate is simply how a wine tastes and feels in the mouth. The attack is the first impression, the mid-palate is what develops as you hold it, and the finish is what remains after swallowing. A wine that starts and ends well but has little flavour in between is called hollow.",
+    detail: "A full mid-palate is a sign of concentration and quality.",
   },
   {
     questions: [
@@ -582,6 +615,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "evolve",
     answer:
       "Opening up means that a wine becomes more fragrant and seems softer after some time in the air. Sulphury notes disperse, the wine warms and more aroma evaporates. Your mouth also adjusts to the acidity after the first sip, so never judge on that alone. Young, concentrated wines change most, typically over 20-60 minutes.",
+    detail: "The process is aeration, and swirling or decanting speeds it up by adding oxygen.",
   },
   {
     questions: [
@@ -653,6 +687,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "rs grams leftover",
     answer:
       "Residual sugar is the natural grape sugar left after fermentation, measured in grams per litre. Dry wines have under about 4, off-dry ones up to 12 or so, medium ones up to 45, and dessert wines often over 100. Winemakers keep it by stopping the fermentation early or blending in grape juice, rather than by adding table sugar. So sweetness depends mainly on how the wine is made, and most grapes can be made either dry or sweet.",
+    detail:
+      "High acidity masks sugar, so two wines with the same figure can taste quite different.",
   },
   {
     questions: [
@@ -661,10 +697,13 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "slightly sweet wine",
       "what does demi sec moelleux or amabile mean",
       "what does semi sweet or demi-sec mean",
+      "what wine is halfway between sweet and dry",
     ],
     cueWords: "medium amabile",
     answer:
       "Off-dry means slightly sweet, typically 5-18 grams of sugar a litre, often balanced by fresh acidity. On labels, look for halbtrocken or feinherb in German, demi-sec or tendre in French, and abboccato in Italian. Moelleux, lieblich and amabile are sweeter, and doux, dolce or dulce fully sweet. Off-dry whites are excellent with spicy food.",
+    detail:
+      "The sweetness is residual sugar left after fermentation. German Riesling, Vouvray and Gewürztraminer are typical, and make a good compromise between sweet and dry tastes.",
   },
   {
     questions: [
@@ -680,6 +719,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "perceived",
     answer:
       "Sweetness is sugar, sensed on the tongue, while fruitiness is aroma, sensed by the nose. Ripe fruit, vanilla from oak and high alcohol can all make a dry wine seem sweet. To check, hold your nose as you sip: real sugar remains, while fruitiness disappears. Some mass-market dry reds do contain 10 grams a litre or more. That leftover grape sugar is called residual sugar.",
+    detail:
+      "Dry is the opposite of sweet, rather than of fruity, so a wine can be both dry and full of fruit flavour, as Zinfandel, Viognier and New Zealand Sauvignon Blanc often are.",
   },
   {
     questions: [
@@ -695,7 +736,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     answer:
       "Check the alcohol: a table wine under about 11% usually has some sweetness, while one at 12.5% or more is usually dry. Trocken, sec, secco and brut mean dry; late harvest, doux, dolce and demi-sec mean sweeter. Many Rieslings show a sweetness scale on the back label. Dessert and fortified wines are exceptions to the alcohol rule.",
     detail:
-      "The logic is that sugar left unfermented, called residual sugar, means less alcohol. The producer's technical sheet gives the exact figure.",
+      "The logic is that sugar left unfermented, called residual sugar, means less alcohol. The producer's technical sheet gives the exact figure. Most table wine, red or white, is dry unless it says otherwise.",
   },
   {
     questions: [
@@ -708,6 +749,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "sweeter",
     answer:
       "Truly sweet reds include Brachetto d'Acqui, Lambrusco labelled dolce or amabile, Recioto della Valpolicella, Banyuls and Port. Merlot, Pinot Noir, Cabernet and Malbec are nearly always dry, however fruity. For something in between, try Primitivo, Zinfandel, an appassimento red or a Californian red blend, which often keep a little sugar.",
+    detail: "Serve the lighter, fizzy ones chilled.",
   },
   {
     questions: [
@@ -721,6 +763,8 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "scale chart",
     answer:
       "The driest whites include Muscadet, Chablis, Assyrtiko, Albariño and Sancerre, followed by most Sauvignon Blanc, Pinot Grigio and Chardonnay. Gewürztraminer, Vouvray and German Kabinett Riesling are often off-dry. Moscato is sweet, and Sauternes, Tokaji and ice wine are sweetest of all. Riesling and Chenin Blanc span the whole range, so check the label.",
+    detail:
+      "Dryness depends on the residual sugar, and high acidity makes a wine seem drier still.",
   },
   {
     questions: [
@@ -767,10 +811,12 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "how to sniff wine",
       "why stick your nose in the glass",
       "how much of taste is smell",
+      "how much can you tell about a wine from its smell",
     ],
     cueWords: "sniff",
     answer:
       "Because most of flavour is smell: the tongue senses only sweet, sour, salty, bitter and savoury, while the nose picks up hundreds of aromas. A sniff also reveals faults before you drink. Swirl, put your nose just inside the rim and take two or three short sniffs, pausing in between, as the nose tires quickly. Swirling first releases more of them.",
+    detail: "The aroma also hints at the grape, the use of oak and the wine's age.",
   },
   {
     questions: [
@@ -851,10 +897,13 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does raisiny mean",
       "dried fruit flavour in a red",
       "what does nutty or raisiny mean",
+      "why does Sherry taste nutty",
     ],
     cueWords: "prune fig honeyed",
     answer:
       "Honey and nut flavours develop with bottle age in whites, and also come from noble rot or deliberate contact with air. Raisin and fig notes come from very ripe or dried grapes, as in Amarone, or from maturity. They are welcome in those styles. In a young wine that should be fresh, they point to oxidation or heat damage.",
+    detail:
+      "Sherry, Madeira and tawny Port are oxidised on purpose, in barrel, for exactly that flavour.",
   },
   {
     questions: [
@@ -866,6 +915,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "drying",
     answer:
       "Dry and tannic are different things. Dry means that a wine has no noticeable sugar, while tannic means that it leaves your mouth feeling rough and parched. Nearly all reds are equally dry in sugar, so the ones that seem driest, such as Nebbiolo, Sangiovese and Cabernet Sauvignon, are simply the most tannic. To avoid that feeling, ask for low tannin rather than sweet.",
+    detail: "That drying sensation is called astringency.",
   },
   {
     questions: [
@@ -910,6 +960,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "how to avoid oaky wine",
       "which wines are unoaked",
       "which wines have no oak",
+      "which words on a label mean that it is oaky",
     ],
     cueWords: "unoaked unwooded naked",
     answer:
@@ -1065,6 +1116,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "what does the alcohol level tell me about style",
       "is 15 percent too much for a wine",
       "what does the ABV tell me about how a wine will taste",
+      "how does a 15 percent wine taste compared with a 12 percent one",
     ],
     cueWords: "percent quality",
     answer:
@@ -1126,6 +1178,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     questions: [
       "What is the difference between bitterness and astringency?",
       "is tannin a taste or a feeling",
+      "what does astringency feel like",
     ],
     cueWords: "pucker",
     answer:
@@ -1160,6 +1213,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Can people tell red from white without looking?",
       "is it true tasters were fooled by dyed white wine",
+      "can you tell red and white apart blindfolded",
     ],
     cueWords: "blindfold experiment study",
     answer:
@@ -1172,13 +1226,17 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "Extraction is the drawing of colour, tannin and flavour from grape skins during fermentation, by soaking, punching down or pumping over. A highly extracted wine is dark, dense and concentrated. Over-extracted is a criticism: the winemaker pushed too far, and the wine is heavy, bitter and drying, with more tannin than its fruit can balance. Gentle extraction gives paler, silkier wine.",
   },
   {
-    questions: ["What does rustic mean?", "is rustic a compliment"],
+    questions: ["What does rustic mean?", "is rustic a compliment", "what is a rustic wine"],
     cueWords: "rough polished",
     answer:
       "Rustic describes a hearty, earthy wine with slightly rough tannins, the opposite of polished or elegant. It can be praise, for honest, traditional character that suits country food, or a polite way of saying coarse or a little unclean. Context tells you which. Carignan, Madiran and many southern Italian reds are often called rustic, and they taste smoother with meat or cheese.",
   },
   {
-    questions: ["What does toasty mean?", "what does toast mean in a tasting note"],
+    questions: [
+      "What does toasty mean?",
+      "what does toast mean in a tasting note",
+      "why does my Chardonnay taste of toast and caramel",
+    ],
     cueWords: "charred roasted",
     answer:
       "Toasty describes aromas of toasted bread, caramel, coffee or roasted nuts. In still wine they usually come from oak barrels, whose insides are toasted over a fire as they are made, which caramelises the sugars in the wood. In Champagne they come from long ageing on the lees, or spent yeast, and in old Semillon and Riesling simply from time in the bottle.",
@@ -1200,6 +1258,7 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
       "Does my sense of taste change from day to day?",
       "why does wine taste off to me today",
       "does mood or music change how wine tastes",
+      "why does the same wine taste different on different days",
     ],
     cueWords: "perception tired",
     answer:
@@ -1222,5 +1281,42 @@ export const TASTING_EXPLANATIONS: Explanation[] = [
     cueWords: "salivary glands",
     answer:
       "That is the wine's acidity. Sour tastes make the salivary glands, including the large ones just in front of your ears, release a sudden rush of saliva, which can give a brief twinge on the first sip. It is strongest with high-acid wines such as Riesling and Sauvignon Blanc, and passes as your mouth adjusts. See a doctor or dentist if there is lasting pain or swelling.",
+  },
+  {
+    questions: [
+      "Are darker wines heavier or better?",
+      "does a deep colour mean more tannin or body",
+    ],
+    cueWords: "opaque pale",
+    answer:
+      "Deep colour often goes with fuller body and more tannin, since all come partly from thick grape skins and long maceration, as in Malbec, Syrah and Cabernet. But it is an unreliable guide: Nebbiolo is pale yet very tannic, Grenache is pale yet high in alcohol, and Dolcetto is dark yet soft. Colour says nothing about quality, and some of the greatest Pinot Noirs are almost transparent.",
+  },
+  {
+    questions: [
+      "How can I remember the wines I like?",
+      "what is a good way to keep a wine journal",
+    ],
+    cueWords: "record forget log",
+    answer:
+      "Take a photo of the label and write a line or two straight away: the producer, grape, region and vintage, what it tasted like and whether you would buy it again. A simple rating is enough. In Corkwell, rate each bottle as you open it, and your notes and taste profile build up by themselves. Look back now and then for the grapes and regions that keep recurring.",
+  },
+  {
+    questions: [
+      "What is the difference between flavour and aroma?",
+      "how much of taste is really smell",
+    ],
+    cueWords: "retronasal",
+    answer:
+      "Aroma is what you smell from the glass, and taste is what the tongue detects: sweet, sour, bitter, salty and savoury. Flavour is the two combined, along with texture. Most of it is really smell, because aroma compounds travel from your mouth up to your nose as you sip, which is called retronasal olfaction. That is why wine seems to taste of nothing when you hold your nose.",
+  },
+  {
+    questions: [
+      "What does food-friendly mean?",
+      "what makes a good food wine",
+      "which wines go with almost anything",
+    ],
+    cueWords: "versatile",
+    answer:
+      "A food-friendly wine has fresh acidity, moderate alcohol, gentle tannins and little oak, so it refreshes the palate without overpowering the dish. Acidity matters most, because it cuts through fat and stands up to sharp sauces. Sparkling wine, dry rosé, Riesling, Sauvignon Blanc, Pinot Noir, Gamay and Barbera are the most versatile. Some such wines seem a little tart by themselves.",
   },
 ];

@@ -6,6 +6,6 @@ export interface Explanation {
   cueWords: string;
   /** Plain text whose first sentence answers the first phrasing. It is complete by itself. */
   answer: string;
-  /** A second paragraph, omitted when the reply has to hold two answers. */
+  /** A second paragraph with background and related advice. */
   detail?: string;
 }

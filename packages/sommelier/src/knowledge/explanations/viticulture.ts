@@ -34,6 +34,8 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "weather sunny",
     answer:
       "Warm climates ripen grapes further, giving more sugar and so more alcohol, fuller body, softer acidity and riper fruit flavours. Cool climates give lighter, crisper wines with tart fruit and herbal notes. Compare peppery northern Rhône Syrah with rich Barossa Shiraz. Altitude, fog and sea breezes can make cool pockets in hot countries. So the same grape can taste very different from one region to another.",
+    detail:
+      "Burgundy, Germany, Oregon and New Zealand are cool regions, while Napa Valley, southern Italy and much of Australia and Spain are warm. Cool nights help to preserve acidity anywhere.",
   },
   {
     questions: [
@@ -51,7 +53,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     answer:
       "Soil matters mainly by controlling water, warmth and vigour. Poor, well-drained ground makes vines put their energy into small, concentrated grapes rather than leaves. Warm gravel suits Cabernet, cool clay suits Merlot, and limestone gives fresh Chardonnay and Pinot Noir. Volcanic soils, as on Etna and Santorini, are associated with savoury, salty wines. It is one part of terroir, along with climate and slope.",
     detail:
-      "Drainage counts for more than chemistry: vines don't carry the taste of minerals into the grapes.",
+      "Drainage counts for more than chemistry: vines don't carry the taste of minerals into the grapes. Fertile soil gives big crops of dilute fruit.",
   },
   {
     questions: [
@@ -66,7 +68,8 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "elevation high steep aspect",
     answer:
       "Higher vineyards are cooler, by about 0.6°C for every 100 metres, with strong sun and cold nights. That day-to-night swing, the diurnal range, lets grapes ripen while keeping acidity and aroma, as in Mendoza. Slopes add drainage, shed frost and, when they face the sun, catch extra warmth in cool regions such as the Mosel.",
-    detail: "Stronger UV light also thickens the skins, deepening colour and tannin.",
+    detail:
+      "Stronger UV light also thickens the skins, deepening colour and tannin. The longer, slower ripening is thought to give more complex flavours. Hillside soils are thinner too, which keeps yields low.",
   },
   {
     questions: [
@@ -81,7 +84,8 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "eating seedless grocery snack",
     answer:
       "Wine grapes are small, thick-skinned, full of seeds and much sweeter, at about 24% sugar against 17% or so. Table grapes are bred to be big, crisp and seedless. You can eat wine grapes, and ferment table grapes, but the wine will be thin. Nearly all classic wine varieties belong to one species, Vitis vinifera. Their skins give colour, tannin and flavour, and their higher acidity keeps the wine fresh.",
-    detail: "Eating grapes also have thinner skins and more water.",
+    detail:
+      "Eating grapes also have thinner skins and more water. To make wine from them, you would need to add both sugar and acid.",
   },
   {
     questions: [
@@ -109,6 +113,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "mechanical spiders washed",
     answer:
       "Hand-picking is gentler and allows selection, and it is essential for steep slopes, whole bunches and most fine sparkling and sweet wines. Modern machines are fast, cheaper and can work on cool nights, with very good results. Leaves and the odd insect come in either way, and are removed by sorting, settling and filtering.",
+    detail: "Hand labour costs much more, which shows in the price.",
   },
   {
     questions: [
@@ -134,6 +139,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "refractometer baume",
     answer:
       "Brix measures the sugar in grape juice: one degree is about 1% by weight. Wine grapes are usually picked at 21-26 Brix, and multiplying by about 0.58 gives the likely alcohol. Baumé and Oechsle are equivalent scales. Phenolic ripeness is different, meaning that skins and seeds no longer taste green, which can take extra hang time.",
+    detail: "Growers measure it with a refractometer to decide when to harvest.",
   },
   {
     questions: [
@@ -149,7 +155,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     answer:
       "Low yields often make better wine, up to a point. A vine with fewer bunches ripens them more fully, so growers prune hard in winter and may cut off unripe bunches in summer, called green harvesting. Fine wine typically comes from 30-50 hectolitres a hectare, and bulk wine from over 100. Balance matters most, since severe stress stops ripening altogether. Fewer grapes also mean higher prices.",
     detail:
-      "The theory is that the vine concentrates its energy and flavour in the fruit that remains.",
+      "The theory is that the vine concentrates its energy and flavour in the fruit that remains. Yield is measured in hectolitres a hectare, or tons an acre.",
   },
   {
     questions: [
@@ -165,7 +171,8 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "louse aphid blight rootstock ungrafted",
     answer:
       "Phylloxera is a tiny root-feeding insect from North America that destroyed most of Europe's vineyards in the late 1800s. The cure was to graft European vines onto resistant American rootstocks, as nearly all still are. The grapes keep their own character. Ungrafted vines survive in Chile, South Australia and some sandy or volcanic soils. There is still no practical way to eradicate the pest.",
-    detail: "The insect is a louse related to aphids.",
+    detail:
+      "The insect is a louse related to aphids. It arrived in France in the 1860s on imported American vines, which had evolved alongside it. European vines, Vitis vinifera, have no such defence.",
   },
   {
     questions: [
@@ -179,6 +186,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "kinds exist international",
     answer:
       "About 10,000 varieties exist, and some 1,400 make commercial wine, but a few dozen dominate. Cabernet Sauvignon is the most planted wine grape. Start with the so-called noble or international ones: Cabernet Sauvignon, Merlot, Pinot Noir and Syrah for reds, and Chardonnay, Sauvignon Blanc and Riesling for whites.",
+    detail: "Nearly all belong to one species, Vitis vinifera.",
   },
   {
     questions: [
@@ -205,6 +213,8 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "watering drought",
     answer:
       "Dry farming means growing vines on rainfall alone. It encourages deep roots and smaller crops, and saves water, but it generally needs about 400-500 mm of rain a year and soil that holds it. It is traditional in much of Europe. Careful drip irrigation also makes excellent wine, and deserts such as Mendoza depend on it.",
+    detail:
+      "Without irrigation the vines are mildly stressed, which can give smaller berries and more concentrated flavour.",
   },
   {
     questions: [
@@ -227,6 +237,8 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "storm freeze",
     answer:
       "Spring frost kills young buds and hail strips vines, so both cut the quantity more than the quality; growers fight frost with candles, fans and sprinklers. Rain near harvest swells the grapes, dilutes flavour and spreads grey rot. Damp summers bring mildew, which is controlled with sulphur, copper or other sprays and by keeping the leaves airy.",
+    detail:
+      "Growers may have to pick early, before the grapes are fully ripe, or sort out damaged fruit.",
   },
   {
     questions: [
@@ -235,6 +247,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "why is grass grown between vines",
       "what are cover crops",
       "why are there rose bushes at the end of vine rows",
+      "why is there grass growing between the vines",
     ],
     cueWords: "flowers mustard cover crop",
     answer:
@@ -251,6 +264,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "backyard garden plant",
     answer:
       "You can grow wine grapes at home, given a sunny, well-drained spot, a trellis and hard pruning each winter. Expect a first real crop in the third year, and a vine can live for 50-100. Buy young plants suited to your climate, as seeds don't grow true; disease-resistant hybrids are easiest. Ten to twenty vines can yield about 30 bottles.",
+    detail: "Vines are usually planted as grafted cuttings.",
   },
   {
     questions: [
@@ -264,6 +278,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "latitude biggest",
     answer:
       "Wine grapes grow mostly between 30 and 50 degrees of latitude in both hemispheres. Italy and France take turns as the largest producer, followed by Spain and the United States; the first three make about half the world's wine. The US drinks the most in total, while Portugal is usually top per person.",
+    detail: "Vines need warm summers to ripen and cool winters to rest.",
   },
   {
     questions: [
@@ -302,6 +317,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "finicky difficult",
     answer:
       "Pinot Noir has thin skins and tight bunches that rot easily, buds early enough to be caught by frost, and loses its perfume in heat or at high yields. There is little colour or tannin to hide mistakes, so good examples cost more. For value, try Chile, Germany, Romania or New Zealand's Marlborough.",
+    detail: "It needs a cool climate, is prone to disease and mutation, and gives low yields.",
   },
   {
     questions: [
@@ -375,7 +391,11 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "Because the seasons are reversed. Australia, New Zealand, South Africa, Chile and Argentina harvest from February to April, about six months before Europe and North America. Their fresh whites can therefore be in shops by the middle of the year on the label, and are half a year older than northern wines of the same vintage.",
   },
   {
-    questions: ["Can I grow a vine from a grape seed?", "how are grapevines propagated"],
+    questions: [
+      "Can I grow a vine from a grape seed?",
+      "how are grapevines propagated",
+      "do grapes grow true from seed",
+    ],
     cueWords: "cuttings pip",
     answer:
       "A seed will grow, but not into the same variety, because every seedling is a new genetic mix of its parents and is usually inferior. Vines are therefore propagated from cuttings, which are clones of the mother plant, and are normally grafted onto a rootstock that resists phylloxera. For a garden, buy a young grafted vine from a nursery, and expect grapes in about three years.",
@@ -385,6 +405,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "What is grafting?",
       "can a vineyard switch grape varieties without replanting",
       "what is a rootstock",
+      "why are grapevines grafted",
     ],
     cueWords: "scion bud",
     answer:
@@ -395,6 +416,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "How long do grapevines live?",
       "when are vines replanted",
       "what is the oldest vine",
+      "do vineyards have to be replanted",
     ],
     cueWords: "lifespan age",
     answer:
@@ -415,6 +437,7 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "What pests and diseases attack vines?",
       "why are vineyards covered in nets",
       "what do growers spray",
+      "why do vineyards put nets over the vines",
     ],
     cueWords: "birds deer mildew fungicide",
     answer:
@@ -436,13 +459,21 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
       "Vines go dormant in winter. They drop their leaves after harvest, live on reserves stored in the trunk and roots, and tolerate cold down to about -15°C (5°F). Growers use the time to prune, which sets the size of the next crop, and to mend trellises. Growth restarts with bud break in spring. A vine gives one harvest a year.",
   },
   {
-    questions: ["Does drought or a heatwave hurt the vintage?", "what does a hot year do to wine"],
+    questions: [
+      "Does drought or a heatwave hurt the vintage?",
+      "what does a hot year do to wine",
+      "is a hot dry summer good for wine grapes",
+    ],
     cueWords: "dry summer",
     answer:
       "Moderate drought gives small berries and a smaller crop of concentrated wine, with little disease. Extreme heat or thirst makes vines shut down and grapes shrivel or burn, so sugar rises while acidity falls and the tannins stay unripe. Wines from hot years tend to be fuller, jammier and higher in alcohol, and often mature sooner. Old, deep-rooted vines and cooler sites cope best.",
   },
   {
-    questions: ["What is Vitis vinifera?", "are all wine grapes one species"],
+    questions: [
+      "What is Vitis vinifera?",
+      "are all wine grapes one species",
+      "what species of grape is wine made from",
+    ],
     cueWords: "labrusca european native american",
     answer:
       "Vitis vinifera is the Eurasian grapevine, the species behind nearly all the world's wine, including Cabernet Sauvignon, Chardonnay and Pinot Noir. It has thousands of varieties. North American species, such as Vitis labrusca, the parent of Concord, are hardier but give musky, grapey flavours. They matter mostly as rootstocks, because they resist phylloxera, and as parents of hybrids.",
@@ -456,5 +487,30 @@ export const VITICULTURE_EXPLANATIONS: Explanation[] = [
     cueWords: "certified sip",
     answer:
       "Sustainable winegrowing aims to limit environmental harm across the whole business, including water, energy, waste and workers' welfare, but it allows synthetic sprays when they are needed; the French say lutte raisonnée. Organic farming bans synthetic pesticides and fertilisers, and is legally certified. Regenerative farming concentrates on soil health, through cover crops, grazing and little ploughing. Sustainable isn't a regulated word, so look for a certification seal.",
+  },
+  {
+    questions: ["What is the white coating on grapes?", "is the dusty film on grape skins yeast"],
+    cueWords: "bloom powdery waxy",
+    answer:
+      "The whitish coating is called bloom, and it is a natural wax that the grape makes to hold in moisture and protect itself. It is harmless, and isn't pesticide or mould. It is often said to be yeast, but it isn't, although wild yeasts and other microbes do cling to it and can start a fermentation. A grey, furry or cobwebby growth is different: that is rot or mildew.",
+  },
+  {
+    questions: [
+      "What happens if grapes are picked too early or too late?",
+      "how does ripeness affect wine",
+      "what if grapes stay on the vine too long",
+    ],
+    cueWords: "underripe overripe",
+    answer:
+      "As grapes ripen, their sugar rises and their acidity falls. Picked too early, they make thin, sour wine, low in alcohol, with green flavours and harsh tannins. Left too long, they shrivel, and give heavy, jammy or raisiny wine with high alcohol and little freshness, at a growing risk from rain and rot. Sparkling wine is picked early on purpose, and sweet, late harvest wine deliberately late.",
+  },
+  {
+    questions: [
+      "Why do some grapes grow only in certain regions?",
+      "can any grape be grown anywhere",
+    ],
+    cueWords: "suited",
+    answer:
+      "Each variety needs a particular amount of warmth to ripen at the right pace. Early ripeners such as Pinot Noir and Chardonnay suit cool climates, and turn flat or jammy in heat, while Cabernet Sauvignon, Grenache and Mourvèdre need a long, warm season or they taste green. Soil, rainfall and disease matter too. In Europe, appellation rules and tradition also limit what may be planted.",
   },
 ];

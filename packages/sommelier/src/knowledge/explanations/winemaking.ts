@@ -46,7 +46,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "skins juice clear pigment colour",
     answer:
       "Red wine is fermented with the skins of dark grapes, and white wine from juice alone. Nearly all grape juice is clear, so the skins supply the colour, through pigments called anthocyanins, along with tannin. That makes reds fuller and more drying, with berry flavours, while whites rely on acidity and taste of citrus, orchard or tropical fruit. Reds are also more often aged in oak, and served warmer.",
-    detail: "That soaking is called maceration.",
+    detail:
+      "That soaking is called maceration. Rosé lies in between, with only a few hours of skin contact.",
   },
   {
     questions: [
@@ -62,7 +63,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "black grapes teinturier",
     answer:
       "White wine can be made from red grapes. The colour is in the skins and the juice is clear, so pressing red grapes gently and removing the skins at once gives white wine. Much Champagne is made this way from Pinot Noir, and called blanc de noirs. The exceptions are a few red-fleshed teinturier grapes, such as Alicante Bouschet and Saperavi.",
-    detail: "The reverse isn't possible, since white grapes have no red pigment.",
+    detail:
+      "The reverse isn't possible, since white grapes have no red pigment. Such wines are a little fuller than most whites, and may have a faint pink tinge. With a few hours of skin contact, you get rosé instead.",
   },
   {
     questions: [
@@ -82,7 +84,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "blush blend pink",
     answer:
       "Rosé is made from red grapes whose juice stays in contact with the skins only briefly, from a couple of hours to a day or two, before fermenting like a white. In the saignée method, pink juice is bled off a tank of red. Blending red and white wine is uncommon for still rosé, but normal in Champagne. The longer the skin contact, the deeper the colour.",
-    detail: "That brief soak is called maceration, and the palest wines are pressed straight away.",
+    detail:
+      "That brief soak is called maceration, and the palest wines are pressed straight away. Grenache, Cinsault and Pinot Noir are common grapes, and most rosé is dry.",
   },
   {
     questions: [
@@ -111,7 +114,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "oranges ramato",
     answer:
       "Orange wine is made from white grapes fermented with their skins, like a red, for days to months. No oranges are involved. The skin contact gives an amber colour, some tannin and flavours of dried apricot, tea and nuts. The method is thousands of years old in Georgia. Serve it cool, at about 13°C (55°F), with boldly flavoured food.",
-    detail: "It is also called amber or skin-contact wine, and is usually dry.",
+    detail:
+      "It is also called amber or skin-contact wine, and is usually dry. Traditional versions ferment in clay vessels called qvevri, or amphorae, and many are made as natural wines. Friuli and Slovenia led the modern revival.",
   },
   {
     questions: [
@@ -127,6 +131,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "conversion ml process",
     answer:
       "Malolactic fermentation is a step in which bacteria convert sharp malic acid, as in green apples, into softer lactic acid, as in milk. It makes wine rounder and creamier and can add a buttery note. Nearly all reds and much Chardonnay go through it. It is usually blocked in Riesling and Sauvignon Blanc to keep them crisp. It usually follows the alcoholic fermentation, and the buttery compound is diacetyl.",
+    detail:
+      "It is also called secondary fermentation, malo or MLF. Besides lowering the acidity, it makes the wine more stable, since the conversion can't then happen in the bottle.",
   },
   {
     questions: [
@@ -143,7 +149,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     answer:
       "Lees are the spent yeast cells that settle after fermentation. Leaving wine on them, sur lie in French, adds a creamy texture and bready flavour and protects it from oxygen. Stirring them up, called bâtonnage, increases the effect. Muscadet, white Burgundy and Champagne all owe much of their character to lees. The wine is drawn off them before bottling.",
     detail:
-      "As the dead cells break down, a process called autolysis, they add body and a richer mouthfeel. Tasters call the result leesy.",
+      "As the dead cells break down, a process called autolysis, they add body and a richer mouthfeel. Tasters call the result leesy. It can last from a few months to many years.",
   },
   {
     questions: [
@@ -156,6 +162,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "whole berry semi carbonic",
     answer:
       "Carbonic maceration means sealing whole, uncrushed grapes in a tank of carbon dioxide, so that fermentation starts inside each berry. It extracts bright colour but little tannin, giving juicy reds that smell of cherry, banana and bubblegum. It is the signature of Beaujolais and many natural wines. Drink them young and lightly chilled.",
+    detail:
+      "The process is driven by enzymes in the absence of oxygen, and ordinary yeast fermentation finishes the job.",
   },
   {
     questions: [
@@ -180,6 +188,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "cap pigeage extended extraction",
     answer:
       "Maceration is the time that juice spends with the grape skins, drawing out colour, flavour and tannin, typically one to four weeks for reds. A cold soak does this before fermentation. Because skins float, winemakers punch them down or pump juice over them. Too much working gives an over-extracted wine: dark, bitter and drying.",
+    detail: "Longer maceration gives a darker, more tannic wine, while rosé gets only a few hours.",
   },
   {
     questions: [
@@ -198,7 +207,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     answer:
       "Both make wine clear and stable. Fining adds a substance such as bentonite clay, egg white or pea protein, which binds to particles and is then removed; filtering strains out yeast and bacteria. Some producers skip both, believing that they strip texture. Unfiltered wine may be hazy or throw sediment, and is neither better nor worse in itself. Any sediment is harmless.",
     detail:
-      "Supporters say that it keeps more flavour and body, at a slightly higher risk of spoilage.",
+      "Supporters say that it keeps more flavour and body, at a slightly higher risk of spoilage. Egg white, gelatin, isinglass and casein are animal products, which matters to vegans.",
   },
   {
     questions: [
@@ -226,6 +235,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "reuse char second fill",
     answer:
       "New oak means barrels in their first use, which give the most flavour; after three or four fills they are neutral and only soften the wine. So 30% new oak means that three barrels in ten were new. Toast is how much the inside was heated over fire: light gives spice and wood, heavy gives coffee and smoke. The more new oak, the more vanilla and spice you will taste.",
+    detail:
+      "Neutral barrels still let in a little oxygen, which rounds the texture without adding flavour.",
   },
   {
     questions: [
@@ -238,6 +249,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "staves powder",
     answer:
       "Oak chips are a legal and inexpensive way to add oak flavour, by steeping toasted chips or staves in a tank. A new barrel adds a few pounds or dollars to each bottle, and chips only pennies. The result can taste more obvious and less integrated. If a label says oaked but never mentions barrels, alternatives were probably used.",
+    detail: "They give vanilla and toast, but not the slow oxygen exposure of a barrel.",
   },
   {
     questions: [
@@ -266,7 +278,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "tank pots cement vat terracotta",
     answer:
       "Each vessel shapes wine differently. Stainless steel is airtight and easy to cool, so it keeps fruit crisp and pure. Concrete and clay hold a steady temperature and admit a little oxygen, softening texture as oak does but without vanilla flavour. A qvevri is a large Georgian clay jar buried in the ground, a type used for 8,000 years.",
-    detail: "Steel is neutral, adding no flavour, and the egg shape keeps the lees circulating.",
+    detail:
+      "Steel is neutral, adding no flavour, and the egg shape keeps the lees circulating. Tanks are also cheaper in the long run and easier to clean than barrels, and suit aromatic whites such as Sauvignon Blanc and Riesling.",
   },
   {
     questions: [
@@ -279,6 +292,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "elevage",
     answer:
       "Barrel fermented means that the juice turned into wine inside oak, rather than being moved there afterwards. Surprisingly, it gives subtler oak flavour and a creamier texture, and it is used mostly for fine whites. The maturing period before bottling is called élevage: typically 6-12 months for oaked whites and 12-24 for serious reds.",
+    detail: "The yeast absorbs some of the oak compounds, and the wine usually stays on its lees.",
   },
   {
     questions: [
@@ -291,6 +305,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "spirit",
     answer:
       "It is wine, usually a ripe Cabernet or Zinfandel, finished for a few months in charred barrels that once held whiskey. They add strong caramel, vanilla and smoke flavours. No spirit is added, but these wines tend to be rich, slightly sweet and around 15% alcohol. They suit barbecue and aren't meant for ageing.",
+    detail: "They are often about marketing as much as flavour.",
   },
   {
     questions: [
@@ -330,6 +345,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "dried raisins",
     answer:
       "Appassimento is the Italian method of drying harvested grapes for weeks or months, so that they lose 30-40% of their weight and their sugar and flavour concentrate. Fermented to dryness, they give powerful Amarone, at 15-16% alcohol. With sugar left in, they give sweet passito or straw wines, such as Recioto and Vin Santo.",
+    detail: "The grapes dry on racks or straw mats in airy lofts.",
   },
   {
     questions: [
@@ -342,6 +358,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "marc leftover",
     answer:
       "Must is crushed grapes or juice before fermentation. Crushing only splits the berries, while pressing squeezes the liquid from the skins. Free-run drains off without pressure and is the most delicate; press wine is darker and more tannic, and some is often blended back. The leftover skins and seeds, called pomace, are composted or distilled into grappa.",
+    detail: "Pomace is also used for animal feed and grapeseed oil.",
   },
   {
     questions: [
@@ -353,6 +370,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "topping evaporation",
     answer:
       "Racking is moving wine off its sediment into a clean vessel, which clarifies it and gives it a little air. It happens two to four times for a typical red. Barrels also lose 2-5% a year to evaporation, known as the angel's share, so they are topped up regularly to keep oxygen and vinegar bacteria out.",
+    detail: "The sediment left behind is called the lees.",
   },
   {
     questions: [
@@ -377,7 +395,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "pounds ton clusters",
     answer:
       "A bottle takes about 1.2 kg (2.6 lb) of grapes, which is roughly 600-800 berries, or five to ten bunches. One vine gives from one to five bottles or so, depending on how it is grown. A tonne of grapes makes around 750-800 bottles, and a hectare of quality vineyard about 5,000-8,000.",
-    detail: "It varies with the variety, the size of the berries and the yield.",
+    detail:
+      "It varies with the variety, the size of the berries and the yield. In American terms, a ton of grapes makes about 60 cases, or a little over two barrels, and an acre yields from two to ten tons. One glass takes roughly a bunch or two.",
   },
   {
     questions: [
@@ -390,6 +409,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "grape to bottle",
     answer:
       "Fermentation takes only one to three weeks, but most wine needs months to settle and mature. Fresh whites and rosés go on sale four to six months after harvest, and oaked reds after 18-30 months. Beaujolais Nouveau is out in about two months, while Brunello and Rioja Gran Reserva must wait five years. Time in the bottle comes on top of that.",
+    detail: "A newly planted vine also needs about three years to give its first crop.",
   },
   {
     questions: [
@@ -402,6 +422,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "feet barefoot stomp",
     answer:
       "A few producers still tread grapes by foot, most famously for top Port, which is trodden in shallow granite tanks called lagares. Feet extract colour quickly without breaking the bitter seeds. It is hygienic enough, as treaders wash first, and the alcohol and acidity kill human germs. Nearly all other wine is crushed by machine.",
+    detail: "Elsewhere, stomping survives mostly at harvest festivals.",
   },
   {
     questions: [
@@ -413,6 +434,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "interplanted",
     answer:
       "A field blend comes from different grape varieties grown mixed in one vineyard, then picked and fermented together. It survives in the Douro, in old Californian plots and in Vienna's Gemischter Satz. Co-fermentation is the wider term: in Côte-Rôtie, a little white Viognier is fermented with Syrah to lift its perfume and stabilise its colour.",
+    detail:
+      "Most blends are made the other way, by fermenting each variety separately and mixing the finished wines.",
   },
   {
     questions: [
@@ -437,6 +460,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "enologist vigneron",
     answer:
       "A winemaker decides when to pick and how to ferment, mature and blend the wine. Oenology is the science of that work, and viticulture the science of growing grapes. A vigneron does both, and a vintner makes or sells wine. The vineyard is where the grapes grow, and the winery is the building where they become wine.",
+    detail: "The American spellings are enology and enologist.",
   },
   {
     questions: [
@@ -450,6 +474,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "rice honey berries",
     answer:
       "Plums, berries and many other fruits ferment into wine, though the label must name the fruit. Grapes dominate because they naturally have the right sugar, acid and tannin, whereas other fruit needs added sugar. Mead is made from honey and cider from apples. Sake, often called rice wine, is brewed from grain, more like beer. Most fruit wines are best drunk young.",
+    detail: "Legally, wine with no other description means fermented grape juice.",
   },
   {
     questions: [
@@ -475,6 +500,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "removed",
     answer:
       "Alcohol-free wine starts as real wine, and the alcohol is then removed by vacuum distillation, spinning cones or reverse osmosis. Up to 0.5% may remain unless it says 0.0%. Losing alcohol takes away body and aroma, so sugar is often added. Sparkling versions and Riesling are the most convincing. Refrigerate it once open, and drink it within three days. It is therefore less sweet and more wine-like than grape juice.",
+    detail:
+      "A vacuum lets the alcohol evaporate at a low temperature, so that the wine isn't cooked, and the captured aromas are blended back in.",
   },
   {
     questions: [
@@ -511,6 +538,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "halt arrest",
     answer:
       "Winemakers chill the tank to near freezing, add sulphur dioxide and filter out the yeast, leaving some grape sugar unfermented. Adding spirit does the same job in Port. In very sweet juice, the yeast gives up by itself. Another way is to ferment dry and then blend in sterile grape juice, called Süssreserve in Germany.",
+    detail:
+      "The sugar that remains is called residual sugar, and the alcohol is lower as a result.",
   },
   {
     questions: [
@@ -535,6 +564,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "welchs",
     answer:
       "Wine is grape juice whose sugar has been fermented into alcohol by yeast. Fresh-pressed juice will start fermenting by itself, but shop juice is pasteurised and simply spoils once open. It is usually made from different grapes, too. Beer differs in being brewed from grain, whose starch must first be turned into sugar.",
+    detail: "Bacteria and air can later turn wine into vinegar.",
   },
   {
     questions: [
@@ -543,6 +573,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "commercial vs small producer wine",
       "is small production better",
       "why is mass produced wine so consistent",
+      "how do wineries keep a wine consistent when the weather changes each year",
     ],
     cueWords: "industrial",
     answer:
@@ -555,6 +586,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "why do some chardonnays smell of gunflint on purpose",
       "inert gas in the winery",
       "why do some Chardonnays smell of gunflint",
+      "how is white wine kept from browning",
     ],
     cueWords: "matchstick",
     answer:
@@ -568,10 +600,13 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "what is a cooper",
       "how much does a barrel cost",
       "are other woods used for barrels",
+      "who makes wine barrels",
     ],
     cueWords: "cooper acacia chestnut",
     answer:
       "Oak is strong, bends without breaking, holds liquid and has flavours that suit wine. Chestnut is more porous and tannic, and acacia is sometimes used for whites. A barrel maker, or cooper, seasons the wood outdoors for two or three years before shaping it over fire. A new French barrel costs around €900-1,200.",
+    detail:
+      "Its pores also let in a trace of oxygen, which softens the wine as it gains vanilla and spice. The main sources are France, the United States and central Europe.",
   },
   {
     questions: [
@@ -596,6 +631,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "surplus",
     answer:
       "Declassified wine is sold under a humbler name than it is entitled to, because the vines are young, the year was weak or there is too much of it. Barolo may become Langhe Nebbiolo, for instance, and can be a bargain. Surplus is also sold in bulk, or as unlabelled bottles called cleanskins or shiners.",
+    detail:
+      "It moves to a lower appellation or a cheaper label, which protects the reputation of the top wine.",
   },
   {
     questions: [
@@ -665,6 +702,8 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "living",
     answer:
       "Wine doesn't normally keep fermenting in the bottle. Still wine is bottled after fermentation has finished, and most is filtered, so it has few living microbes; the changes that come with age are chemical. Secondary fermentation refers either to the deliberate one that makes sparkling wine or to malolactic conversion. If it happens by accident in the bottle, it is a fault.",
+    detail:
+      "That accident needs leftover sugar and live yeast, and leaves the wine fizzy and cloudy.",
   },
   {
     questions: [
@@ -702,6 +741,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "mix",
     answer:
       "Red and white grapes are often blended. Most Champagne blends white Chardonnay with red Pinot Noir and Meunier, and Côte-Rôtie may ferment up to 20% Viognier with its Syrah, for perfume. Chianti, Rioja and Châteauneuf-du-Pape have all traditionally included some white grapes to soften the red. Mixing finished red and white wine to make still rosé is restricted in Europe.",
+    detail: "The grapes are usually fermented together, which is called co-fermentation.",
   },
   {
     questions: [
@@ -726,6 +766,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "months",
     answer:
       "Longer in oak doesn't mean better. More time in the barrel softens tannins and adds spice and savoury notes, but only a concentrated wine can absorb it; a light one dries out and tastes of wood. The age and size of the barrels matter as much as the months. Oak costs money, so it is commoner in dear wines, yet many great ones see none.",
+    detail: "It is a choice of style, and balance is what counts.",
   },
   {
     questions: [
@@ -754,6 +795,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Does the type of yeast change the flavour?",
       "why do winemakers choose different yeast strains",
+      "what kind of yeast is used for wine",
     ],
     cueWords: "strain",
     answer:
@@ -766,7 +808,11 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "Temperature decides what a fermentation keeps and extracts. Whites and rosés ferment cool, at about 12-18°C (54-64°F), which is slow and preserves delicate fruit and floral aromas. Reds ferment warmer, at 25-30°C (77-86°F), to draw colour and tannin from the skins. Fermentation makes its own heat, and above about 35°C (95°F) the yeast can die, so tanks have cooling jackets.",
   },
   {
-    questions: ["What is cold stabilisation?", "why do wineries chill wine before bottling"],
+    questions: [
+      "What is cold stabilisation?",
+      "why do wineries chill wine before bottling",
+      "how do wineries prevent tartrate crystals",
+    ],
     cueWords: "tartrate",
     answer:
       "Cold stabilisation means chilling wine to around freezing for a week or two before bottling, so that excess tartaric acid forms crystals in the tank rather than in your fridge. It is purely cosmetic, since tartrate crystals are harmless, but customers mistake them for glass. Some producers skip it, believing that it strips flavour, which is why fine whites often throw a few crystals.",
@@ -788,7 +834,11 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "Oaked whites typically spend 6-12 months in barrel and serious reds 12-24, while Gran Reserva Rioja and Brunello get two years or more. Many wines see no barrel at all: most crisp whites, rosés and inexpensive or fruity reds are kept in stainless steel. The winemaker decides by taste, since concentrated, tannic wines can absorb more oak flavour and gain more from the slow exposure to oxygen.",
   },
   {
-    questions: ["How do winemakers control the alcohol level?", "can alcohol be reduced in wine"],
+    questions: [
+      "How do winemakers control the alcohol level?",
+      "can alcohol be reduced in wine",
+      "what determines the alcohol content of a wine",
+    ],
     cueWords: "lower adjust",
     answer:
       "Alcohol depends on the sugar in the grapes, so the main control is when to pick: riper grapes give stronger wine. Cooler sites and shadier canopies slow the build-up of sugar. In the cellar, a winemaker can stop fermentation early, leaving sweetness, blend in lighter wine, or remove alcohol by reverse osmosis or spinning cone. Where the law allows, sugar is added to raise it, or water to lower it.",
@@ -804,7 +854,11 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "Egg whites are a traditional fining agent for red wine. Stirred into the barrel, their protein, albumin, binds to harsh tannins and suspended particles and sinks, leaving the wine clearer and softer. Two to five whites treat a 225-litre barrel, and the wine is then racked off the deposit, so little or none remains. Such wine isn't vegan, and bentonite clay or pea protein can be used instead.",
   },
   {
-    questions: ["What is skin contact?", "how long do the skins stay in the juice"],
+    questions: [
+      "What is skin contact?",
+      "how long do the skins stay in the juice",
+      "does more time on the skins make wine darker",
+    ],
     cueWords: "soak",
     answer:
       "Skin contact is the time that grape juice spends with the skins, which hold the colour, tannin and much of the flavour; winemakers call it maceration. Most whites get none or a few hours, rosés from two hours to two days, and reds one to four weeks. On a wine list, a skin-contact wine means a white made like a red, also known as orange wine.",
@@ -813,6 +867,7 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     questions: [
       "Can wine be made without added yeast or sugar?",
       "will crushed grapes ferment by themselves",
+      "do you have to add yeast to make wine",
     ],
     cueWords: "naturally spontaneous",
     answer:
@@ -825,7 +880,11 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
       "A consulting winemaker advises several wineries on picking, fermentation and blending, while their own staff do the daily work. Those who travel between hemispheres, working two harvests a year, are called flying winemakers. A cellar master runs the cellar and its crew, and in Champagne the chef de cave is the head winemaker. A cellar rat is slang for a junior hand.",
   },
   {
-    questions: ["What does crush mean?", "what happens at a winery during harvest"],
+    questions: [
+      "What does crush mean?",
+      "what happens at a winery during harvest",
+      "what are the stages of harvest at a winery",
+    ],
     cueWords: "season destem",
     answer:
       "Crush is the American term for harvest season, when grapes are picked and turned into wine, roughly August to October in the northern hemisphere. It is also one step in the process: the bunches are sorted and destemmed, and the berries gently split to release their juice. Whites are then pressed at once, while reds ferment on their skins and are pressed afterwards.",
@@ -852,5 +911,39 @@ export const WINEMAKING_EXPLANATIONS: Explanation[] = [
     cueWords: "tunnel",
     answer:
       "Underground cellars stay naturally cool, dark, still and humid all year, typically at 10-15°C (50-59°F), which is ideal for slow ageing and needs no energy. High humidity also cuts evaporation from barrels and keeps corks sound. The standard advice to store wine at 13°C (55°F) simply copies the conditions of European caves, such as Champagne's chalk pits.",
+  },
+  {
+    questions: [
+      "If grapes are sweet, why isn't wine?",
+      "can the same grape make both sweet and dry wine",
+      "where does the sugar go",
+    ],
+    cueWords: "juice",
+    answer:
+      "Wine is usually dry because yeast turns the grapes' sugar into alcohol during fermentation. If the yeast is left to finish, almost no sugar remains. To make a sweet wine, the winemaker stops the fermentation early, or starts with grapes so ripe that the yeast can't convert it all, leaving residual sugar. So any grape can make either style, and Riesling and Chenin Blanc commonly make both.",
+  },
+  {
+    questions: ["Are the seeds and stems crushed with the grapes?", "do grape pips end up in wine"],
+    cueWords: "stalks",
+    answer:
+      "Stems are usually removed by a destemmer before fermentation, while the seeds stay with the skins in a red wine until it is pressed. Crushers and presses are set to split the berries gently without breaking the seeds, which would release bitter tannins and oils. Whites are pressed off both at once. Some winemakers keep a share of ripe stems on purpose, for spice and structure.",
+  },
+  {
+    questions: [
+      "How soon after bottling is wine sold?",
+      "why do wineries hold wine before release",
+    ],
+    cueWords: "released",
+    answer:
+      "Fresh whites and rosés are often sold within a few weeks of bottling, and most reds after three months to a year. The rest lets the wine recover from bottle shock, a temporary dullness caused by filtering, sulphur dioxide and oxygen. Some appellations require much longer: Rioja Gran Reserva must spend at least two years in bottle. Cash flow and storage space decide the remainder.",
+  },
+  {
+    questions: [
+      "Is wine from one batch the same in every bottle?",
+      "are all the barrels blended before bottling",
+    ],
+    cueWords: "lot",
+    answer:
+      "Most wineries blend all the barrels of a wine in one tank before bottling, so every bottle starts out the same. Barrels do differ, and the best may be set aside for a reserve. Very large brands are bottled in several lots over the year, which can vary slightly. After that, differences between bottles come from the corks and from storage, and are called bottle variation.",
   },
 ];
