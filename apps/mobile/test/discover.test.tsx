@@ -69,7 +69,7 @@ describe("suggestions", () => {
     await renderDiscover();
 
     expect(await screen.findByText("On your wishlist")).toBeOnTheScreen();
-    expect(screen.getByText(/4 featured wines suit you/)).toBeOnTheScreen();
+    expect(screen.getByText(/4 wines suit you/)).toBeOnTheScreen();
     expect(screen.getByText("In Lisbon")).toBeOnTheScreen();
   });
 

@@ -11,8 +11,8 @@ export const DEMO_HOURS = [
 // prettier-ignore
 export const DEMO_SHOPS: DemoShop[] = [
   // Lisbon
-  ["Adega do Largo", "Largo das Pipas 4", 38.7161, -9.1384, ["Benanti Etna Rosso", "Vietti Barbera d’Asti Tre Vigne 2021", "Niepoort Redoma Tinto 2020", "Soalheiro Alvarinho 2024", "Quinta do Crasto Douro Reserva 2019"]],
-  ["Casa da Rolha", "Rua do Sobreiro Velho 27", 38.7178, -9.1532, ["Luís Pato Vinhas Velhas Baga", "Quinta dos Roques Dão Encruzado 2022", "Esporão Reserva Tinto 2020", "Blandy’s Bual Madeira"]],
+  ["Adega do Largo", "Largo das Pipas 4", 38.7161, -9.1384, ["Benanti Etna Rosso 2021", "Vietti Barbera d’Asti Tre Vigne 2021", "Niepoort Redoma Tinto 2020", "Soalheiro Alvarinho 2024", "Quinta do Crasto Douro Reserva 2019"]],
+  ["Casa da Rolha", "Rua do Sobreiro Velho 27", 38.7178, -9.1532, ["Luís Pato Vinhas Velhas Baga 2019", "Quinta dos Roques Dão Encruzado 2022", "Esporão Reserva Tinto 2020", "Blandy’s Bual Madeira"]],
   ["Garrafeira da Colina", "Calçada da Vindima 12", 38.7108, -9.1312, ["Taylor’s 20 Year Old Tawny Port", "Anselmo Mendes Loureiro 2023", "Muga Rioja Reserva 2019"]],
   ["Bago a Bago", "Travessa do Mosto 9", 38.7094, -9.1478, ["Marcel Lapierre Morgon 2022", "Arianna Occhipinti Frappato 2021", "Raventós i Blanc Brut Nature", "Domaine Huet Vouvray Sec 2021"]],
   ["O Decantador", "Avenida das Castas 88", 38.7252, -9.1449, ["Produttori del Barbaresco Langhe Nebbiolo 2022", "Bollinger Special Cuvée Champagne", "Guigal Côtes du Rhône Rouge 2020"]],
@@ -21,7 +21,7 @@ export const DEMO_SHOPS: DemoShop[] = [
   // Porto
   ["Armazém do Rabelo", "Cais dos Tanoeiros 15", 41.1421, -8.6128, ["Graham’s LBV Port 2018", "Quinta do Vallado Douro Tinto 2021", "Soalheiro Alvarinho 2024"]],
   // London
-  ["Punt & Capsule", "14 Corkcutter Lane", 51.5136, -0.1312, ["Nyetimber Classic Cuvée", "Château Musar Red 2017", "William Fèvre Chablis 2022", "Benanti Etna Rosso"]],
+  ["Punt & Capsule", "14 Corkcutter Lane", 51.5136, -0.1312, ["Nyetimber Classic Cuvée", "Château Musar Red 2017", "William Fèvre Chablis 2022", "Benanti Etna Rosso 2021"]],
   ["The Ullage Room", "3 Demijohn Yard", 51.5051, -0.0921, ["Felton Road Pinot Noir 2021", "Tio Pepe Fino Sherry", "Kanonkop Pinotage 2020"]],
   ["Thirlby’s Cellar", "61 Hogshead Street", 51.5263, -0.1084, ["Château Batailley Pauillac 2016", "Domaine Tempier Bandol Rosé 2023", "Royal Tokaji Aszú 2017"]],
   // New York

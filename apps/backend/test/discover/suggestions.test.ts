@@ -123,7 +123,7 @@ describe("shops", () => {
 
     expect((await getSuggestions(viewer)).shops[0]).toMatchObject({
       name: "Reds",
-      reason: "2 featured wines suit you",
+      reason: "2 wines suit you",
     });
   });
 
@@ -151,7 +151,7 @@ describe("shops", () => {
 
     expect(await getSuggestions(viewer)).toMatchObject({
       hasNearbyShops: false,
-      shops: [{ reason: "One of the nearest shops" }],
+      shops: [{ reason: "Among the nearest" }],
     });
   });
 });

@@ -67,7 +67,7 @@ export function createDiscoverRoutes() {
       }),
       shops: followedIds.has(SHOP.id)
         ? []
-        : [{ ...addFollowState(SHOP), reason: "4 featured wines suit you" }],
+        : [{ ...addFollowState(SHOP), reason: "4 wines suit you" }],
       users: [{ ...PERSON, reason: "In Lisbon" }],
       hasNearbyShops: true,
       hasTasteProfile: true,

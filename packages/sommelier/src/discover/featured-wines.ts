@@ -1,4 +1,4 @@
-import { createLazyGetter, memoizeByText } from "@corkwell/domain/memoize";
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import { isCountryCode } from "@corkwell/domain/countries";
 import { normalizeText } from "@corkwell/domain/text";
 import { getWineKey } from "@corkwell/domain/wine";
@@ -6,6 +6,7 @@ import { createWishlistWine } from "@corkwell/domain/wishlist";
 import { vintageSchema } from "@corkwell/schemas/common";
 import { MAX_FEATURED_TITLE_LENGTH, MAX_FEATURED_WINE_COUNT } from "@corkwell/schemas/shops";
 import type { WishlistWine } from "@corkwell/schemas/wishlist";
+import { LRUCache } from "lru-cache";
 import { hash } from "node:crypto";
 import { CATALOG_WINES } from "../knowledge/catalog/index";
 import type { WineIdentity } from "../knowledge/types";
@@ -31,6 +32,9 @@ export interface MatchedWine extends ResolvedWine {
   matchScore: number | null;
 }
 
+const MAX_CACHED_NAME_COUNT = 50_000;
+const VINTAGE_PATTERN = /,?\s*\(?\b(?:(?<year>(?:19[3-9]|20\d)\d)|NV)\b\)?/;
+
 const getCatalogIndex = createLazyGetter(() => indexByMatchKey(CATALOG_WINES));
 
 function createWineId(matchKeys: readonly string[]): string {
@@ -46,9 +50,7 @@ function startsWithName(text: string, name: string): boolean {
   );
 }
 
-function describeUncataloguedWine(title: string, identity: WineIdentity): WishlistWine {
-  const vintagePattern = new RegExp(`,?\\s*\\(?\\b${identity.vintage ?? "NV"}\\b\\)?`);
-  const fullName = title.replace(vintagePattern, "").trim() || title;
+function describeUncataloguedWine(fullName: string, identity: WineIdentity): WishlistWine {
   const producerNames = identity.producer ? listNames(identity.producer) : [];
   const producer = producerNames.find((name) => startsWithName(fullName, name)) ?? "";
   return createWishlistWine({
@@ -62,22 +64,36 @@ function describeUncataloguedWine(title: string, identity: WineIdentity): Wishli
 }
 
 /** A catalog wine takes the catalog's identity, so it scores as it does in the daily pick. */
-const resolveFeaturedWine = memoizeByText((title): ResolvedWine => {
-  const titleIdentity = identifyWine({ name: title });
-  const catalogWine = getCatalogIndex().get(getMatchKey(title));
+function resolveWineName(name: string): ResolvedWine {
+  const matchKey = getMatchKey(name);
+  const catalogWine = getCatalogIndex().get(matchKey);
+  const identity = catalogWine ? identifyCatalogWine(catalogWine) : identifyWine({ name });
   const wine = catalogWine
     ? createWishlistWine(catalogWine)
-    : describeUncataloguedWine(title, titleIdentity);
-  const matchKeys = listMatchKeys(catalogWine ?? { name: title });
+    : describeUncataloguedWine(name, identity);
+  const matchKeys = catalogWine ? listMatchKeys(catalogWine) : [matchKey];
   return {
     id: createWineId(matchKeys),
-    title,
+    title: name,
     matchKeys,
     wineKey: getWineKey(wine),
-    wine: { ...wine, vintage: vintageSchema.safeParse(titleIdentity.vintage).data ?? null },
-    identity: catalogWine ? identifyCatalogWine(catalogWine) : titleIdentity,
+    wine,
+    identity,
   };
+}
+
+/** Keyed by name without the vintage, so all vintages of a wine share one entry. */
+const resolvedNames = new LRUCache<string, ResolvedWine>({
+  max: MAX_CACHED_NAME_COUNT,
+  memoMethod: resolveWineName,
 });
+
+function resolveFeaturedWine(title: string): ResolvedWine {
+  const resolvedName = resolvedNames.memo(title.replace(VINTAGE_PATTERN, "").trim() || title);
+  const year = VINTAGE_PATTERN.exec(title)?.groups?.year;
+  const vintage = vintageSchema.safeParse(year ? Number(year) : null).data ?? null;
+  return { ...resolvedName, title, wine: { ...resolvedName.wine, vintage } };
+}
 
 /** Staff edit `featured` by hand, so the limits apply here and blank entries are skipped. */
 export function resolveFeaturedWines(featured: readonly string[]): ResolvedWine[] {

@@ -37,12 +37,10 @@ function scoreShop({ shop, wines, friendNames }: ShopSignals): number {
 
 function describeShop({ shop, wines, friendNames }: ShopSignals): string {
   const suitableCount = wines.filter((wine) => (wine.matchScore ?? 0) >= MIN_SUITABLE_SCORE).length;
-  const reasons: string[] = [];
-  if (suitableCount === 1) reasons.push("1 featured wine suits you");
-  if (suitableCount > 1) reasons.push(`${suitableCount} featured wines suit you`);
-  if (friendNames.length > 0) reasons.push(`Followed by ${formatNames(friendNames)}`);
-  if (reasons.length > 0) return reasons.join(" · ");
-  return isNearby(shop.distanceMeters) ? "In your area" : "One of the nearest shops";
+  if (friendNames.length > 0) return `Followed by ${formatNames(friendNames)}`;
+  if (suitableCount > 1) return `${suitableCount} wines suit you`;
+  if (suitableCount === 1) return "1 wine suits you";
+  return isNearby(shop.distanceMeters) ? "In your area" : "Among the nearest";
 }
 
 /** `candidates` are nearest first. Distant shops keep that order, because distance dominates. */

@@ -103,9 +103,7 @@ export function rankWines(
   const wishlistKeys = new Set(wishlist.flatMap(listMatchKeys));
   const dailyPickKeys = new Set(listMatchKeys(dailyPick));
   const ratingsByKey = groupItems(
-    friendRatings.flatMap((rating) =>
-      listMatchKeys(rating.wine).map((key) => ({ ...rating, key })),
-    ),
+    friendRatings.flatMap((rating) => listMatchKeys(rating.wine).map((key) => ({ key, rating }))),
     ({ key }) => key,
   );
 
@@ -114,6 +112,7 @@ export function rankWines(
       const { id, matchKeys } = featuredWine;
       const ratings = matchKeys
         .flatMap((key) => ratingsByKey.get(key) ?? [])
+        .map(({ rating }) => rating)
         .sort((left, right) => left.ageInDays - right.ageInDays);
       const offer: Offer = {
         shop,

@@ -6,7 +6,6 @@ import type { Palate } from "@corkwell/sommelier/taste/types";
 import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../database/connection";
 import type { Actor } from "../sessions.controller";
-import { getTasteProfiles } from "../taste.controller";
 import { IS_PUBLISHED, selectUserSummaries } from "./people.controller";
 
 interface CandidateLink {
@@ -19,15 +18,24 @@ interface CandidateLink {
 type LinkQuery = RawBuilder<CandidateLink>;
 
 // Each source reads a bounded number of rows, so the cost does not grow with the user count.
-const MAX_CANDIDATES_PER_SOURCE = 20;
+const MAX_CANDIDATES_PER_SOURCE = 10;
 const MAX_TASTING_COUNT = 20;
-const MAX_LINKING_FRIEND_COUNT = 30;
+const MAX_LINKING_FRIEND_COUNT = 20;
 const MAX_FRIENDS_PER_FRIEND = 30;
 const MAX_CITY_COUNT = 4;
 const PALATE_SAMPLE_SIZE = 200;
 
 /** SQL condition on `user_id`. `excluded_users` is defined in `listCandidateLinks`. */
 const IS_ELIGIBLE = sql`user_id not in (select id from excluded_users)`;
+
+// Subqueries on a row of `users`. With joins, the planner scans these tables.
+const CITY_ID = sql<number | null>`(select city_id from user_cities where user_id = users.id)`;
+const PALATE = sql<Palate | null>`(
+  select json_build_object(
+    'styles', styles, 'sweetness', sweetness, 'body', body, 'learnedVector', learned_vector
+  )
+  from taste_profiles where user_id = users.id
+)`;
 
 function selectHouseholdMembers(householdId: string): LinkQuery {
   return sql`
@@ -83,13 +91,16 @@ function selectSimilarPalates(viewerId: string, { styles }: Palate): LinkQuery {
   const sampleLimit = sql`limit ${PALATE_SAMPLE_SIZE / 2}`;
   return sql`
     select user_id, 'palate', '{}'::text[]
-    from taste_profiles
-    where ${IS_ELIGIBLE} and user_id = any(array(
+    from (
       (select id from published_users where id > ${viewerId} order by id ${sampleLimit})
       union all
       (select id from published_users where id < ${viewerId} order by id desc ${sampleLimit})
-    ))
-    order by (select avg((style = any(${styles}))::integer) from unnest(styles) style) desc nulls last
+    ) sample (user_id)
+    where ${IS_ELIGIBLE}
+    order by (
+      select avg((style = any(${styles}))::integer)
+      from taste_profiles, unnest(styles) style where user_id = sample.user_id
+    ) desc nulls last
     limit ${MAX_CANDIDATES_PER_SOURCE}`;
 }
 
@@ -118,7 +129,7 @@ export async function listUserCandidates(
   database: Database,
   { userId: viewerId, householdId }: Actor,
   origin: Position,
-  palate: Palate | null,
+  viewerPalate: Palate | null,
   friendIds: readonly string[],
 ): Promise<UserCandidate[]> {
   const cities = listNearbyCities(origin);
@@ -128,22 +139,18 @@ export async function listUserCandidates(
     selectFriendsOfFriends(friendIds),
     selectFollowers(viewerId),
     selectCityResidents(cities.slice(0, MAX_CITY_COUNT).map(({ id }) => id)),
-    ...(palate ? [selectSimilarPalates(viewerId, palate)] : []),
+    ...(viewerPalate ? [selectSimilarPalates(viewerId, viewerPalate)] : []),
   ]);
   const linksByUser = groupItems(links, ({ userId }) => userId);
   const userIds = [...linksByUser.keys()];
   if (userIds.length === 0) return [];
 
-  const [users, palates] = await Promise.all([
-    selectUserSummaries(database, viewerId)
-      .leftJoin("userCities", "userId", "users.id")
-      .select(["cityId", IS_PUBLISHED.as("isDiscoverable")])
-      .where("users.id", "=", sql<string>`any(${userIds})`)
-      .orderBy("users.id")
-      .execute(),
-    getTasteProfiles(database, userIds),
-  ]);
-  return users.map(({ cityId, isDiscoverable, ...user }) => {
+  const users = await selectUserSummaries(database, viewerId)
+    .select([IS_PUBLISHED.as("isDiscoverable"), CITY_ID.as("cityId"), PALATE.as("palate")])
+    .where("id", "=", sql<string>`any(${userIds})`)
+    .orderBy("id")
+    .execute();
+  return users.map(({ cityId, isDiscoverable, palate, ...user }) => {
     const findLink = (source: CandidateLink["source"]): CandidateLink | undefined =>
       linksByUser.get(user.id)?.find((link) => link.source === source);
     return {
@@ -153,7 +160,7 @@ export async function listUserCandidates(
       tastingNames: findLink("tasting")?.names ?? [],
       friendNames: findLink("friend")?.names ?? [],
       cityName: cities.find(({ id }) => id === cityId)?.name ?? null,
-      palate: palates.get(user.id) ?? null,
+      palate,
     };
   });
 }

@@ -3,7 +3,7 @@ import type { FeedOpening } from "@corkwell/schemas/community";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ScoreBadge } from "@/components/cellar/ScoreBadge";
-import { LinkRow } from "@/components/discover/LinkRow";
+import { DirectoryRow } from "@/components/discover/DirectoryRow";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
@@ -24,7 +24,7 @@ export function FeedCard({ opening, onShowOptions }: FeedCardProps): ReactNode {
   const detail = joinDetails(wine.producer, wine.region);
   return (
     <Card className="gap-2 pb-3 pl-3 pr-1 pt-2">
-      <LinkRow
+      <DirectoryRow
         href={`/people/${openedBy}`}
         leading={<Avatar name={openerName} size={36} />}
         title={isOwnOpening ? "You" : openerName}
@@ -38,7 +38,7 @@ export function FeedCard({ opening, onShowOptions }: FeedCardProps): ReactNode {
             onPress={onShowOptions}
           />
         )}
-      </LinkRow>
+      </DirectoryRow>
       <View className="flex-row items-center gap-3">
         <LabelArt wine={wine} width={63} />
         <View className="flex-1 items-start gap-0.5">

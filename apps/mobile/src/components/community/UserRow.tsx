@@ -1,7 +1,7 @@
 import type { UserSummary } from "@corkwell/schemas/community";
 import type { PropsWithChildren, ReactNode } from "react";
 import { FollowButton } from "@/components/discover/FollowButton";
-import { LinkRow } from "@/components/discover/LinkRow";
+import { DirectoryRow } from "@/components/discover/DirectoryRow";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { useUser } from "@/hooks/use-account";
@@ -39,7 +39,7 @@ export function UserRow({
 }: UserRowProps): ReactNode {
   const isViewer = useUser().id === user.id;
   return (
-    <LinkRow
+    <DirectoryRow
       href={`/people/${user.id}`}
       leading={<Avatar name={user.displayName} size={44} />}
       title={user.displayName}
@@ -47,7 +47,7 @@ export function UserRow({
     >
       {!isViewer && <FollowUserButton user={user} />}
       {children}
-    </LinkRow>
+    </DirectoryRow>
   );
 }
 

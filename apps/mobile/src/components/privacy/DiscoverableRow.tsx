@@ -12,8 +12,8 @@ import { getErrorMessage } from "@/lib/api/error-messages";
 import { DISCOVER_QUERY_KEY } from "@/lib/discover/query-keys";
 
 const PUBLISHED_DATA =
-  "your name, chosen city and favourite styles, the people and shops you follow, the wines in " +
-  "your cellar with their label photos, and what you open, when, and your score.";
+  "your name, chosen city and favourite styles, your followers, the people and shops you follow, " +
+  "the wines in your cellar with their label photos, and what you open, when, and your score.";
 
 function describeSharedCellar(otherMembers: Household["members"]): string {
   const rule = "Your shared cellar shows only while everyone in your household has this on.";

@@ -6,7 +6,7 @@ import { formatLocalDistance } from "@/lib/discover/distance-text";
 export function NoNearbyShopsNotice(): ReactNode {
   return (
     <Notice
-      icon="map-marker-distance"
+      icon="map-marker-outline"
       message={`No shops are listed within ${formatLocalDistance(NEARBY_RADIUS_METERS)} yet. These are the nearest.`}
     />
   );

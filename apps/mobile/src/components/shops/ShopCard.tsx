@@ -2,7 +2,7 @@ import type { Shop } from "@corkwell/schemas/shops";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { FollowButton } from "@/components/discover/FollowButton";
-import { LinkRow } from "@/components/discover/LinkRow";
+import { DirectoryRow } from "@/components/discover/DirectoryRow";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 
@@ -21,10 +21,10 @@ export function ShopCard({ shop, detail, children }: ShopCardProps): ReactNode {
   );
   return (
     <Card className="p-3">
-      <LinkRow href={`/shops/${id}`} leading={icon} title={name} detail={detail}>
+      <DirectoryRow href={`/shops/${id}`} leading={icon} title={name} detail={detail}>
         <FollowButton targetType="shop" targetId={id} name={name} isFollowing={isFollowing} />
         {children}
-      </LinkRow>
+      </DirectoryRow>
     </Card>
   );
 }

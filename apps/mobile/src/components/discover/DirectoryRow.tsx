@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/Text";
 /** Below this window width, in units of the text size, the text takes the space of `leading`. */
 const MIN_WIDTH_FOR_LEADING = 340;
 
-interface LinkRowProps extends PropsWithChildren {
+interface DirectoryRowProps extends PropsWithChildren {
   href: Href;
   leading: ReactNode;
   title: string;
@@ -14,7 +14,13 @@ interface LinkRowProps extends PropsWithChildren {
 }
 
 /** A row that opens `href`. `children` are controls outside its touch target. */
-export function LinkRow({ href, leading, title, detail, children }: LinkRowProps): ReactNode {
+export function DirectoryRow({
+  href,
+  leading,
+  title,
+  detail,
+  children,
+}: DirectoryRowProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   return (
     <View className="flex-row items-center">
