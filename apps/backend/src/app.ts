@@ -3,6 +3,7 @@ import { createNotFoundError, createValidationError } from "./http/api-error";
 import type { App, AppEnvironment } from "./http/openapi";
 import { createAuthMiddleware } from "./middleware/auth.middleware";
 import { createDefaultBodyLimit } from "./middleware/body-limit.middleware";
+import { createCacheControlMiddleware } from "./middleware/cache-control.middleware";
 import { createErrorHandler } from "./middleware/error.middleware";
 import { createRequestLogMiddleware } from "./middleware/request-log.middleware";
 import { ROUTE_REGISTRARS } from "./routes";
@@ -24,6 +25,7 @@ export function createApp(services: Services): App {
   app.onError(handleError);
   app.notFound((context) => handleError(createNotFoundError("Route", context.req.path), context));
   app.use(createRequestLogMiddleware(services.logger));
+  app.use(createCacheControlMiddleware());
   app.use(createAuthMiddleware(app, services));
   app.use(createDefaultBodyLimit());
   for (const registerRoutes of ROUTE_REGISTRARS) registerRoutes(app, services);

@@ -50,3 +50,9 @@ it("describes every HTTP route in the OpenAPI document", async () => {
 
   expect(undocumentedRoutes).toEqual([]);
 });
+
+it("forbids caching of a JSON response", async () => {
+  const { headers } = await (await server.signUp()).request("GET", "/me");
+
+  expect(headers.get("Cache-Control")).toBe("no-store");
+});

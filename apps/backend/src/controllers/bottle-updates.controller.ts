@@ -116,7 +116,10 @@ export async function updateBottle(
   };
   const needsChecks = Boolean(changes.quantity || changes.placeId || changes.labelImageKey);
   try {
-    const row = await (needsChecks ? applyCheckedEdit(services, edit) : applyEdit(services, edit));
+    // If applyEdit finds no row, applyCheckedEdit tells a missing bottle from a merged household.
+    const row =
+      (!needsChecks && (await applyEdit(services, edit))) ||
+      (await applyCheckedEdit(services, edit));
     if (!row) throw createNotFoundError("Bottle", bottleId);
     return serializeBottle(row);
   } catch (error) {

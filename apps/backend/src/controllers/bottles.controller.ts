@@ -91,17 +91,25 @@ export async function getBottleRow(
   return row;
 }
 
+/** A bottle's photo counts too, because its upload can have left with a departed member. */
 export async function assertOwnMedia(
   database: Database,
   householdId: string,
   labelImageKey: string | null | undefined,
 ): Promise<void> {
   if (!labelImageKey) return;
+  const bottlePhotos = database
+    .selectFrom("bottles")
+    .select("householdId")
+    .where("labelImageKey", "=", labelImageKey)
+    .where("householdId", "=", householdId);
   await database
     .selectFrom("media")
-    .select("key")
+    .select("householdId")
     .where("key", "=", labelImageKey)
     .where("householdId", "=", householdId)
+    .unionAll(bottlePhotos)
+    .limit(1)
     .executeTakeFirstOrThrow(() => createNotFoundError("Image", labelImageKey));
 }
 

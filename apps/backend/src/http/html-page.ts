@@ -15,7 +15,6 @@ const STYLESHEET = `
 `;
 
 const PAGE_HEADERS = {
-  "Cache-Control": "no-store",
   "Content-Security-Policy":
     "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
   "Referrer-Policy": "no-referrer",

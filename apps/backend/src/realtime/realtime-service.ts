@@ -114,7 +114,3 @@ export class RealtimeService {
     this.services.logger.withError(error).warn(message);
   }
 }
-
-export async function createRealtimeService(services: CoreServices): Promise<RealtimeService> {
-  return new RealtimeService(services);
-}

@@ -13,6 +13,7 @@ import { registerChatRoutes } from "./chat.routes";
 import { registerTasteRoutes } from "./taste.routes";
 import { registerDailyPickRoutes } from "./daily-picks.routes";
 import { registerWishlistRoutes } from "./wishlist.routes";
+import { registerTastingMemberRoutes } from "./tasting-members.routes";
 import { registerTastingRoutes } from "./tastings.routes";
 import { registerFollowRoutes } from "./follows.routes";
 import { registerPeopleRoutes } from "./people.routes";
@@ -24,7 +25,7 @@ import { registerBillingRoutes } from "./billing.routes";
 import { registerPersonalDataRoutes } from "./personal-data.routes";
 import { registerLegalRoutes } from "./legal.routes";
 
-/** Routes match in this order: /bottles/export must precede /bottles/:id. */
+/** Routes match in this order: /bottles/export and /tastings/link precede the routes with an :id. */
 export const ROUTE_REGISTRARS: ((app: App, services: Services) => void)[] = [
   registerHealthRoutes,
   registerAuthRoutes,
@@ -39,6 +40,7 @@ export const ROUTE_REGISTRARS: ((app: App, services: Services) => void)[] = [
   registerTasteRoutes,
   registerDailyPickRoutes,
   registerWishlistRoutes,
+  registerTastingMemberRoutes,
   registerTastingRoutes,
   registerFollowRoutes,
   registerPeopleRoutes,

@@ -27,7 +27,6 @@ import {
 } from "../http/openapi";
 import type { RateLimit } from "../services/rate-limiter";
 import type { Services } from "../services/services";
-import { registerTastingMemberRoutes } from "./tasting-members.routes";
 
 const SAVE_LIMIT: RateLimit = { name: "tasting-save", maxCount: 120, periodSeconds: 3600 };
 const HANDSHAKE_LIMIT: RateLimit = { name: "socket-handshake", maxCount: 60, periodSeconds: 60 };
@@ -107,9 +106,6 @@ const insightsRoute = createRoute({
 });
 
 export function registerTastingRoutes(app: App, services: Services): void {
-  // Registered first, so that /tastings/link takes precedence over /tastings/{id}.
-  registerTastingMemberRoutes(app, services);
-
   app.get(
     "/ws",
     upgradeWebSocket(async (context) => {

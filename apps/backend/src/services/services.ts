@@ -1,7 +1,7 @@
 import type { Config } from "../config";
 import { createDatabase, createPool } from "../database/connection";
 import { migrateDatabase } from "../database/migrate";
-import { createRealtimeService, type RealtimeService } from "../realtime/realtime-service";
+import { RealtimeService } from "../realtime/realtime-service";
 import { createChatService, type ChatService } from "./ai/chat-service";
 import { createLabelService, type LabelService } from "./ai/label-service";
 import { systemClock } from "./clock";
@@ -61,7 +61,7 @@ export async function createServices(
     cellarFiles: overrides.cellarFiles ?? createCellarFileReader(),
     mail: overrides.mail ?? createMailService(config),
     media: overrides.media ?? (await createMediaStorage(config.MEDIA_DIRECTORY)),
-    realtime: await createRealtimeService(core),
+    realtime: new RealtimeService(core),
     receipts: overrides.receipts ?? createReceiptVerifier(config),
   };
 }

@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { uploadImage } from "../../dev/media-client";
+import { updateBottle } from "../../src/controllers/bottle-updates.controller";
+import { authenticateAccessToken } from "../../src/controllers/sessions.controller";
+import { SAMPLE_IMAGE } from "../support/sample-resources";
 import { setUpTestServer } from "../support/test-server";
 
 const server = setUpTestServer();
@@ -44,6 +48,17 @@ describe("joining", () => {
 
     expect(await owner.getBottle(memberBottle.id)).toMatchObject({ placeId: place.id });
     expect((await owner.fetchBody("GET", "/places")).places).toEqual([place]);
+  });
+
+  it("answers 503 to an edit that was authenticated before the join", async () => {
+    const member = await server.signUp();
+    const { id, updatedAt } = await member.createBottle();
+    const actor = await authenticateAccessToken(server.services, member.session.accessToken);
+    await member.joinHousehold(await server.signUp());
+
+    const edit = updateBottle(server.services, actor, id, { bin: "B4", updatedAt });
+
+    await expect(edit).rejects.toMatchObject({ status: 503, code: "household_changed" });
   });
 
   it("works over the bottle limit", async () => {
@@ -158,6 +173,18 @@ describe("leaving", () => {
       { name: "Barolo" },
       { name: "Chablis", quantity: 1 },
     ]);
+  });
+
+  it("lets the household reuse the photo of a row that was split", async () => {
+    const { owner, member, memberBottle } = await createSharedHousehold();
+    const photo = await uploadImage(member, SAMPLE_IMAGE);
+    const edit = { ...photo, updatedAt: server.clock.getTimestamp() };
+    await member.fetchBody("PATCH", `/bottles/${memberBottle.id}`, edit);
+    await addStock(owner, memberBottle, 1);
+
+    await leaveHousehold(member);
+
+    expect(await owner.createBottle(photo)).toMatchObject(photo);
   });
 
   it("ends access at once", async () => {

@@ -1,47 +1,20 @@
-import { groupItems } from "@corkwell/domain/collections";
 import { CATALOG_ENTRIES } from "@corkwell/sommelier/chat/catalog-entries";
 import { createPick } from "@corkwell/sommelier/daily-pick/create-pick";
 import { NO_REPEAT_DAY_COUNT } from "@corkwell/sommelier/daily-pick/select-wine";
-import type { PickRequest, WineRating } from "@corkwell/sommelier/daily-pick/types";
+import type { PickRequest } from "@corkwell/sommelier/daily-pick/types";
 import { sql } from "kysely";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Database } from "../../database/connection";
 import type { DailyPickRow } from "../../database/schema/daily-picks";
 import type { CoreServices } from "../../services/core-services";
 import { getCommunityRatings } from "../community-ratings.controller";
+import { getRecentRatings } from "../recent-ratings.controller";
 import { getTasteProfiles } from "../taste.controller";
 import { getPickDate, getReleaseTime, shiftDate } from "./pick-dates";
 
 const BATCH_SIZE = 250;
 const MAX_RATING_COUNT = 40;
 const CATALOG_WINE_KEYS = CATALOG_ENTRIES.map(({ wineKey }) => wineKey);
-
-/** Tastings count only once ended: before that, an explanation could name a blind wine. */
-async function getRecentRatings(
-  database: Database,
-  userIds: string[],
-): Promise<Map<string, WineRating[]>> {
-  const wineColumns = sql`wine.name, producer, vintage, region, country, colour, grapes`;
-  const { rows } = await sql<WineRating & { raterId: string }>`
-    select rater_id, recent_rating.*
-    from unnest(${userIds}::uuid[]) rater_id
-    cross join lateral (
-      select score, updated_at, rated_wine.*
-      from ratings
-      cross join lateral (
-        select ${wineColumns} from openings wine where wine.id = opening_id and not undone
-        union all
-        select ${wineColumns} from tasting_wines wine join tastings on tastings.id = tasting_id
-        where wine.id = tasting_wine_id and status = 'ended'
-      ) rated_wine
-      where user_id = rater_id and score is not null
-      order by updated_at desc
-      limit ${MAX_RATING_COUNT}
-    ) recent_rating
-    order by updated_at desc
-  `.execute(database);
-  return groupItems(rows, ({ raterId }) => raterId);
-}
 
 async function loadPickRequests(
   database: Database,
@@ -63,7 +36,7 @@ async function loadPickRequests(
       .orderBy("id")
       .execute(),
     getTasteProfiles(database, userIds),
-    getRecentRatings(database, userIds),
+    getRecentRatings(database, userIds, MAX_RATING_COUNT),
     getCommunityRatings(database, CATALOG_WINE_KEYS),
   ]);
   return users.map((user) => ({

@@ -15,6 +15,7 @@ import type { Database } from "../../database/connection";
 import { ApiError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
 import { getHousehold } from "../account.controller";
+import { excludeBlocked } from "../discover/visibility";
 import type { Actor } from "../sessions.controller";
 import { getEndedTastingRow } from "./recaps.controller";
 import { listWineRows, type MemberTastingRow } from "./views.controller";
@@ -52,6 +53,7 @@ async function listPalateAgreements(
     .where(difference, "is not", null)
     .where("tastings.status", "=", "ended")
     .where("users.deletedAt", "is", null)
+    .where(excludeBlocked(userId, "users.id"))
     .$if(tastingId !== null, (query) => query.where("tastings.id", "=", tastingId))
     .groupBy("users.id")
     .orderBy("users.displayName")

@@ -3,16 +3,15 @@ import { getAverageScore } from "@corkwell/domain/tastings/scores";
 import { isWineConcealed, isWineVisible } from "@corkwell/domain/tastings/visibility";
 import type { TastingList, TastingListItem } from "@corkwell/schemas/tastings";
 import { sql } from "kysely";
-import { z } from "zod";
 import type { Database } from "../../database/connection";
 import type { TastingWineRow } from "../../database/schema/tastings";
-import { decodeCursor, encodeCursor } from "../../http/cursor";
 import { pickWineSummary } from "../bottles.controller";
+import { createPage, decodeOffset } from "../discover/offset-pages";
+import { excludeBlocked } from "../discover/visibility";
 import type { MemberTastingRow } from "./views.controller";
 
 const PAGE_SIZE = 30;
 const PREVIEW_WINE_COUNT = 3;
-const offsetSchema = z.int().min(0);
 
 interface ListRow extends MemberTastingRow {
   currentPlaceName: string | null;
@@ -50,6 +49,7 @@ function listPageRows(database: Database, userId: string, offset: number): Promi
         .whereRef("tastingMembers.tastingId", "=", "tastings.id")
         .as("memberCount"),
     )
+    .where(sql<boolean>`(not invited or ${excludeBlocked(userId, "tastings.hostId")})`)
     .orderBy(sql`array_position(array['live', 'draft', 'ended'], tastings.status)`)
     .orderBy("tastings.endedAt", "desc")
     .orderBy("tastings.startsAt")
@@ -108,15 +108,15 @@ export async function listTastings(
   userId: string,
   cursor: string | undefined,
 ): Promise<TastingList> {
-  const offset = cursor ? decodeCursor(cursor, offsetSchema) : 0;
+  const offset = decodeOffset(cursor);
   const rows = await listPageRows(database, userId, offset);
-  const pageRows = rows.slice(0, PAGE_SIZE);
+  const page = createPage(rows, offset, PAGE_SIZE);
   const winesByTastingId = groupItems(
-    await listFeaturedWines(database, pageRows),
+    await listFeaturedWines(database, page.items),
     (wine) => wine.tastingId,
   );
   return {
-    tastings: pageRows.map((row) => serializeListItem(row, winesByTastingId.get(row.id) ?? [])),
-    cursor: rows.length > PAGE_SIZE ? encodeCursor(offset + PAGE_SIZE) : null,
+    tastings: page.items.map((row) => serializeListItem(row, winesByTastingId.get(row.id) ?? [])),
+    cursor: page.cursor,
   };
 }

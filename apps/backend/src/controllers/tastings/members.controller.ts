@@ -1,7 +1,9 @@
 import { MAX_TASTING_MEMBER_COUNT } from "@corkwell/domain/tastings/limits";
 import type { Tasting } from "@corkwell/schemas/tastings";
+import { sql } from "kysely";
 import { ApiError, createNotFoundError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
+import { excludeBlocked } from "../discover/visibility";
 import { assertCompanions } from "../openings.controller";
 import type { Actor } from "../sessions.controller";
 import { getUser } from "../users.controller";
@@ -72,6 +74,7 @@ export async function joinTasting(
     .selectFrom("tastings")
     .select("id")
     .where("code", "=", code)
+    .where(sql<boolean>`(host_id is null or ${excludeBlocked(actor.userId, "hostId")})`)
     .executeTakeFirstOrThrow(createCodeError);
   await writeRoom(services, id, async (write) => {
     // The tasting can be cancelled between the lookup and the lock.

@@ -45,7 +45,6 @@ export async function createTastingTables(database: Kysely<unknown>): Promise<vo
     );
     create index on tasting_wines (bottle_id) where bottle_id is not null;
     create index on tasting_wines (label_image_key) where label_image_key is not null;
-    create index on tasting_wines (wine_key);
 
     alter table ratings add foreign key (tasting_wine_id) references tasting_wines on delete cascade;
 
