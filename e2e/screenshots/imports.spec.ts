@@ -1,26 +1,29 @@
-import { captureScreen } from "../support/capture-screen";
-import { expect, test } from "../support/fixtures";
+import { test } from "../support/fixtures";
 import { CELLAR_CSV, chooseImportFile } from "../support/import-steps";
+import { captureAtText } from "./steps";
 
 test("import", async ({ client, openApp }) => {
   const page = await openApp(client, "/import");
-  async function captureAtText(text, name) {
-    await expect(page.getByText(text).first()).toBeVisible();
-    await captureScreen(page, name);
-  }
-
-  await captureAtText("No retyping", "import-start");
+  await captureAtText(page, "No retyping", "import-start");
   await chooseImportFile(page, "Wine,Quantity\nBarolo,60\nChablis,60");
-  await captureAtText("See larger plans", "import-limit");
+  await captureAtText(page, "See larger plans", "import-limit");
   await page.getByRole("button", { name: "Close" }).click();
   await chooseImportFile(page, "<!doctype html>");
-  await captureAtText("This is a web page", "import-error");
+  await captureAtText(page, "This is a web page", "import-error");
   await chooseImportFile(page, CELLAR_CSV);
-  await captureAtText("Import 12 bottles", "import-wines");
+  await captureAtText(page, "Import 12 bottles", "import-wines");
   await page.getByRole("tab", { name: "Columns" }).click();
-  await captureAtText("Wine name", "import-columns");
+  await captureAtText(page, "Wine name", "import-columns");
   await page.getByRole("tab", { name: "Skipped" }).click();
-  await captureAtText("Kept as notes", "import-skipped");
+  await captureAtText(page, "Kept as notes", "import-skipped");
+  await page.route(
+    "**/bottles/import*",
+    async (route) => {
+      await captureAtText(page, "Filling your cellar", "import-progress");
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await page.getByRole("button", { name: "Import 12 bottles" }).click();
-  await captureAtText("12 bottles added", "import-done");
+  await captureAtText(page, "12 bottles added", "import-done");
 });

@@ -1,16 +1,13 @@
-import { captureScreen } from "../support/capture-screen";
-import { BACKEND_URL, expect, test } from "../support/fixtures";
-
-async function captureAtText(page, text, name) {
-  await page.getByText(text).first().scrollIntoViewIfNeeded();
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { BACKEND_URL, test } from "../support/fixtures";
+import { captureAtText } from "./steps";
 
 test("profile and household", async ({ demoClient, openApp }) => {
   const page = await openApp(demoClient, "/profile");
   await captureAtText(page, "Paid by Maria", "profile");
   await captureAtText(page, "Delete account", "profile-end");
+  await captureAtText(page, "They never see prices", "profile-privacy");
+  await page.getByRole("button", { name: "Currency" }).click();
+  await captureAtText(page, "GBP", "profile-currency");
   await page.goto("/household");
   await captureAtText(page, "Jonas", "household");
   await page.getByRole("button", { name: "Leave" }).click();
@@ -23,6 +20,16 @@ test("profile and household", async ({ demoClient, openApp }) => {
   await captureAtText(page, "Subscribe for", "paywall-subscriber");
   await page.goto(`${BACKEND_URL}/legal/privacy`);
   await captureAtText(page, "In short", "privacy-notice");
+});
+
+test("paywall without a store", async ({ client, openApp }) => {
+  const status = await client.fetchBody("GET", "/billing/status");
+  const page = await openApp(client, "about:blank");
+  await page.route("**/billing/status", (route) =>
+    route.fulfill({ json: { ...status, acceptsPurchases: false } }),
+  );
+  await page.goto("/paywall?reason=ai_limit_reached");
+  await captureAtText(page, "Subscribing isn’t available", "paywall-without-store");
 });
 
 test("paywall and invitation", async ({ client, demoClient, openApp }) => {

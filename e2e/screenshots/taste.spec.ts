@@ -2,6 +2,7 @@ import { captureScreen } from "../support/capture-screen";
 import { sendMessage } from "../support/chat-steps";
 import { expect, signUpUser, test } from "../support/fixtures";
 import { completeQuiz, completeTour } from "../support/onboarding-steps";
+import { captureAtText } from "./steps";
 
 test("tour and quiz", async ({ openApp }) => {
   const page = await openApp(await signUpUser({ tourDone: false }));
@@ -12,8 +13,7 @@ test("tour and quiz", async ({ openApp }) => {
 
 test("taste profile", async ({ demoClient, openApp }) => {
   const page = await openApp(demoClient, "/taste");
-  await expect(page.getByText("Your best matches")).toBeVisible();
-  await captureScreen(page, "taste");
+  await captureAtText(page, "Your best matches", "taste");
   await page.getByRole("button", { name: "Budget" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "taste-answers");
 });
@@ -23,12 +23,10 @@ test("empty states", async ({ client, openApp }) => {
   await expect(page.getByRole("button", { name: "Take the quiz" })).toBeVisible();
   await captureScreen(page, "taste-empty");
   await page.goto("/conversations");
-  await expect(page.getByText("No conversations yet")).toBeVisible();
-  await captureScreen(page, "conversations-empty");
+  await captureAtText(page, "No conversations yet", "conversations-empty");
   await page.getByRole("button", { name: "Ask the sommelier" }).click();
   await page.getByRole("button", { name: "Which wine should I buy?" }).click();
-  await expect(page.getByText("To buy:").first()).toBeVisible();
-  await captureScreen(page, "sommelier-empty-cellar");
+  await captureAtText(page, "To buy:", "sommelier-empty-cellar");
   await sendMessage(page, "Can I store wine on a submarine next to the reactor?");
   await expect(page.getByText("Thinking it over…")).toBeHidden();
   await page.getByRole("textbox", { name: "Message" }).fill("A very long message. ".repeat(100));
@@ -37,8 +35,7 @@ test("empty states", async ({ client, openApp }) => {
 
 test("sommelier", async ({ demoClient, openApp }) => {
   const page = await openApp(demoClient, "/sommelier");
-  await expect(page.getByText("What should I open tonight?")).toBeVisible();
-  await captureScreen(page, "sommelier-start");
+  await captureAtText(page, "What should I open tonight?", "sommelier-start");
 
   await page.getByRole("button", { name: "Dish" }).click();
   await captureScreen(page, "sommelier-dishes");
@@ -63,13 +60,14 @@ test("sommelier", async ({ demoClient, openApp }) => {
 
   await page.context().setOffline(true);
   await sendMessage(page, "And for dessert?");
-  await expect(page.getByText("The sommelier is unavailable, try again")).toBeVisible();
-  await captureScreen(page, "sommelier-offline");
+  await captureAtText(page, "The sommelier is unavailable, try again", "sommelier-offline");
   await page.context().setOffline(false);
 
   await page.getByRole("button", { name: "Conversations" }).click();
   await expect(page.getByRole("button", { name: "Delete" }).first()).toBeVisible();
   await captureScreen(page, "conversations");
+  await page.getByRole("button", { name: /^A red to buy for pizza night/ }).click();
+  await captureAtText(page, "At Adega do Largo", "sommelier-shop");
 });
 
 test("sommelier about one bottle", async ({ demoClient, openApp }) => {

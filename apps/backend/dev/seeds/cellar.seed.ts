@@ -2,9 +2,11 @@ import type { WineColour } from "@corkwell/domain/wine";
 import { subHours } from "date-fns/subHours";
 import { randomUUID } from "node:crypto";
 import { createBottle } from "../../src/controllers/bottles.controller";
+import { storeMedia } from "../../src/controllers/media.controller";
 import { openBottle, rateOpening } from "../../src/controllers/openings.controller";
 import { savePlace } from "../../src/controllers/places.controller";
 import type { Services } from "../../src/services/services";
+import { DEMO_LABELS, renderDemoPhoto } from "./demo-label-photos";
 import type { DemoUsers } from "./users.seed";
 
 // prettier-ignore
@@ -60,10 +62,13 @@ export async function seedCellar(services: Services, users: DemoUsers): Promise<
     const [producer, name, vintage, region, country, colour, grapes, quantity, placeName, bin, pricePaid, windowFrom, windowTo] = demoBottle;
     const wine = { producer, name, vintage, region, country, colour, grapes, windowFrom, windowTo };
     const stock = { quantity, placeId: placeIds.get(placeName), bin, pricePaid };
+    const label = DEMO_LABELS[producer];
+    const photo = label && (await storeMedia(services, users.maria, await renderDemoPhoto(label)));
     const bottle = await createBottle(services, users.maria, {
       id: randomUUID(),
       ...wine,
       ...stock,
+      ...photo,
       createdAt: getPastTimestamp(160 + index * 9),
     });
     bottleIds.set(producer, bottle.id);

@@ -55,7 +55,7 @@ export default function PastPicksScreen(): ReactNode {
               >
                 <Button
                   label="See today’s wine"
-                  variant="tonal"
+
                   onPress={() => openTab("/today")}
                 />
               </EmptyState>

@@ -1,14 +1,12 @@
 import type { WishlistItem } from "@corkwell/schemas/wishlist";
 import type { ReactNode } from "react";
-import { FlatList, RefreshControl } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { QueryState } from "@/components/ui/QueryState";
+import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { WishlistCard } from "@/components/wishlist/WishlistCard";
 import { useSnackbar } from "@/contexts/SnackbarProvider";
-import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useWishlist, useWishlistActions } from "@/hooks/use-wishlist";
 import { openBottleForm } from "@/lib/bottle-form/open-bottle-form";
 import { openTab } from "@/lib/today/navigation";
@@ -16,7 +14,6 @@ import { openTab } from "@/lib/today/navigation";
 export default function WishlistScreen(): ReactNode {
   const query = useWishlist();
   const { removeItem, restoreItem } = useWishlistActions();
-  const refreshControlProps = usePullToRefresh(query.refetch);
   const showSnackbar = useSnackbar();
 
   function addToCellar(item: WishlistItem): void {
@@ -33,29 +30,23 @@ export default function WishlistScreen(): ReactNode {
 
   return (
     <Screen header={<StackHeader title="Wishlist" />} scroll={false}>
-      <FlatList
-        data={query.data}
-        renderItem={({ item }) => (
+      <QueryList
+        query={query}
+        renderItem={(item) => (
           <WishlistCard item={item} onPurchase={addToCellar} onRemove={removeWithUndo} />
         )}
-        refreshControl={<RefreshControl {...refreshControlProps} />}
-        contentContainerClassName="grow gap-2 px-4 pb-6 pt-1"
-        ListEmptyComponent={
-          <QueryState query={query}>
-            {() => (
-              <EmptyState
-                icon="bookmark-outline"
-                title="Nothing saved yet"
-                message="Tap the bookmark on any wine you’d like to try. We’ll keep it here for you."
-              >
-                <Button
-                  label="See today’s wine"
-                  variant="tonal"
-                  onPress={() => openTab("/today")}
-                />
-              </EmptyState>
-            )}
-          </QueryState>
+        emptyState={
+          <EmptyState
+            icon="bookmark-outline"
+            title="Nothing saved yet"
+            message="Tap the bookmark on any wine you’d like to try. We’ll keep it here for you."
+          >
+            <Button
+              label="See today’s wine"
+
+              onPress={() => openTab("/today")}
+            />
+          </EmptyState>
         }
       />
     </Screen>

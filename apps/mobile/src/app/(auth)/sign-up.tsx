@@ -2,8 +2,11 @@ import { displayNameSchema, emailSchema, passwordSchema } from "@corkwell/schema
 import { revalidateLogic } from "@tanstack/react-form";
 import { Redirect, router } from "expo-router";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { z } from "zod";
 import { AuthScreen } from "@/components/auth/AuthScreen";
+import { LegalLinks } from "@/components/auth/LegalLinks";
+import { Text } from "@/components/ui/Text";
 import { useAuthFlow, type AgeDeclaration } from "@/contexts/AuthFlowProvider";
 import { useAppForm } from "@/hooks/use-app-form";
 import { useEmailLinkRequest } from "@/hooks/use-authentication";
@@ -64,6 +67,12 @@ function SignUpForm({ ageDeclaration }: { ageDeclaration: AgeDeclaration }): Rea
             />
           )}
         </form.AppField>
+        <View className="-mb-4 mt-auto pt-2">
+          <Text variant="caption" className="text-center">
+            By creating an account, you accept our terms.
+          </Text>
+          <LegalLinks />
+        </View>
       </AuthScreen>
     </form.AppForm>
   );

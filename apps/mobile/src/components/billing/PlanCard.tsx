@@ -1,27 +1,23 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Bar } from "react-native-progress";
 import { Button } from "@/components/ui/Button";
 import { HeroCard } from "@/components/ui/HeroCard";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useAccount } from "@/hooks/use-account";
 import { useBillingStatus } from "@/hooks/use-billing";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { describePlanStatus, PLAN_NAMES } from "@/lib/billing/plan-text";
-import { useColors } from "@/theme/ThemeScope";
 
-function UsageMeter({
-  label,
-  count,
-  limit,
-}: {
+interface UsageMeterProps {
   label: string;
   count: number;
   limit: number;
-}): ReactNode {
-  const colors = useColors();
+}
+
+function UsageMeter({ label, count, limit }: UsageMeterProps): ReactNode {
   return (
     <View accessible className="gap-1.5">
       <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -30,15 +26,7 @@ function UsageMeter({
           {count.toLocaleString("en")} of {limit.toLocaleString("en")}
         </Text>
       </View>
-      <Bar
-        animated={false}
-        progress={count / limit}
-        width={null}
-        height={5}
-        borderWidth={0}
-        color={colors.gold}
-        unfilledColor={colors.divider}
-      />
+      <ProgressBar fraction={count / limit} color="gold" />
     </View>
   );
 }

@@ -1,17 +1,18 @@
 import { TRIAL_DAYS } from "@corkwell/domain/plans";
 import type { ReactNode } from "react";
 import { Linking, View } from "react-native";
+import { LegalLinks } from "@/components/auth/LegalLinks";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { useSnackbar } from "@/contexts/SnackbarProvider";
 import { useBillingAction, useIsPayer } from "@/hooks/use-billing";
-import { useLegalPages } from "@/hooks/use-legal-pages";
 
 const SUBSCRIPTION_SETTINGS_URL = "https://apps.apple.com/account/subscriptions";
+const RENEWAL_TERMS =
+  "A subscription renews at the price shown until you cancel it in the App Store, at least 24 hours before the period ends.";
 
 export function SubscriptionTerms({ hasStore }: { hasStore: boolean }): ReactNode {
   const showSnackbar = useSnackbar();
-  const openLegalPage = useLegalPages();
   const isPayer = useIsPayer();
   const restoration = useBillingAction((billing) => billing.restorePurchases());
 
@@ -27,11 +28,10 @@ export function SubscriptionTerms({ hasStore }: { hasStore: boolean }): ReactNod
   }
 
   return (
-    <View className="gap-1">
+    <View>
       <Text variant="caption" className="text-center">
-        The {TRIAL_DAYS}-day trial is once per household, needs no payment and ends by itself. A
-        subscription renews at the price shown until you cancel it in the App Store, at least 24
-        hours before the period ends.
+        The {TRIAL_DAYS}-day trial is once per household, needs no payment and ends by itself.
+        {hasStore && ` ${RENEWAL_TERMS}`}
       </Text>
       <View className="flex-row flex-wrap justify-center">
         {hasStore && (
@@ -51,14 +51,8 @@ export function SubscriptionTerms({ hasStore }: { hasStore: boolean }): ReactNod
             onPress={() => Linking.openURL(SUBSCRIPTION_SETTINGS_URL)}
           />
         )}
-        <Button variant="text" size="small" label="Terms" onPress={() => openLegalPage("terms")} />
-        <Button
-          variant="text"
-          size="small"
-          label="Privacy"
-          onPress={() => openLegalPage("privacy")}
-        />
       </View>
+      <LegalLinks />
     </View>
   );
 }

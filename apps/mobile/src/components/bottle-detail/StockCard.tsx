@@ -28,7 +28,7 @@ export function StockCard({ bottle }: { bottle: Bottle }): ReactNode {
 
   return (
     <Card className="p-0">
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-3 p-4">
+      <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-3 p-4">
         <StockFact
           label={joinDetails("In cellar", formatVolume(bottle.volumeMl))}
           value={quantity > 0 ? formatCount(quantity, "bottle") : "None left"}

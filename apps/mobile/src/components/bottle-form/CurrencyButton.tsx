@@ -1,9 +1,6 @@
-import { CURRENCIES } from "@corkwell/domain/money";
 import { useState, type ReactNode } from "react";
+import { CurrencySheet } from "@/components/cellar/CurrencySheet";
 import { Chip } from "@/components/ui/Chip";
-import { PickerSheet } from "@/components/ui/PickerSheet";
-
-const COMMON_CURRENCIES = ["EUR", "USD", "GBP", "CHF", "CAD", "AUD", "JPY"];
 
 interface CurrencyButtonProps {
   currency: string;
@@ -12,7 +9,6 @@ interface CurrencyButtonProps {
 
 export function CurrencyButton({ currency, onChange }: CurrencyButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const codes = [...new Set([currency, ...COMMON_CURRENCIES, ...CURRENCIES])];
   return (
     <>
       <Chip
@@ -21,11 +17,9 @@ export function CurrencyButton({ currency, onChange }: CurrencyButtonProps): Rea
         onPress={() => setIsOpen(true)}
         className="-mr-2"
       />
-      <PickerSheet
+      <CurrencySheet
         visible={isOpen}
-        title="Currency"
-        options={codes.map((code) => ({ value: code, label: code }))}
-        value={currency}
+        currency={currency}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}
       />

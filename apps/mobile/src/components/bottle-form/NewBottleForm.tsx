@@ -28,6 +28,7 @@ import { BottleFormFields } from "./BottleFormFields";
 import { ExistingWineSheet } from "./ExistingWineSheet";
 import { listUncertainFields } from "./field-review";
 import { FormNotice } from "./FormNotice";
+import { findRecentPlaceId } from "./recent-place";
 
 interface Submission extends BottleDraft {
   scansNext: boolean;
@@ -56,7 +57,10 @@ export function NewBottleForm({ prefill }: { prefill: BottleFormPrefill }): Reac
   const { currency } = useUser();
   const bottles = useBottles();
   const { addBottle, reportInvalidFields } = useBottleSubmission();
-  const [defaultValues] = useState(() => createInitialValues(prefill, currency));
+  const [defaultValues] = useState(() => ({
+    ...createInitialValues(prefill, currency),
+    placeId: prefill.fields?.placeId ?? findRecentPlaceId(bottles),
+  }));
   const [duplicateSubmission, setDuplicateSubmission] = useState<Submission | null>(null);
   const isScanResult = prefill.confidences !== undefined;
 

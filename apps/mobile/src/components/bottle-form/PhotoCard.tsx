@@ -25,7 +25,7 @@ export function PhotoCard({ values, scan, onChangePhoto }: PhotoCardProps): Reac
   const wine = {
     ...values,
     name: values.name || "Your wine",
-    vintage: parseVintage(values.vintage) || null,
+    vintage: values.vintage ? parseVintage(values.vintage) || null : undefined,
   };
   const photoHint = hasPhoto
     ? "It shows wherever this wine does."
@@ -37,16 +37,17 @@ export function PhotoCard({ values, scan, onChangePhoto }: PhotoCardProps): Reac
       <View className="flex-1">
         <Text variant="strong">{scan ? "We read your label" : "Label photo"}</Text>
         <Text variant="secondary">{scan ? describeScan(scan.uncertainFieldCount) : photoHint}</Text>
-        <View className="-mb-2 -ml-3 -mt-1 flex-row flex-wrap">
-          {scan && (
+        <View className="-mb-2 -ml-3 -mt-1 flex-row">
+          {scan ? (
             <Button variant="text" size="small" label="Retake photo" onPress={scan.onRetake} />
+          ) : (
+            <Button
+              variant="text"
+              size="small"
+              label={hasPhoto ? "Change photo" : "Add photo"}
+              onPress={() => setIsSheetOpen(true)}
+            />
           )}
-          <Button
-            variant="text"
-            size="small"
-            label={hasPhoto ? "Change photo" : "Add photo"}
-            onPress={() => setIsSheetOpen(true)}
-          />
         </View>
       </View>
       <PhotoSheet

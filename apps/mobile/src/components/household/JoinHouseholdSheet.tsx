@@ -13,6 +13,7 @@ import { useIsPayer } from "@/hooks/use-billing";
 import { useHouseholdChange } from "@/hooks/use-household-change";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { joinHousehold, previewHousehold } from "@/lib/api/membership";
+import { formatNames } from "@/lib/format-names";
 import { describeJoining, HOUSEHOLD_ERROR_MESSAGES } from "@/lib/household/household-text";
 
 interface JoinHouseholdSheetProps {
@@ -39,7 +40,7 @@ export function JoinHouseholdSheet({
     return (
       <BottomSheet
         visible
-        title={`Join ${preview.data.memberNames.join(", ")}?`}
+        title={`Join ${formatNames(preview.data.memberNames)}?`}
         onClose={onClose}
         footer={
           <Button

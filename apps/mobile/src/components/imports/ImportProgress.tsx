@@ -1,36 +1,23 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { Bar } from "react-native-progress";
-import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useBottles } from "@/hooks/use-cellar";
 import { formatCount } from "@/lib/format-count";
-import { useColors } from "@/theme/ThemeScope";
 
-interface ProgressCardProps {
+interface ProgressStateProps {
   title: string;
   detail: string;
-  /** From 0 to 1. The bar is indeterminate until it exceeds 0. */
   fraction?: number;
 }
 
-export function ProgressCard({ title, detail, fraction = 0 }: ProgressCardProps): ReactNode {
-  const colors = useColors();
+export function ProgressState({ title, detail, fraction }: ProgressStateProps): ReactNode {
   return (
-    <Card className="gap-2">
-      <Text variant="subheading">{title}</Text>
+    <EmptyState icon="file-upload-outline" title={title} message={detail}>
       <View accessible role="progressbar" aria-label={title}>
-        <Bar
-          progress={fraction}
-          indeterminate={fraction === 0}
-          width={null}
-          borderWidth={0}
-          color={colors.primary}
-          unfilledColor={colors.surfaceVariant}
-        />
+        <ProgressBar fraction={fraction} />
       </View>
-      <Text variant="secondary">{detail}</Text>
-    </Card>
+    </EmptyState>
   );
 }
 
@@ -40,9 +27,9 @@ export function ImportProgress({ wineCount }: { wineCount: number }): ReactNode 
   const [initialRowCount] = useState(rowCount);
   const receivedCount = Math.min(wineCount, rowCount - initialRowCount);
   if (receivedCount <= 0)
-    return <ProgressCard title="Filling your cellar" detail="Sending your file" />;
+    return <ProgressState title="Filling your cellar" detail="Sending your file" />;
   return (
-    <ProgressCard
+    <ProgressState
       title="Filling your cellar"
       detail={`${receivedCount.toLocaleString("en")} of ${formatCount(wineCount, "wine")}`}
       fraction={receivedCount / wineCount}

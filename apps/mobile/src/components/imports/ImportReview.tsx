@@ -1,11 +1,12 @@
 import type { ImportResult } from "@corkwell/schemas/imports";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { useSnackbar } from "@/contexts/SnackbarProvider";
+import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { useConfirmImport, useImportPreview } from "@/hooks/use-imports";
 import { ApiError, hasErrorCode } from "@/lib/api/api-error";
 import { getErrorMessage } from "@/lib/api/error-messages";
@@ -13,7 +14,7 @@ import type { ImportRequest } from "@/lib/api/imports";
 import { formatCount } from "@/lib/format-count";
 import { IMPORT_ERROR_MESSAGES } from "@/lib/imports/import-text";
 import { ImportPreview } from "./ImportPreview";
-import { ImportProgress, ProgressCard } from "./ImportProgress";
+import { ImportProgress, ProgressState } from "./ImportProgress";
 
 interface ImportReviewProps {
   request: ImportRequest;
@@ -35,6 +36,7 @@ export function ImportReview({
   const showSnackbar = useSnackbar();
   const preview = useImportPreview(request);
   const confirmation = useConfirmImport();
+  useHardwareBack(useIsFocused() ? onClose : undefined);
   const header = <StackHeader title="Check your import" icon="close" onBack={onClose} />;
 
   function confirmImport(): void {
@@ -84,7 +86,7 @@ export function ImportReview({
   if (!preview.data)
     return (
       <Screen header={header}>
-        <ProgressCard title="Reading your file" detail={request.file.name} />
+        <ProgressState title="Reading your file" detail={request.file.name} />
       </Screen>
     );
   if (confirmation.isPending)

@@ -28,7 +28,7 @@ function listWarnings(result: ImportResult): string[] {
     result.reviewCount > 0 &&
       `We couldn’t tell the colour of ${formatCount(result.reviewCount, "wine")}. Look for the flag in your cellar.`,
     result.unreadValues.length > 0 &&
-      "Some values are unclear, so they go in the wine’s notes. They are listed under Skipped.",
+      "Unclear values go in each wine’s notes. See them under Skipped.",
   ].filter((warning) => typeof warning === "string");
 }
 

@@ -2,10 +2,10 @@ import { formatWineTitle } from "@corkwell/domain/wine";
 import type { Opening } from "@corkwell/schemas/openings";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { HeroTitle } from "@/components/cellar/HeroTitle";
 import { HeroCard } from "@/components/ui/HeroCard";
 import { LabelArt } from "@/components/ui/LabelArt";
 import { Text } from "@/components/ui/Text";
+import { WineTitle } from "@/components/ui/WineTitle";
 import { usePendingPhotoUri } from "@/hooks/use-cellar";
 import { describeOpening, joinDetails } from "@/lib/cellar/wine-text";
 
@@ -18,7 +18,7 @@ export function OpeningHero({ opening }: { opening: Opening }): ReactNode {
       <LabelArt wine={wine} localUri={photoUri} width={78} />
       <View className="flex-1 gap-1">
         <Text variant="overline">{describeOpening(opening)}</Text>
-        <HeroTitle title={formatWineTitle(wine)} />
+        <WineTitle title={formatWineTitle(wine)} reservedWidth={158} />
         {originText ? <Text variant="secondary">{originText}</Text> : null}
       </View>
     </HeroCard>

@@ -1,13 +1,10 @@
-import { CURRENCIES } from "@corkwell/domain/money";
+import { useQueryClient } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
+import { CurrencySheet } from "@/components/cellar/CurrencySheet";
 import { ListRow } from "@/components/ui/ListRow";
-import { PickerSheet } from "@/components/ui/PickerSheet";
 import { useSnackbar } from "@/contexts/SnackbarProvider";
 import { useUpdateUser, useUser } from "@/hooks/use-account";
 import { getErrorMessage } from "@/lib/api/error-messages";
-import { useQueryClient } from "@tanstack/react-query";
-
-const OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
 export function CurrencyRow(): ReactNode {
   const user = useUser();
@@ -34,12 +31,10 @@ export function CurrencyRow(): ReactNode {
         value={user.currency}
         onPress={() => setIsPickerVisible(true)}
       />
-      <PickerSheet
-        title="Currency"
+      <CurrencySheet
         visible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
-        options={OPTIONS}
-        value={user.currency}
+        currency={user.currency}
         onSelect={saveCurrency}
       />
     </>

@@ -22,6 +22,7 @@ export function ChatStarters({ bottleId, onSend }: ChatStartersProps): ReactNode
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerClassName={mergeClassNames(
         "gap-3 px-4 py-3",
         !bottle && "grow justify-center",

@@ -53,6 +53,7 @@ export function MessageList({ messages, pendingText, onSend }: MessageListProps)
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerClassName="gap-3 px-4 pb-3 pt-1"
     >
       {messages.length > visibleCount && (

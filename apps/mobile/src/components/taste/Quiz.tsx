@@ -1,12 +1,12 @@
 import type { TasteProfile } from "@corkwell/schemas/taste";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { StepIndicator } from "@/components/tour/StepIndicator";
 import { Button } from "@/components/ui/Button";
 import { FocusedStatusBar } from "@/components/ui/FocusedStatusBar";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
+import { StepIndicator } from "@/components/ui/StepIndicator";
 import { Text } from "@/components/ui/Text";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { useSaveQuizAnswers } from "@/hooks/use-taste-profile";

@@ -23,7 +23,7 @@ export function EmptyOverviewCard(): ReactNode {
         </View>
       </View>
       <Button
-        label="Scan a bottle"
+        label="Scan a label"
         icon="line-scan"
         variant="tonal"
         onPress={() => router.push("/scan")}

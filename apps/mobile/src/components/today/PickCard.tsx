@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { HeroCard } from "@/components/ui/HeroCard";
 import { MatchRing } from "@/components/ui/MatchRing";
 import { Text } from "@/components/ui/Text";
+import { WineTitle } from "@/components/ui/WineTitle";
 import { WishlistButton } from "@/components/wishlist/WishlistButton";
 import { useSimilarBottle } from "@/hooks/use-daily-pick";
 import { useFeaturingShop } from "@/hooks/use-shops";
@@ -15,8 +16,6 @@ import { askAboutPick } from "@/lib/today/navigation";
 import { formatPickDate, getWineHeading, isPickExpired } from "@/lib/today/pick-text";
 import { PickLink } from "./PickLink";
 import { PickSheet } from "./PickSheet";
-
-const MAX_LARGE_TITLE_LENGTH = 18;
 
 export function PickCard({ pick, now }: { pick: DailyPick; now: Date }): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -33,12 +32,7 @@ export function PickCard({ pick, now }: { pick: DailyPick; now: Date }): ReactNo
             <Text variant="overline">
               {isPickExpired(pick, now) ? `Picked ${formatPickDate(pick)}` : "Wine of the Day"}
             </Text>
-            <Text
-              role="heading"
-              variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
-            >
-              {title}
-            </Text>
+            <WineTitle title={title} reservedWidth={148} />
             <Text variant="secondary">{subtitle}</Text>
           </View>
           <View className="items-center gap-0.5">

@@ -29,7 +29,7 @@ export function ReminderRow(): ReactNode {
         onPress={() => setIsPickerVisible(true)}
         trailing={
           <Switch
-            aria-label="Morning reminder"
+            accessibilityLabel="Morning reminder"
             value={hour !== null}
             onValueChange={(isOn) => setHour(isOn ? DEFAULT_HOUR : null)}
           />

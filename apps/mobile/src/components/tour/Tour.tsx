@@ -3,13 +3,13 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { FocusedStatusBar } from "@/components/ui/FocusedStatusBar";
 import { Screen } from "@/components/ui/Screen";
+import { StepIndicator } from "@/components/ui/StepIndicator";
 import { Text } from "@/components/ui/Text";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { DailyPickScene } from "./DailyPickScene";
 import { DiscoverScene } from "./DiscoverScene";
 import { ScanScene } from "./ScanScene";
 import { SommelierScene } from "./SommelierScene";
-import { StepIndicator } from "./StepIndicator";
 import { TastingScene } from "./TastingScene";
 
 const TOUR_CARDS = [

@@ -52,7 +52,10 @@ export function Chip({
         )}
       >
         {swatch ? (
-          <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: swatch }} />
+          <View
+            className="h-3 w-3 rounded-full border border-foreground/20"
+            style={{ backgroundColor: swatch }}
+          />
         ) : null}
         {icon && <Icon name={icon} size={16} color={iconColor} />}
         <Text

@@ -1,6 +1,7 @@
 import type { WishlistItem, WishlistSource } from "@corkwell/schemas/wishlist";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { NearbyShopLink } from "@/components/discover/NearbyShopLink";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -50,8 +51,8 @@ export function WishlistCard({ item, onPurchase, onRemove }: WishlistCardProps):
         />
       </View>
       <View className="flex-row items-center gap-1.5">
-        <Icon name={icon} size={16} color="gold" />
-        <Text variant="caption" numberOfLines={2} className="flex-1 font-semibold text-gold">
+        <Icon name={icon} size={16} color="muted" />
+        <Text variant="caption" numberOfLines={2} className="flex-1">
           {joinDetails(item.sourceName || label, formatDay(item.savedAt))}
         </Text>
         <Button
@@ -62,6 +63,7 @@ export function WishlistCard({ item, onPurchase, onRemove }: WishlistCardProps):
           onPress={() => onPurchase(item)}
         />
       </View>
+      <NearbyShopLink wine={item.wine} className="-mb-3 mt-2 border-t border-divider" />
     </Card>
   );
 }

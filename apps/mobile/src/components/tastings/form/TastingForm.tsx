@@ -87,7 +87,7 @@ export function TastingForm({
               description="Names and labels stay hidden until you reveal each wine."
               trailing={
                 <Switch
-                  aria-label="Taste blind"
+                  accessibilityLabel="Taste blind"
                   value={field.state.value}
                   onValueChange={field.handleChange}
                 />

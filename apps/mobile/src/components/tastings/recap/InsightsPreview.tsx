@@ -6,16 +6,15 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { PLAN_NAMES } from "@/lib/billing/plan-text";
 
 interface Preview {
-  planName: string;
   title: string;
   features: [icon: IconName, text: string][];
 }
 
 const PREVIEWS: Record<PaidPlan, Preview> = {
   decanter: {
-    planName: "Decanter",
     title: "There’s more in this glass",
     features: [
       ["account-heart-outline", "Whose palate is closest to yours"],
@@ -24,7 +23,6 @@ const PREVIEWS: Record<PaidPlan, Preview> = {
     ],
   },
   sommelier: {
-    planName: "Sommelier",
     title: "See all your tastings at once",
     features: [
       ["account-group-outline", "Who you agree with most, over time"],
@@ -35,11 +33,11 @@ const PREVIEWS: Record<PaidPlan, Preview> = {
 
 /** Describes the insights that `plan` adds. It shows no data, real or invented. */
 export function InsightsPreview({ plan }: { plan: PaidPlan }): ReactNode {
-  const { planName, title, features } = PREVIEWS[plan];
+  const { title, features } = PREVIEWS[plan];
   return (
     <Card className="gap-3">
       <View className="gap-0.5">
-        <Text variant="overline">{`With ${planName}`}</Text>
+        <Text variant="overline">{`With ${PLAN_NAMES[plan]}`}</Text>
         <Text role="heading" variant="subheading">
           {title}
         </Text>
@@ -55,7 +53,7 @@ export function InsightsPreview({ plan }: { plan: PaidPlan }): ReactNode {
         </View>
       ))}
       <Button
-        variant="outlined"
+        variant="tonal"
         size="small"
         label="See plans"
         onPress={() => router.push("/paywall?reason=plan_required")}

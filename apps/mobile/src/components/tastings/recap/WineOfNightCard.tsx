@@ -8,9 +8,9 @@ import { HeroCard } from "@/components/ui/HeroCard";
 import { Icon } from "@/components/ui/Icon";
 import { LabelArt } from "@/components/ui/LabelArt";
 import { Text } from "@/components/ui/Text";
+import { WineTitle } from "@/components/ui/WineTitle";
 import { joinDetails } from "@/lib/cellar/wine-text";
 import { formatCount } from "@/lib/format-count";
-import { LONG_TITLE_LENGTH } from "@/lib/tastings/tasting-text";
 
 function ScoreFigure({
   label,
@@ -37,9 +37,9 @@ function ScoreFigure({
 function describeTie({ wines, tiedWineIds }: TastingRecap): string | null {
   const [tiedWine, ...otherTiedWines] = wines.filter(({ id }) => tiedWineIds.includes(id));
   if (!tiedWine) return null;
-  const rivals =
+  const tiedWinesText =
     otherTiedWines.length > 0 ? `${tiedWineIds.length} other wines` : formatWineTitle(tiedWine);
-  return `Tied with ${rivals}. It wins for being poured first.`;
+  return `Tied with ${tiedWinesText}. It wins for being poured first.`;
 }
 
 interface WineOfNightCardProps {
@@ -82,13 +82,7 @@ export function WineOfNightCard({ recap, wine }: WineOfNightCardProps): ReactNod
         <LabelArt wine={wine} width={100} />
       </Animated.View>
       <View className="gap-0.5">
-        <Text
-          role="heading"
-          variant={title.length > LONG_TITLE_LENGTH ? "subheading" : "heading"}
-          className="text-center"
-        >
-          {title}
-        </Text>
+        <WineTitle title={title} reservedWidth={72} maxFontSize={22} className="text-center" />
         <Text variant="secondary" className="text-center">
           {caption}
         </Text>

@@ -4,30 +4,8 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { StackHeader } from "@/components/ui/StackHeader";
+import { StepIndicator } from "@/components/ui/StepIndicator";
 import { Text } from "@/components/ui/Text";
-import { mergeClassNames } from "@/lib/class-names";
-
-function FlightProgress({
-  wineCount,
-  currentOrder,
-}: {
-  wineCount: number;
-  currentOrder: number;
-}): ReactNode {
-  return (
-    <View aria-hidden className="flex-row gap-1 px-4 pb-3">
-      {Array.from({ length: wineCount }, (_, order) => (
-        <View
-          key={order}
-          className={mergeClassNames(
-            "h-1 flex-1 rounded-full",
-            order <= currentOrder ? "bg-primary" : "bg-divider",
-          )}
-        />
-      ))}
-    </View>
-  );
-}
 
 interface RoomHeaderProps {
   title: string;
@@ -62,7 +40,9 @@ export function RoomHeader({
     <>
       <StackHeader icon="down" title={title} actions={codeButton} />
       {currentWine && (
-        <FlightProgress wineCount={tasting.wineCount} currentOrder={currentWine.order} />
+        <View aria-hidden className="flex-row px-4 pb-3">
+          <StepIndicator stepCount={tasting.wineCount} stepIndex={currentWine.order} />
+        </View>
       )}
       {isReconnecting && (
         <Notice
@@ -70,7 +50,7 @@ export function RoomHeader({
           icon="sync"
           message={
             currentWine
-              ? "Reconnecting… Keep tasting: your scores and notes are saved on this phone."
+              ? "Reconnecting… Your scores and notes are safe, so keep tasting."
               : "Reconnecting…"
           }
           className="mx-4 mb-2"

@@ -7,10 +7,10 @@ import Animated, { FadeInDown, FlipInEasyY } from "react-native-reanimated";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { WineTitle } from "@/components/ui/WineTitle";
 import { useUser } from "@/hooks/use-account";
 import { useTasting } from "@/hooks/use-tastings";
 import { joinDetails } from "@/lib/cellar/wine-text";
-import { LONG_TITLE_LENGTH } from "@/lib/tastings/tasting-text";
 import { FlightLabel } from "../FlightLabel";
 
 /** Tells the author of a blind flight which bottle to pour, on request. */
@@ -48,13 +48,7 @@ export function WineHeader({ tasting, wine }: { tasting: Tasting; wine: TastingW
         <Text variant="overline">
           {joinDetails(`Wine ${wine.order + 1} of ${tasting.wineCount}`, tasting.placeName)}
         </Text>
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant={title.length > LONG_TITLE_LENGTH ? "subheading" : "heading"}
-        >
-          {title}
-        </Text>
+        <WineTitle aria-live="polite" title={title} reservedWidth={132} maxFontSize={22} />
         {detail ? <Text className="text-muted">{detail}</Text> : null}
         {wine.concealed && isHost && <PourHint wine={wine} />}
         {averageScore !== null && (

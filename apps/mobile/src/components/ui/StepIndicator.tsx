@@ -13,7 +13,7 @@ export function StepIndicator({ stepIndex, stepCount }: StepIndicatorProps): Rea
       accessible
       role="progressbar"
       aria-label={`Step ${stepIndex + 1} of ${stepCount}`}
-      className="flex-1 flex-row gap-1.5"
+      className="flex-1 flex-row gap-1"
     >
       {Array.from({ length: stepCount }, (_item, index) => (
         <View

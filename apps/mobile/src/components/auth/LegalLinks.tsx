@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { useLegalPages } from "@/hooks/use-legal-pages";
+
+export function LegalLinks(): ReactNode {
+  const openLegalPage = useLegalPages();
+  return (
+    <View className="flex-row flex-wrap justify-center">
+      <Button
+        variant="text"
+        size="small"
+        label="Terms of use"
+        onPress={() => openLegalPage("terms")}
+      />
+      <Button
+        variant="text"
+        size="small"
+        label="Privacy notice"
+        onPress={() => openLegalPage("privacy")}
+      />
+    </View>
+  );
+}
