@@ -49,6 +49,7 @@ const REFINEMENTS = [
 const COOKING_QUESTION = createPattern(
   "cook(ing)? with|(for|in) cooking|cooking (wine|WINE)|(to|i) (cook|make|braise|poach)|substitut\\w+|replace\\w*|deglaz\\w+",
   "(i|you|to) (use|add)|go(es)? in(to)?|put in|mulled|sangria|spritz|mimosas?|marinade|for baking",
+  "recipe (calls|asks|says|needs)|((day|week)s? old|leftover|corked) (wine|WINE)",
 );
 /** Asks for a fact or reports a problem, even if it names a food. */
 const FACT_QUESTION = createPattern(
@@ -56,6 +57,7 @@ const FACT_QUESTION = createPattern(
   "(?<=^|, )(when|where|who|is|are|does|did|should|will|must|(can|could|do|would)(?! not| you (recommend|suggest|pick|find|help)| (i|we) have (any|anything|something|a)))(?! there (a|any)(thing| wine| WINE| bottle))",
   "what (actually |exactly |even )?(is|are)(?! (a |an |the |some )?(good|nice|best|great|decent|right|ideal|perfect|safe|being))|which( \\w+){1,2} (is|are)(?! (the )?(good|best|better))",
   "(tastes?|looks?) (like|of)|tasted|smell\\w*|smelt|stinks?|reeks?|whiff|opened|spill\\w*|spilt|stains?|cork\\w*|sediment|crystals|froze",
+  "am i (tasting|getting)|reminds? me of|(notes?|hints?|aromas?) of|(idea|reason|logic|science) behind",
 );
 const MEAL_STATEMENT = createPattern(
   "having|making|cooking|doing|eating|serving|grilling|roasting|ordered|ordering",
@@ -88,7 +90,7 @@ export function classifyRecommendationIntent({
   const hasDish = resolveDish(foodNames) !== null;
   const isChoiceRequest = CHOICE_REQUEST.test(template);
   const isPairingRequest =
-    PAIRING_REQUEST.test(template) && !/\b(cook(ing)?|do) with|^why\b/.test(template);
+    PAIRING_REQUEST.test(template) && !/\b(cook(ing)?|do) with|^why\b|\bbehind\b/.test(template);
   if (hasDish && isPairingRequest) return "explicit";
   const isUnknownDish = winePhrases.length === 0 && generalConfidence < 1;
   if (isUnknownDish && DIRECT_PAIRING_REQUEST.test(template)) return "explicit";
