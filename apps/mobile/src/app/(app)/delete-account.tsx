@@ -43,15 +43,13 @@ export default function DeleteAccountScreen(): ReactNode {
   const deletion = useMutation({ mutationFn: () => deleteAccount(api), onSuccess: signOut });
 
   async function confirmDeletion(): Promise<void> {
-    if (
-      await confirm({
-        title: "Delete your account?",
-        message: "This can’t be undone.",
-        confirmLabel: "Delete",
-        destructive: true,
-      })
-    )
-      deletion.mutate();
+    const isConfirmed = await confirm({
+      title: "Delete your account?",
+      message: "This can’t be undone.",
+      confirmLabel: "Delete",
+      destructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
   }
 
   return (

@@ -20,15 +20,13 @@ import { Text } from "@/components/ui/Text";
 import { useUser } from "@/hooks/use-account";
 import { useLegalPages } from "@/hooks/use-legal-pages";
 
-function LinkRow({
-  icon,
-  title,
-  path,
-}: {
+interface ProfileLinkProps {
   icon: IconName;
   title: string;
   path: string;
-}): ReactNode {
+}
+
+function ProfileLink({ icon, title, path }: ProfileLinkProps): ReactNode {
   return <ListRow icon={icon} title={title} onPress={() => router.navigate(path)} />;
 }
 
@@ -46,16 +44,18 @@ export default function ProfileScreen(): ReactNode {
       </View>
       <PlanCard />
       <ListGroup title="Your wine">
-        <LinkRow icon="glass-wine" title="Taste profile" path="/taste" />
-        <LinkRow icon="bookmark-outline" title="Wishlist" path="/wishlist" />
-        <LinkRow icon="map-marker-outline" title="Places" path="/places" />
-        <LinkRow icon="swap-vertical" title="Import and export" path="/import" />
+        <ProfileLink icon="glass-wine" title="Taste profile" path="/taste" />
+        <ProfileLink icon="bookmark-outline" title="Wishlist" path="/wishlist" />
+        <ProfileLink icon="map-marker-outline" title="Places" path="/places" />
+        <ProfileLink icon="swap-vertical" title="Import and export" path="/import" />
       </ListGroup>
       <ListGroup title="People">
-        <LinkRow icon="home-heart" title="Household" path="/household" />
-        <LinkRow icon="account-multiple-outline" title="Friends" path="/friends" />
+        <ProfileLink icon="home-heart" title="Household" path="/household" />
+        <ProfileLink icon="account-multiple-outline" title="Friends" path="/friends" />
+      </ListGroup>
+      <ListGroup title="Privacy">
         <DiscoverableRow />
-        <LinkRow icon="shield-account-outline" title="Privacy and blocking" path="/privacy" />
+        <ProfileLink icon="shield-account-outline" title="Privacy and blocking" path="/privacy" />
       </ListGroup>
       <ListGroup title="Settings">
         <NameRow />
@@ -65,7 +65,7 @@ export default function ProfileScreen(): ReactNode {
         <PasswordRow />
       </ListGroup>
       <ListGroup title="About">
-        <LinkRow icon="play-circle-outline" title="Replay the tour" path="/tour" />
+        <ProfileLink icon="play-circle-outline" title="Replay the tour" path="/tour" />
         <ListRow
           icon="shield-lock-outline"
           title="Privacy notice"
@@ -76,7 +76,7 @@ export default function ProfileScreen(): ReactNode {
           title="Terms of use"
           onPress={() => openLegalPage("terms")}
         />
-        <LinkRow icon="heart-outline" title="Credits" path="/credits" />
+        <ProfileLink icon="heart-outline" title="Credits" path="/credits" />
       </ListGroup>
       <ListGroup title="Account">
         <DownloadDataRow />

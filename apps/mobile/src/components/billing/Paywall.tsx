@@ -51,7 +51,7 @@ export function Paywall({ header, account, reason }: PaywallProps): ReactNode {
         </Text>
         <Text>{message}</Text>
       </HeroCard>
-      <PlanComparison currentPlan={household.plan} selectedPlan={plan} />
+      <PlanComparison currentPlan={household.plan} selectedPlan={plan} onSelect={setPlan} />
       {offers?.length === 0 ? (
         <Notice message="Subscribing isn’t available on this device right now." />
       ) : (

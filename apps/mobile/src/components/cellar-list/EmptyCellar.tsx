@@ -9,7 +9,7 @@ export function EmptyCellar(): ReactNode {
     <EmptyState
       icon="bottle-wine-outline"
       title="Start your cellar"
-      message="Photograph a label and we’ll fill in the wine and tell you when to drink it."
+      message="Photograph a label. We’ll fill in the wine and when to drink it."
     >
       <Button icon="line-scan" label="Scan a label" onPress={() => router.push("/scan")} />
       <Button variant="tonal" icon="plus" label="Add manually" onPress={() => openBottleForm()} />

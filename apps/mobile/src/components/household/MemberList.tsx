@@ -12,7 +12,6 @@ import { useBillingStatus } from "@/hooks/use-billing";
 import { useHouseholdChange } from "@/hooks/use-household-change";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { leaveHousehold, removeMember } from "@/lib/api/membership";
-import { joinDetails } from "@/lib/cellar/wine-text";
 import { describeLeaving, describeRemoval } from "@/lib/household/household-text";
 
 export function MemberList({ account: { user, household } }: { account: Account }): ReactNode {
@@ -24,15 +23,13 @@ export function MemberList({ account: { user, household } }: { account: Account 
 
   async function confirmLeaving(): Promise<void> {
     const message = describeLeaving(payerIds.includes(user.id));
-    if (
-      !(await confirm({
-        title: "Leave this household?",
-        message,
-        confirmLabel: "Leave",
-        destructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await confirm({
+      title: "Leave this household?",
+      message,
+      confirmLabel: "Leave",
+      destructive: true,
+    });
+    if (!isConfirmed) return;
     change.mutate(leaveHousehold, {
       onSuccess: () => showSnackbar({ message: "You now have a cellar of your own" }),
       onError: reportFailure,
@@ -41,15 +38,13 @@ export function MemberList({ account: { user, household } }: { account: Account 
 
   async function confirmRemoval({ id, displayName }: Person): Promise<void> {
     const message = describeRemoval(displayName, payerIds.includes(id));
-    if (
-      !(await confirm({
-        title: `Remove ${displayName}?`,
-        message,
-        confirmLabel: "Remove",
-        destructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await confirm({
+      title: `Remove ${displayName}?`,
+      message,
+      confirmLabel: "Remove",
+      destructive: true,
+    });
+    if (!isConfirmed) return;
     change.mutate((api) => removeMember(api, id), { onError: reportFailure });
   }
 
@@ -76,10 +71,11 @@ export function MemberList({ account: { user, household } }: { account: Account 
           key={member.id}
           leading={<Avatar name={member.displayName} size={40} />}
           title={member.id === user.id ? `${member.displayName} (you)` : member.displayName}
-          description={joinDetails(
-            member.id === household.ownerId && "Owner",
-            `Since ${format(member.joinedAt, "MMM yyyy")}`,
-          )}
+          description={
+            member.id === household.ownerId
+              ? "Owner"
+              : `Since ${format(member.joinedAt, "MMM yyyy")}`
+          }
           trailing={renderAction(member)}
         />
       ))}

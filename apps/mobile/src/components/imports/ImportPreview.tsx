@@ -12,6 +12,12 @@ import { COLOUR_LABELS, joinDetails } from "@/lib/cellar/wine-text";
 import { ColumnMapping } from "./ColumnMapping";
 import { ImportSummary } from "./ImportSummary";
 
+const TABS = [
+  { value: "wines", label: "Wines" },
+  { value: "columns", label: "Columns" },
+  { value: "skipped", label: "Skipped" },
+];
+
 interface ImportPreviewProps {
   request: ImportRequest;
   result: ImportResult;
@@ -75,11 +81,6 @@ function IssueLists({ result }: { result: ImportResult }): ReactNode {
 
 export function ImportPreview({ request, result, onChange }: ImportPreviewProps): ReactNode {
   const [tab, setTab] = useState("wines");
-  const tabs = [
-    { value: "wines", label: "Wines" },
-    { value: "columns", label: "Columns" },
-    { value: "skipped", label: "Skipped" },
-  ];
   return (
     <>
       <ImportSummary fileName={request.file.name} result={result} />
@@ -96,7 +97,7 @@ export function ImportPreview({ request, result, onChange }: ImportPreviewProps)
           ))}
         </ChipRow>
       )}
-      <SegmentedControl options={tabs} value={tab} onChange={setTab} />
+      <SegmentedControl options={TABS} value={tab} onChange={setTab} />
       {tab === "wines" && <WineList result={result} />}
       {tab === "columns" && (
         <ColumnMapping

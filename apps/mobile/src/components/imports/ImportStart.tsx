@@ -69,7 +69,7 @@ export function ImportStart({ onChooseFile }: { onChooseFile(): void }): ReactNo
       )}
       <ListGroup title="Import from">
         {SOURCES.map((source) => (
-          <ListRow key={source.title} {...source} />
+          <ListRow key={source.title} {...source} onPress={onChooseFile} />
         ))}
       </ListGroup>
       <ListGroup
