@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test";
 import { captureScreen } from "../support/capture-screen";
 import { BACKEND_URL, expect, test } from "../support/fixtures";
+import { photographLabel } from "../support/scan-steps";
+import { captureAtText } from "./steps";
 
 const LONG_NAME = "Wehlener Sonnenuhr Riesling Trockenbeerenauslese Goldkapsel";
 
@@ -90,6 +92,24 @@ test("bottle form", async ({ client, openApp }) => {
   await captureScreen(page, "cellar-existing");
   await pressButton(page, "Add 1 to existing");
   await captureScreen(page, "cellar-saved");
+});
+
+test("bottle form after a failed scan", async ({ client, openApp }) => {
+  const page = await openApp(client, "/scan");
+  await page.route("**/ai/scan", (route) => route.fulfill({ status: 503 }));
+  await photographLabel(page);
+  await captureAtText(page, "The sommelier is unavailable", "cellar-form-scan-failed");
+
+  await pressButton(page, "Scan again");
+  await page.context().setOffline(true);
+  await photographLabel(page);
+  await captureAtText(page, "without a signal", "cellar-form-scan-offline");
+
+  await page.context().setOffline(false);
+  await fillField(page, "Name", "Chablis");
+  await page.getByRole("radio", { name: "White" }).click();
+  await pressButton(page, "Save and scan next");
+  await captureAtText(page, "Added Chablis", "scan-next");
 });
 
 test("offline and refused changes", async ({ client, openApp }) => {

@@ -12,19 +12,22 @@ import { updateUser } from "../../src/controllers/users.controller";
 import type { Services } from "../../src/services/services";
 import { DEMO_MEMBERS, type DemoMember, type DemoWine } from "./demo-community";
 import { DEMO_HOURS, DEMO_SHOPS } from "./demo-shops";
+import { featureWine } from "./featured-wines";
 import { createDemoUser, type DemoUsers } from "./users.seed";
 
 /** Maria follows this shop, and it features her daily pick of the day of seeding. */
 const FOLLOWED_SHOP_NAME = "O Decantador";
 
 /** Returns the shop ids by name. */
-async function seedShops(services: Services, maria: Actor): Promise<Map<string, string>> {
-  const { wine } = await getCurrentPick(services, maria.userId);
-  const pickTitle = [...new Set([wine.producer, wine.name])].join(" ");
-  const rows = DEMO_SHOPS.map(([name, address, lat, lng, titles], index) => {
-    const featured = name === FOLLOWED_SHOP_NAME ? [...titles, pickTitle] : titles;
-    return { name, address, lat, lng, featured, hoursText: DEMO_HOURS[index % DEMO_HOURS.length] };
-  });
+async function seedShops(services: Services): Promise<Map<string, string>> {
+  const rows = DEMO_SHOPS.map(([name, address, lat, lng, featured], index) => ({
+    name,
+    address,
+    lat,
+    lng,
+    featured,
+    hoursText: DEMO_HOURS[index % DEMO_HOURS.length],
+  }));
   const shops = await services.database.insertInto("shops").values(rows).returningAll().execute();
   return new Map(shops.map(({ id, name }) => [name, id]));
 }
@@ -61,7 +64,9 @@ async function seedMember(
 }
 
 export async function seedDiscover(services: Services, users: DemoUsers): Promise<void> {
-  const shopIds = await seedShops(services, users.maria);
+  const shopIds = await seedShops(services);
+  const pick = await getCurrentPick(services, users.maria.userId);
+  await featureWine(services, FOLLOWED_SHOP_NAME, pick.wine);
   const followShop = ({ userId }: Actor, shopName: string): Promise<void> =>
     followTarget(services, userId, { targetType: "shop", targetId: shopIds.get(shopName)! });
   await seedCity(services, users.maria, "Lisbon");

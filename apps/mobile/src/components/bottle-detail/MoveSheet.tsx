@@ -1,11 +1,11 @@
 import { bottleFieldsSchema, type Bottle } from "@corkwell/schemas/bottles";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { PlaceChips } from "@/components/cellar/PlaceChips";
 import { PlaceNameSheet } from "@/components/cellar/PlaceNameSheet";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
+import { FieldRow } from "@/components/ui/FieldRow";
 import { Stepper } from "@/components/ui/Stepper";
 import { TextField } from "@/components/ui/TextField";
 import { useSnackbar } from "@/contexts/SnackbarProvider";
@@ -60,7 +60,7 @@ export function MoveSheet({ bottle, onClose }: { bottle: Bottle; onClose(): void
         onChange={setPlaceId}
         onAddPlace={() => setIsAddingPlace(true)}
       />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <TextField
           label="Bin"
           placeholder="Optional"
@@ -68,7 +68,6 @@ export function MoveSheet({ bottle, onClose }: { bottle: Bottle; onClose(): void
           onChangeText={setTypedBin}
           maxLength={bottleFieldsSchema.shape.bin.maxLength ?? undefined}
           autoCorrect={false}
-          className="flex-1"
         />
         <Stepper
           label="Bottles"
@@ -81,9 +80,8 @@ export function MoveSheet({ bottle, onClose }: { bottle: Bottle; onClose(): void
               ? `Leaves ${bottle.quantity - quantity} behind`
               : "All of them"
           }
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
     </BottomSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { isSameWine } from "@corkwell/domain/cellar-stock";
+import { formatWineTitle } from "@corkwell/domain/wine";
 import { MAX_QUANTITY, type Bottle } from "@corkwell/schemas/bottles";
 import { useStore } from "@tanstack/react-form";
 import { router } from "expo-router";
@@ -49,8 +50,8 @@ function createInitialValues(prefill: BottleFormPrefill, currency: string): Bott
   };
 }
 
-function openScanner(): void {
-  router.replace("/scan");
+function openScanner(savedTitle?: string): void {
+  router.replace({ pathname: "/scan", params: { savedTitle } });
 }
 
 export function NewBottleForm({ prefill }: { prefill: BottleFormPrefill }): ReactNode {
@@ -105,7 +106,7 @@ export function NewBottleForm({ prefill }: { prefill: BottleFormPrefill }): Reac
     return addBottle(submission, existingBottle, (bottleId) => {
       setDuplicateSubmission(null);
       allowLeaving();
-      if (submission.scansNext) openScanner();
+      if (submission.scansNext) openScanner(formatWineTitle(submission.fields));
       else navigateBack();
       prefill.onSaved?.(bottleId);
     });

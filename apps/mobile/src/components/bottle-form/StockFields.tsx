@@ -1,8 +1,8 @@
 import { getCountryName, listCountries } from "@corkwell/domain/countries";
 import { MAX_QUANTITY } from "@corkwell/schemas/bottles";
 import { useState } from "react";
-import { View } from "react-native";
 import { PlacePicker } from "@/components/cellar/PlacePicker";
+import { FieldRow } from "@/components/ui/FieldRow";
 import type { PickerOption } from "@/components/ui/PickerSheet";
 import { Stepper } from "@/components/ui/Stepper";
 import { withForm } from "@/hooks/use-app-form";
@@ -44,15 +44,9 @@ export const StockFields = withForm({
     const [countryOptions] = useState(listCountryOptions);
     return (
       <>
-        <View className="flex-row gap-3">
+        <FieldRow>
           <form.Field name="placeId">
-            {(field) => (
-              <PlacePicker
-                value={field.state.value}
-                onChange={field.handleChange}
-                className="flex-1"
-              />
-            )}
+            {(field) => <PlacePicker value={field.state.value} onChange={field.handleChange} />}
           </form.Field>
           <form.Field name="quantity">
             {(field) => (
@@ -61,19 +55,17 @@ export const StockFields = withForm({
                 value={field.state.value}
                 onChange={field.handleChange}
                 max={MAX_QUANTITY}
-                className="flex-1"
               />
             )}
           </form.Field>
-        </View>
-        <View className="flex-row gap-3">
+        </FieldRow>
+        <FieldRow>
           <form.AppField name="bin">
             {(field) => (
               <field.TextField
                 label={FIELD_LABELS.bin}
                 placeholder="Shelf or slot"
                 autoCorrect={false}
-                className="flex-1"
               />
             )}
           </form.AppField>
@@ -83,7 +75,7 @@ export const StockFields = withForm({
                 label={FIELD_LABELS.pricePaid}
                 placeholder="Each"
                 inputMode="decimal"
-                className="flex-1"
+
                 trailing={
                   <form.Field name="currency">
                     {(currencyField) => (
@@ -97,8 +89,8 @@ export const StockFields = withForm({
               />
             )}
           </form.AppField>
-        </View>
-        <View className="flex-row gap-3">
+        </FieldRow>
+        <FieldRow>
           <form.Field name="country">
             {(field) => (
               <OptionField
@@ -107,7 +99,6 @@ export const StockFields = withForm({
                 value={field.state.value}
                 valueText={getCountryName(field.state.value)}
                 onChange={field.handleChange}
-                className="flex-1"
               />
             )}
           </form.Field>
@@ -119,11 +110,10 @@ export const StockFields = withForm({
                 value={field.state.value}
                 valueText={formatVolume(field.state.value)}
                 onChange={field.handleChange}
-                className="flex-1"
               />
             )}
           </form.Field>
-        </View>
+        </FieldRow>
         <form.AppField name="notes">
           {(field) => (
             <field.TextField

@@ -1,6 +1,7 @@
 import { useStore } from "@tanstack/react-form";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { FieldRow } from "@/components/ui/FieldRow";
 import { Text } from "@/components/ui/Text";
 import { withForm } from "@/hooks/use-app-form";
 import { BOTTLE_FORM_OPTIONS } from "@/lib/bottle-form/bottle-form-options";
@@ -16,7 +17,7 @@ export const WindowFields = withForm({
 
     return (
       <View className="gap-1">
-        <View className="flex-row gap-3">
+        <FieldRow>
           {WINDOW_FIELDS.map((fieldName) => (
             <form.AppField key={fieldName} name={fieldName}>
               {(field) => (
@@ -24,15 +25,14 @@ export const WindowFields = withForm({
                   {...getFieldProps(field, uncertainFields)}
                   inputMode="numeric"
                   placeholder="Year"
-                  className="flex-1"
                 />
               )}
             </form.AppField>
           ))}
-        </View>
+        </FieldRow>
         {suggestion && (
-          <View className="flex-row items-center pl-1">
-            <Text variant="caption" className="flex-1">
+          <View className="flex-row flex-wrap items-center pl-1">
+            <Text variant="caption" className="shrink grow basis-40">
               {suggestion.reason}
             </Text>
             {WINDOW_FIELDS.some((fieldName) => values[fieldName] !== suggestion[fieldName]) && (

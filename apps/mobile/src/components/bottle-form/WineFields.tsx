@@ -1,8 +1,8 @@
 import { identifyWine } from "@corkwell/sommelier/wine/identify-wine";
 import { suggestProducers, suggestRegions } from "@corkwell/sommelier/wine/suggestions";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
+import { FieldRow } from "@/components/ui/FieldRow";
 import { withForm } from "@/hooks/use-app-form";
 import { BOTTLE_FORM_OPTIONS } from "@/lib/bottle-form/bottle-form-options";
 import { isNonVintageText } from "@/lib/bottle-form/bottle-form-values";
@@ -61,7 +61,7 @@ export const WineFields = withForm({
             />
           )}
         </form.AppField>
-        <View className="flex-row gap-3">
+        <FieldRow>
           <form.AppField name="vintage">
             {(field) => {
               const isNonVintage = isNonVintageText(field.state.value);
@@ -71,7 +71,7 @@ export const WineFields = withForm({
                   inputMode="numeric"
                   placeholder="Year"
                   selectTextOnFocus
-                  className="flex-1"
+
                   trailing={
                     <Chip
                       role="checkbox"
@@ -92,11 +92,10 @@ export const WineFields = withForm({
                 {...getFieldProps(field, uncertainFields)}
                 {...PROPER_NAME_INPUT_PROPS}
                 onChangeText={(region) => setQueries({ region })}
-                className="flex-1"
               />
             )}
           </form.AppField>
-        </View>
+        </FieldRow>
         {renderSuggestions("region")}
         <form.Field name="colour">
           {(field) => (

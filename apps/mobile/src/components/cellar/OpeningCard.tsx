@@ -16,7 +16,7 @@ function OwnRating({ opening, userId }: { opening: Opening; userId: string }): R
   return (
     isAwaitingRating(opening, userId) && (
       <View className="rounded-full bg-primary-container px-4 py-2">
-        <Text variant="label" className="text-on-primary-container">
+        <Text variant="label" maxFontSizeMultiplier={1.3} className="text-on-primary-container">
           Rate
         </Text>
       </View>

@@ -51,6 +51,7 @@ function ParticipantOption({
       <Text
         variant="caption"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
         className={mergeClassNames("text-center", isSelected && "font-semibold text-foreground")}
       >
         {label}

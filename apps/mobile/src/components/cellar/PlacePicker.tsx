@@ -11,16 +11,10 @@ interface PlacePickerProps {
   value: string | null;
   onChange(placeId: string | null): void;
   label?: string;
-  className?: string;
 }
 
 /** A field for a screen. Inside a sheet, use `PlaceChips`. */
-export function PlacePicker({
-  value,
-  onChange,
-  label = "Place",
-  className,
-}: PlacePickerProps): ReactNode {
+export function PlacePicker({ value, onChange, label = "Place" }: PlacePickerProps): ReactNode {
   const places = usePlaces();
   const placeName = usePlaceName(value);
   const [openSheet, setOpenSheet] = useState<"options" | "newPlace" | null>(null);
@@ -28,12 +22,7 @@ export function PlacePicker({
 
   return (
     <>
-      <SelectField
-        label={label}
-        value={placeName}
-        onPress={() => setOpenSheet("options")}
-        className={className}
-      />
+      <SelectField label={label} value={placeName} onPress={() => setOpenSheet("options")} />
       <PickerSheet<string | null>
         visible={openSheet === "options"}
         title={label}

@@ -20,7 +20,7 @@ export function LocationPrompt({ onLocate, onChooseCity }: LocationPromptProps):
         message={LOCATION_EXPLANATION}
       >
         <Button label="Use my location" icon="crosshairs-gps" onPress={onLocate} />
-        <Button label="Choose a city" variant="outlined" onPress={onChooseCity} />
+        <Button label="Choose a city" variant="tonal" onPress={onChooseCity} />
       </EmptyState>
     </ScrollView>
   );

@@ -10,6 +10,7 @@ import { useSnackbar } from "@/contexts/SnackbarProvider";
 import { useAccount, useUpdateUser, useUser } from "@/hooks/use-account";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { DISCOVER_QUERY_KEY } from "@/lib/discover/query-keys";
+import { formatNames } from "@/lib/format-names";
 
 const PUBLISHED_DATA =
   "your name, chosen city and favourite styles, your followers, the people and shops you follow, " +
@@ -21,7 +22,7 @@ function describeSharedCellar(otherMembers: Household["members"]): string {
     .filter((member) => !member.discoverable)
     .map((member) => member.displayName);
   if (names.length === 0) return rule;
-  return `${rule} ${names.join(", ")} ${names.length === 1 ? "has" : "have"} it off.`;
+  return `${rule} ${formatNames(names)} ${names.length === 1 ? "has" : "have"} it off.`;
 }
 
 function ExplanationLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
@@ -63,7 +64,7 @@ export function DiscoverableRow(): ReactNode {
         description={user.discoverable ? "On: anyone can find you" : "Off: you are private"}
         trailing={
           <Switch
-            aria-label="Cellar discoverable"
+            accessibilityLabel="Cellar discoverable"
             value={userMutation.isPending ? userMutation.variables.discoverable : user.discoverable}
             disabled={userMutation.isPending}
             onValueChange={saveSetting}

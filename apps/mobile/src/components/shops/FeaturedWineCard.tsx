@@ -21,7 +21,7 @@ export function FeaturedWineCard({
   const detail = joinDetails(wine.colour && COLOUR_LABELS[wine.colour], wine.region);
   return (
     <Card className="flex-row items-center py-3 pl-3 pr-1">
-      <LabelArt wine={wine} width={42} />
+      <LabelArt wine={{ ...wine, vintage: wine.vintage ?? undefined }} width={42} />
       <View className="flex-1 pl-3 pr-2">
         <Text variant="subheading">{title}</Text>
         {detail ? <Text variant="secondary">{detail}</Text> : null}

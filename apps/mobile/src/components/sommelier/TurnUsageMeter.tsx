@@ -19,7 +19,7 @@ export function TurnUsageMeter(): ReactNode {
           color={aiTurnCount >= aiTurnLimit ? "past" : "primary"}
         />
       </View>
-      <Text variant="caption" className="leading-[18px]">
+      <Text variant="caption" maxFontSizeMultiplier={1.3} className="leading-[18px]">
         {`${aiTurnCount.toLocaleString("en")} of ${aiTurnLimit.toLocaleString("en")} used this month`}
       </Text>
     </View>

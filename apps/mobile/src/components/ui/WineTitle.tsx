@@ -6,6 +6,7 @@ const FONT_SIZES = [28, 22] as const;
 const LONG_TITLE_FONT_SIZE = 17;
 const MIN_FONT_SIZE = 13;
 const MAX_LINE_COUNT = 2.2;
+const MIN_LINE_LENGTH = 13;
 const MAX_FONT_SCALE = 1.5;
 const LINE_HEIGHT_RATIO = 1.24;
 /** The average width of a Fraunces character, relative to the font size. */
@@ -32,7 +33,7 @@ export function WineTitle({
   const sizeLimit = Math.min(
     maxFontSize,
     wordSizeLimit,
-    getFittingSize(title.length / MAX_LINE_COUNT),
+    getFittingSize(Math.max(MIN_LINE_LENGTH, title.length / MAX_LINE_COUNT)),
   );
   const fontSize =
     FONT_SIZES.find((size) => size <= sizeLimit) ??

@@ -1,13 +1,13 @@
 import { set } from "date-fns/set";
 import { startOfToday } from "date-fns/startOfToday";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import {
   DatePickerModal,
   en,
   registerTranslation,
   TimePickerModal,
 } from "react-native-paper-dates";
+import { FieldRow } from "@/components/ui/FieldRow";
 import { SelectField } from "@/components/ui/SelectField";
 import { formatStartDay, formatStartTime } from "@/lib/tastings/tasting-text";
 
@@ -31,18 +31,16 @@ export function StartFields({ value, onChange }: StartFieldsProps): ReactNode {
   }
 
   return (
-    <View className="flex-row gap-3">
+    <FieldRow>
       <SelectField
         label="Date"
         value={formatStartDay(startsAt)}
         onPress={() => setOpenPicker("date")}
-        className="flex-1"
       />
       <SelectField
         label="Time"
         value={formatStartTime(startsAt)}
         onPress={() => setOpenPicker("time")}
-        className="flex-1"
       />
       {openPicker === "date" && (
         <DatePickerModal
@@ -67,6 +65,6 @@ export function StartFields({ value, onChange }: StartFieldsProps): ReactNode {
           onDismiss={closePicker}
         />
       )}
-    </View>
+    </FieldRow>
   );
 }
