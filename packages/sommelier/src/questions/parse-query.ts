@@ -1,3 +1,4 @@
+import { createLazyGetter } from "@corkwell/domain/memoize";
 import {
   BACKGROUND_WORDS,
   COLOUR_GROUPS,
@@ -35,11 +36,20 @@ export function isSpecificTerm(term: string): boolean {
 }
 
 /** Returns the smoothed inverse document frequency of `term`, reduced for generic words. */
-export function getTermWeight(term: string): number {
+function calculateTermWeight(term: string): number {
   const { entries, documentCounts } = getExplanationIndex();
   const documentCount = (documentCounts.get(term) ?? 0) + DOCUMENT_COUNT_SMOOTHING;
   const weight = Math.log(1 + entries.length / documentCount);
   return genericTerms.has(term) ? weight * GENERIC_TERM_FACTOR : weight;
+}
+
+const getIndexedTermWeights = createLazyGetter(() => {
+  const terms = [...getExplanationIndex().documentCounts.keys()];
+  return new Map(terms.map((term) => [term, calculateTermWeight(term)]));
+});
+
+export function getTermWeight(term: string): number {
+  return getIndexedTermWeights().get(term) ?? calculateTermWeight(term);
 }
 
 function findRelatedTerms(term: string): string[] {

@@ -15,7 +15,7 @@ export interface RankedExplanation {
   probability: number;
 }
 
-const CANDIDATE_COUNT = 30;
+const CANDIDATE_COUNT = 25;
 
 // The coefficients of a multinomial logistic regression on the tuning sets in evaluation/questions.
 const FEATURE_WEIGHTS: [keyof MatchFeatures, number][] = [

@@ -90,6 +90,7 @@ export const COOKING_EXPLANATIONS: Explanation[] = [
       "is oxidised wine OK for a stew",
       "can a corked bottle be used in the kitchen",
       "how old can wine be and still be used in a sauce",
+      "is week old wine OK for a bolognese or risotto",
     ],
     cueWords: "stale oxidised leftover turned month stew recipe casserole old use",
     answer:
