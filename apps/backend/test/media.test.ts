@@ -103,6 +103,16 @@ describe("POST /media", () => {
     expect(response.status).toBe(429);
   });
 
+  it("keeps no row of an upload that could not be written", async () => {
+    const listKeys = () => server.services.database.selectFrom("media").select("key").execute();
+    const expectedKeys = await listKeys();
+    vi.spyOn(server.services.media, "writeImage").mockRejectedValueOnce(new Error("ENOSPC"));
+
+    await postFile(await createImage().jpeg().toBuffer());
+
+    expect(await listKeys()).toHaveLength(expectedKeys.length);
+  });
+
   it("reports a full media directory", async () => {
     vi.spyOn(server.services.media, "writeImage").mockRejectedValueOnce(new Error("ENOSPC"));
 

@@ -9,7 +9,7 @@ import type { Actor } from "./sessions.controller";
 import { canViewTastingMedia } from "./tasting-media.controller";
 
 export async function storeMedia(
-  { database, clock, media }: Services,
+  { database, clock, logger, media }: Services,
   actor: Actor,
   upload: Buffer,
 ): Promise<LabelImage> {
@@ -21,11 +21,13 @@ export async function storeMedia(
     .values({ key, householdId: actor.householdId, createdAt: clock.getNow() })
     .execute();
   try {
-    await Promise.all([
-      media.writeImage(key, "full", full),
-      media.writeImage(key, "thumbnail", thumbnail),
-    ]);
+    await media.writeImage(key, "full", full);
+    await media.writeImage(key, "thumbnail", thumbnail);
   } catch (cause) {
+    await media.deleteImages(key).then(
+      () => database.deleteFrom("media").where("key", "=", key).execute(),
+      (error: unknown) => logger.withError(error).warn(`Image ${key} is left to the purge job`),
+    );
     throw new ApiError(503, "storage_unavailable", "The media directory is full or not writable", {
       cause,
     });

@@ -4,13 +4,14 @@ import {
   mediaParamsSchema,
   mediaQuerySchema,
 } from "@corkwell/schemas/media";
-import { createRoute, z } from "@hono/zod-openapi";
+import { createRoute } from "@hono/zod-openapi";
 import { createMiddleware } from "hono/factory";
 import { etag } from "hono/etag";
 import { readMedia, storeMedia } from "../controllers/media.controller";
 import {
   describeJsonResponses,
   ERROR_RESPONSES,
+  FILE_UPLOAD_BODY,
   type App,
   type AppEnvironment,
 } from "../http/openapi";
@@ -26,18 +27,12 @@ export const UPLOAD_RATE_LIMIT: RateLimit = {
   periodSeconds: 3600,
 };
 
-const uploadFormSchema = z.object({
-  file: z.instanceof(File).openapi({ type: "string", format: "binary" }),
-});
-
 const uploadRoute = createRoute({
   method: "post",
   path: "/media",
   tags,
   summary: "Upload a label photo of at most 15 MB and 50 megapixels",
-  request: {
-    body: { required: true, content: { "multipart/form-data": { schema: uploadFormSchema } } },
-  },
+  request: { body: FILE_UPLOAD_BODY },
   responses: describeJsonResponses(labelImageSchema),
 });
 

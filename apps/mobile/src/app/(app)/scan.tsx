@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { BottleScanPanel } from "@/components/camera/BottleScanPanel";
 import { LabelCamera } from "@/components/camera/LabelCamera";
@@ -12,14 +13,14 @@ function handlePermissionDenied(): void {
 export default function ScanScreen(): ReactNode {
   const scan = useBottleScan();
   const isOnline = useIsOnline();
+  const { savedTitle } = useLocalSearchParams<{ savedTitle?: string }>();
+  const onlineHint = savedTitle
+    ? `Added ${savedTitle}. Next label?`
+    : "Fit the front label inside the frame";
   return (
     <LabelCamera
       title="Scan a label"
-      hint={
-        isOnline
-          ? "Fit the front label inside the frame"
-          : "You’re offline. We’ll keep the photo for you."
-      }
+      hint={isOnline ? onlineHint : "You’re offline. We’ll keep the photo for you."}
       manualAction={{
         icon: "pencil-outline",
         label: "Type it in",
