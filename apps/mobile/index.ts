@@ -2,7 +2,7 @@ import { registerApp } from "@/App";
 import { createAppStoreService } from "@/lib/device/app-store";
 import { createExpoServices } from "@/lib/device/expo-services";
 import { createWidgetsService } from "@/lib/device/widgets";
-import { registerWidgets } from "@/widgets/register-widgets";
+import { initializeWidgets } from "@/widgets/native-widgets";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when this bundle was built");
@@ -12,4 +12,4 @@ registerApp({
   appStore: createAppStoreService(),
   widgets: createWidgetsService(),
 });
-registerWidgets();
+void initializeWidgets();

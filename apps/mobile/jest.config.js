@@ -1,4 +1,12 @@
+const { availableParallelism } = require("node:os");
 const expoPreset = require("jest-expo/jest-preset");
+
+const MAX_WORKER_COUNT = 4;
+
+// Babel takes most of a run without a cache, so it is skipped for the files that do not need it.
+const COMMONJS_PATTERN = "/node_modules/(expo-router/build|[^/]+/lib/commonjs)/.+\\.js$";
+const PLAIN_TYPESCRIPT_PATTERN =
+  "/(packages/(domain|schemas|sommelier)|react-native-(reanimated|worklets))/src/.+\\.tsx?$";
 
 function createProject(platform) {
   return {
@@ -11,10 +19,14 @@ function createProject(platform) {
       "<rootDir>/test/support/native-mocks.ts",
     ],
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
-    // react-native-paper-dates depends on the "color" packages, which are ES modules only.
-    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace("(?!(", "(?!(color|"),
-    ),
+    transform: {
+      [PLAIN_TYPESCRIPT_PATTERN]: ["@sucrase/jest-plugin", { jsxRuntime: "automatic" }],
+    },
+    transformIgnorePatterns: [
+      COMMONJS_PATTERN,
+      // react-native-paper-dates depends on the "color" packages, which are ES modules only.
+      ...expoPreset.transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", "(?!(color|")),
+    ],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
       // The Node build can send real HTTP requests, which the API client tests need.
@@ -26,4 +38,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 180_000, projects: ["ios", "android"].map(createProject) };
+module.exports = {
+  // The default is one less than the core count, which runs serially on two cores.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  testTimeout: 180_000,
+  projects: ["ios", "android"].map(createProject),
+};

@@ -2,11 +2,12 @@ import { createTransport } from "@/lib/api/transport";
 import type { AppServices } from "@/lib/device/app-services";
 import { createBrowserService } from "@/lib/device/browser";
 import { createClipboardService } from "@/lib/device/clipboard";
+import { createDocumentsService } from "@/lib/device/documents";
 import { createImagesService } from "@/lib/device/images";
+import { createSocketsService } from "@/lib/device/sockets";
 import { createStorage } from "@/lib/device/storage";
 import { createDevAppStoreService } from "./services/app-store";
 import { createDevCameraService } from "./services/camera";
-import { createDevDocumentsService } from "./services/documents";
 import { createDevKeepAwakeService } from "./services/keep-awake";
 import { createDevLocationService } from "./services/location";
 import { createDevMapService } from "./services/map";
@@ -15,7 +16,6 @@ import { createDevNotificationsService } from "./services/notifications";
 import { createDevPhotosService } from "./services/photos";
 import { createDevSecureStorage } from "./services/secure-storage";
 import { createDevSharingService } from "./services/sharing";
-import { createDevSocketsService } from "./services/sockets";
 import { createDevStoryCaptureService } from "./services/story-capture";
 import { createDevUploadsService } from "./services/uploads";
 import { createDevWidgetsService } from "./services/widgets";
@@ -30,7 +30,7 @@ export function createBrowserServices(apiPort: string): AppServices {
     browser: createBrowserService(),
     camera: createDevCameraService(),
     clipboard: createClipboardService(),
-    documents: createDevDocumentsService(),
+    documents: createDocumentsService(),
     haptics: { playTick() {}, playSuccess() {} },
     images: createImagesService(),
     keepAwake: createDevKeepAwakeService(),
@@ -41,7 +41,7 @@ export function createBrowserServices(apiPort: string): AppServices {
     photos: createDevPhotosService(),
     secureStorage: createDevSecureStorage(),
     sharing: createDevSharingService(),
-    sockets: createDevSocketsService(),
+    sockets: createSocketsService(),
     storage: createStorage(),
     storyCapture: createDevStoryCaptureService(),
     uploads: createDevUploadsService(),

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { createAccount } from "./support/account-fixtures";
 import { pressButton, renderApp } from "./support/render-app";
 import { createHttpError } from "./support/stub-api";
 
@@ -52,6 +53,23 @@ it("offers plans instead of the import when the limit would be exceeded", async 
 
   expect(await screen.findByRole("button", { name: "See larger plans" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Import 6 bottles" })).toBeNull();
+});
+
+it("returns from the paywall to the chosen file, which the larger plan holds", async () => {
+  const { api, services } = await renderPreview({ ...PREVIEW, excessBottleCount: 2 });
+  await pressButton("See larger plans");
+  api.setRoutes({
+    "POST /billing/trial": () =>
+      api.setRoutes({
+        "GET /me": createAccount({ usage: { bottleLimit: 1_000 } }),
+        "POST /bottles/import": PREVIEW,
+      }),
+  });
+
+  await pressButton("Start 14-day free trial");
+
+  expect(await screen.findByRole("button", { name: "Import 6 bottles" })).toBeOnTheScreen();
+  expect(services.documents.pickDocument).toHaveBeenCalledTimes(1);
 });
 
 it("explains an HTML page saved as CSV", async () => {

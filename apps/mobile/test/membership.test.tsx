@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createFakeAppStoreService } from "./fakes/app-store";
 import { USER_ID } from "./support/account-fixtures";
 import { advanceTime, fillField, pressButton, renderApp } from "./support/render-app";
-import { createNetworkError } from "./support/stub-api";
+import { createHttpError, createNetworkError } from "./support/stub-api";
 
 const JOINED_AT = "2026-01-01T12:00:00.000Z";
 const MEMBERS = [
@@ -135,6 +135,16 @@ describe("profile", () => {
     expect(JSON.parse(services.sharing.shareTextFile.mock.calls[0][0].text)).toEqual({
       bottles: [],
     });
+  });
+
+  it("returns to the welcome screen after the account is deleted", async () => {
+    const routes = { "POST /auth/:action": createHttpError(401, "unauthenticated") };
+    const { getPathname } = await renderMembership("/delete-account", { routes });
+
+    await pressButton("Delete my account");
+    await pressButton("Delete");
+
+    await waitFor(() => expect(getPathname()).toBe("/welcome"));
   });
 
   it("credits the OCR model", async () => {

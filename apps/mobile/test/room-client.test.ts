@@ -54,6 +54,14 @@ async function startClient(disk = { value: null }) {
 }
 
 describe("command queue", () => {
+  it.each(["{", "[null]"])("sends a score although the stored queue is %s", async (value) => {
+    const room = await startClient({ value });
+
+    await room.submitCommand({ type: "score", score: 4 });
+
+    expect(room.listSentCommands()).toMatchObject([{ score: 4 }]);
+  });
+
   it("resends an unacknowledged score with the same eventId after an app restart", async () => {
     const room = await startClient();
     await room.submitCommand({ type: "score", score: 4 });

@@ -125,6 +125,15 @@ describe("failures", () => {
     expect(screen.getByLabelText("Message")).toHaveDisplayValue("Roast lamb");
   });
 
+  it("returns from the paywall to the text", async () => {
+    await renderChat(createHttpError(402, "ai_limit_reached"));
+    await sendMessage("Roast lamb");
+
+    await pressButton("Close");
+
+    expect(await screen.findByLabelText("Message")).toHaveDisplayValue("Roast lamb");
+  });
+
   it("starts a new conversation when the current one is full", async () => {
     const { api } = await renderChat();
     await sendMessage();

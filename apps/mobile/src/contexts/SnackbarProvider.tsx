@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useContext,
   useEffect,
   useState,
   type PropsWithChildren,
@@ -25,9 +26,11 @@ export interface SnackbarOptions {
 type ShowSnackbar = (options: SnackbarOptions) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const SnackbarHeightContext = createContext(0);
 
 export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
   const [snackbar, setSnackbar] = useState<(SnackbarOptions & { sequence: number }) | null>(null);
+  const [snackbarHeight, setSnackbarHeight] = useState(0);
   const registerCleanup = useSessionState((state) => state.registerCleanup);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const showSnackbar = useCallback<ShowSnackbar>((options) => {
@@ -40,7 +43,9 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <SnackbarHeightContext value={snackbar ? snackbarHeight : 0}>
+        {children}
+      </SnackbarHeightContext>
       {snackbar && (
         <Snackbar
           key={snackbar.sequence}
@@ -48,6 +53,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
           action={snackbar.action}
           duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
           onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
+          onLayout={(event) => setSnackbarHeight(event.nativeEvent.layout.height)}
           wrapperStyle={{ bottom: BOTTOM_OFFSET + keyboardHeight }}
           style={{ marginHorizontal: 16, borderRadius: 12 }}
         >
@@ -56,6 +62,11 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
       )}
     </SnackbarContext>
   );
+}
+
+/** Returns 0 while no snackbar is visible. */
+export function useSnackbarHeight(): number {
+  return useContext(SnackbarHeightContext);
 }
 
 export function useSnackbar(): ShowSnackbar {

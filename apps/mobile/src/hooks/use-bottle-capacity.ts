@@ -1,5 +1,5 @@
 import { countBottles } from "@corkwell/domain/cellar-stock";
-import { router } from "expo-router";
+import { openPaywall } from "@/lib/navigation";
 import { useAccount } from "./use-account";
 import { useBottles } from "./use-cellar";
 
@@ -12,11 +12,11 @@ export function useBottleCapacity(): (addedCount: number) => boolean {
   const bottleLimit = useAccount().data?.usage.bottleLimit ?? Infinity;
   return (addedCount) => {
     if (addedCount <= 0 || countBottles(bottles) + addedCount <= bottleLimit) return true;
-    openBottleLimitPaywall();
+    openPaywall("bottle_limit_reached");
     return false;
   };
 }
 
 export function openBottleLimitPaywall(): void {
-  router.push("/paywall?reason=bottle_limit_reached");
+  openPaywall("bottle_limit_reached");
 }

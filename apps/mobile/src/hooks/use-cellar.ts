@@ -8,7 +8,6 @@ import { useCellarScope } from "@/contexts/CellarProvider";
 import { useServices } from "@/contexts/ServicesProvider";
 import { isAwaitingRating } from "@/lib/cellar/openings";
 import type { CellarActions } from "@/lib/sync/cellar-actions";
-import { countUnsentChanges } from "@/lib/sync/cellar-view";
 import type { SyncEngine, SyncState } from "@/lib/sync/sync-engine";
 import { useUser } from "./use-account";
 
@@ -34,10 +33,6 @@ export function useSyncOnFocus(): void {
 /** False while the phone has neither a cache nor queued bottles to show. */
 export function useIsCellarLoaded(): boolean {
   return useSyncState(({ hasCache, view }) => hasCache || view.bottles.length > 0);
-}
-
-export function useUnsentChangeCount(): number {
-  return useSyncState(({ view }) => countUnsentChanges(view));
 }
 
 /** Includes finished wines, whose quantity is 0. */

@@ -2,7 +2,7 @@ import type { ChatMessage } from "@corkwell/schemas/chat";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useCallback, useState } from "react";
 import { hasErrorCode } from "@/lib/api/api-error";
-import { openPaywall } from "@/lib/sommelier/chat-errors";
+import { openPaywall } from "@/lib/navigation";
 import { useMessages, useSendMessage } from "./use-conversations";
 
 /** An existing conversation, or a new one about `bottleId`, or with neither a new one. */
@@ -40,7 +40,7 @@ export function useChat(): Chat {
 
   function handleSendError(sendError: Error, text: string): void {
     setDraft((typedText) => (typedText.includes(text) ? typedText : `${text} ${typedText}`.trim()));
-    if (hasErrorCode(sendError, "ai_limit_reached")) openPaywall();
+    if (hasErrorCode(sendError, "ai_limit_reached")) openPaywall("ai_limit_reached");
     if (hasErrorCode(sendError, "conversation_full") || hasErrorCode(sendError, "not_found")) {
       setTarget({});
     }

@@ -7,11 +7,9 @@ import type {
 } from "@corkwell/schemas/chat";
 import {
   skipToken,
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -24,6 +22,7 @@ import {
 } from "@/lib/api/chat";
 import { ACCOUNT_QUERY_KEY } from "./use-account";
 import { useCellarSync } from "./use-cellar";
+import { usePagedQuery, type PagedQuery } from "./use-paged-query";
 
 const CONVERSATIONS_QUERY_KEY = ["conversations"];
 
@@ -31,15 +30,13 @@ function getMessagesQueryKey(conversationId: string | undefined): unknown[] {
   return ["messages", conversationId];
 }
 
-export function useConversations(): UseInfiniteQueryResult<ConversationSummary[]> {
+export function useConversations(): PagedQuery<ConversationSummary> {
   const api = useApi();
-  return useInfiniteQuery({
-    queryKey: CONVERSATIONS_QUERY_KEY,
-    queryFn: ({ pageParam }) => listConversations(api, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ cursor }) => cursor,
-    select: ({ pages }) => pages.flatMap(({ conversations }) => conversations),
-  });
+  return usePagedQuery(
+    CONVERSATIONS_QUERY_KEY,
+    (cursor) => listConversations(api, cursor),
+    ({ conversations }) => conversations,
+  );
 }
 
 /** The data is null for a deleted conversation. */

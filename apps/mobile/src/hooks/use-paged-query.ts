@@ -11,6 +11,7 @@ export function usePagedQuery<Page extends { cursor: string | null }, Item exten
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page>,
   getItems: (page: Page) => Item[],
+  { persist = false } = {},
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
@@ -21,5 +22,6 @@ export function usePagedQuery<Page extends { cursor: string | null }, Item exten
       ...new Map(pages.flatMap(getItems).map((item) => [item.id, item])).values(),
     ],
     staleTime: 0,
+    meta: { persist },
   });
 }

@@ -2,11 +2,9 @@ import type { Plan } from "@corkwell/domain/plans";
 import type { TastingInsights, TastingRecap } from "@corkwell/schemas/tasting-recaps";
 import type { Tasting, TastingListItem } from "@corkwell/schemas/tastings";
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -16,6 +14,7 @@ import type { ApiClient } from "@/lib/api/client";
 import { getErrorMessage } from "@/lib/api/error-messages";
 import { getInsights, getRecap, getTasting, listTastings } from "@/lib/api/tastings";
 import { TASTING_ERROR_MESSAGES } from "@/lib/tastings/tasting-text";
+import { usePagedQuery, type PagedQuery } from "./use-paged-query";
 
 const TASTINGS_QUERY_KEY = ["tastings"] as const;
 
@@ -23,16 +22,14 @@ export function getRecapQueryKey(tastingId: string): string[] {
   return [...TASTINGS_QUERY_KEY, tastingId, "recap"];
 }
 
-export function useTastingList(): UseInfiniteQueryResult<TastingListItem[]> {
+export function useTastingList(): PagedQuery<TastingListItem> {
   const api = useApi();
-  return useInfiniteQuery({
-    queryKey: [...TASTINGS_QUERY_KEY, "list"],
-    queryFn: ({ pageParam }) => listTastings(api, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.cursor,
-    select: ({ pages }) => pages.flatMap((page) => page.tastings),
-    meta: { persist: true },
-  });
+  return usePagedQuery(
+    [...TASTINGS_QUERY_KEY, "list"],
+    (cursor) => listTastings(api, cursor),
+    ({ tastings }) => tastings,
+    { persist: true },
+  );
 }
 
 /** The REST view, in which the author of a blind flight sees its wines. It is never cached. */

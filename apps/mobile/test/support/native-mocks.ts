@@ -1,3 +1,6 @@
+// Babel inlines EXPO_OS here. Libraries that are not transformed read it at run time.
+Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => ({
   ...require("react-native-reanimated/mock"),

@@ -3,6 +3,9 @@ import { format } from "node:util";
 /** Background sync updates state between a test's steps, which React reports with this message. */
 const ACT_WARNING = /not wrapped in act\(/;
 
+// React captures a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 15;
+
 const warnings: string[] = [];
 
 function recordWarning(...values: unknown[]) {

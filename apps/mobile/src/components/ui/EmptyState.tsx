@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
+import { useIsCompactWindow } from "@/hooks/use-is-compact-window";
 import { mergeClassNames } from "@/lib/class-names";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -19,15 +20,23 @@ export function EmptyState({
   className,
   children,
 }: EmptyStateProps): ReactNode {
+  const isCompact = useIsCompactWindow();
+
   return (
     <View
-      className={mergeClassNames("grow items-center justify-center gap-2 px-4 py-8", className)}
+      className={mergeClassNames(
+        "grow items-center justify-center gap-2 px-4",
+        isCompact ? "py-4" : "py-8",
+        className,
+      )}
     >
-      <View className="mb-3 rounded-full border border-divider p-2">
-        <View className="h-20 w-20 items-center justify-center rounded-full bg-primary-container">
-          <Icon name={icon} size={36} color="primary" />
+      {!isCompact && (
+        <View className="mb-3 rounded-full border border-divider p-2">
+          <View className="h-20 w-20 items-center justify-center rounded-full bg-primary-container">
+            <Icon name={icon} size={36} color="primary" />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="heading" className="text-center">
         {title}
       </Text>

@@ -12,6 +12,8 @@ import { QueryState } from "./QueryState";
 interface QueryListProps<Item> {
   query: UseQueryResult<Item[]> | UseInfiniteQueryResult<Item[]>;
   renderItem(item: Item): ReactElement;
+  /** Defaults to the item's `id`. */
+  keyExtractor?(item: Item): string;
   header?: ReactElement;
   emptyState: ReactNode;
   columnCount?: number;
@@ -31,9 +33,10 @@ function NextPageStatus({ query }: { query: UseInfiniteQueryResult }): ReactNode
 }
 
 /** A list with loading, empty and error states. It refetches on a pull and on focus. */
-export function QueryList<Item extends { id: string }>({
+export function QueryList<Item>({
   query,
   renderItem,
+  keyExtractor,
   header,
   emptyState,
   columnCount = 1,
@@ -58,7 +61,7 @@ export function QueryList<Item extends { id: string }>({
     <FlatList
       data={items}
       numColumns={columnCount}
-      keyExtractor={({ id }) => id}
+      keyExtractor={keyExtractor}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={loadNextPage}
       onEndReachedThreshold={0.5}

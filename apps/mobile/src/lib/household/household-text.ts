@@ -9,6 +9,12 @@ export const HOUSEHOLD_ERROR_MESSAGES: ErrorMessages = {
   household_full: "That household has no room for another member.",
 };
 
+function describeCellarMerge(bottleCount: number): string {
+  if (bottleCount === 0)
+    return "You’ll share one cellar: everyone can add, open and edit every bottle.";
+  return `Your cellar of ${formatCount(bottleCount, "bottle")} becomes shared, with its places, prices, notes and past opens. If you leave, what remains of it goes with you.`;
+}
+
 export function describeJoining(
   { household, usage }: Account,
   preview: HouseholdPreview,
@@ -17,7 +23,7 @@ export function describeJoining(
   const bottleText =
     household.members.length > 1
       ? "You leave your current household, and only the bottles you brought to it come with you."
-      : `Your cellar (${formatCount(usage.bottleCount, "bottle")}), places and past opens become shared, with their prices and notes. If you leave, what remains of those bottles goes with you.`;
+      : describeCellarMerge(usage.bottleCount);
   const planText = isPayer
     ? "Your subscription comes with you, and the larger plan covers everyone."
     : `Their plan is ${PLAN_NAMES[preview.plan]}, and it covers everyone.`;

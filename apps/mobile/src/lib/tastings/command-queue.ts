@@ -1,4 +1,9 @@
-import type { RatingCommand, RoomCommand } from "@corkwell/schemas/tasting-events";
+import {
+  clientMessageSchema,
+  type ClientMessage,
+  type RatingCommand,
+  type RoomCommand,
+} from "@corkwell/schemas/tasting-events";
 
 /** One persistent string value. */
 export interface QueueStorage {
@@ -6,8 +11,20 @@ export interface QueueStorage {
   write: (value: string) => Promise<void>;
 }
 
-export function isRatingCommand(command: RoomCommand): command is RatingCommand {
+export function isRatingCommand(command: ClientMessage): command is RatingCommand {
   return command.type === "score" || command.type === "note";
+}
+
+/** A corrupt `json` is treated as an empty queue, so that it cannot block later commands. */
+function parseStoredCommands(json: string | null): RatingCommand[] {
+  try {
+    return clientMessageSchema
+      .array()
+      .parse(JSON.parse(json ?? "[]"))
+      .filter(isRatingCommand);
+  } catch {
+    return [];
+  }
 }
 
 /**
@@ -21,8 +38,7 @@ export class CommandQueue {
   constructor(private readonly storage: QueueStorage) {}
 
   async load(): Promise<void> {
-    const storedValue = await this.storage.read();
-    const storedCommands = JSON.parse(storedValue ?? "[]") as RatingCommand[];
+    const storedCommands = parseStoredCommands(await this.storage.read());
     this.commands = [...storedCommands, ...this.commands];
   }
 

@@ -19,6 +19,14 @@ interface ReconnectingSocketOptions {
   onDisconnect: () => void;
 }
 
+function closeSocket(socket: RoomSocket): void {
+  // Android ignores `close` during the handshake, so the socket can still open afterwards.
+  socket.onopen = () => socket.close();
+  socket.onmessage = null;
+  socket.onclose = null;
+  socket.close();
+}
+
 /** A WebSocket that detects a dead peer by heartbeat and reconnects with exponential backoff. */
 export class ReconnectingSocket {
   isStarted = false;
@@ -62,7 +70,7 @@ export class ReconnectingSocket {
       // A close event follows every error event, so `onclose` handles both.
       socket.onerror = () => undefined;
       if (attemptId === this.attemptId) this.attachSocket(socket);
-      else socket.close();
+      else closeSocket(socket);
     } catch {
       if (attemptId === this.attemptId) this.handleFailure();
     }
@@ -104,10 +112,7 @@ export class ReconnectingSocket {
     this.attemptId += 1;
     this.isOpen = false;
     if (!this.socket) return;
-    this.socket.onopen = null;
-    this.socket.onmessage = null;
-    this.socket.onclose = null;
-    this.socket.close();
+    closeSocket(this.socket);
     this.socket = null;
   }
 

@@ -1,1 +1,0 @@
-export { createDocumentsService as createDevDocumentsService } from "@/lib/device/documents";

@@ -1,2 +1,0 @@
-// The browser has the same WebSocket API as React Native.
-export { createSocketsService as createDevSocketsService } from "../../src/lib/device/sockets";
