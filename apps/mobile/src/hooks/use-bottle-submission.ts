@@ -19,6 +19,8 @@ import { useSavedBottle } from "./use-saved-bottle";
 export interface BottleDraft {
   fields: BottleInput;
   photoUri: string | null;
+  /** The camera opens after the save, where a snackbar would cover the shutter. */
+  scansNext?: boolean;
 }
 
 /** At the bottle limit, both saves open the paywall and do not call `onSaved`. */
@@ -70,10 +72,12 @@ export function useBottleSubmission(): BottleSubmission {
 
         haptics.playSuccess();
         setSavedBottleId(bottleId);
-        showSnackbar({
-          message: `Added ${formatWineTitle(draft.fields)}`,
-          action: { label: "View", onPress: () => router.push(`/bottles/${bottleId}`) },
-        });
+        if (!draft.scansNext) {
+          showSnackbar({
+            message: `Added ${formatWineTitle(draft.fields)}`,
+            action: { label: "View", onPress: () => router.push(`/bottles/${bottleId}`) },
+          });
+        }
         onSaved(bottleId);
       }),
 

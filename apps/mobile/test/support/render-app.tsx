@@ -69,4 +69,5 @@ export async function pressButton(name: string | RegExp, role = "button") {
 
 export async function fillField(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
 }

@@ -59,6 +59,7 @@ export function Button({
       {icon && !loading && <Icon name={icon} size={isSmall ? 18 : 20} color={contentColor} />}
       <Text
         variant={isSmall ? "label" : "strong"}
+        maxFontSizeMultiplier={1.3}
         className="shrink text-center"
         style={{ color: colors[contentColor] }}
       >

@@ -61,6 +61,7 @@ export function Chip({
         <Text
           variant="label"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           className={selected ? "shrink text-on-primary-container" : "shrink font-medium"}
         >
           {label}

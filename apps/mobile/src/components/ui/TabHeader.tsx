@@ -19,7 +19,13 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps): ReactNo
         <Text role="heading" variant="title">
           {title}
         </Text>
-        {typeof subtitle === "string" ? <Text variant="secondary">{subtitle}</Text> : subtitle}
+        {typeof subtitle === "string" ? (
+          <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
       </View>
       {actions}
       <Pressable

@@ -15,13 +15,15 @@ const VARIANT_CLASS_NAMES = {
   overline: "font-semibold text-xs uppercase tracking-[1px] text-gold",
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASS_NAMES;
+type TextVariant = keyof typeof VARIANT_CLASS_NAMES;
 
 /** Large variants scale less with the system text size, as the platforms' own titles do. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.3,
   heading: 1.5,
+  subheading: 1.4,
+  overline: 1.5,
 };
 
 export interface TextProps extends NativeTextProps {
