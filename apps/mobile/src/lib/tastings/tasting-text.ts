@@ -7,6 +7,9 @@ import { isTomorrow } from "date-fns/isTomorrow";
 import type { ErrorMessages } from "@/lib/api/error-messages";
 import { formatCount } from "@/lib/format-count";
 
+/** A wine title with more characters is set in a smaller size. */
+export const LONG_TITLE_LENGTH = 36;
+
 export const TASTING_ERROR_MESSAGES: ErrorMessages = {
   not_found: "We couldn’t find that tasting. It may have been cancelled.",
   not_host: "Only the host can do that.",
