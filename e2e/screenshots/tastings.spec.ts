@@ -52,7 +52,7 @@ test("join and lobby", async ({ demoClient, openApp }) => {
   const page = await openApp(demoClient, "/tastings/join");
   await page.getByLabel("Tasting code").fill("k7m4");
   await captureScreen(page, "tasting-join");
-  await page.getByRole("tab", { name: "Scan a QR" }).click();
+  await page.getByRole("tab", { name: "Scan QR" }).click();
   await captureScreen(page, "tasting-join-qr");
 
   await page.goto("/tastings");

@@ -110,7 +110,7 @@ describe("join screen", () => {
     const { getPathname } = await renderApp("/tastings/join", {
       routes: { "POST /tastings/join": tasting },
     });
-    await pressButton("Scan a QR", "tab");
+    await pressButton("Scan QR", "tab");
 
     fireEvent(await screen.findByTestId("camera-preview"), "qrCode", tasting.shareUrl);
     await advanceTime(10);

@@ -16,7 +16,3 @@ export function useBottleCapacity(): (addedCount: number) => boolean {
     return false;
   };
 }
-
-export function openBottleLimitPaywall(): void {
-  openPaywall("bottle_limit_reached");
-}

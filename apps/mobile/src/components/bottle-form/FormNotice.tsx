@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Notice } from "@/components/ui/Notice";
 import { useServices } from "@/contexts/ServicesProvider";
 import type { BottleFormNotice } from "@/lib/bottle-form/open-bottle-form";
+import { openPaywall } from "@/lib/navigation";
 
 interface FormNoticeProps {
   notice: BottleFormNotice;
@@ -53,7 +53,7 @@ export function FormNotice({ notice, onRetake }: FormNoticeProps): ReactNode {
           tone="warning"
           message="You’ve used this month’s scans. Your photo is kept, so type in the rest."
           actionLabel="See plans"
-          onAction={() => router.push("/paywall?reason=ai_limit_reached")}
+          onAction={() => openPaywall("ai_limit_reached")}
         />
       );
   }

@@ -1,5 +1,5 @@
 import type { ImportResult } from "@corkwell/schemas/imports";
-import { router, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -13,6 +13,7 @@ import { getErrorMessage } from "@/lib/api/error-messages";
 import type { ImportRequest } from "@/lib/api/imports";
 import { formatCount } from "@/lib/format-count";
 import { IMPORT_ERROR_MESSAGES } from "@/lib/imports/import-text";
+import { openPaywall } from "@/lib/navigation";
 import { ImportPreview } from "./ImportPreview";
 import { ImportProgress, ProgressState } from "./ImportProgress";
 
@@ -21,10 +22,6 @@ interface ImportReviewProps {
   onChange(request: ImportRequest): void;
   onChooseFile(): void;
   onClose(): void;
-}
-
-function openPaywall(): void {
-  router.push("/paywall?reason=bottle_limit_reached");
 }
 
 export function ImportReview({
@@ -43,14 +40,15 @@ export function ImportReview({
     confirmation.mutate(request, {
       onSuccess: onClose,
       onError(error) {
-        if (hasErrorCode(error, "bottle_limit_reached")) openPaywall();
+        if (hasErrorCode(error, "bottle_limit_reached")) openPaywall("bottle_limit_reached");
         else showSnackbar({ message: getErrorMessage(error, IMPORT_ERROR_MESSAGES) });
       },
     });
   }
 
   function getMainAction(result: ImportResult): { label: string; onPress(): void } {
-    if (result.excessBottleCount > 0) return { label: "See larger plans", onPress: openPaywall };
+    if (result.excessBottleCount > 0)
+      return { label: "See larger plans", onPress: () => openPaywall("bottle_limit_reached") };
     if (result.bottleCount > 0)
       return {
         label: `Import ${formatCount(result.bottleCount, "bottle")}`,

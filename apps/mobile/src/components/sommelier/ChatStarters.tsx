@@ -5,6 +5,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { useBottle, useBottles } from "@/hooks/use-cellar";
+import { useIsCompactWindow } from "@/hooks/use-is-compact-window";
 import { mergeClassNames } from "@/lib/class-names";
 import { BOTTLE_PROMPTS, EMPTY_CELLAR_PROMPTS, GENERAL_PROMPTS } from "@/lib/sommelier/prompts";
 import { CitedBottleCard } from "./CitedBottleCard";
@@ -17,6 +18,7 @@ interface ChatStartersProps {
 export function ChatStarters({ bottleId, onSend }: ChatStartersProps): ReactNode {
   const bottle = useBottle(bottleId);
   const hasStock = useBottles().some(({ quantity }) => quantity > 0);
+  const isCompact = useIsCompactWindow();
   const cellarPrompts = hasStock ? GENERAL_PROMPTS : EMPTY_CELLAR_PROMPTS;
 
   return (
@@ -37,11 +39,13 @@ export function ChatStarters({ bottleId, onSend }: ChatStartersProps): ReactNode
         </>
       ) : (
         <View className="mb-2 items-center gap-1">
-          <View className="mb-3 flex-row items-end">
-            <WineGlass quizStyle="crisp-white" height={88} />
-            <WineGlass quizStyle="bold-red" height={112} />
-            <WineGlass quizStyle="rose" height={88} />
-          </View>
+          {!isCompact && (
+            <View className="mb-3 flex-row items-end">
+              <WineGlass quizStyle="crisp-white" height={88} />
+              <WineGlass quizStyle="bold-red" height={112} />
+              <WineGlass quizStyle="rose" height={88} />
+            </View>
+          )}
           <Text role="heading" variant="heading" className="text-center">
             What are we drinking?
           </Text>

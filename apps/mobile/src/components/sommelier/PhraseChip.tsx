@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import { Text } from "@/components/ui/Text";
+import { useIsCompactWindow } from "@/hooks/use-is-compact-window";
 import { findSelectedPhrase, togglePhrase } from "@/lib/sommelier/draft-phrases";
 import type { PhraseCategory } from "@/lib/sommelier/prompts";
 
@@ -15,6 +16,7 @@ interface PhraseChipProps {
 export function PhraseChip({ category, draft, onChangeDraft }: PhraseChipProps): ReactNode {
   const { label, icon, title, hint, options } = category;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isCompact = useIsCompactWindow();
   const selectedOption = findSelectedPhrase(draft, options);
 
   function selectOption(option: string): void {
@@ -26,7 +28,7 @@ export function PhraseChip({ category, draft, onChangeDraft }: PhraseChipProps):
     <>
       <Chip
         label={label}
-        icon={icon}
+        icon={isCompact ? undefined : icon}
         selected={selectedOption !== undefined}
         onPress={() => setIsSheetVisible(true)}
       />

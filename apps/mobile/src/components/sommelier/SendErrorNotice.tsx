@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { Notice } from "@/components/ui/Notice";
 import { useAccount } from "@/hooks/use-account";
 import { hasErrorCode } from "@/lib/api/api-error";
-import { getChatErrorMessage, openPaywall } from "@/lib/sommelier/chat-errors";
+import { openPaywall } from "@/lib/navigation";
+import { getChatErrorMessage } from "@/lib/sommelier/chat-errors";
 
 interface SendErrorNoticeProps {
   error: Error;
@@ -18,5 +19,12 @@ export function SendErrorNotice({ error, onRetry }: SendErrorNoticeProps): React
   }
   const hasTurnsAgain = usage && usage.aiTurnCount < usage.aiTurnLimit;
   if (hasTurnsAgain) return null;
-  return <Notice tone="warning" message={message} actionLabel="See plans" onAction={openPaywall} />;
+  return (
+    <Notice
+      tone="warning"
+      message={message}
+      actionLabel="See plans"
+      onAction={() => openPaywall("ai_limit_reached")}
+    />
+  );
 }

@@ -5,12 +5,12 @@ import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useConfirm } from "@/contexts/ConfirmProvider";
-import { openBottleLimitPaywall } from "@/hooks/use-bottle-capacity";
 import { useCellarSync } from "@/hooks/use-cellar";
 import { useCellarCommand } from "@/hooks/use-cellar-command";
 import { useRefusalFix } from "@/hooks/use-refusal-fix";
 import { describeOperation, describeRefusal, listTypedValues } from "@/lib/cellar/queue-text";
 import { formatDay, joinDetails } from "@/lib/cellar/wine-text";
+import { openPaywall } from "@/lib/navigation";
 import type { Refusal } from "@/lib/sync/refusals";
 
 export function RefusalCard({ refusal }: { refusal: Refusal }): ReactNode {
@@ -43,7 +43,7 @@ export function RefusalCard({ refusal }: { refusal: Refusal }): ReactNode {
         tone="error"
         message={describeRefusal(refusal)}
         actionLabel={cause.errorCode === "bottle_limit_reached" ? "See plans" : undefined}
-        onAction={openBottleLimitPaywall}
+        onAction={() => openPaywall("bottle_limit_reached")}
       />
       {typedValues.length > 0 && (
         <View className="gap-1">

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { ApiError } from "@/lib/api/api-error";
 import { getErrorMessage } from "@/lib/api/error-messages";
 
@@ -12,8 +11,4 @@ const REFUSAL_MESSAGES = {
 export function getChatErrorMessage(error: Error): string {
   const isRefusal = error instanceof ApiError && error.status !== null && error.status < 500;
   return isRefusal ? getErrorMessage(error, REFUSAL_MESSAGES) : UNAVAILABLE_MESSAGE;
-}
-
-export function openPaywall(): void {
-  router.push("/paywall?reason=ai_limit_reached");
 }

@@ -18,8 +18,8 @@ import { joinTasting } from "@/lib/api/tastings";
 import { TASTING_ERROR_MESSAGES } from "@/lib/tastings/tasting-text";
 
 const INPUT_MODES = [
-  { value: "code", label: "Type a code" },
-  { value: "qr", label: "Scan a QR" },
+  { value: "code", label: "Enter code" },
+  { value: "qr", label: "Scan QR" },
 ] as const;
 
 const JOIN_ERROR_MESSAGES = {

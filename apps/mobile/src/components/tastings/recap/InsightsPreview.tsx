@@ -1,5 +1,4 @@
 import type { PaidPlan } from "@corkwell/domain/plans";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -7,6 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { PLAN_NAMES } from "@/lib/billing/plan-text";
+import { openPaywall } from "@/lib/navigation";
 
 interface Preview {
   title: string;
@@ -56,7 +56,7 @@ export function InsightsPreview({ plan }: { plan: PaidPlan }): ReactNode {
         variant="tonal"
         size="small"
         label="See plans"
-        onPress={() => router.push("/paywall?reason=plan_required")}
+        onPress={() => openPaywall("plan_required")}
       />
     </Card>
   );
