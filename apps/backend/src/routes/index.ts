@@ -17,8 +17,10 @@ import { registerTastingMemberRoutes } from "./tasting-members.routes";
 import { registerTastingRoutes } from "./tastings.routes";
 import { registerFollowRoutes } from "./follows.routes";
 import { registerPeopleRoutes } from "./people.routes";
+import { registerModerationRoutes } from "./moderation.routes";
 import { registerFeedRoutes } from "./feed.routes";
 import { registerShopRoutes } from "./shops.routes";
+import { registerCityRoutes } from "./cities.routes";
 import { registerSuggestionRoutes } from "./suggestions.routes";
 import { registerHouseholdRoutes } from "./household.routes";
 import { registerBillingRoutes } from "./billing.routes";
@@ -44,8 +46,10 @@ export const ROUTE_REGISTRARS: ((app: App, services: Services) => void)[] = [
   registerTastingRoutes,
   registerFollowRoutes,
   registerPeopleRoutes,
+  registerModerationRoutes,
   registerFeedRoutes,
   registerShopRoutes,
+  registerCityRoutes,
   registerSuggestionRoutes,
   registerHouseholdRoutes,
   registerBillingRoutes,

@@ -12,7 +12,6 @@ import { listConnections, searchUsers } from "../controllers/discover/people.con
 import { getPublishedCellar, getUserProfile } from "../controllers/discover/profiles.controller";
 import { describeJsonResponses, type App } from "../http/openapi";
 import type { Services } from "../services/services";
-import { registerModerationRoutes } from "./moderation.routes";
 
 const tags = ["People"];
 
@@ -54,7 +53,6 @@ const connectionsRoute = createRoute({
 
 export function registerPeopleRoutes(app: App, services: Services): void {
   const { database } = services;
-  registerModerationRoutes(app, services);
 
   app.openapi(searchRoute, async (context) => {
     const { userId } = context.get("actor");

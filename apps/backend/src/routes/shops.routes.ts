@@ -15,7 +15,6 @@ import {
 import { getShopProfile, listFollowedShops } from "../controllers/discover/shops.controller";
 import { describeJsonBody, describeJsonResponses, type App } from "../http/openapi";
 import type { Services } from "../services/services";
-import { registerCityRoutes } from "./cities.routes";
 
 const tags = ["Shops"];
 
@@ -57,7 +56,6 @@ const profileRoute = createRoute({
 
 export function registerShopRoutes(app: App, services: Services): void {
   const { database } = services;
-  registerCityRoutes(app, services);
 
   app.openapi(nearbyRoute, async (context) => {
     const { userId } = context.get("actor");
