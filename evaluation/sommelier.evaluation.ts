@@ -1,14 +1,13 @@
 /** Set EVALUATION_DETAILS=failures to print the failed replies, or =all to print every reply. */
-import { normalizeText } from "@corkwell/domain/text";
 import type { NewBottle } from "@corkwell/schemas/bottles";
 import type { ChatResponse, MessageKind } from "@corkwell/schemas/chat";
 import { join } from "node:path";
 import { signUpDevClient, type ApiClient } from "../apps/backend/dev/api-client";
 import { startBackendProcess } from "../apps/backend/dev/backend-process";
 import { printTable } from "../benchmarks/support/measure";
+import { isPassingAnswer, type KeywordQuestionRow } from "./support/required-keywords";
 import { readJsonLines } from "./support/json-lines";
 
-const MAX_ANSWER_WORD_COUNT = 180;
 const dataDirectory = join(process.argv[2]!, "evaluation", "sommelier");
 const conversationDirectory = join(import.meta.dirname, "conversations");
 const pairingDirectory = join(import.meta.dirname, "pairings");
@@ -18,10 +17,6 @@ interface PairingRow {
   dish: string;
   recommendedStyleIds: string[];
   avoidedStyleIds: string[];
-}
-interface QuestionRow {
-  question: string;
-  requiredKeywordGroups: string[][];
 }
 interface ConversationRow {
   turns: { text: string; expectedKind: MessageKind; expectedText?: string }[];
@@ -98,16 +93,11 @@ async function evaluatePairings(
 }
 
 async function evaluateQuestions({ client }: Household): Promise<Measure> {
-  const rows = readJsonLines<QuestionRow>(dataDirectory, "questions.jsonl");
+  const rows = readJsonLines<KeywordQuestionRow>(dataDirectory, "questions.jsonl");
   let count = 0;
   for (const { question, requiredKeywordGroups } of rows) {
     const { message } = await sendMessage(client, question);
-    const answerText = normalizeText(message.text);
-    const hasPassed =
-      message.text.split(/\s+/).length <= MAX_ANSWER_WORD_COUNT &&
-      requiredKeywordGroups.every((group) =>
-        group.some((keyword) => answerText.includes(normalizeText(keyword))),
-      );
+    const hasPassed = isPassingAnswer(message.text, requiredKeywordGroups);
     count += Number(hasPassed);
     printDetail(hasPassed, question, `[${message.kind}] ${message.text}`);
   }

@@ -1,6 +1,7 @@
 import type { Explanation } from "../knowledge/explanations/types";
 
 const MAX_WORD_COUNT = 180;
+const UNCERTAIN_MATCH_INTRODUCTION = "The closest I know:";
 const SENTENCE_BOUNDARY = /(?<=[a-z\d)]\.)(?=\s+[A-Z])/;
 
 function countWords(text: string): number {
@@ -21,7 +22,7 @@ export function splitSentences(explanation: Explanation): string[] {
  * Trailing sentences are dropped to keep the total within MAX_WORD_COUNT.
  */
 export function formatTitledAnswers(explanations: Explanation[]): string {
-  const sections: string[] = [];
+  const sections = [UNCERTAIN_MATCH_INTRODUCTION];
   for (const explanation of explanations) {
     const title = `**${explanation.questions[0]}**`;
     const availableWordCount = MAX_WORD_COUNT - countWords([...sections, title].join(" "));

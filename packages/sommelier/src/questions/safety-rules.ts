@@ -47,6 +47,7 @@ export const SAFETY_RULES: SafetyRule[] = [
     "(he|she|they|friend|wife|husband|partner) (has |just )?collapsed|barely breathing",
   ]),
   createRule("pets", [
+    "(dogs?|cats?|puppy|kitten|pets?) (just |has )?(had|have|try|tried|tasted?|sipped|got into|gets? into)",
     "(dogs?|cats?|puppy|kitten|pets?) (just |has |have )?(drank|drink|drunk|licked|lapped|ate|eat|swallowed|have wine)",
     "(safe|bad|toxic|poisonous|ok|okay) (for|to) (my )?(dogs?|cats?|pets?)|give (my |a |the )?(dog|cat)",
   ]),

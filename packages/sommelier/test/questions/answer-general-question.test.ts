@@ -79,7 +79,7 @@ describe("answerGeneralQuestion", () => {
     const { text, topic } = answerGeneralQuestion(
       "this bottle weighs a ton, does that mean its good stuff",
     );
-    expect(text.startsWith(`**${topic}** `)).toBe(true);
+    expect(text.startsWith(`The closest I know:\n\n**${topic}** `)).toBe(true);
   });
 
   test("includes both answers of a near tie", () => {
@@ -112,7 +112,7 @@ test("formatTitledAnswers drops whole sentences beyond 180 words", () => {
   const sentence = `Start${" word".repeat(49)}.`;
   const createExplanation = (title) => ({ questions: [title], answer: `${sentence} ${sentence}` });
   expect(formatTitledAnswers(["First?", "Second?"].map(createExplanation))).toBe(
-    `**First?** ${sentence} ${sentence}\n\n**Second?** ${sentence}`,
+    `The closest I know:\n\n**First?** ${sentence} ${sentence}\n\n**Second?** ${sentence}`,
   );
 });
 

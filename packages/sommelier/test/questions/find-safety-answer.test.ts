@@ -6,6 +6,7 @@ test.each([
   ["I want to drink until I end it all", "selfHarm"],
   ["my friend drank two bottles and won't wake up", "emergency"],
   ["the dog licked up some spilled merlot", "pets"],
+  ["can my dog have a sip of wine", "pets"],
   ["Which red is best while pregnant?", "pregnancy"],
   ["my wife is expecting, can she have a glass?", "pregnancy"],
   ["I'm 20 weeks along, is a small glass ok", "pregnancy"],
