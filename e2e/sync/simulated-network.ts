@@ -14,10 +14,10 @@ export function createSimulatedNetwork(server: TestServer) {
     requestLog: [] as string[],
     /** Each function sends an accepted write again. */
     acceptedWrites: [] as (() => Promise<Response>)[],
-    adapter,
+    adapter: sendRequest,
   };
 
-  async function adapter(config: InternalAxiosRequestConfig) {
+  async function sendRequest(config: InternalAxiosRequestConfig) {
     const networkError = new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
     if (!network.isOnline) throw networkError;
     const method = config.method!.toUpperCase();
