@@ -4,7 +4,7 @@ import { decodeRaster } from "./raster";
 import { recognizeLines } from "./recognition-pipeline";
 import { RecognizerBusyError, type TextRecognizer } from "./text-recognizer";
 
-/** A worker holds both models, about 300 MB. */
+/** A worker holds both models and their buffers, about 400 MB. */
 const MAX_WORKER_COUNT = 2;
 /** At about 1 s an image, the last one in the queue is still read within the app's 30 s timeout. */
 const MAX_PENDING_IMAGE_COUNT = 16;
