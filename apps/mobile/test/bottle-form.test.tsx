@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { openBottleForm } from "@/lib/bottle-form/open-bottle-form";
-import { createBottle, createCellarRoutes } from "./support/cellar-fixtures";
+import { createBottle, createCellarRoutes, createPlace } from "./support/cellar-fixtures";
 import { fillField, pressButton, renderApp } from "./support/render-app";
 import { createHttpError } from "./support/stub-api";
 
@@ -106,6 +106,17 @@ describe("a new bottle", () => {
 
     expect(api.getRequests(`POST /bottles/${BAROLO.id}/additions`)[0].body.quantity).toBe(1);
     expect(api.getRequests("PATCH /bottles/:id")[0].body.notes).toBe("Gift");
+  });
+
+  it("starts in the place of a bottle that was just added", async () => {
+    const place = createPlace("Basement");
+    const bottle = createBottle({ placeId: place.id, createdAt: new Date().toISOString() });
+
+    await renderNewBottleForm(undefined, {
+      routes: createCellarRoutes({ bottles: [bottle], places: [place] }),
+    });
+
+    expect(screen.getByRole("button", { name: "Place, Basement" })).toBeOnTheScreen();
   });
 
   it("opens the paywall at the bottle limit and keeps the form", async () => {
