@@ -37,7 +37,7 @@ export function rotateRaster(raster: Raster, clockwiseDegrees: number): Promise<
   return renderRaster(openRaster(raster).rotate(clockwiseDegrees));
 }
 
-function clamp(value: number, max: number): number {
+function clampCoordinate(value: number, max: number): number {
   return Math.min(Math.max(value, 0), max);
 }
 
@@ -57,8 +57,8 @@ export function sampleModelInput(
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
       const point = getSourcePoint(column, row);
-      const sourceX = clamp(point.x, raster.width - 1);
-      const sourceY = clamp(point.y, raster.height - 1);
+      const sourceX = clampCoordinate(point.x, raster.width - 1);
+      const sourceY = clampCoordinate(point.y, raster.height - 1);
       const rightWeight = sourceX % 1;
       const bottomWeight = sourceY % 1;
       const topOffset = (Math.floor(sourceY) * raster.width + Math.floor(sourceX)) * CHANNEL_COUNT;
