@@ -7,7 +7,7 @@ import {
 import { CompiledQuery } from "kysely";
 import { isConstraintViolation } from "../database/errors";
 import type { BottleRow } from "../database/schema/cellar";
-import { createNotFoundError, createValidationError } from "../http/api-error";
+import { createValidationError } from "../http/api-error";
 import { clampToNow } from "../services/clock";
 import type { CoreServices } from "../services/core-services";
 import {
@@ -30,62 +30,63 @@ interface Edit {
   editedAt: Date;
 }
 
-const FIELD_NAMES = Object.keys(bottleFieldsSchema.shape);
-const FIELD_COLUMNS = FIELD_NAMES.map(getColumnName).join(", ");
-const COLUMNS_BY_FIELD = JSON.stringify(
-  Object.fromEntries(FIELD_NAMES.map((field) => [field, getColumnName(field)])),
-);
+const FIELD_NAMES = bottleFieldsSchema.keyof().options;
+
+/** Bounds the number of distinct statements that each connection keeps prepared. */
+const MAX_PREPARED_FIELD_COUNT = 2;
 
 /**
  * A whole edit in one round trip: lock the household and increment its version, claim the
- * operation id, then apply each field of $5 that has no later write. A replay applies no field.
+ * operation id, then set each changed field that has no later write. A replay matches no row.
  */
-const APPLY_EDIT_SQL = `
-  with household as (
-    update households set version = version + 1 where id = $1 returning id, version
-  ), claim as (
-    insert into applied_operations (user_id, id) select $2, $4 from household where $4::uuid is not null
-    on conflict do nothing returning id
-  )
-  update bottles set
-    version = (select version from household),
-    (${FIELD_COLUMNS}, field_write_times, updated_at) = (
-      select ${FIELD_COLUMNS}, field_write_times || write_times, greatest(updated_at, edited_at)
-      from (
-        select
-          coalesce(jsonb_object_agg('${COLUMNS_BY_FIELD}'::jsonb ->> key, value), '{}') as column_values,
-          coalesce(jsonb_object_agg(key, $6::bigint), '{}') as write_times,
-          max(to_timestamp($6::bigint / 1000.0)) as edited_at
-        from jsonb_each($5)
-        where $6::bigint >= coalesce((bottles.field_write_times ->> key)::bigint, 0)
-          and ($4::uuid is null or exists (select from claim))
-      ) as winning_fields, jsonb_populate_record(bottles, column_values)
-    )
-  where id = $3 and household_id = (select id from household) and deleted_at is null
-  returning ${BOTTLE_COLUMNS}`;
-
-function getEditParameters({ actor, bottleId, operationId, changes, editedAt }: Edit): unknown[] {
-  return [
-    actor.householdId,
-    actor.userId,
-    bottleId,
-    operationId,
-    JSON.stringify(changes),
-    editedAt.getTime(),
-  ];
+function buildEditStatement({ actor, bottleId, operationId, changes, editedAt }: Edit): {
+  name?: string;
+  text: string;
+  values: unknown[];
+} {
+  const fields = FIELD_NAMES.filter((field) => field in changes);
+  const getWriteTime = (field: string): string =>
+    `coalesce((field_write_times ->> '${field}')::bigint, 0)`;
+  const assignments = fields.map((field, index) => {
+    const column = getColumnName(field);
+    return `${column} = case when $5 >= ${getWriteTime(field)} then $${index + 6} else ${column} end,`;
+  });
+  const writeTimes = fields.map((field) => `'${field}', greatest($5, ${getWriteTime(field)})`);
+  return {
+    name: fields.length <= MAX_PREPARED_FIELD_COUNT ? `edit-bottle:${fields}` : undefined,
+    text: `
+      with household as (
+        update households set version = version + 1 where id = $1 returning id, version
+      ), claim as (
+        insert into applied_operations (user_id, id)
+        select $2, $4 from household where $4::uuid is not null
+        on conflict do nothing returning id
+      )
+      update bottles set
+        ${assignments.join(" ")}
+        field_write_times = field_write_times || jsonb_build_object(${writeTimes.join(", ")}),
+        updated_at = greatest(updated_at, to_timestamp($5::bigint / 1000.0)),
+        version = (select version from household)
+      where id = $3 and household_id = (select id from household) and deleted_at is null
+        and ($4::uuid is null or exists (select from claim))
+      returning ${BOTTLE_COLUMNS}`,
+    values: [
+      actor.householdId,
+      actor.userId,
+      bottleId,
+      operationId,
+      editedAt.getTime(),
+      ...fields.map((field) => changes[field]),
+    ],
+  };
 }
 
 async function applyEdit({ pool }: CoreServices, edit: Edit): Promise<BottleRow | undefined> {
-  const { rows } = await pool.query<BottleRow>({
-    name: "apply-bottle-edit",
-    text: APPLY_EDIT_SQL,
-    values: getEditParameters(edit),
-  });
-  return rows[0];
+  return (await pool.query<BottleRow>(buildEditStatement(edit))).rows[0];
 }
 
 /** Checks the plan limit, the place and the image under the household lock, then applies `edit`. */
-function applyCheckedEdit(services: CoreServices, edit: Edit): Promise<BottleRow | undefined> {
+function applyCheckedEdit(services: CoreServices, edit: Edit): Promise<BottleRow> {
   return writeCellar(services, edit.actor.householdId, async (write) => {
     const { transaction, householdId } = write;
     const changes = { ...edit.changes };
@@ -96,8 +97,9 @@ function applyCheckedEdit(services: CoreServices, edit: Edit): Promise<BottleRow
     if (changes.placeId) changes.placeId = await resolvePlaceId(write, changes.placeId);
     await assertOwnMedia(transaction, householdId, changes.labelImageKey);
 
-    const query = CompiledQuery.raw(APPLY_EDIT_SQL, getEditParameters({ ...edit, changes }));
-    return (await transaction.executeQuery<BottleRow>(query)).rows[0];
+    const { text, values } = buildEditStatement({ ...edit, changes });
+    const { rows } = await transaction.executeQuery<BottleRow>(CompiledQuery.raw(text, values));
+    return rows[0] ?? row;
   });
 }
 
@@ -116,11 +118,10 @@ export async function updateBottle(
   };
   const needsChecks = Boolean(changes.quantity || changes.placeId || changes.labelImageKey);
   try {
-    // If applyEdit finds no row, applyCheckedEdit tells a missing bottle from a merged household.
+    // If applyEdit finds no row, applyCheckedEdit tells a replay from a missing bottle.
     const row =
       (!needsChecks && (await applyEdit(services, edit))) ||
       (await applyCheckedEdit(services, edit));
-    if (!row) throw createNotFoundError("Bottle", bottleId);
     return serializeBottle(row);
   } catch (error) {
     if (!isConstraintViolation(error, "bottles_window_order")) throw error;

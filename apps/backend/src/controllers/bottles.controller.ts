@@ -5,6 +5,7 @@ import {
   type NewBottle,
 } from "@corkwell/schemas/bottles";
 import type { WineSummary } from "@corkwell/schemas/common";
+import { createBatchedLookup } from "../database/batched-lookup";
 import type { Database } from "../database/connection";
 import type { BottleRow } from "../database/schema/cellar";
 import { createNotFoundError } from "../http/api-error";
@@ -51,14 +52,15 @@ export const BOTTLE_COLUMNS = Object.keys(bottleSchema.shape)
   .map((field) => `bottles.${getColumnName(field)} as "${field}"`)
   .join(", ");
 
+const findLiveBottleRow = createBatchedLookup<BottleRow>({
+  name: "find-bottles",
+  text: `select id as key, ${BOTTLE_COLUMNS} from bottles where id = any($1) and deleted_at is null`,
+});
+
 export async function getBottle({ pool }: CoreServices, actor: Actor, id: string): Promise<Bottle> {
-  const { rows } = await pool.query<BottleRow>({
-    name: "get-bottle",
-    text: `select ${BOTTLE_COLUMNS} from bottles where id = $1 and deleted_at is null`,
-    values: [id],
-  });
-  if (rows[0]?.householdId !== actor.householdId) throw createNotFoundError("Bottle", id);
-  return serializeBottle(rows[0]);
+  const row = await findLiveBottleRow(pool, id);
+  if (row?.householdId !== actor.householdId) throw createNotFoundError("Bottle", id);
+  return serializeBottle(row);
 }
 
 export function pickWineSummary(row: WineSummary): WineSummary {

@@ -1,6 +1,7 @@
 import type { Session } from "@corkwell/schemas/accounts";
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
+import { createBatchedLookup } from "../database/batched-lookup";
 import type { Database } from "../database/connection";
 import { ApiError } from "../http/api-error";
 import type { CoreServices } from "../services/core-services";
@@ -101,19 +102,21 @@ export async function endSession(database: Database, sessionId: string): Promise
   await database.deleteFrom("sessions").where("id", "=", sessionId).execute();
 }
 
-/** Runs on every request, so it is a named prepared statement, which Kysely does not offer. */
+const findSessionRow = createBatchedLookup<Actor & { expiresAt: Date }>({
+  name: "find-sessions",
+  text: `
+    select access_hash as key, user_id as "userId", household_id as "householdId",
+      session_id as "sessionId", currency, access_expires_at as "expiresAt"
+    from session_tokens join users on users.id = user_id
+    where access_hash = any($1) and deleted_at is null`,
+});
+
 export async function authenticateAccessToken(
   { pool, clock }: CoreServices,
   accessToken: string,
 ): Promise<Actor> {
-  const { rows } = await pool.query<Actor>({
-    name: "authenticate-access-token",
-    text: `
-      select user_id as "userId", household_id as "householdId", session_id as "sessionId", currency
-      from session_tokens join users on users.id = user_id
-      where access_hash = $1 and access_expires_at > $2 and deleted_at is null`,
-    values: [hashToken(accessToken), clock.getNow().toISOString()],
-  });
-  if (!rows[0]) throw createUnauthenticatedError("accessToken");
-  return rows[0];
+  const row = await findSessionRow(pool, hashToken(accessToken));
+  if (!row || row.expiresAt <= clock.getNow()) throw createUnauthenticatedError("accessToken");
+  const { userId, householdId, sessionId, currency } = row;
+  return { userId, householdId, sessionId, currency };
 }
