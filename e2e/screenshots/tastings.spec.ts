@@ -102,7 +102,8 @@ test("blind room", async ({ client, openApp }) => {
 test("recap and story card", async ({ demoClient, openApp }) => {
   const page = await openApp(demoClient, "/tastings");
   await pressButton(page, /Piedmont night/);
-  await captureAtText(page, /^Closest to your palate/, "tasting-recap");
+  await expect(page.getByText(/^Closest to your palate/)).toBeVisible();
+  await captureScreen(page, "tasting-recap");
   await captureSection(page, "Your night", "tasting-recap-notes");
   await captureSection(page, "Insights", "tasting-recap-insights");
   await pressButton(page, "Share story card");
@@ -140,14 +141,15 @@ test("recaps of a solo taster, a late guest and a tasting without scores", async
   }
 
   const guestPage = await openApp(lateGuest, await playTasting(4, lateGuest));
-  await captureAtText(guestPage, "Your night", "tasting-recap-late-guest");
+  await captureAtText(guestPage, "Wine of the night", "tasting-recap-late-guest");
   await captureSection(guestPage, "Insights", "tasting-recap-glass");
 
   await client.purchasePlan("sommelier");
   const page = await openApp(client, await playTasting(null));
   await captureAtText(page, "Your night", "tasting-recap-no-scores");
   await page.goto(await playTasting(4.5));
-  await captureAtText(page, "Your grapes", "tasting-recap-solo");
+  await expect(page.getByText("Your grapes")).toBeVisible();
+  await captureScreen(page, "tasting-recap-solo");
   await captureSection(page, "Insights", "tasting-recap-sommelier");
   await pressButton(page, "Share story card");
   await page.getByRole("radio", { name: "Midnight" }).click();

@@ -1,12 +1,14 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { useLegalPages } from "@/hooks/use-legal-pages";
 
-export function LegalLinks(): ReactNode {
+/** `children` are further links in the same row. */
+export function LegalLinks({ children }: PropsWithChildren): ReactNode {
   const openLegalPage = useLegalPages();
   return (
     <View className="flex-row flex-wrap justify-center">
+      {children}
       <Button
         variant="text"
         size="small"

@@ -33,7 +33,7 @@ export function SubscriptionTerms({ hasStore }: { hasStore: boolean }): ReactNod
         The {TRIAL_DAYS}-day trial is once per household, needs no payment and ends by itself.
         {hasStore && ` ${RENEWAL_TERMS}`}
       </Text>
-      <View className="flex-row flex-wrap justify-center">
+      <LegalLinks>
         {hasStore && (
           <Button
             variant="text"
@@ -51,8 +51,7 @@ export function SubscriptionTerms({ hasStore }: { hasStore: boolean }): ReactNod
             onPress={() => Linking.openURL(SUBSCRIPTION_SETTINGS_URL)}
           />
         )}
-      </View>
-      <LegalLinks />
+      </LegalLinks>
     </View>
   );
 }

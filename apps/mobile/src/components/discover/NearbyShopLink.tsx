@@ -22,7 +22,7 @@ export function NearbyShopLink({ wine, className }: NearbyShopLinkProps): ReactN
       role="link"
       onPress={() => router.push(`/shops/${shop.id}`)}
       className={mergeClassNames(
-        "-my-2 min-h-11 flex-row items-center gap-1.5 active:opacity-70",
+        "min-h-11 flex-row items-center gap-1.5 active:opacity-70",
         className,
       )}
     >

@@ -13,6 +13,7 @@ import { Notice } from "@/components/ui/Notice";
 import { QueryState } from "@/components/ui/QueryState";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useSuggestions } from "@/hooks/use-suggestions";
+import { joinDetails } from "@/lib/cellar/wine-text";
 import { formatLocalDistance } from "@/lib/discover/distance-text";
 import { DismissButton } from "./DismissButton";
 import { SuggestionSection } from "./SuggestionSection";
@@ -62,8 +63,7 @@ function SuggestionSections({
               <ShopCard
                 key={shop.id}
                 shop={shop}
-                detail={`${formatLocalDistance(shop.distanceMeters)} away`}
-                reason={shop.reason}
+                detail={joinDetails(formatLocalDistance(shop.distanceMeters), shop.reason)}
               >
                 <DismissButton targetType="shop" targetId={shop.id} name={shop.name} />
               </ShopCard>

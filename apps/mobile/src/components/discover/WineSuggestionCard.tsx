@@ -3,13 +3,12 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Card } from "@/components/ui/Card";
-import type { IconName } from "@/components/ui/Icon";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { MatchRing } from "@/components/ui/MatchRing";
 import { Text } from "@/components/ui/Text";
 import { joinDetails } from "@/lib/cellar/wine-text";
 import { formatLocalDistance } from "@/lib/discover/distance-text";
 import { DismissButton } from "./DismissButton";
-import { SuggestionReason } from "./SuggestionReason";
 
 const REASON_ICONS: Record<WineSuggestion["reasonKind"], IconName> = {
   wishlist: "bookmark",
@@ -36,7 +35,12 @@ export function WineSuggestionCard({ suggestion }: { suggestion: WineSuggestion 
           <Text variant="secondary">
             {joinDetails(shop.name, formatLocalDistance(shop.distanceMeters))}
           </Text>
-          <SuggestionReason icon={REASON_ICONS[reasonKind]} reason={reason} />
+          <View className="mt-0.5 flex-row gap-1">
+            <Icon name={REASON_ICONS[reasonKind]} size={15} color="gold" />
+            <Text variant="caption" className="flex-1 font-semibold text-gold">
+              {reason}
+            </Text>
+          </View>
         </View>
         {matchScore !== null && <MatchRing score={matchScore} size={46} />}
       </Pressable>

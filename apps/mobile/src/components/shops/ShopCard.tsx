@@ -3,18 +3,16 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { FollowButton } from "@/components/discover/FollowButton";
 import { DirectoryRow } from "@/components/discover/DirectoryRow";
-import { SuggestionReason } from "@/components/discover/SuggestionReason";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 
 interface ShopCardProps extends PropsWithChildren {
   shop: Shop;
   detail: string;
-  reason?: string;
 }
 
 /** `children` are drawn after the Follow button. */
-export function ShopCard({ shop, detail, reason, children }: ShopCardProps): ReactNode {
+export function ShopCard({ shop, detail, children }: ShopCardProps): ReactNode {
   const { id, name, isFollowing } = shop;
   const icon = (
     <View className="h-11 w-11 items-center justify-center rounded-lg bg-primary-container">
@@ -22,12 +20,11 @@ export function ShopCard({ shop, detail, reason, children }: ShopCardProps): Rea
     </View>
   );
   return (
-    <Card className="gap-1.5 p-3">
+    <Card className="p-3">
       <DirectoryRow href={`/shops/${id}`} leading={icon} title={name} detail={detail}>
         <FollowButton targetType="shop" targetId={id} name={name} isFollowing={isFollowing} />
         {children}
       </DirectoryRow>
-      {reason ? <SuggestionReason icon="creation-outline" reason={reason} /> : null}
     </Card>
   );
 }

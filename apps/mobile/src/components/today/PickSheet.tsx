@@ -57,7 +57,7 @@ export function PickSheet({ pick, showsReason = false, onClose }: PickSheetProps
       <ScoreBreakdown pick={pick} />
       <PickNote icon="tag-outline" text={pick.priceNote} />
       {pick.seasonNote ? <PickNote icon="weather-partly-cloudy" text={pick.seasonNote} /> : null}
-      <NearbyShopLink wine={pick.wine} className="gap-3 px-1" />
+      <NearbyShopLink wine={pick.wine} className="-my-2 gap-3 px-1" />
     </BottomSheet>
   );
 }
