@@ -5,8 +5,8 @@ import { PRODUCERS } from "../../src/knowledge/producers/index";
 import { findCountry, findProducer, findRegion } from "../../src/wine/lookup";
 
 describe("PRODUCERS", () => {
-  it("has at least 3,600 entries", () => {
-    expect(PRODUCERS.length).toBeGreaterThanOrEqual(3600);
+  it("has at least 6,600 entries", () => {
+    expect(PRODUCERS.length).toBeGreaterThanOrEqual(6600);
   });
 
   it("has no duplicate normalized name or alias", () => {
