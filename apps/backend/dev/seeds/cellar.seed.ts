@@ -1,10 +1,10 @@
 import type { WineColour } from "@corkwell/domain/wine";
 import { subHours } from "date-fns/subHours";
 import { randomUUID } from "node:crypto";
-import { createBottle } from "../../src/controllers/bottles.controller";
-import { storeMedia } from "../../src/controllers/media.controller";
-import { openBottle, rateOpening } from "../../src/controllers/openings.controller";
-import { savePlace } from "../../src/controllers/places.controller";
+import { createBottle } from "../../src/controllers/cellar/bottles.controller";
+import { storeMedia } from "../../src/controllers/labels/media.controller";
+import { openBottle, rateOpening } from "../../src/controllers/cellar/openings.controller";
+import { savePlace } from "../../src/controllers/cellar/places.controller";
 import type { Services } from "../../src/services/services";
 import { DEMO_LABELS, renderDemoPhoto } from "./demo-label-photos";
 import type { DemoUsers } from "./users.seed";

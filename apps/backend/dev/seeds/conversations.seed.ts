@@ -1,6 +1,6 @@
 import { subDays } from "date-fns/subDays";
-import { createCellarCache } from "../../src/controllers/chat-context.controller";
-import { sendChatMessage } from "../../src/controllers/chat.controller";
+import { createCellarCache } from "../../src/controllers/chat/chat-context.controller";
+import { sendChatMessage } from "../../src/controllers/chat/chat.controller";
 import type { Services } from "../../src/services/services";
 import { featureWine } from "./featured-wines";
 import type { DemoUsers } from "./users.seed";

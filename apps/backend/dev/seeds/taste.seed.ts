@@ -1,5 +1,5 @@
 import type { QuizAnswers } from "@corkwell/schemas/taste";
-import { saveQuizAnswers } from "../../src/controllers/taste.controller";
+import { saveQuizAnswers } from "../../src/controllers/taste/taste.controller";
 import type { Services } from "../../src/services/services";
 import type { DemoUsers } from "./users.seed";
 

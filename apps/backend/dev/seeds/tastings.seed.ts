@@ -3,7 +3,7 @@ import type { Tasting } from "@corkwell/schemas/tastings";
 import { addDays } from "date-fns/addDays";
 import { set } from "date-fns/set";
 import { randomUUID } from "node:crypto";
-import { listPlaces } from "../../src/controllers/places.controller";
+import { listPlaces } from "../../src/controllers/cellar/places.controller";
 import { executeCommand } from "../../src/controllers/tastings/commands.controller";
 import { inviteGuests, joinTasting } from "../../src/controllers/tastings/members.controller";
 import { createTasting, startTasting } from "../../src/controllers/tastings/tastings.controller";

@@ -2,7 +2,7 @@ import type { NewWishlistItem } from "@corkwell/schemas/wishlist";
 import { subDays } from "date-fns/subDays";
 import { randomUUID } from "node:crypto";
 import { getCurrentPick } from "../../src/controllers/daily-picks/picks.controller";
-import { saveWishlistItem } from "../../src/controllers/wishlist.controller";
+import { saveWishlistItem } from "../../src/controllers/taste/wishlist.controller";
 import type { Services } from "../../src/services/services";
 import type { DemoUsers } from "./users.seed";
 

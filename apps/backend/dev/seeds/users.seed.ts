@@ -1,8 +1,8 @@
 import { hash } from "@node-rs/argon2";
 import { subDays } from "date-fns/subDays";
 import { randomUUID } from "node:crypto";
-import type { Actor } from "../../src/controllers/sessions.controller";
-import { createUser } from "../../src/controllers/users.controller";
+import type { Actor } from "../../src/controllers/accounts/sessions.controller";
+import { createUser } from "../../src/controllers/accounts/users.controller";
 import type { Services } from "../../src/services/services";
 import { DEMO_LOGIN } from "../demo-login";
 

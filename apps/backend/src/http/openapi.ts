@@ -1,7 +1,7 @@
 import { errorResponseSchema } from "@corkwell/schemas/common";
 import type { HttpBindings } from "@hono/node-server";
 import { z, type OpenAPIHono } from "@hono/zod-openapi";
-import type { Actor } from "../controllers/sessions.controller";
+import type { Actor } from "../controllers/accounts/sessions.controller";
 
 export interface AppEnvironment {
   Bindings: HttpBindings;

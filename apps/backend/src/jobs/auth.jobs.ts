@@ -1,5 +1,5 @@
 import { subDays } from "date-fns/subDays";
-import { SESSION_LIFETIME_DAYS } from "../controllers/sessions.controller";
+import { SESSION_LIFETIME_DAYS } from "../controllers/accounts/sessions.controller";
 import type { Services } from "../services/services";
 import type { Job } from "./job";
 

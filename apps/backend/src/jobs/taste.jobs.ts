@@ -1,4 +1,4 @@
-import { refreshCommunityRatings } from "../controllers/community-ratings.controller";
+import { refreshCommunityRatings } from "../controllers/taste/community-ratings.controller";
 import type { Job } from "./job";
 
 export const TASTE_JOBS: Job[] = [

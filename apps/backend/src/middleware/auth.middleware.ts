@@ -1,6 +1,6 @@
 import type { Context, MiddlewareHandler } from "hono";
 import { matchedRoutes } from "hono/route";
-import { authenticateAccessToken } from "../controllers/sessions.controller";
+import { authenticateAccessToken } from "../controllers/accounts/sessions.controller";
 import type { App, AppEnvironment } from "../http/openapi";
 import type { Services } from "../services/services";
 

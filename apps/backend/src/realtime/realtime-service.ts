@@ -2,7 +2,7 @@ import { BEARER_SUBPROTOCOL } from "@corkwell/schemas/tasting-events";
 import { sql } from "kysely";
 import { setTimeout as sleep } from "node:timers/promises";
 import { WebSocketServer, type WebSocket } from "ws";
-import type { Actor } from "../controllers/sessions.controller";
+import type { Actor } from "../controllers/accounts/sessions.controller";
 import type { CoreServices } from "../services/core-services";
 import { listenForRoomEvents } from "./event-listener";
 import { RoomRegistry } from "./room-registry";

@@ -5,9 +5,9 @@ import {
   userUpdateSchema,
 } from "@corkwell/schemas/accounts";
 import { createRoute } from "@hono/zod-openapi";
-import { getAccount, updateAccount } from "../controllers/account.controller";
-import { changePassword } from "../controllers/auth.controller";
-import { listCompanions } from "../controllers/users.controller";
+import { getAccount, updateAccount } from "../controllers/accounts/account.controller";
+import { changePassword } from "../controllers/accounts/auth.controller";
+import { listCompanions } from "../controllers/accounts/users.controller";
 import {
   describeJsonBody,
   describeJsonResponses,

@@ -9,8 +9,12 @@ import { createRoute } from "@hono/zod-openapi";
 import type { Context } from "hono";
 import { html } from "hono/html";
 import { z } from "zod";
-import { sendEmailLink, signInWithPassword, verifyEmailLink } from "../controllers/auth.controller";
-import { endSession, refreshSession } from "../controllers/sessions.controller";
+import {
+  sendEmailLink,
+  signInWithPassword,
+  verifyEmailLink,
+} from "../controllers/accounts/auth.controller";
+import { endSession, refreshSession } from "../controllers/accounts/sessions.controller";
 import { getClientNetwork } from "../http/client-address";
 import { renderPage } from "../http/html-page";
 import {

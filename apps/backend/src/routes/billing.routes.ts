@@ -6,7 +6,7 @@ import {
   storeNotificationSchema,
 } from "@corkwell/schemas/membership";
 import { createRoute } from "@hono/zod-openapi";
-import { getHousehold } from "../controllers/account.controller";
+import { getHousehold } from "../controllers/accounts/account.controller";
 import { startTrial } from "../controllers/membership/plans.controller";
 import {
   applyNotification,

@@ -10,10 +10,10 @@ import {
 import { cursorQuerySchema, idParamsSchema } from "@corkwell/schemas/common";
 import { createRoute } from "@hono/zod-openapi";
 import { compress } from "hono/compress";
-import { updateBottle } from "../controllers/bottle-updates.controller";
-import { createBottle, deleteBottle, getBottle } from "../controllers/bottles.controller";
-import { addStock, moveStock } from "../controllers/stock.controller";
-import { getBottleChanges } from "../controllers/sync.controller";
+import { updateBottle } from "../controllers/cellar/bottle-updates.controller";
+import { createBottle, deleteBottle, getBottle } from "../controllers/cellar/bottles.controller";
+import { addStock, moveStock } from "../controllers/cellar/stock.controller";
+import { getBottleChanges } from "../controllers/cellar/sync.controller";
 import {
   describeJsonBody,
   describeJsonResponses,

@@ -6,13 +6,13 @@ import {
 } from "@corkwell/schemas/chat";
 import { cursorQuerySchema, idParamsSchema } from "@corkwell/schemas/common";
 import { createRoute } from "@hono/zod-openapi";
-import { createCellarCache } from "../controllers/chat-context.controller";
-import { sendChatMessage } from "../controllers/chat.controller";
+import { createCellarCache } from "../controllers/chat/chat-context.controller";
+import { sendChatMessage } from "../controllers/chat/chat.controller";
 import {
   deleteConversation,
   getConversation,
   listConversations,
-} from "../controllers/conversations.controller";
+} from "../controllers/chat/conversations.controller";
 import {
   describeJsonBody,
   describeJsonResponses,

@@ -2,7 +2,7 @@ import { householdSchema } from "@corkwell/schemas/accounts";
 import { idParamsSchema } from "@corkwell/schemas/common";
 import { householdPreviewSchema, invitationSchema } from "@corkwell/schemas/membership";
 import { createRoute } from "@hono/zod-openapi";
-import { getHousehold } from "../controllers/account.controller";
+import { getHousehold } from "../controllers/accounts/account.controller";
 import {
   joinHousehold,
   leaveHousehold,

@@ -6,8 +6,8 @@ import {
   MAX_IMPORT_BYTES,
 } from "@corkwell/schemas/imports";
 import { createRoute } from "@hono/zod-openapi";
-import { findLatestImport, undoImport } from "../controllers/import-undo.controller";
-import { exportCellar, importCellar } from "../controllers/imports.controller";
+import { findLatestImport, undoImport } from "../controllers/imports/import-undo.controller";
+import { exportCellar, importCellar } from "../controllers/imports/imports.controller";
 import {
   describeJsonResponses,
   ERROR_RESPONSES,

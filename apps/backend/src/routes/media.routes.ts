@@ -7,7 +7,7 @@ import {
 import { createRoute } from "@hono/zod-openapi";
 import { createMiddleware } from "hono/factory";
 import { etag } from "hono/etag";
-import { readMedia, storeMedia } from "../controllers/media.controller";
+import { readMedia, storeMedia } from "../controllers/labels/media.controller";
 import {
   describeJsonResponses,
   ERROR_RESPONSES,

@@ -9,9 +9,9 @@ import {
 } from "@corkwell/schemas/openings";
 import { createRoute } from "@hono/zod-openapi";
 import { createMiddleware } from "hono/factory";
-import { getOpening } from "../controllers/opening-views.controller";
-import { openBottle, rateOpening, undoOpening } from "../controllers/openings.controller";
-import { getOpeningChanges } from "../controllers/sync.controller";
+import { getOpening } from "../controllers/cellar/opening-views.controller";
+import { openBottle, rateOpening, undoOpening } from "../controllers/cellar/openings.controller";
+import { getOpeningChanges } from "../controllers/cellar/sync.controller";
 import { describeJsonBody, describeJsonResponses, type App } from "../http/openapi";
 import type { Services } from "../services/services";
 

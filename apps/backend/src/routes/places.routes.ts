@@ -1,7 +1,7 @@
 import { idParamsSchema } from "@corkwell/schemas/common";
 import { placeInputSchema, placeListSchema, placeSchema } from "@corkwell/schemas/places";
 import { createRoute } from "@hono/zod-openapi";
-import { deletePlace, listPlaces, savePlace } from "../controllers/places.controller";
+import { deletePlace, listPlaces, savePlace } from "../controllers/cellar/places.controller";
 import {
   describeJsonBody,
   describeJsonResponses,

@@ -5,7 +5,7 @@ import {
   createCellarIndexCache,
   scanLabel,
   searchCellarByLabel,
-} from "../controllers/scan.controller";
+} from "../controllers/labels/scan.controller";
 import { describeJsonBody, describeJsonResponses, type App } from "../http/openapi";
 import type { Services } from "../services/services";
 

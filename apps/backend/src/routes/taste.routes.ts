@@ -4,7 +4,7 @@ import {
   createEmptyTasteProfile,
   getTasteProfile,
   saveQuizAnswers,
-} from "../controllers/taste.controller";
+} from "../controllers/taste/taste.controller";
 import { describeJsonBody, describeJsonResponses, type App } from "../http/openapi";
 import type { Services } from "../services/services";
 

@@ -9,7 +9,7 @@ import {
   deleteWishlistItem,
   listWishlistItems,
   saveWishlistItem,
-} from "../controllers/wishlist.controller";
+} from "../controllers/taste/wishlist.controller";
 import {
   describeJsonBody,
   describeJsonResponses,

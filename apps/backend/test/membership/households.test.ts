@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { uploadImage } from "../../dev/media-client";
-import { updateBottle } from "../../src/controllers/bottle-updates.controller";
-import { authenticateAccessToken } from "../../src/controllers/sessions.controller";
+import { updateBottle } from "../../src/controllers/cellar/bottle-updates.controller";
+import { authenticateAccessToken } from "../../src/controllers/accounts/sessions.controller";
 import { SAMPLE_IMAGE } from "../support/sample-resources";
 import { setUpTestServer } from "../support/test-server";
 

@@ -1,7 +1,7 @@
 import { GENERIC_AROMAS } from "@corkwell/domain/tastings/note-aromas";
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { canViewTastingMedia } from "../../src/controllers/tasting-media.controller";
+import { canViewTastingMedia } from "../../src/controllers/tastings/tasting-media.controller";
 import { setUpTestServer } from "../support/test-server";
 import { connectToRoom, createLiveRoom, joinTasting } from "./fixtures";
 

@@ -2,7 +2,7 @@ import { tastingListSchema, tastingSchema } from "@corkwell/schemas/tastings";
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { ADULT_PROFILE, generateEmail } from "../../dev/api-client";
-import { createUser } from "../../src/controllers/users.controller";
+import { createUser } from "../../src/controllers/accounts/users.controller";
 import { purgeTastingData } from "../../src/jobs/tastings.jobs";
 import { TASTING_JOIN_LIMIT } from "../../src/routes/tasting-members.routes";
 import { setUpTestServer } from "../support/test-server";

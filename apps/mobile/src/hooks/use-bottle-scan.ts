@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { useServices } from "@/contexts/ServicesProvider";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { openBottleForm } from "@/lib/bottle-form/open-bottle-form";
+import { openPaywall } from "@/lib/navigation";
 import type { LabelPhoto, LabelRequestStage } from "./use-label-request";
 import { useLabelScan } from "./use-label-scan";
 
@@ -30,7 +30,7 @@ export function useBottleScan(): BottleScan {
       setAttempt({ photo, errorCode: "label_unreadable" });
     } else if (hasErrorCode(error, "ai_limit_reached")) {
       setAttempt({ photo, errorCode: "ai_limit_reached" });
-      router.push("/paywall?reason=ai_limit_reached");
+      openPaywall("ai_limit_reached");
     } else {
       const notice = hasErrorCode(error, "network") ? "offline" : "scan_failed";
       openBottleForm({ ...photo, notice }, { replace: true });

@@ -7,9 +7,9 @@ import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Database } from "../../database/connection";
 import type { DailyPickRow } from "../../database/schema/daily-picks";
 import type { CoreServices } from "../../services/core-services";
-import { getCommunityRatings } from "../community-ratings.controller";
-import { getRecentRatings } from "../recent-ratings.controller";
-import { getTasteProfiles } from "../taste.controller";
+import { getCommunityRatings } from "../taste/community-ratings.controller";
+import { getRecentRatings } from "../taste/recent-ratings.controller";
+import { getTasteProfiles } from "../taste/taste.controller";
 import { getPickDate, getReleaseTime, shiftDate } from "./pick-dates";
 
 const BATCH_SIZE = 250;

@@ -6,7 +6,7 @@ import { createNotFoundError } from "../../http/api-error";
 import { decodeCursor, encodeCursor } from "../../http/cursor";
 import type { CoreServices } from "../../services/core-services";
 import type { RateLimit } from "../../services/rate-limiter";
-import type { Actor } from "../sessions.controller";
+import type { Actor } from "../accounts/sessions.controller";
 import { generatePicks } from "./generation.controller";
 import { getPickDate, getReleaseTime, shiftDate } from "./pick-dates";
 

@@ -8,7 +8,7 @@ import { QUIZ_STYLE_DETAILS } from "@corkwell/sommelier/taste/quiz-styles";
 import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../database/connection";
 import { createNotFoundError } from "../../http/api-error";
-import { getTasteProfile } from "../taste.controller";
+import { getTasteProfile } from "../taste/taste.controller";
 import { getUserCity } from "./cities.controller";
 import { createPage, decodeOffset } from "./offset-pages";
 import { IS_PUBLISHED, selectConnectionIds, selectUserSummaries } from "./people.controller";

@@ -11,9 +11,9 @@ import type { Database } from "../../database/connection";
 import { OPEN_STREET_MAP_ID_PREFIX } from "../../database/schema/discover";
 import type { Tables } from "../../database/schema/tables";
 import { createNotFoundError } from "../../http/api-error";
-import { getCommunityRatings } from "../community-ratings.controller";
-import { getTasteProfile } from "../taste.controller";
-import { listWishlistItems } from "../wishlist.controller";
+import { getCommunityRatings } from "../taste/community-ratings.controller";
+import { getTasteProfile } from "../taste/taste.controller";
+import { listWishlistItems } from "../taste/wishlist.controller";
 
 export function selectShops(
   database: Database,

@@ -7,9 +7,9 @@ import { rankWines } from "@corkwell/sommelier/discover/rank-wines";
 import { takeDistinct } from "@corkwell/sommelier/pairing/take-distinct";
 import type { CoreServices } from "../../services/core-services";
 import { getCurrentPick } from "../daily-picks/picks.controller";
-import type { Actor } from "../sessions.controller";
-import { getTasteProfile } from "../taste.controller";
-import { listWishlistItems } from "../wishlist.controller";
+import type { Actor } from "../accounts/sessions.controller";
+import { getTasteProfile } from "../taste/taste.controller";
+import { listWishlistItems } from "../taste/wishlist.controller";
 import { getDismissedIds } from "./dismissals.controller";
 import {
   listFriendRatings,

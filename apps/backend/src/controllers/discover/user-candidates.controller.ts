@@ -5,7 +5,7 @@ import type { UserCandidate } from "@corkwell/sommelier/discover/rank-users";
 import type { Palate } from "@corkwell/sommelier/taste/types";
 import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../../database/connection";
-import type { Actor } from "../sessions.controller";
+import type { Actor } from "../accounts/sessions.controller";
 import { IS_PUBLISHED, selectUserSummaries } from "./people.controller";
 
 interface CandidateLink {

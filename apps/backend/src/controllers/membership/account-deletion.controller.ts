@@ -2,9 +2,9 @@ import { groupItems } from "@corkwell/domain/collections";
 import { sql } from "kysely";
 import type { Database } from "../../database/connection";
 import type { CoreServices } from "../../services/core-services";
-import { writeCellar } from "../cellar-writes.controller";
-import type { Actor } from "../sessions.controller";
-import { invalidateOpenings } from "../sync.controller";
+import { writeCellar } from "../cellar/cellar-writes.controller";
+import type { Actor } from "../accounts/sessions.controller";
+import { invalidateOpenings } from "../cellar/sync.controller";
 import { updateHouseholdAfterDeparture } from "./households.controller";
 
 /** Hides the user, ends their sessions and passes the household on. A job purges the rest. */

@@ -1,5 +1,5 @@
 import type { BottleRow } from "../../database/schema/cellar";
-import type { CellarWrite } from "../cellar-writes.controller";
+import type { CellarWrite } from "../cellar/cellar-writes.controller";
 
 /** Returns how many bottles of `row` would leave with the member who brought them. */
 function getBroughtQuantity({ broughtBy, broughtQuantity, quantity }: BottleRow): number {

@@ -1,9 +1,9 @@
 import { getPlaceNameKey } from "@corkwell/domain/places";
 import { randomUUID } from "node:crypto";
 import type { BottleRow } from "../../database/schema/cellar";
-import { editBottleRow, listBottleRows, saveBottleRows } from "../bottle-batches.controller";
-import type { CellarWrite } from "../cellar-writes.controller";
-import { listPlaces, markPlacesChanged } from "../places.controller";
+import { editBottleRow, listBottleRows, saveBottleRows } from "../cellar/bottle-batches.controller";
+import type { CellarWrite } from "../cellar/cellar-writes.controller";
+import { listPlaces, markPlacesChanged } from "../cellar/places.controller";
 
 async function mergePlaces(sourceHouseholdId: string, target: CellarWrite): Promise<void> {
   const { transaction, householdId } = target;

@@ -4,10 +4,10 @@ import type { HouseholdRow } from "../../database/schema/accounts";
 import { ApiError, createNotFoundError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
 import { generateCode } from "../../services/tokens";
-import { getHousehold, listHouseholdMembers } from "../account.controller";
-import { lockCellar, writeCellar, type CellarWrite } from "../cellar-writes.controller";
-import type { Actor } from "../sessions.controller";
-import { createHousehold } from "../users.controller";
+import { getHousehold, listHouseholdMembers } from "../accounts/account.controller";
+import { lockCellar, writeCellar, type CellarWrite } from "../cellar/cellar-writes.controller";
+import type { Actor } from "../accounts/sessions.controller";
+import { createHousehold } from "../accounts/users.controller";
 import { mergeCellar, takeBroughtBottles } from "./cellar-transfers.controller";
 import { refreshPlan } from "./plans.controller";
 

@@ -1,10 +1,10 @@
 import type { CoreServices } from "../../services/core-services";
-import { getAccount } from "../account.controller";
-import { listBottleRows } from "../bottle-batches.controller";
-import { serializeBottle } from "../bottles.controller";
+import { getAccount } from "../accounts/account.controller";
+import { listBottleRows } from "../cellar/bottle-batches.controller";
+import { serializeBottle } from "../cellar/bottles.controller";
 import { getUserCity } from "../discover/cities.controller";
-import { listPlaces } from "../places.controller";
-import type { Actor } from "../sessions.controller";
+import { listPlaces } from "../cellar/places.controller";
+import type { Actor } from "../accounts/sessions.controller";
 
 /** Collects the user's own records and their household's cellar. Other people's notes are omitted. */
 export async function exportPersonalData(

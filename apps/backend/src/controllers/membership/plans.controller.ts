@@ -4,8 +4,8 @@ import type { Database } from "../../database/connection";
 import type { SubscriptionRow } from "../../database/schema/billing";
 import { ApiError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
-import { writeCellar, type CellarWrite } from "../cellar-writes.controller";
-import type { Actor } from "../sessions.controller";
+import { writeCellar, type CellarWrite } from "../cellar/cellar-writes.controller";
+import type { Actor } from "../accounts/sessions.controller";
 
 /** Lists each member's latest unexpired subscription, the largest plan first. */
 export async function listCurrentSubscriptions(

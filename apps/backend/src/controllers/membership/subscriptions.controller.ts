@@ -6,8 +6,8 @@ import type { SubscriptionRow } from "../../database/schema/billing";
 import { ApiError } from "../../http/api-error";
 import type { VerifiedTransaction } from "../../services/receipts/types";
 import type { Services } from "../../services/services";
-import { lockCellar } from "../cellar-writes.controller";
-import type { Actor } from "../sessions.controller";
+import { lockCellar } from "../cellar/cellar-writes.controller";
+import type { Actor } from "../accounts/sessions.controller";
 import { listCurrentSubscriptions, refreshPlan } from "./plans.controller";
 
 /** Receipts and notifications arrive in any order, so the latest purchase and signature win. */

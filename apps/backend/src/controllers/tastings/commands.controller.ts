@@ -8,7 +8,7 @@ import type {
 import type { TastingWineRow } from "../../database/schema/tastings";
 import { ApiError, createNotFoundError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
-import { refreshLearnedVector } from "../learned-vector.controller";
+import { refreshLearnedVector } from "../taste/learned-vector.controller";
 import { storeResults } from "./recaps.controller";
 import {
   assertHost,

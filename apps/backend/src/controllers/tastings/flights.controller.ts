@@ -6,7 +6,7 @@ import { identifyWine } from "@corkwell/sommelier/wine/identify-wine";
 import type { Database } from "../../database/connection";
 import type { TastingWineRow } from "../../database/schema/tastings";
 import { createNotFoundError } from "../../http/api-error";
-import { assertOwnMedia, findBottleRow, pickWineSummary } from "../bottles.controller";
+import { assertOwnMedia, findBottleRow, pickWineSummary } from "../cellar/bottles.controller";
 
 /** A bottle or image must belong to `householdId`, unless `previousWines` already refer to it. */
 async function resolveWine(

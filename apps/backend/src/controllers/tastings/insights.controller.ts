@@ -14,9 +14,9 @@ import { sql } from "kysely";
 import type { Database } from "../../database/connection";
 import { ApiError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
-import { getHousehold } from "../account.controller";
+import { getHousehold } from "../accounts/account.controller";
 import { excludeBlocked } from "../discover/visibility";
-import type { Actor } from "../sessions.controller";
+import type { Actor } from "../accounts/sessions.controller";
 import { getEndedTastingRow } from "./recaps.controller";
 import { listWineRows, type MemberTastingRow } from "./views.controller";
 

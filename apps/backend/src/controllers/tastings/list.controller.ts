@@ -5,7 +5,7 @@ import type { TastingList, TastingListItem } from "@corkwell/schemas/tastings";
 import { sql } from "kysely";
 import type { Database } from "../../database/connection";
 import type { TastingWineRow } from "../../database/schema/tastings";
-import { pickWineSummary } from "../bottles.controller";
+import { pickWineSummary } from "../cellar/bottles.controller";
 import { createPage, decodeOffset } from "../discover/offset-pages";
 import { excludeBlocked } from "../discover/visibility";
 import type { MemberTastingRow } from "./views.controller";

@@ -4,9 +4,9 @@ import { sql } from "kysely";
 import { ApiError, createNotFoundError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
 import { excludeBlocked } from "../discover/visibility";
-import { assertCompanions } from "../openings.controller";
-import type { Actor } from "../sessions.controller";
-import { getUser } from "../users.controller";
+import { assertCompanions } from "../cellar/openings.controller";
+import type { Actor } from "../accounts/sessions.controller";
+import { getUser } from "../accounts/users.controller";
 import {
   assertHost,
   assertNotEnded,

@@ -5,8 +5,8 @@ import { findFavouriteWine, findWineOfNight } from "@corkwell/domain/tastings/wi
 import type { RecapWine, TastingRecap } from "@corkwell/schemas/tasting-recaps";
 import type { Database } from "../../database/connection";
 import { ApiError } from "../../http/api-error";
-import { pickWineSummary } from "../bottles.controller";
-import type { Actor } from "../sessions.controller";
+import { pickWineSummary } from "../cellar/bottles.controller";
+import type { Actor } from "../accounts/sessions.controller";
 import { updateTastingRow, type RoomWrite } from "./room-writes.controller";
 import {
   getMemberTastingRow,

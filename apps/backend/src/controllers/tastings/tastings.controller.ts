@@ -7,8 +7,8 @@ import { isConstraintViolation } from "../../database/errors";
 import type { TastingRow } from "../../database/schema/tastings";
 import { ApiError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
-import { getPlaceRow } from "../places.controller";
-import type { Actor } from "../sessions.controller";
+import { getPlaceRow } from "../cellar/places.controller";
+import type { Actor } from "../accounts/sessions.controller";
 import { replaceFlight } from "./flights.controller";
 import {
   assertHost,

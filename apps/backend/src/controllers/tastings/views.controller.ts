@@ -14,7 +14,7 @@ import type { Database } from "../../database/connection";
 import type { TastingRow, TastingWineRow } from "../../database/schema/tastings";
 import { createNotFoundError } from "../../http/api-error";
 import type { CoreServices } from "../../services/core-services";
-import { pickWineSummary } from "../bottles.controller";
+import { pickWineSummary } from "../cellar/bottles.controller";
 
 /** A tasting together with the `firstWineOrder` of the member who reads it. */
 export type MemberTastingRow = TastingRow & { code: string; firstWineOrder: number | null };
