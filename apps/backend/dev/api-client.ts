@@ -160,16 +160,18 @@ export async function signUpClient(
   return new ApiClient(transport, response.body);
 }
 
+/** Returns the token in the newest mail that the dev backend sent to `email`. */
+export async function getDevLinkToken(transport: Transport, email: string): Promise<string | null> {
+  const mailbox = await sendRequest(
+    transport,
+    "GET",
+    `/dev/mailbox?to=${encodeURIComponent(email)}`,
+  );
+  return mailbox.body[0].token;
+}
+
 /** Signs up a new user on the dev backend at `backendUrl`. */
 export function signUpDevClient(backendUrl: string, options?: SignUpOptions): Promise<ApiClient> {
   const transport: Transport = (path, init) => fetch(`${backendUrl}${path}`, init);
-  const getToken = async (email: string): Promise<string | null> => {
-    const mailbox = await sendRequest(
-      transport,
-      "GET",
-      `/dev/mailbox?to=${encodeURIComponent(email)}`,
-    );
-    return mailbox.body[0].token;
-  };
-  return signUpClient(transport, getToken, options);
+  return signUpClient(transport, (email) => getDevLinkToken(transport, email), options);
 }
