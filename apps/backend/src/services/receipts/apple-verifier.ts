@@ -8,7 +8,7 @@ import type { ReceiptVerifier, VerifiedTransaction } from "./types";
 
 const dateSchema = z.number().transform((milliseconds) => new Date(milliseconds));
 
-/** The fields that we use of Apple's JWSTransactionDecodedPayload. */
+/** The fields of Apple's JWSTransactionDecodedPayload that the verifier reads. */
 const transactionSchema = z.object({
   originalTransactionId: z.string(),
   bundleId: z.string(),

@@ -1,7 +1,10 @@
 import { EMPTY_CACHE, indexById, type CellarCache } from "./cellar-cache";
 import type { KeyValueStorage } from "../device/storage";
 
-/** Increment when the shape of a cached row changes. Another version causes a full sync. */
+/**
+ * When the shape of a cached row changes, increment this and migrate the older rows on load.
+ * A cache whose `version` has no migration is discarded.
+ */
 const CACHE_FORMAT_VERSION = 1;
 const KEY_PREFIX = "cellar:cache:";
 const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
