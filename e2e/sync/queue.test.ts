@@ -1,5 +1,5 @@
-import sharp from "sharp";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
+import { SAMPLE_IMAGE } from "../../apps/backend/test/support/sample-resources";
 import { setUpTestServer } from "../../apps/backend/test/support/test-server";
 import { findTypedRating, getTypedFields } from "../../apps/mobile/src/lib/sync/refusals";
 import { createBottleInput, startOfflineDevice } from "./simulated-device";
@@ -195,12 +195,7 @@ describe("photos", () => {
 
   it("keeps the file after a failed upload, and deletes it once it is attached", async () => {
     const { bottle, device } = await setUpCellar();
-    const jpeg = await sharp({
-      create: { width: 60, height: 80, channels: 3, background: "white" },
-    })
-      .jpeg()
-      .toBuffer();
-    device.photoFiles.set(PHOTO_URI, new Blob([jpeg], { type: "image/jpeg" }));
+    device.photoFiles.set(PHOTO_URI, new Blob([SAMPLE_IMAGE], { type: "image/jpeg" }));
     await device.actions.updateBottle(bottle, {}, PHOTO_URI);
     await device.reconnectAndSync(["drop_request"]);
     expect(device.photoFiles.size).toBe(1);
@@ -209,6 +204,20 @@ describe("photos", () => {
 
     expect(device.getBottle(bottle.id).labelImageKey).not.toBeNull();
     expect(device.photoFiles.size).toBe(0);
+  });
+
+  it("keeps the file and continues the queue while the media directory is full", async () => {
+    const { bottle, device } = await setUpCellar();
+    device.photoFiles.set(PHOTO_URI, new Blob([SAMPLE_IMAGE], { type: "image/jpeg" }));
+    await device.actions.updateBottle(bottle, {}, PHOTO_URI);
+    vi.spyOn(server.services.media, "writeImage").mockRejectedValueOnce(new Error("ENOSPC"));
+
+    expect(await device.reconnectAndSync()).toBe(true);
+
+    expect(device.getView().refusals).toMatchObject([
+      { cause: { errorCode: "storage_unavailable" } },
+    ]);
+    expect(device.photoFiles.size).toBe(1);
   });
 
   it("does not block the queue on a file that no longer exists", async () => {

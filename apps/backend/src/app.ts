@@ -6,7 +6,7 @@ import { createDefaultBodyLimit } from "./middleware/body-limit.middleware";
 import { createCacheControlMiddleware } from "./middleware/cache-control.middleware";
 import { createErrorHandler } from "./middleware/error.middleware";
 import { createRequestLogMiddleware } from "./middleware/request-log.middleware";
-import { ROUTE_REGISTRARS } from "./routes";
+import { ROUTE_GROUPS } from "./routes";
 import type { Services } from "./services/services";
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
@@ -28,6 +28,6 @@ export function createApp(services: Services): App {
   app.use(createCacheControlMiddleware());
   app.use(createAuthMiddleware(app, services));
   app.use(createDefaultBodyLimit());
-  for (const registerRoutes of ROUTE_REGISTRARS) registerRoutes(app, services);
+  for (const mountRoutes of ROUTE_GROUPS) mountRoutes(app, services);
   return app;
 }

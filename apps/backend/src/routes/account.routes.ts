@@ -52,7 +52,7 @@ const companionsRoute = createRoute({
   responses: describeJsonResponses(companionListSchema),
 });
 
-export function registerAccountRoutes(app: App, services: Services): void {
+export function mountAccountRoutes(app: App, services: Services): void {
   app.openapi(getRoute, async (context) =>
     context.json(await getAccount(services, context.get("actor")), 200),
   );

@@ -100,7 +100,7 @@ const signOutRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerAuthRoutes(app: App, services: Services): void {
+export function mountAuthRoutes(app: App, services: Services): void {
   const limitClientAddress = (context: Context, limit: RateLimit): Promise<void> =>
     services.rateLimiter.countRequest(limit, getClientNetwork(context, services.config));
 

@@ -59,7 +59,7 @@ const notificationRoute = createRoute({
   responses: { 200: { description: "Applied" }, ...ERROR_RESPONSES },
 });
 
-export function registerBillingRoutes(app: App, services: Services): void {
+export function mountBillingRoutes(app: App, services: Services): void {
   app.openapi(statusRoute, async (context) =>
     context.json(await getBillingStatus(services, context.get("actor")), 200),
   );

@@ -88,7 +88,7 @@ const moveRoute = createRoute({
   responses: describeJsonResponses(bottleListSchema),
 });
 
-export function registerBottleRoutes(app: App, services: Services): void {
+export function mountBottleRoutes(app: App, services: Services): void {
   app.openapi(changesRoute, async (context) => {
     const { cursor } = context.req.valid("query");
     return context.json(

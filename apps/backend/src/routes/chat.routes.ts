@@ -59,7 +59,7 @@ const deleteRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerChatRoutes(app: App, services: Services): void {
+export function mountChatRoutes(app: App, services: Services): void {
   const { database } = services;
   const cellarCache = createCellarCache();
 

@@ -23,7 +23,7 @@ const setCityRoute = createRoute({
   responses: describeJsonResponses(userCitySchema),
 });
 
-export function registerCityRoutes(app: App, services: Services): void {
+export function mountCityRoutes(app: App, services: Services): void {
   app.openapi(getCityRoute, async (context) => {
     const city = await getUserCity(services.database, context.get("actor").userId);
     return context.json({ city }, 200);

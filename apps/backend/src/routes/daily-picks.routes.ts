@@ -42,7 +42,7 @@ const similarBottleRoute = createRoute({
   responses: describeJsonResponses(similarBottleSchema),
 });
 
-export function registerDailyPickRoutes(app: App, services: Services): void {
+export function mountDailyPickRoutes(app: App, services: Services): void {
   app.openapi(currentRoute, async (context) => {
     return context.json(await getCurrentPick(services, context.get("actor").userId), 200);
   });

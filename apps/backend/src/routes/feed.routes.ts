@@ -13,7 +13,7 @@ const feedRoute = createRoute({
   responses: describeJsonResponses(feedPageSchema),
 });
 
-export function registerFeedRoutes(app: App, { database }: Services): void {
+export function mountFeedRoutes(app: App, { database }: Services): void {
   app.openapi(feedRoute, async (context) => {
     const { userId } = context.get("actor");
     return context.json(await getFeedPage(database, userId, context.req.valid("query")), 200);

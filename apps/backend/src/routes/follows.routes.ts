@@ -46,7 +46,7 @@ const friendCodeRoute = createRoute({
   responses: describeJsonResponses(userSummarySchema),
 });
 
-export function registerFollowRoutes(app: App, services: Services): void {
+export function mountFollowRoutes(app: App, services: Services): void {
   app.openapi(followRoute, async (context) => {
     await followTarget(services, context.get("actor").userId, context.req.valid("param"));
     return context.body(null, 204);

@@ -21,7 +21,7 @@ const documentRoute = createRoute({
   responses: { 200: { description: "An OpenAPI 3.1 document" } },
 });
 
-export function registerHealthRoutes(app: App, services: Services): void {
+export function mountHealthRoutes(app: App, services: Services): void {
   app.openapi(healthRoute, async (context) => {
     await services.pool.query("select 1");
     return context.json({ status: "ok" as const }, 200);

@@ -54,7 +54,7 @@ const removeRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerHouseholdRoutes(app: App, services: Services): void {
+export function mountHouseholdRoutes(app: App, services: Services): void {
   app.openapi(previewRoute, async (context) => {
     const { inviteCode } = context.req.valid("json");
     return context.json(await previewHousehold(services, context.get("actor"), inviteCode), 200);

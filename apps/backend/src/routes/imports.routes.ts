@@ -57,7 +57,7 @@ const undoRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerImportRoutes(app: App, services: Services): void {
+export function mountImportRoutes(app: App, services: Services): void {
   app.openapi(importRoute, async (context) => {
     const actor = context.get("actor");
     await services.rateLimiter.countRequest(TRANSFERS_PER_USER, actor.userId);

@@ -1,58 +1,58 @@
 import type { App } from "../http/openapi";
 import type { Services } from "../services/services";
-import { registerHealthRoutes } from "./health.routes";
-import { registerAuthRoutes } from "./auth.routes";
-import { registerAccountRoutes } from "./account.routes";
-import { registerImportRoutes } from "./imports.routes";
-import { registerBottleRoutes } from "./bottles.routes";
-import { registerPlaceRoutes } from "./places.routes";
-import { registerOpeningRoutes } from "./openings.routes";
-import { registerMediaRoutes } from "./media.routes";
-import { registerScanRoutes } from "./scan.routes";
-import { registerChatRoutes } from "./chat.routes";
-import { registerTasteRoutes } from "./taste.routes";
-import { registerDailyPickRoutes } from "./daily-picks.routes";
-import { registerWishlistRoutes } from "./wishlist.routes";
-import { registerTastingMemberRoutes } from "./tasting-members.routes";
-import { registerTastingRoutes } from "./tastings.routes";
-import { registerFollowRoutes } from "./follows.routes";
-import { registerPeopleRoutes } from "./people.routes";
-import { registerModerationRoutes } from "./moderation.routes";
-import { registerFeedRoutes } from "./feed.routes";
-import { registerShopRoutes } from "./shops.routes";
-import { registerCityRoutes } from "./cities.routes";
-import { registerSuggestionRoutes } from "./suggestions.routes";
-import { registerHouseholdRoutes } from "./household.routes";
-import { registerBillingRoutes } from "./billing.routes";
-import { registerPersonalDataRoutes } from "./personal-data.routes";
-import { registerLegalRoutes } from "./legal.routes";
+import { mountHealthRoutes } from "./health.routes";
+import { mountAuthRoutes } from "./auth.routes";
+import { mountAccountRoutes } from "./account.routes";
+import { mountImportRoutes } from "./imports.routes";
+import { mountBottleRoutes } from "./bottles.routes";
+import { mountPlaceRoutes } from "./places.routes";
+import { mountOpeningRoutes } from "./openings.routes";
+import { mountMediaRoutes } from "./media.routes";
+import { mountScanRoutes } from "./scan.routes";
+import { mountChatRoutes } from "./chat.routes";
+import { mountTasteRoutes } from "./taste.routes";
+import { mountDailyPickRoutes } from "./daily-picks.routes";
+import { mountWishlistRoutes } from "./wishlist.routes";
+import { mountTastingMemberRoutes } from "./tasting-members.routes";
+import { mountTastingRoutes } from "./tastings.routes";
+import { mountFollowRoutes } from "./follows.routes";
+import { mountPeopleRoutes } from "./people.routes";
+import { mountModerationRoutes } from "./moderation.routes";
+import { mountFeedRoutes } from "./feed.routes";
+import { mountShopRoutes } from "./shops.routes";
+import { mountCityRoutes } from "./cities.routes";
+import { mountSuggestionRoutes } from "./suggestions.routes";
+import { mountHouseholdRoutes } from "./household.routes";
+import { mountBillingRoutes } from "./billing.routes";
+import { mountPersonalDataRoutes } from "./personal-data.routes";
+import { mountLegalRoutes } from "./legal.routes";
 
 /** Routes match in this order: /bottles/export and /tastings/link precede the routes with an :id. */
-export const ROUTE_REGISTRARS: ((app: App, services: Services) => void)[] = [
-  registerHealthRoutes,
-  registerAuthRoutes,
-  registerAccountRoutes,
-  registerImportRoutes,
-  registerBottleRoutes,
-  registerPlaceRoutes,
-  registerOpeningRoutes,
-  registerMediaRoutes,
-  registerScanRoutes,
-  registerChatRoutes,
-  registerTasteRoutes,
-  registerDailyPickRoutes,
-  registerWishlistRoutes,
-  registerTastingMemberRoutes,
-  registerTastingRoutes,
-  registerFollowRoutes,
-  registerPeopleRoutes,
-  registerModerationRoutes,
-  registerFeedRoutes,
-  registerShopRoutes,
-  registerCityRoutes,
-  registerSuggestionRoutes,
-  registerHouseholdRoutes,
-  registerBillingRoutes,
-  registerPersonalDataRoutes,
-  registerLegalRoutes,
+export const ROUTE_GROUPS: ((app: App, services: Services) => void)[] = [
+  mountHealthRoutes,
+  mountAuthRoutes,
+  mountAccountRoutes,
+  mountImportRoutes,
+  mountBottleRoutes,
+  mountPlaceRoutes,
+  mountOpeningRoutes,
+  mountMediaRoutes,
+  mountScanRoutes,
+  mountChatRoutes,
+  mountTasteRoutes,
+  mountDailyPickRoutes,
+  mountWishlistRoutes,
+  mountTastingMemberRoutes,
+  mountTastingRoutes,
+  mountFollowRoutes,
+  mountPeopleRoutes,
+  mountModerationRoutes,
+  mountFeedRoutes,
+  mountShopRoutes,
+  mountCityRoutes,
+  mountSuggestionRoutes,
+  mountHouseholdRoutes,
+  mountBillingRoutes,
+  mountPersonalDataRoutes,
+  mountLegalRoutes,
 ];

@@ -5,7 +5,7 @@ import { LEGAL_DOCUMENTS } from "../http/legal-documents";
 import { HTML_RESPONSES, type App } from "../http/openapi";
 import type { Services } from "../services/services";
 
-export function registerLegalRoutes(app: App, { config }: Services): void {
+export function mountLegalRoutes(app: App, { config }: Services): void {
   const supportEmail = config.SUPPORT_EMAIL ?? `support@${new URL(config.PUBLIC_URL).hostname}`;
   for (const { path, title, sections } of LEGAL_DOCUMENTS) {
     const route = createRoute({

@@ -46,7 +46,7 @@ const downloadRoute = createRoute({
   responses: { 200: { description: "A JPEG image" }, ...ERROR_RESPONSES },
 });
 
-export function registerMediaRoutes(app: App, services: Services): void {
+export function mountMediaRoutes(app: App, services: Services): void {
   const limitUploadRate = createMiddleware<AppEnvironment>(async (context, next) => {
     await services.rateLimiter.countRequest(UPLOAD_RATE_LIMIT, context.get("actor").userId);
     await next();

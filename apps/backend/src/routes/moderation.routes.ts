@@ -52,7 +52,7 @@ const reportRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerModerationRoutes(app: App, services: Services): void {
+export function mountModerationRoutes(app: App, services: Services): void {
   app.openapi(listBlocksRoute, async (context) => {
     const users = await listBlockedUsers(services.database, context.get("actor").userId);
     return context.json({ users }, 200);

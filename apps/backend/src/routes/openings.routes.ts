@@ -72,7 +72,7 @@ const rateRoute = createRoute({
   responses: describeJsonResponses(ratingSchema),
 });
 
-export function registerOpeningRoutes(app: App, services: Services): void {
+export function mountOpeningRoutes(app: App, services: Services): void {
   app.openapi(changesRoute, async (context) => {
     const { cursor } = context.req.valid("query");
     const changes = await getOpeningChanges(services.database, context.get("actor"), cursor);

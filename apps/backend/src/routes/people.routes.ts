@@ -51,7 +51,7 @@ const connectionsRoute = createRoute({
   responses: describeJsonResponses(userPageSchema),
 });
 
-export function registerPeopleRoutes(app: App, services: Services): void {
+export function mountPeopleRoutes(app: App, services: Services): void {
   const { database } = services;
 
   app.openapi(searchRoute, async (context) => {

@@ -27,7 +27,7 @@ const deleteRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerPersonalDataRoutes(app: App, services: Services): void {
+export function mountPersonalDataRoutes(app: App, services: Services): void {
   app.openapi(downloadRoute, async (context) => {
     const actor = context.get("actor");
     await services.rateLimiter.countRequest(DOWNLOADS_PER_USER, actor.userId);

@@ -38,7 +38,7 @@ const deleteRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerPlaceRoutes(app: App, services: Services): void {
+export function mountPlaceRoutes(app: App, services: Services): void {
   app.openapi(listRoute, async (context) => {
     const places = await listPlaces(services.database, context.get("actor").householdId);
     return context.json({ places }, 200);

@@ -29,7 +29,7 @@ const cameraSearchRoute = createRoute({
   responses: describeJsonResponses(cellarMatchSchema),
 });
 
-export function registerScanRoutes(app: App, services: Services): void {
+export function mountScanRoutes(app: App, services: Services): void {
   const cellarIndexCache = createCellarIndexCache();
 
   app.openapi(scanRoute, async (context) => {

@@ -54,7 +54,7 @@ const profileRoute = createRoute({
   responses: describeJsonResponses(shopProfileSchema),
 });
 
-export function registerShopRoutes(app: App, services: Services): void {
+export function mountShopRoutes(app: App, services: Services): void {
   const { database } = services;
 
   app.openapi(nearbyRoute, async (context) => {

@@ -43,7 +43,7 @@ const restoreRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerSuggestionRoutes(app: App, services: Services): void {
+export function mountSuggestionRoutes(app: App, services: Services): void {
   app.openapi(suggestionsRoute, async (context) => {
     const origin = context.req.valid("json");
     return context.json(await getSuggestions(services, context.get("actor"), origin), 200);

@@ -27,7 +27,7 @@ const saveRoute = createRoute({
   responses: describeJsonResponses(tasteProfileSchema),
 });
 
-export function registerTasteRoutes(app: App, { database }: Services): void {
+export function mountTasteRoutes(app: App, { database }: Services): void {
   app.openapi(getRoute, async (context) => {
     const actor = context.get("actor");
     const profile = await getTasteProfile(database, actor.userId);

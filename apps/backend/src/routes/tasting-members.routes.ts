@@ -70,7 +70,7 @@ const removeRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerTastingMemberRoutes(app: App, services: Services): void {
+export function mountTastingMemberRoutes(app: App, services: Services): void {
   app.openapi(linkPageRoute, (context) => {
     const { code } = context.req.valid("query");
     const body = html`<p>Taste along, score each wine and find out which one wins the night.</p>

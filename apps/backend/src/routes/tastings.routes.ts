@@ -105,7 +105,7 @@ const insightsRoute = createRoute({
   responses: describeJsonResponses(tastingInsightsSchema),
 });
 
-export function registerTastingRoutes(app: App, services: Services): void {
+export function mountTastingRoutes(app: App, services: Services): void {
   app.get(
     "/ws",
     upgradeWebSocket(async (context) => {

@@ -46,7 +46,7 @@ const deleteRoute = createRoute({
   responses: NO_CONTENT_RESPONSES,
 });
 
-export function registerWishlistRoutes(app: App, services: Services): void {
+export function mountWishlistRoutes(app: App, services: Services): void {
   app.openapi(listRoute, async (context) => {
     const items = await listWishlistItems(services.database, context.get("actor").userId);
     return context.json({ items }, 200);

@@ -101,6 +101,7 @@ describe("age gate", () => {
 
   it("stores neither an account nor the address of an underage person", async () => {
     const email = generateEmail();
+    await requestLink(email);
     await verifyLink(await requestLink(email), {
       profile: { ...ADULT_PROFILE, birthDate: "2015-01-01" },
     });

@@ -61,7 +61,7 @@ describe("adding", () => {
 
   it.each([
     ["vintage", { vintage: 1899 }],
-    ["vintage", { vintage: new Date().getFullYear() + 1 }],
+    ["vintage", { vintage: new Date().getFullYear() + 2 }],
     ["quantity", { quantity: 1000 }],
     ["name", { name: "  " }],
     ["notes", { notes: "a\0b" }],

@@ -187,6 +187,20 @@ describe("leaving", () => {
     expect(await owner.createBottle(photo)).toMatchObject(photo);
   });
 
+  it("leaves the stock that an edit added after the brought bottles were drunk", async () => {
+    const { owner, member, memberBottle } = await createSharedHousehold();
+    for (const quantity of [0, 2]) {
+      await owner.fetchBody("PATCH", `/bottles/${memberBottle.id}`, {
+        quantity,
+        updatedAt: server.clock.getTimestamp(),
+      });
+    }
+
+    await leaveHousehold(member);
+
+    expect((await member.getAccount()).usage.bottleCount).toBe(0);
+  });
+
   it("ends access at once", async () => {
     const { member, ownerBottle } = await createSharedHousehold();
 

@@ -16,7 +16,7 @@ interface AppearanceSetting {
 
 const AppearanceContext = createContext<AppearanceSetting | null>(null);
 
-function parsePreference(storedValue: string | null): AppearancePreference {
+function parseAppearance(storedValue: string | null): AppearancePreference {
   return APPEARANCE_PREFERENCES.find((preference) => preference === storedValue) ?? "system";
 }
 
@@ -28,7 +28,7 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     storage.getItem(PREFERENCE_KEY).then(
-      (storedValue) => setPreference(parsePreference(storedValue)),
+      (storedValue) => setPreference(parseAppearance(storedValue)),
       () => setPreference("system"),
     );
   }, [storage]);

@@ -26,7 +26,7 @@ export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-async function renderWithProviders(routeContext, initialUrl: string, options: RenderOptions) {
+async function renderRoutes(routeContext, initialUrl: string, options: RenderOptions) {
   let account = createAccount(options.account);
   const api = createStubApi({
     "GET /me": () => account,
@@ -49,7 +49,7 @@ async function renderWithProviders(routeContext, initialUrl: string, options: Re
 
 /** Renders the whole app at `url`, with fake timers, fake device services and a stubbed API. */
 export function renderApp(url = "/", options: RenderOptions = {}) {
-  return renderWithProviders(APP_DIRECTORY, url, options);
+  return renderRoutes(APP_DIRECTORY, url, options);
 }
 
 /** Renders `element` alone for a signed-in user, without the feature providers. */
@@ -59,7 +59,7 @@ export function renderScreen(element: ReactElement, options: RenderOptions = {})
       <SheetHost>{element}</SheetHost>
     </AccountProvider>
   );
-  return renderWithProviders({ index: IndexRoute, "[...path]": () => null }, "/", options);
+  return renderRoutes({ index: IndexRoute, "[...path]": () => null }, "/", options);
 }
 
 export async function pressButton(name: string | RegExp, role = "button") {

@@ -125,12 +125,14 @@ export async function verifyEmailLink(
   try {
     return await consumeEmailLink(services, verification);
   } catch (error) {
-    // The link holds an email address, and nothing is stored about an underage person.
+    // Links hold an email address, and nothing is stored about an underage person.
     if (error instanceof ApiError && error.code === "underage") {
-      await services.database
-        .deleteFrom("emailLinks")
-        .where("tokenHash", "=", hashToken(verification.token))
-        .execute();
+      const { database } = services;
+      const email = database
+        .selectFrom("emailLinks")
+        .select("email")
+        .where("tokenHash", "=", hashToken(verification.token));
+      await database.deleteFrom("emailLinks").where("email", "in", email).execute();
     }
     throw error;
   }

@@ -26,6 +26,7 @@ export function editBottleRow(
   return {
     ...row,
     ...changes,
+    broughtQuantity: Math.min(row.broughtQuantity, row.quantity),
     version,
     updatedAt: now,
     fieldWriteTimes: { ...row.fieldWriteTimes, ...writeTimes },

@@ -19,6 +19,7 @@ import {
 } from "./bottles.controller";
 import { writeCellar } from "./cellar-writes.controller";
 import { resolvePlaceId } from "./places.controller";
+import { clampBroughtQuantity } from "../membership/brought-stock.controller";
 import { assertBottleCapacity } from "../membership/plan-limits.controller";
 import type { Actor } from "../accounts/sessions.controller";
 
@@ -93,6 +94,7 @@ function applyCheckedEdit(services: CoreServices, edit: Edit): Promise<BottleRow
     const row = await getBottleRow(transaction, householdId, edit.bottleId);
     if (changes.quantity && edit.editedAt.getTime() >= (row.fieldWriteTimes.quantity ?? 0)) {
       await assertBottleCapacity(write, changes.quantity - row.quantity);
+      await clampBroughtQuantity(write, row);
     }
     if (changes.placeId) changes.placeId = await resolvePlaceId(write, changes.placeId);
     await assertOwnMedia(transaction, householdId, changes.labelImageKey);

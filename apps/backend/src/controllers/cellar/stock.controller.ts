@@ -19,7 +19,7 @@ import { resolvePlaceId } from "./places.controller";
 import { assertBottleCapacity } from "../membership/plan-limits.controller";
 import type { Actor } from "../accounts/sessions.controller";
 
-/** Applies `changes` unconditionally. Afterwards, edits older than `changedAt` lose to them. */
+/** Applies `changes`, also to a tombstone. Edits older than `changedAt` then lose to them. */
 function applyChanges(
   { transaction, version }: CellarWrite,
   row: BottleRow,
@@ -44,7 +44,6 @@ function applyChanges(
     .executeTakeFirstOrThrow();
 }
 
-/** Changes the quantity by `delta`, and restores `row` if it is a tombstone. */
 export function adjustQuantity(
   write: CellarWrite,
   row: BottleRow,
@@ -76,6 +75,15 @@ export async function returnOpenedBottle(
     .where("id", "=", opening.bottleId)
     .where("householdId", "=", householdId)
     .executeTakeFirst();
+  if (row?.deletedAt) {
+    await applyChanges(
+      write,
+      row,
+      { quantity: 1, labelImageKey: opening.labelImageKey },
+      returnedAt,
+    );
+    return;
+  }
   if (row && row.quantity < MAX_QUANTITY) {
     await adjustQuantity(write, row, 1, returnedAt);
     return;

@@ -8,9 +8,9 @@ import { SearchField } from "@/components/ui/SearchField";
 import type { CellarList } from "@/hooks/use-cellar-list";
 import { FACET_NAMES, FACETS, type FacetName } from "@/lib/cellar/filter-options";
 import { joinDetails } from "@/lib/cellar/wine-text";
-import { toggleValue } from "@/lib/toggle-value";
-import { FilterSheet } from "./FilterSheet";
-import { SortSheet } from "./SortSheet";
+import { toggleListItem } from "@/lib/toggle-list-item";
+import { CellarFilterSheet } from "./CellarFilterSheet";
+import { CellarSortSheet } from "./CellarSortSheet";
 
 export function CellarToolbar({ list }: { list: CellarList }): ReactNode {
   const { query, filter, sort } = list.criteria;
@@ -48,7 +48,7 @@ export function CellarToolbar({ list }: { list: CellarList }): ReactNode {
           icon={selectsReady ? "check" : undefined}
           selected={selectsReady}
           onPress={() =>
-            changeFilter({ windowStatuses: toggleValue(filter.windowStatuses, "ready") })
+            changeFilter({ windowStatuses: toggleListItem(filter.windowStatuses, "ready") })
           }
         />
         {FACET_NAMES.map((facetName) => {
@@ -75,7 +75,7 @@ export function CellarToolbar({ list }: { list: CellarList }): ReactNode {
         />
       </ChipRow>
       {openFacetName && (
-        <FilterSheet
+        <CellarFilterSheet
           facetName={openFacetName}
           filter={filter}
           resultCount={list.visibleBottles.length}
@@ -83,7 +83,7 @@ export function CellarToolbar({ list }: { list: CellarList }): ReactNode {
           onClose={() => setOpenFacetName(null)}
         />
       )}
-      <SortSheet
+      <CellarSortSheet
         visible={isSortOpen}
         sort={sort}
         onChange={(newSort) => list.changeCriteria({ sort: newSort })}

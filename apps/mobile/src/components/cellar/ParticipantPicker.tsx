@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { useUser } from "@/hooks/use-account";
 import { useCompanions } from "@/hooks/use-companions";
 import { mergeClassNames } from "@/lib/class-names";
-import { toggleValue } from "@/lib/toggle-value";
+import { toggleListItem } from "@/lib/toggle-list-item";
 
 interface ParticipantOptionProps {
   displayName: string;
@@ -87,7 +87,7 @@ export function ParticipantPicker({ selectedIds, onChange }: ParticipantPickerPr
             key={id}
             displayName={displayName}
             isSelected={selectedIds.includes(id)}
-            onToggle={() => onChange(toggleValue(selectedIds, id))}
+            onToggle={() => onChange(toggleListItem(selectedIds, id))}
           />
         ))}
       </View>

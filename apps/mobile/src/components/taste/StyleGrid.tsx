@@ -6,7 +6,7 @@ import { WineGlass } from "@/components/illustrations/WineGlass";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { mergeClassNames } from "@/lib/class-names";
-import { toggleValue } from "@/lib/toggle-value";
+import { toggleListItem } from "@/lib/toggle-list-item";
 
 /** At the default text size. Larger text gives fewer columns. */
 const MIN_TILE_WIDTH = 88;
@@ -30,7 +30,7 @@ export function StyleGrid({ value, onChange }: StyleGridProps): ReactNode {
             aria-label={label}
             aria-checked={isSelected}
             accessibilityHint={examples}
-            onPress={() => onChange(toggleValue(value, quizStyle))}
+            onPress={() => onChange(toggleListItem(value, quizStyle))}
             style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
             className={mergeClassNames(
               "grow basis-[30%] items-center rounded-xl border px-1 py-3 active:opacity-70",

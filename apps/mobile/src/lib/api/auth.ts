@@ -7,7 +7,7 @@ import type {
 import type { Transport } from "./transport";
 
 export function requestEmailLink(transport: Transport, body: EmailLinkRequest): Promise<void> {
-  return transport.request({ method: "POST", path: "/auth/email-link", body });
+  return transport.request({ method: "POST", path: "/auth/email-link", body, isRepeatable: true });
 }
 
 export function verifyEmailLink(transport: Transport, body: LinkVerification): Promise<Session> {

@@ -9,6 +9,8 @@ const REFUSAL_MESSAGES: Partial<Record<string, string>> = {
   bottle_limit_reached: "Your cellar is full. Make room or choose a larger plan, then try again.",
   not_found: "It was removed before your change arrived.",
   opening_undone: "This bottle was put back before your rating arrived.",
+  storage_unavailable:
+    "We can’t store photos right now. Yours is kept on this phone, so try again later.",
   undo_expired: "A bottle can only be put back within 24 hours.",
   participant_not_allowed:
     "Someone you picked is no longer in your household or among your friends.",

@@ -16,6 +16,8 @@ export interface SyncTransport extends Pick<Transport, "request"> {
 /** True if the server rejected the operation, so that sending it again unchanged would not help. */
 export function isRefusal(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.status === null) return false;
+  // A full media directory can last for days, and must not block the edits behind a photo.
+  if (error.code === "storage_unavailable") return true;
   return (
     error.status >= 400 && error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status)
   );

@@ -16,7 +16,7 @@ import {
 } from "@/lib/cellar/filter-options";
 import { mergeClassNames } from "@/lib/class-names";
 import { formatCount } from "@/lib/format-count";
-import { toggleValue } from "@/lib/toggle-value";
+import { toggleListItem } from "@/lib/toggle-list-item";
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
@@ -47,7 +47,7 @@ function OptionRow({ option, isSelected, onToggle }: OptionRowProps): ReactNode 
   );
 }
 
-interface FilterSheetProps {
+interface CellarFilterSheetProps {
   facetName: FacetName;
   filter: CellarFilter;
   resultCount: number;
@@ -55,13 +55,13 @@ interface FilterSheetProps {
   onClose(): void;
 }
 
-export function FilterSheet({
+export function CellarFilterSheet({
   facetName,
   filter,
   resultCount,
   onChange,
   onClose,
-}: FilterSheetProps): ReactNode {
+}: CellarFilterSheetProps): ReactNode {
   const view = useSyncState((state) => state.view);
   const [query, setQuery] = useState("");
   const options = useMemo(
@@ -117,7 +117,7 @@ export function FilterSheet({
             <OptionRow
               option={option}
               isSelected={selectedValues.includes(option.value)}
-              onToggle={() => selectValues(toggleValue(selectedValues, option.value))}
+              onToggle={() => selectValues(toggleListItem(selectedValues, option.value))}
             />
           )}
         />

@@ -11,14 +11,19 @@ const SORTS: (CellarSort & { label: string })[] = [
   { key: "vintage", direction: "descending", label: "Vintage, youngest first" },
 ];
 
-interface SortSheetProps {
+interface CellarSortSheetProps {
   visible: boolean;
   sort: CellarSort;
   onChange(sort: CellarSort): void;
   onClose(): void;
 }
 
-export function SortSheet({ visible, sort, onChange, onClose }: SortSheetProps): ReactNode {
+export function CellarSortSheet({
+  visible,
+  sort,
+  onChange,
+  onClose,
+}: CellarSortSheetProps): ReactNode {
   return (
     <PickerSheet
       visible={visible}
