@@ -41,7 +41,11 @@ const { result } = concurrently(
     {
       command: `expo start --go --port ${expoPort}`,
       cwd: "apps/mobile/dev",
-      env: { EXPO_PUBLIC_API_PORT: backendPort, EXPO_NO_TELEMETRY: "1" },
+      env: {
+        EXPO_PUBLIC_API_PORT: backendPort,
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_NO_DEPENDENCY_VALIDATION: "1",
+      },
     },
   ],
   // Raw mode leaves the terminal to Expo, which prints its QR code only when it has one.

@@ -14,6 +14,7 @@ const DEV_PROJECT_DIRECTORY = fileURLToPath(new URL("../../apps/mobile/dev", imp
 function buildWebExport(): string {
   execFileSync("npx", ["expo", "export", "--platform", "web"], {
     cwd: DEV_PROJECT_DIRECTORY,
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     stdio: "inherit",
   });
   return join(DEV_PROJECT_DIRECTORY, "dist");

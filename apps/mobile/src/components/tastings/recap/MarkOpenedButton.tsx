@@ -31,8 +31,9 @@ export function MarkOpenedButton({ recap, wine }: MarkOpenedButtonProps): ReactN
   function markOpened(bottleId: string): Promise<void> {
     return runCommand(async (actions) => {
       const openingId = await actions.openBottle({ bottleId, participantIds: [], placeId });
-      // Without a rating, the opening would wait on the Today tab to be rated a second time.
-      await actions.rateOpening(openingId, { score: wine.myScore, note: wine.myNote });
+      // A rating keeps the opening off the Today tab. Its score is null, because the tasting's
+      // score already counts towards the taste profile.
+      await actions.rateOpening(openingId, { score: null, note: wine.myNote });
       const undoOpening = (): Promise<void> => runCommand(() => actions.undoOpening(openingId));
       showSnackbar({
         message: "One bottle taken out of your cellar",
