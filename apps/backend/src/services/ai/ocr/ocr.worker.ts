@@ -9,8 +9,10 @@ import { CHANNEL_COUNT, sampleModelInput, type Raster } from "./raster";
 
 const LINE_HEIGHT = 48;
 const MAX_LINE_WIDTH = 1280;
-/** Label type is widely spaced, so it stays legible when narrowed, and reads that much faster. */
-const LINE_WIDTH_SCALE = 0.75;
+/** Narrowing saves time but misreads a few letters, so it spares the large type of names. */
+const SMALL_PRINT_WIDTH_SCALE = 0.75;
+/** As a fraction of the photo's longer side. */
+const MAX_SMALL_PRINT_HEIGHT = 0.035;
 /** The recognizer emits one time step for this many columns. */
 const LINE_WIDTH_STEP = 8;
 
@@ -56,7 +58,10 @@ export interface ReadingTask {
 }
 
 export async function readBand({ raster, band }: ReadingTask): Promise<LineReading> {
-  const scaledWidth = (LINE_WIDTH_SCALE * LINE_HEIGHT * band.length) / band.thickness;
+  const isSmallPrint =
+    band.thickness < MAX_SMALL_PRINT_HEIGHT * Math.max(raster.width, raster.height);
+  const widthScale = isSmallPrint ? SMALL_PRINT_WIDTH_SCALE : 1;
+  const scaledWidth = (widthScale * LINE_HEIGHT * band.length) / band.thickness;
   const stepCount = Math.ceil(Math.min(scaledWidth, MAX_LINE_WIDTH) / LINE_WIDTH_STEP);
   const width = Math.max(stepCount, 2) * LINE_WIDTH_STEP;
   const projection = createBandProjection(band, width, LINE_HEIGHT);
